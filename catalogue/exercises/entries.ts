@@ -1,0 +1,50 @@
+import type { Exercise } from '@src/core/exercises/exercise';
+import { inLanguage, type Language } from '@src/core/language';
+import { conditioningFamilies } from './conditioning';
+import type { Family, Variant } from './family';
+import { lowerFamilies } from './lower';
+import { upperFamilies } from './upper';
+
+const resolveVariant = ({ id, variants, steps, ...traits }: Family, variant: Variant) => ({
+    side: 'both' as const,
+    commonness: 3 as const,
+    ...traits,
+    ...variant,
+    familyId: id,
+    steps: Object.values({ ...steps, ...variant.steps }).filter((step) => !!step),
+});
+
+/** A variant with everything it inherits from its family, in all languages. */
+export type CatalogueEntry = ReturnType<typeof resolveVariant>;
+
+export const catalogueEntries: readonly CatalogueEntry[] = [
+    ...upperFamilies,
+    ...lowerFamilies,
+    ...conditioningFamilies,
+].flatMap((family) => family.variants.map((variant) => resolveVariant(family, variant)));
+
+const synonymsOf = ({ aka }: CatalogueEntry, language: Language) =>
+    (aka ? inLanguage(aka, language).split(';') : []).map((name) => name.trim()).filter(Boolean);
+
+export const exerciseIn = (entry: CatalogueEntry, language: Language): Exercise => ({
+    id: entry.id,
+    familyId: entry.familyId,
+    pattern: entry.pattern,
+    muscleGroup: entry.muscleGroup,
+    mainMuscles: entry.mainMuscles,
+    secondaryMuscles: entry.secondaryMuscles,
+    equipment: entry.equipment,
+    strains: entry.strains,
+    level: entry.level,
+    oneSided: entry.side === 'one',
+    measure: entry.measure,
+    defaults: entry.defaults,
+    commonness: entry.commonness,
+    isCustom: false,
+    name: inLanguage(entry.name, language),
+    synonyms: synonymsOf(entry, language),
+    englishNames: [inLanguage(entry.name, 'en'), ...synonymsOf(entry, 'en')],
+    steps: entry.steps.map((step) => inLanguage(step, language)),
+    cue: inLanguage(entry.cue, language),
+    mistake: inLanguage(entry.mistake, language),
+});
