@@ -41,6 +41,7 @@ CREATE TABLE `foodEntries` (
 	`moment` text NOT NULL,
 	`name` text NOT NULL,
 	`grams` real,
+	`serving` text,
 	`kcal` real NOT NULL,
 	`proteinG` real NOT NULL,
 	`carbsG` real NOT NULL,
@@ -51,7 +52,7 @@ CREATE TABLE `foodEntries` (
 	`createdAt` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `foodEntriesByDate` ON `foodEntries` (`date`);--> statement-breakpoint
+CREATE INDEX `foodEntriesByDate` ON `foodEntries` (`date`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `mealPlans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -68,7 +69,9 @@ CREATE TABLE `ownFoods` (
 	`carbsG` real NOT NULL,
 	`fatG` real NOT NULL,
 	`barcode` text,
-	`servingG` real
+	`basis` text NOT NULL,
+	`servingG` real,
+	`grade` text
 );
 --> statement-breakpoint
 CREATE TABLE `recipes` (

@@ -27,9 +27,21 @@ export const FOOD_LIMITS = {
     kcal: { min: 0, max: 50_000 },
     macroG: { min: 0, max: 5000 },
     servings: { min: 1, max: 100 },
+    servingCount: { min: 0.01, max: 5000 },
+    kcalTarget: { min: 800, max: 10_000 },
+    paceKgPerWeek: { min: -1, max: 1 },
     waterMl: { min: 1, max: 10_000 },
     fastH: { min: 1, max: 23 },
 };
+
+/** The most ingredients or steps in one dish. */
+export const DISH_PARTS_MAX = 100;
+export const PLANNED_MEALS_PER_DAY_MAX = 80;
+
+export const NUTRI_GRADES = ['a', 'b', 'c', 'd', 'e'] as const;
+export type NutriGrade = (typeof NUTRI_GRADES)[number];
+
+const barcodeSchema = z.string().max(20).nullable();
 
 export const macrosSchema = z.object({
     kcal: numberIn(FOOD_LIMITS.kcal),
@@ -44,6 +56,11 @@ export const portionSchema = macrosSchema.extend({
     name: nameSchema,
     /** `null` where nothing was weighed, as in a quick add. */
     grams: numberIn(FOOD_LIMITS.grams).nullable(),
+    /** The household measure it was given in, as in 2 × egg. A nameless one reads "serving". */
+    serving: z
+        .object({ count: numberIn(FOOD_LIMITS.servingCount), name: nameSchema.nullable() })
+        .nullable(),
+    /** A food of the table, an own food or a recipe. It may be gone: the portion stands alone. */
     foodId: idSchema.nullable(),
 });
 export type Portion = z.infer<typeof portionSchema>;
@@ -53,17 +70,20 @@ export const foodEntrySchema = portionSchema.extend({
     date: localDateSchema,
     moment: momentSchema,
     source: z.enum(['manual', 'barcode', 'photo', 'recipe']),
-    barcode: z.string().max(20).nullable(),
+    barcode: barcodeSchema,
     createdAt: instantSchema,
 });
 export type FoodEntry = z.infer<typeof foodEntrySchema>;
 
-/** A food the user typed in or scanned, with its macros per 100 g. */
+/** A food the user typed in or scanned. A scanned one's id comes from its barcode. */
 export const ownFoodSchema = macrosSchema.extend({
     id: idSchema,
     name: nameSchema,
-    barcode: z.string().max(20).nullable(),
+    barcode: barcodeSchema,
+    /** What the macros are of. `serving` is for a food whose weight is not known. */
+    basis: z.enum(['100g', '100gPrepared', 'serving']),
     servingG: numberIn(FOOD_LIMITS.grams).nullable(),
+    grade: z.enum(NUTRI_GRADES).nullable(),
 });
 export type OwnFood = z.infer<typeof ownFoodSchema>;
 
@@ -75,10 +95,10 @@ export const recipeSchema = macrosSchema.extend({
     id: idSchema,
     title: nameSchema,
     /** Ingredients known only as text. */
-    ingredients: z.array(nameSchema).max(100),
+    ingredients: z.array(nameSchema).max(DISH_PARTS_MAX),
     /** Weighed ingredients, for the whole recipe. */
-    portions: z.array(portionSchema).max(100),
-    steps: z.array(noteSchema).max(100),
+    portions: z.array(portionSchema).max(DISH_PARTS_MAX),
+    steps: z.array(noteSchema).max(DISH_PARTS_MAX),
     servings: integerIn(FOOD_LIMITS.servings),
     mealType: momentSchema,
     locked: z.boolean(),
@@ -90,8 +110,11 @@ export const plannedMealSchema = macrosSchema.extend({
     recipeId: idSchema.nullable(),
     /** The dish's name. */
     text: nameSchema,
-    /** What goes into it, for the shopping list. */
-    portions: z.array(portionSchema).max(100),
+    /**
+     * What goes into it, for the shopping list. A recipe's ingredients are never copied here, so
+     * those of a locked one cannot leave inside a plan.
+     */
+    portions: z.array(portionSchema).max(DISH_PARTS_MAX),
 });
 export type PlannedMeal = z.infer<typeof plannedMealSchema>;
 
@@ -99,7 +122,7 @@ export const mealPlanSchema = z.object({
     id: idSchema,
     name: nameSchema,
     /** By weekday; 0 is Sunday. */
-    days: z.array(z.array(plannedMealSchema).max(80)).length(7),
+    days: z.array(z.array(plannedMealSchema).max(PLANNED_MEALS_PER_DAY_MAX)).length(7),
     /** The plan chosen last is the one in use, so adopting or importing one overwrites nothing. */
     chosenAt: instantSchema,
     locked: z.boolean(),
@@ -109,11 +132,13 @@ export type MealPlan = z.infer<typeof mealPlanSchema>;
 /** In force from the date that is its id until the next one. */
 export const targetsSchema = z.object({
     id: localDateSchema,
-    kcalTarget: integerIn({ min: 800, max: 10_000 }),
+    kcalTarget: integerIn(FOOD_LIMITS.kcalTarget),
     proteinG: integerIn(FOOD_LIMITS.macroG),
     carbsG: integerIn(FOOD_LIMITS.macroG),
     fatG: integerIn(FOOD_LIMITS.macroG),
     waterMl: integerIn(FOOD_LIMITS.waterMl),
+    /** The change of weight they aim at: below 0 to lose, 0 to keep it. */
+    paceKgPerWeek: numberIn(FOOD_LIMITS.paceKgPerWeek),
 });
 export type Targets = z.infer<typeof targetsSchema>;
 
@@ -125,6 +150,7 @@ export const waterLogSchema = z.object({
 });
 export type WaterLog = z.infer<typeof waterLogSchema>;
 
+/** There is one, with a fixed id. `startedAt` is when its current state began. */
 export const fastingPlanSchema = z.object({
     id: idSchema,
     fastH: integerIn(FOOD_LIMITS.fastH),

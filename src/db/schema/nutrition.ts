@@ -4,6 +4,7 @@ import type {
     FoodEntry,
     MealPlan,
     Moment,
+    OwnFood,
     Portion,
 } from '@src/core/nutrition/records';
 import { flag, json } from '../columns';
@@ -23,13 +24,14 @@ export const foodEntries = sqliteTable(
         moment: text().$type<Moment>().notNull(),
         name: text().notNull(),
         grams: real(),
+        serving: text({ mode: 'json' }).$type<Portion['serving']>(),
         ...macros(),
         foodId: text(),
         source: text().$type<FoodEntry['source']>().notNull(),
         barcode: text(),
         createdAt: integer().notNull(),
     },
-    (table) => [index('foodEntriesByDate').on(table.date)],
+    (table) => [index('foodEntriesByDate').on(table.date, table.createdAt)],
 );
 
 export const ownFoods = sqliteTable('ownFoods', {
@@ -37,7 +39,9 @@ export const ownFoods = sqliteTable('ownFoods', {
     name: text().notNull(),
     ...macros(),
     barcode: text(),
+    basis: text().$type<OwnFood['basis']>().notNull(),
     servingG: real(),
+    grade: text().$type<OwnFood['grade']>(),
 });
 
 export const favouriteFoods = sqliteTable('favouriteFoods', { id: text().primaryKey() });
