@@ -1,3 +1,14 @@
 import type { Family } from '../family';
+import { backFamilies } from './back';
+import { bicepsFamilies } from './biceps';
+import { chestFamilies } from './chest';
+import { shoulderFamilies } from './shoulders';
+import { tricepsFamilies } from './triceps';
 
-export const upperFamilies: readonly Family[] = [];
+export const upperFamilies: readonly Family[] = [
+    ...chestFamilies,
+    ...shoulderFamilies,
+    ...backFamilies,
+    ...bicepsFamilies,
+    ...tricepsFamilies,
+];

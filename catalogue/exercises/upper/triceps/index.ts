@@ -1,0 +1,4 @@
+import type { Family } from '../../family';
+import { pushdown } from './pushdown';
+
+export const tricepsFamilies: readonly Family[] = [pushdown];
