@@ -102,7 +102,8 @@ CREATE TABLE `targets` (
 	`proteinG` integer NOT NULL,
 	`carbsG` integer NOT NULL,
 	`fatG` integer NOT NULL,
-	`waterMl` integer NOT NULL
+	`waterMl` integer NOT NULL,
+	`paceKgPerWeek` real NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `waterLogs` (

@@ -73,6 +73,7 @@ export const targets = sqliteTable('targets', {
     carbsG: integer().notNull(),
     fatG: integer().notNull(),
     waterMl: integer().notNull(),
+    paceKgPerWeek: real().notNull(),
 });
 
 export const waterLogs = sqliteTable(
