@@ -1,0 +1,118 @@
+import { parseNumber } from '../../text/parseNumber';
+import { isPiece } from '../servingUnits';
+import { phraseAt, skip, type Read, type Token } from './tokens';
+import type { Vocabulary } from './vocabulary';
+import type { Quantity } from './weigh';
+
+const numeralAt = (
+    tokens: Token[],
+    at: number,
+    { numbers, decimalMark }: Vocabulary,
+): Read<number> | null => {
+    const word = tokens[at]?.word ?? '';
+    if (!/[\d¼-¾⅓-⅞]/.test(word)) return phraseAt(tokens, at, numbers);
+    // A percentage belongs to the name, as in "2% milk".
+    if (tokens[at + 1]?.word === '%') return null;
+    const [above = '', below] = word.normalize('NFKD').split(/[/⁄]/);
+    const value =
+        below === undefined ? parseNumber(above, decimalMark) : Number(above) / Number(below);
+    return value === null ? null : { meaning: value, next: at + 1 };
+};
+
+const isFraction = (value: number) => value > 0 && value < 1;
+const isSpelled = (token: Token | undefined) => /^[a-z]/.test(token?.word ?? '');
+
+/** "Three quarters", "half a", "metade de uma", "two dozen". */
+const productAt = (tokens: Token[], at: number, vocabulary: Vocabulary): Read<number> | null => {
+    const first = numeralAt(tokens, at, vocabulary);
+    if (!first) return null;
+    const secondAt = isFraction(first.meaning)
+        ? skip(tokens, first.next, vocabulary.roles, 'of')
+        : first.next;
+    const second = isSpelled(tokens[secondAt]) ? numeralAt(tokens, secondAt, vocabulary) : null;
+    const isProduct =
+        second && (isFraction(first.meaning) ? second.meaning === 1 : isFraction(second.meaning));
+    const product = isProduct
+        ? { meaning: first.meaning * second.meaning, next: second.next }
+        : first;
+    const multiple = phraseAt(tokens, product.next, vocabulary.multiples);
+    return multiple
+        ? { meaning: product.meaning * multiple.meaning, next: multiple.next }
+        : product;
+};
+
+/** "1 1/2", "one and a half", "ciento cincuenta". */
+const numberAt = (tokens: Token[], at: number, vocabulary: Vocabulary): Read<number> | null => {
+    const whole = productAt(tokens, at, vocabulary);
+    if (!whole || !Number.isInteger(whole.meaning)) return whole;
+    const restAt = skip(tokens, whole.next, vocabulary.roles, 'and');
+    const isCompound = whole.meaning >= 20 && isSpelled(tokens[at]) && isSpelled(tokens[restAt]);
+    const rest = (isCompound ? numberAt : productAt)(tokens, restAt, vocabulary);
+    if (
+        !rest ||
+        !(isCompound
+            ? rest.meaning < whole.meaning
+            : whole.meaning < 20 && isFraction(rest.meaning))
+    )
+        return whole;
+    // "A 1/2 cup" is half a cup.
+    const isArticle = whole.meaning === 1 && restAt === whole.next && isSpelled(tokens[at]);
+    return { meaning: rest.meaning + (isArticle ? 0 : whole.meaning), next: rest.next };
+};
+
+/** The "y media" of "taza y media". */
+export const addedFractionAt = (
+    tokens: Token[],
+    at: number,
+    vocabulary: Vocabulary,
+): Read<number> | null => {
+    const fractionAt = skip(tokens, at, vocabulary.roles, 'and');
+    const fraction = fractionAt > at ? productAt(tokens, fractionAt, vocabulary) : null;
+    return fraction && isFraction(fraction.meaning) ? fraction : null;
+};
+
+export const isExact = ({ measure }: Quantity): boolean =>
+    measure !== undefined && measure.kind !== 'serving';
+
+/**
+ * Each way to read an amount at a position, the shortest first. There are several because the
+ * words of amounts also start names: "tres leches", "2 pound cakes", "filé mignon", "Big Mac".
+ */
+export const quantitiesAt = (
+    tokens: Token[],
+    at: number,
+    vocabulary: Vocabulary,
+): Read<Quantity>[] => {
+    const { roles, sizes, measures } = vocabulary;
+    const readings: Read<Quantity>[] = [];
+    let last: Read<Quantity> = { meaning: {}, next: at };
+    const extend = <T>(read: Read<T> | null, toQuantity: (meaning: T) => Quantity) => {
+        if (!read) return;
+        last = { meaning: { ...last.meaning, ...toQuantity(read.meaning) }, next: read.next };
+        readings.push(last);
+    };
+
+    const number = numberAt(tokens, skip(tokens, at, roles, 'times'), vocabulary);
+    extend(number && { ...number, next: skip(tokens, number.next, roles, 'times') }, (count) => ({
+        count,
+    }));
+    extend(phraseAt(tokens, last.next, sizes), (size) => ({ size }));
+
+    const measureAt = number ? skip(tokens, last.next, roles, 'of') : last.next;
+    const measure = phraseAt(tokens, measureAt, measures);
+    if (!measure) return readings;
+    // The first word alone as well: "xícara de chá" is a measuring cup, or a cup of tea.
+    if (measure.next > measureAt + 1) {
+        extend(phraseAt(tokens.slice(0, measureAt + 1), measureAt, measures), (short) => ({
+            measure: short,
+        }));
+    }
+    extend(measure, (whole) => ({ measure: whole }));
+    extend(phraseAt(tokens, last.next, sizes), (size) => ({ size }));
+    // "2 steaks and half an avocado" is two foods.
+    if (measure.meaning.kind === 'serving' && isPiece(measure.meaning.unit)) return readings;
+    extend(addedFractionAt(tokens, last.next, vocabulary), (fraction) => ({
+        count: (number?.meaning ?? 1) + fraction,
+    }));
+    return readings;
+};
