@@ -1,0 +1,39 @@
+export type RefusalReason =
+    | 'cancelled'
+    | 'wrongPassword'
+    | 'damaged'
+    | 'newerVersion'
+    | 'locked'
+    | 'packageTooLarge'
+    | 'tableTooLarge'
+    | 'empty'
+    | 'zipped'
+    | 'notText'
+    | 'unknownLayout'
+    | 'openQuote';
+
+export interface Refusal {
+    status: 'refused';
+    reason: RefusalReason;
+    /** The row at fault, numbered as a spreadsheet would. */
+    row?: number;
+}
+
+/** Thrown from deep in a stream or a transaction, so that everything on the way up is undone. */
+export class Refused extends Error {
+    constructor(
+        readonly reason: RefusalReason,
+        readonly row?: number,
+    ) {
+        super(reason);
+    }
+}
+
+export const orRefusal = async <T>(job: () => Promise<T>): Promise<T | Refusal> => {
+    try {
+        return await job();
+    } catch (error) {
+        if (!(error instanceof Refused)) throw error;
+        return { status: 'refused', reason: error.reason, row: error.row };
+    }
+};
