@@ -8,6 +8,7 @@ import {
     noteSchema,
     numberIn,
 } from '../fields';
+import { SERVING_UNITS } from '../foods/servingUnits';
 
 export const MOMENTS = [
     'breakfast',
@@ -56,9 +57,12 @@ export const portionSchema = macrosSchema.extend({
     name: nameSchema,
     /** `null` where nothing was weighed, as in a quick add. */
     grams: numberIn(FOOD_LIMITS.grams).nullable(),
-    /** The household measure it was given in, as in 2 × egg. A nameless one reads "serving". */
+    /** The household measure it was given in, as in 2 × egg, where that was not grams. */
     serving: z
-        .object({ count: numberIn(FOOD_LIMITS.servingCount), name: nameSchema.nullable() })
+        .object({
+            count: numberIn(FOOD_LIMITS.servingCount),
+            unit: z.enum([...SERVING_UNITS, 'ml', 'oz']),
+        })
         .nullable(),
     /** A food of the table, an own food or a recipe. It may be gone: the portion stands alone. */
     foodId: idSchema.nullable(),

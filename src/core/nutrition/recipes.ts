@@ -1,0 +1,23 @@
+import { mapMacros, sumMacros } from './macros';
+import type { Portion, Recipe } from './records';
+
+/** It has no weight, because cooking changes what the ingredients weighed. */
+export const servingOfRecipe = (recipe: Recipe): Portion => ({
+    name: recipe.title,
+    grams: null,
+    serving: { count: 1, unit: 'serving' },
+    foodId: recipe.id,
+    ...mapMacros((key) => recipe[key]),
+});
+
+/** Works the macros out again. Ingredients known only as text keep the share that they had. */
+export const reviseRecipe = (recipe: Recipe, portions: Portion[], servings: number): Recipe => {
+    const [before, after] = [sumMacros(recipe.portions), sumMacros(portions)];
+    const ofText = mapMacros((key) => Math.max(0, recipe[key] * recipe.servings - before[key]));
+    return {
+        ...recipe,
+        portions,
+        servings,
+        ...mapMacros((key) => (ofText[key] + after[key]) / servings),
+    };
+};
