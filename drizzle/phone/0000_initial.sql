@@ -14,6 +14,18 @@ CREATE TABLE `syncState` (
 	`clockOffsetMs` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `imports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`app` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`summary` text NOT NULL,
+	`choices` text NOT NULL,
+	`sessionIds` text NOT NULL,
+	`exerciseIds` text NOT NULL,
+	`mealIds` text NOT NULL,
+	`weighIns` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `fastingPlans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`fastH` integer NOT NULL,

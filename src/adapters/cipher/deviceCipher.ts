@@ -13,24 +13,20 @@ import { scriptSealer } from './scriptSealer';
 
 const randomBytes = (length: number) => getRandomValues(new Uint8Array(length));
 
-const nativeSealer = async (keyBytes: Uint8Array): Promise<Sealer> => {
-    const key = await AESEncryptionKey.import(keyBytes);
-    return {
-        seal: async (plain, { nonce, additionalData }) => {
-            const sealed = await aesEncryptAsync(plain, key, {
-                nonce: { bytes: nonce },
-                additionalData,
-            });
-            return sealed.ciphertext({ includeTag: true });
-        },
-        unseal: async (sealed, { nonce, additionalData }) => {
-            const parts = AESSealedData.fromParts(nonce, sealed, TAG_BYTES);
-            const plain = await aesDecryptAsync(parts, key, { additionalData });
-            // Android may add zeros at the end.
-            return plain.subarray(0, sealed.length - TAG_BYTES);
-        },
-    };
-};
+const sealerWith = (key: AESEncryptionKey): Sealer => ({
+    seal: async (plain, { nonce, additionalData }) => {
+        const options = { nonce: { bytes: nonce }, additionalData };
+        return (await aesEncryptAsync(plain, key, options)).ciphertext({ includeTag: true });
+    },
+    unseal: async (sealed, { nonce, additionalData }) => {
+        const parts = AESSealedData.fromParts(nonce, sealed, TAG_BYTES);
+        const plain = await aesDecryptAsync(parts, key, { additionalData });
+        // Android may add zeros at the end.
+        return plain.subarray(0, sealed.length - TAG_BYTES);
+    },
+});
+
+const nativeSealer = (key: Uint8Array) => AESEncryptionKey.import(key).then(sealerWith);
 
 /** Phone makers bring their own AES, and a file sealed wrongly would open nowhere else. */
 const isNativeRight = once(async () => {
