@@ -40,9 +40,10 @@ const zones = [
     { target: 'catalogue', from: 'server' },
     { target: ['src', 'server', 'catalogue'], from: 'dev' },
     {
-        target: ['src', 'server', 'catalogue', 'dev', 'index.ts'],
+        target: ['src', 'server', 'catalogue', 'index.ts'],
         from: ['test', 'bench', 'scripts'],
     },
+    { target: 'dev', from: ['test', 'bench'] },
     { target: 'index.ts', from: 'src', except: ['root', 'adapters'] },
     { target: 'index.ts', from: 'dev', except: ['notifier'] },
 ];

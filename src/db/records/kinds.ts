@@ -38,3 +38,5 @@ export type RecordOf<Kind extends RecordKind> = Records[Kind];
 export const recordStores: { [Kind in RecordKind]: RecordStore<RecordOf<Kind>> } = stores;
 
 export const RECORD_KINDS = Object.keys(stores) as RecordKind[];
+
+export type RecordSet = { [Kind in RecordKind]?: RecordOf<Kind>[] };

@@ -1,0 +1,88 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { LocalNotification, NotificationPermission, Notifier } from '@src/ports/notifier';
+
+const PHASE_SOUND = 'phase_bell.wav';
+
+const triggerFor = (
+    when: LocalNotification['when'],
+    channelId: string,
+): Notifications.NotificationTriggerInput => {
+    const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
+    // A trigger with only a channel skips Android's alarms, which can be minutes late.
+    if (when === 'now') return Platform.OS === 'android' ? { channelId } : null;
+    return 'at' in when
+        ? { type: DATE, date: when.at, channelId }
+        : { type: DAILY, ...when.daily, channelId };
+};
+
+const readPermission = ({
+    granted,
+    canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission => {
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
+};
+
+/** The real notifier: both the release entry and the dev entry hand it in. */
+export const createNotifier = (): Notifier => {
+    const channelNames = new Map<string, string>();
+
+    Notifications.setNotificationHandler({
+        handleNotification: ({ request }) => {
+            const isShown = request.content.data?.topic !== 'phase';
+            return Promise.resolve({
+                shouldShowBanner: isShown,
+                shouldShowList: isShown,
+                shouldPlaySound: isShown,
+                shouldSetBadge: false,
+            });
+        },
+    });
+
+    return {
+        schedule: async ({
+            id,
+            title,
+            body,
+            topic,
+            topicName,
+            when,
+            hasSound = true,
+            hasVibration = true,
+        }) => {
+            const sound = topic === 'phase' ? PHASE_SOUND : 'default';
+            // A channel's sound and vibration are fixed once it exists, so each mix has its own.
+            const channelId = `${topic}-${Number(hasSound)}${Number(hasVibration)}-v1`;
+            if (Platform.OS === 'android' && channelNames.get(channelId) !== topicName) {
+                await Notifications.setNotificationChannelAsync(channelId, {
+                    name: topicName,
+                    importance: Notifications.AndroidImportance.HIGH,
+                    enableVibrate: hasVibration,
+                    ...(topic === 'phase' && { sound: PHASE_SOUND }),
+                    ...(!hasSound && { sound: null }),
+                });
+                channelNames.set(channelId, topicName);
+            }
+            await Notifications.scheduleNotificationAsync({
+                identifier: id,
+                content: {
+                    title,
+                    body,
+                    data: { topic },
+                    sound: hasSound && sound,
+                    interruptionLevel: topic === 'phase' ? 'timeSensitive' : 'active',
+                },
+                trigger: triggerFor(when, channelId),
+            });
+        },
+        cancel: Notifications.cancelScheduledNotificationAsync,
+        pendingIds: async () =>
+            (await Notifications.getAllScheduledNotificationsAsync()).map(
+                ({ identifier }) => identifier,
+            ),
+        permission: async () => readPermission(await Notifications.getPermissionsAsync()),
+        requestPermission: async () =>
+            (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied',
+    };
+};

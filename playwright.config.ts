@@ -1,0 +1,3 @@
+import { browserConfig } from './test/support/playwrightConfig';
+
+export default { ...browserConfig, testDir: 'test/acceptance', workers: '75%' };

@@ -1,0 +1,52 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { openSettings } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState, Platform } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import type { Device, Watched } from '@src/ports/device';
+import { firstWeekday } from './firstWeekday';
+
+const FIRST_ANDROID_WITH_EXACT_ALARM_SETTING = 31;
+
+const watchNetwork = (): Watched<boolean> => {
+    const store = createStore(() => true);
+    const update = ({ isConnected }: NetworkState) => store.setState(isConnected !== false);
+    addNetworkStateListener(update);
+    void getNetworkStateAsync().then(update);
+    return { get: store.getState, subscribe: store.subscribe };
+};
+
+const isForeground: Watched<boolean> = {
+    get: () => AppState.currentState !== 'background',
+    subscribe: (listener) => {
+        const subscription = AppState.addEventListener('change', listener);
+        return () => subscription.remove();
+    },
+};
+
+const openExactAlarmSettings = async () => {
+    await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+        data: `package:${Constants.expoConfig?.android?.package ?? ''}`,
+    });
+};
+
+export const createDevice = (): Device => {
+    const locales = getLocales();
+    return {
+        region: {
+            localeTags: locales.map(({ languageTag }) => languageTag),
+            firstWeekday: firstWeekday(),
+            usesPounds: locales[0].regionCode === 'US',
+        },
+        appVersion: Constants.expoConfig?.version ?? '',
+        isOnline: watchNetwork(),
+        isForeground,
+        ...(Platform.OS !== 'web' && { openSettings }),
+        ...(Platform.OS === 'android' &&
+            Platform.Version >= FIRST_ANDROID_WITH_EXACT_ALARM_SETTING && {
+                openExactAlarmSettings,
+            }),
+    };
+};

@@ -1,0 +1,19 @@
+import { Asset } from 'expo-asset';
+import exercisesEn from '@assets/packs/exercises-en.pack';
+import exercisesEs from '@assets/packs/exercises-es.pack';
+import exercisesPt from '@assets/packs/exercises-pt.pack';
+import foodsEn from '@assets/packs/foods-en.pack';
+import foodsEs from '@assets/packs/foods-es.pack';
+import foodsPt from '@assets/packs/foods-pt.pack';
+import type { PackName } from '@src/ports/packs';
+
+const MODULES: Record<PackName, number> = {
+    'exercises-en': exercisesEn,
+    'exercises-es': exercisesEs,
+    'exercises-pt': exercisesPt,
+    'foods-en': foodsEn,
+    'foods-es': foodsEs,
+    'foods-pt': foodsPt,
+};
+
+export const packAsset = (name: PackName): Asset => Asset.fromModule(MODULES[name]);

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { TARGET_SIZE, TEXT_VARIANTS } from '@src/theme/metrics';
+import { useTheme } from '@src/theme/theme';
+import { Field } from '../Field/Field';
+import { useStyles } from '../Field/Field.styles';
+import type { DateFieldProps } from './props';
+
+export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldProps) => {
+    const styles = useStyles();
+    const { colors, isDark, textScale } = useTheme();
+    return (
+        <Field {...field}>
+            <View style={[styles.box, styles.picker]}>
+                <input
+                    type={mode}
+                    aria-label={field.label}
+                    value={value}
+                    max={max}
+                    onChange={({ target }) => {
+                        if (target.value && target.validity.valid) onChange(target.value);
+                    }}
+                    style={{
+                        flex: 1,
+                        minWidth: 0,
+                        minHeight: TARGET_SIZE,
+                        padding: 0,
+                        border: 0,
+                        background: 'none',
+                        color: colors.text,
+                        colorScheme: isDark ? 'dark' : 'light',
+                        font: `${TEXT_VARIANTS.body.fontSize * textScale}px system-ui`,
+                    }}
+                />
+            </View>
+        </Field>
+    );
+};

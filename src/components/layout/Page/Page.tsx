@@ -1,0 +1,90 @@
+import {
+    DrawerActions,
+    useNavigation,
+    type NavigationProp,
+    type ParamListBase,
+} from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Form } from '../../fields/Form/Form';
+import { TopBar } from '../../navigation/TopBar/TopBar';
+import type { IconButtonProps } from '../../ui/IconButton/IconButton';
+import { Row } from '../Stack/Stack';
+import { useStyles } from './Page.styles';
+
+interface PageProps {
+    title: string;
+    /** Replaces the menu or back button; `null` shows none. */
+    leading?: IconButtonProps | null;
+    actions?: IconButtonProps[];
+    /** Pinned under the top bar. */
+    header?: ReactNode;
+    /** Pinned above the keyboard or home bar. Give its buttons `grows`. */
+    footer?: ReactNode;
+    /** Off for content that scrolls by itself, which then sets its own padding. */
+    scrolls?: boolean;
+    scrollRef?: Ref<ScrollView>;
+    children: ReactNode;
+}
+
+export const Page = ({
+    title,
+    leading,
+    actions = [],
+    header,
+    footer,
+    scrolls = true,
+    scrollRef,
+    children,
+}: PageProps) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { bottom, left, right } = useSafeAreaInsets();
+    const navigation = useNavigation<NavigationProp<ParamListBase>>();
+
+    const usualLeading: IconButtonProps =
+        navigation.getState().type === 'drawer'
+            ? {
+                  icon: 'menu',
+                  label: t('common.openMenu'),
+                  repeats: true,
+                  onPress: () => navigation.dispatch(DrawerActions.openDrawer()),
+              }
+            : { icon: 'chevron-back', label: t('common.back'), onPress: () => navigation.goBack() };
+
+    return (
+        <View style={[styles.page, { paddingBottom: bottom }]}>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                <Form>
+                    <TopBar
+                        title={title}
+                        leading={leading === undefined ? usualLeading : leading}
+                        actions={actions}
+                    />
+                    <View style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
+                        {!!header && <View style={[styles.column, styles.header]}>{header}</View>}
+                        {scrolls ? (
+                            <ScrollView
+                                ref={scrollRef}
+                                tabIndex={0}
+                                keyboardShouldPersistTaps="handled"
+                                contentContainerStyle={[styles.column, styles.content]}
+                            >
+                                {children}
+                            </ScrollView>
+                        ) : (
+                            <View style={[styles.column, styles.fill]}>{children}</View>
+                        )}
+                        {!!footer && (
+                            <Row wraps style={[styles.column, styles.footer]}>
+                                {footer}
+                            </Row>
+                        )}
+                    </View>
+                </Form>
+            </KeyboardAvoidingView>
+        </View>
+    );
+};

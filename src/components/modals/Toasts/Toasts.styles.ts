@@ -1,0 +1,16 @@
+import { themed } from '@src/theme/theme';
+
+export const useStyles = themed(({ colors, space, radius }) => ({
+    // Taps pass through to the page, except on the action.
+    toast: {
+        width: '92%',
+        maxWidth: 480,
+        paddingLeft: space.page,
+        borderRadius: radius.dialog,
+        backgroundColor: colors.text,
+        pointerEvents: 'box-none',
+    },
+    message: { paddingVertical: space.card, paddingRight: space.small, pointerEvents: 'none' },
+    action: { justifyContent: 'center', paddingHorizontal: space.page },
+    actionLabel: { textDecorationLine: 'underline' },
+}));

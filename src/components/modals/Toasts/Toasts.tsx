@@ -1,0 +1,67 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { Row } from '../../layout/Stack/Stack';
+import { Text } from '../../ui/Text/Text';
+import { Touchable } from '../../ui/Touchable/Touchable';
+import { useStyles } from './Toasts.styles';
+
+/** Clears the top bar, or a page's footer. */
+const EDGE_OFFSET = 76;
+
+interface ToastOptions {
+    action?: { label: string; onPress: () => void };
+    /** Shown at the top, where an open sheet does not cover it. */
+    isError?: boolean;
+}
+
+export const showToast = (message: string, options: ToastOptions = {}): void => {
+    AccessibilityInfo.announceForAccessibility(message);
+    Toast.show({
+        type: 'notice',
+        text1: message,
+        props: options,
+        position: options.isError ? 'top' : 'bottom',
+        visibilityTime: options.action ? 7000 : 3500,
+    });
+};
+
+const ToastBody = ({ text1, props: { action }, isVisible }: ToastConfigParams<ToastOptions>) => {
+    const styles = useStyles();
+    if (!isVisible) return null;
+    return (
+        <Row role="status" style={styles.toast}>
+            <Text variant="small" color="page" grows style={styles.message}>
+                {text1}
+            </Text>
+            {action && (
+                <Touchable
+                    style={styles.action}
+                    onPress={() => {
+                        Toast.hide();
+                        action.onPress();
+                    }}
+                >
+                    <Text variant="button" color="page" style={styles.actionLabel}>
+                        {action.label}
+                    </Text>
+                </Touchable>
+            )}
+        </Row>
+    );
+};
+
+const CONFIG = { notice: (params: ToastConfigParams<ToastOptions>) => <ToastBody {...params} /> };
+
+export const Toasts = () => {
+    const { top, bottom } = useSafeAreaInsets();
+    return (
+        <Toast
+            type="notice"
+            config={CONFIG}
+            topOffset={top + EDGE_OFFSET}
+            bottomOffset={bottom + EDGE_OFFSET}
+            keyboardOffset={EDGE_OFFSET}
+        />
+    );
+};

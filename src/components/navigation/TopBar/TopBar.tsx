@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+import { TARGET_SIZE } from '@src/theme/metrics';
+import { useTheme } from '@src/theme/theme';
+import { IconButton, type IconButtonProps } from '../../ui/IconButton/IconButton';
+import { Text } from '../../ui/Text/Text';
+import { SHOULDER_WIDTH, TAB_HEIGHT, useStyles } from './TopBar.styles';
+
+/** A browser has no status bar, and the tab still needs something to hang from. */
+const MIN_BAND = 8;
+const LONG_TITLE = 14;
+
+const SHOULDERS = {
+    left: 'M0 0 C6 0 4 10 10 10 H11 V-1 H0 Z',
+    right: 'M10 0 C4 0 6 10 0 10 H-1 V-1 H10 Z',
+};
+
+const Shoulder = ({ side }: { side: keyof typeof SHOULDERS }) => (
+    <View aria-hidden>
+        <Svg
+            width={SHOULDER_WIDTH}
+            height={TAB_HEIGHT}
+            viewBox="0 0 10 10"
+            preserveAspectRatio="none"
+        >
+            <Path d={SHOULDERS[side]} fill={useTheme().colors.accent} />
+        </Svg>
+    </View>
+);
+
+interface TopBarProps {
+    title: string;
+    leading: IconButtonProps | null;
+    actions: IconButtonProps[];
+}
+
+export const TopBar = ({ title, leading, actions }: TopBarProps) => {
+    const styles = useStyles();
+    const { top } = useSafeAreaInsets();
+    return (
+        <View>
+            <View style={[styles.band, { height: Math.max(top, MIN_BAND) }]} />
+            <View style={styles.bar}>
+                <View style={styles.side}>{leading && <IconButton {...leading} />}</View>
+                <View style={styles.tab}>
+                    <Shoulder side="left" />
+                    <View style={styles.plate}>
+                        <Text
+                            variant={title.length > LONG_TITLE ? 'strong' : 'heading'}
+                            color="onAccent"
+                            align="center"
+                            role="heading"
+                            numberOfLines={2}
+                            maxScale={1.1}
+                            style={styles.title}
+                        >
+                            {title}
+                        </Text>
+                    </View>
+                    <Shoulder side="right" />
+                </View>
+                <View
+                    style={[styles.side, { minWidth: TARGET_SIZE * Math.max(1, actions.length) }]}
+                >
+                    {actions.map((action) => (
+                        <IconButton key={action.icon} {...action} />
+                    ))}
+                </View>
+            </View>
+        </View>
+    );
+};

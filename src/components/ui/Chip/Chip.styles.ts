@@ -1,0 +1,16 @@
+import { themed } from '@src/theme/theme';
+
+export const useStyles = themed(({ colors, space, radius }) => ({
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.tight,
+        maxWidth: '100%',
+        paddingHorizontal: space.card,
+        paddingVertical: space.tight,
+        borderRadius: radius.round,
+        backgroundColor: colors.border,
+    },
+    selected: { backgroundColor: colors.accent },
+}));

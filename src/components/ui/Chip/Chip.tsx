@@ -1,0 +1,39 @@
+import { Icon, type IconName } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { useStyles } from './Chip.styles';
+
+interface ChipProps {
+    label: string;
+    onPress: () => void;
+    role?: 'button' | 'radio' | 'checkbox';
+    isSelected?: boolean;
+    icon?: IconName;
+    spokenLabel?: string;
+}
+
+export const Chip = ({
+    label,
+    onPress,
+    role = 'button',
+    isSelected = false,
+    icon,
+    spokenLabel,
+}: ChipProps) => {
+    const styles = useStyles();
+    const ink = isSelected ? 'onAccent' : 'text';
+    return (
+        <Touchable
+            role={role}
+            aria-checked={role === 'button' ? undefined : isSelected}
+            aria-label={spokenLabel ?? label}
+            onPress={onPress}
+            style={[styles.chip, isSelected && styles.selected]}
+        >
+            {icon && <Icon name={icon} size={16} color={ink} />}
+            <Text variant="button" color={ink}>
+                {label}
+            </Text>
+        </Touchable>
+    );
+};

@@ -1,0 +1,25 @@
+import type { ColorName } from '@src/theme/colors';
+import { Row, Stack } from '../../layout/Stack/Stack';
+import { Text } from '../Text/Text';
+
+interface FiguresProps {
+    figures: { caption: string; value: string; color?: ColorName }[];
+    /** For figures on an accent tile. */
+    isOnAccent?: boolean;
+}
+
+/** Figures in captioned columns. */
+export const Figures = ({ figures, isOnAccent }: FiguresProps) => (
+    <Row wraps gap="row" align="flex-start">
+        {figures.map(({ caption, value, color }) => (
+            <Stack key={caption} gap="none" accessible style={{ flexGrow: 1, flexShrink: 1 }}>
+                <Text variant="subheading" color={isOnAccent ? 'onAccent' : color}>
+                    {value}
+                </Text>
+                <Text variant="caption" color={isOnAccent ? 'onAccent' : 'muted'}>
+                    {caption}
+                </Text>
+            </Stack>
+        ))}
+    </Row>
+);

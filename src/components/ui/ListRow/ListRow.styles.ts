@@ -1,0 +1,14 @@
+import { TARGET_SIZE } from '@src/theme/metrics';
+import { themed } from '@src/theme/theme';
+
+export const useStyles = themed(({ space }) => ({
+    row: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.row,
+        minHeight: TARGET_SIZE,
+        paddingVertical: space.tight,
+    },
+    value: { maxWidth: '40%' },
+}));

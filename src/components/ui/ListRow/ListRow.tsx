@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '@src/theme/colors';
+import { Row, Stack } from '../../layout/Stack/Stack';
+import { Icon, type IconName } from '../Icon/Icon';
+import { IconButton, type IconButtonProps } from '../IconButton/IconButton';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { useStyles } from './ListRow.styles';
+
+interface ListRowProps {
+    title: string;
+    detail?: string;
+    /** A figure or current choice, at the right. */
+    value?: string;
+    icon?: IconName;
+    color?: ColorName;
+    leading?: ReactNode;
+    /** Replaces the chevron or tick; `null` shows nothing. */
+    trailing?: ReactNode;
+    /** Buttons of their own, beside the row. */
+    actions?: IconButtonProps[];
+    onPress?: () => void;
+    role?: 'button' | 'switch' | 'checkbox' | 'radio' | 'link';
+    isChecked?: boolean;
+    isDisabled?: boolean;
+}
+
+export const ListRow = ({
+    title,
+    detail,
+    value,
+    icon,
+    color,
+    leading,
+    trailing,
+    actions,
+    onPress,
+    role,
+    isChecked,
+    isDisabled,
+}: ListRowProps) => {
+    const styles = useStyles();
+    const mark =
+        isChecked === undefined ? (
+            onPress && !actions && <Icon name="chevron-forward" size={18} color="muted" />
+        ) : (
+            <Icon
+                name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+                size={26}
+                color={isChecked ? 'accentText' : 'outline'}
+            />
+        );
+    const content = (
+        <>
+            {icon ? <Icon name={icon} color={color ?? 'muted'} /> : leading}
+            <Stack gap="none" grows>
+                <Text variant="strong" color={color}>
+                    {title}
+                </Text>
+                {!!detail && (
+                    <Text variant="small" color="muted">
+                        {detail}
+                    </Text>
+                )}
+            </Stack>
+            {!!value && (
+                <Text variant="small" color="muted" align="right" style={styles.value}>
+                    {value}
+                </Text>
+            )}
+            {trailing === undefined ? mark : trailing}
+        </>
+    );
+    return (
+        <Row gap="none">
+            {onPress ? (
+                <Touchable
+                    role={role}
+                    aria-checked={isChecked}
+                    disabled={isDisabled}
+                    onPress={onPress}
+                    style={styles.row}
+                >
+                    {content}
+                </Touchable>
+            ) : (
+                <View style={styles.row}>{content}</View>
+            )}
+            {actions?.map((action) => (
+                <IconButton key={action.icon} {...action} />
+            ))}
+        </Row>
+    );
+};

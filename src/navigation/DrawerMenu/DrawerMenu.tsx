@@ -1,0 +1,74 @@
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@src/components/ui/Icon/Icon';
+import { Logo } from '@src/components/ui/Logo/Logo';
+import { Text } from '@src/components/ui/Text/Text';
+import { Touchable } from '@src/components/ui/Touchable/Touchable';
+import type { DrawerParams } from '../params';
+import { useStyles } from './DrawerMenu.styles';
+
+const GROUPS: [route: keyof DrawerParams, icon: IconName][][] = [
+    [
+        ['Today', 'today-outline'],
+        ['Routines', 'barbell-outline'],
+        ['Exercises', 'body-outline'],
+        ['History', 'time-outline'],
+        ['Coach', 'sparkles-outline'],
+    ],
+    [
+        ['Nutrition', 'restaurant-outline'],
+        ['MealPlan', 'basket-outline'],
+        ['Fasting', 'hourglass-outline'],
+    ],
+    [
+        ['Calendar', 'calendar-outline'],
+        ['Weight', 'scale-outline'],
+        ['Stats', 'stats-chart-outline'],
+    ],
+    [['Settings', 'settings-outline']],
+];
+
+export const DrawerMenu = ({ state, navigation }: DrawerContentComponentProps) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const { top, bottom } = useSafeAreaInsets();
+    const isClosed = useDrawerStatus() === 'closed';
+
+    const row = ([route, icon]: (typeof GROUPS)[number][number]) => {
+        const isActive = state.routeNames[state.index] === route;
+        const ink = isActive ? 'onAccent' : 'text';
+        return (
+            <Touchable
+                key={route}
+                role="link"
+                tabIndex={isClosed ? -1 : 0}
+                onPress={() => navigation.navigate(route)}
+                style={[styles.row, isActive && styles.active]}
+            >
+                <Icon name={icon} color={ink} />
+                <Text variant="strong" color={ink}>
+                    {t(`common.drawer.${route}`)}
+                </Text>
+            </Touchable>
+        );
+    };
+
+    return (
+        <View role="navigation" aria-hidden={isClosed} style={styles.drawer}>
+            <View style={[styles.header, { paddingTop: top }]}>
+                <View style={styles.brand}>
+                    <Logo size={44} hasName />
+                </View>
+            </View>
+            <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
+                {GROUPS.map((group, position) => (
+                    <View key={position} style={[styles.group, position > 0 && styles.divided]}>
+                        {group.filter(([route]) => state.routeNames.includes(route)).map(row)}
+                    </View>
+                ))}
+            </ScrollView>
+        </View>
+    );
+};

@@ -1,0 +1,30 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from '@src/theme/theme';
+import { DrawerMenu } from './DrawerMenu/DrawerMenu';
+import { screensIn } from './screens';
+
+const Drawer = createDrawerNavigator();
+
+export const HomeDrawer = () => {
+    const { t } = useTranslation();
+    const { colors } = useTheme();
+    return (
+        <Drawer.Navigator
+            initialRouteName="Today"
+            backBehavior="initialRoute"
+            drawerContent={(props) => <DrawerMenu {...props} />}
+            screenOptions={{
+                headerShown: false,
+                drawerType: 'front',
+                drawerStyle: { width: 280 },
+                overlayStyle: { backgroundColor: colors.scrim },
+                overlayAccessibilityLabel: t('common.closeMenu'),
+            }}
+        >
+            {screensIn('drawer').map(([name, screen]) => (
+                <Drawer.Screen key={name} name={name} getComponent={screen} />
+            ))}
+        </Drawer.Navigator>
+    );
+};

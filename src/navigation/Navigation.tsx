@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactNode } from 'react';
+import { useProfile } from '@src/data/profile';
+import { OnboardingScreen } from '@src/screens/Onboarding/OnboardingScreen';
+import { useTheme } from '@src/theme/theme';
+import { HomeDrawer } from './HomeDrawer';
+import { screensIn } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+/** `children` are mounted once navigating is possible. */
+export const Navigation = ({ children }: { children: ReactNode }) => {
+    const { colors, isDark } = useTheme();
+    const { disclaimerAccepted } = useProfile();
+    const [isReady, setIsReady] = useState(false);
+    const theme = {
+        ...DefaultTheme,
+        dark: isDark,
+        colors: {
+            ...DefaultTheme.colors,
+            background: colors.page,
+            card: colors.page,
+            border: colors.border,
+        },
+    };
+
+    return (
+        <NavigationContainer
+            theme={theme}
+            documentTitle={{ enabled: false }}
+            onReady={() => setIsReady(true)}
+        >
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                {disclaimerAccepted ? (
+                    <Stack.Screen name="Home" component={HomeDrawer} />
+                ) : (
+                    <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+                )}
+                {/* The key closes every open screen when onboarding ends, or the data is erased. */}
+                <Stack.Group navigationKey={String(disclaimerAccepted)}>
+                    {screensIn('stack').map(([name, screen]) => (
+                        <Stack.Screen key={name} name={name} getComponent={screen} />
+                    ))}
+                </Stack.Group>
+            </Stack.Navigator>
+            {isReady && children}
+        </NavigationContainer>
+    );
+};

@@ -1,0 +1,1 @@
+export type ExercisesParams = object;

@@ -1,0 +1,3 @@
+import type { FeatureScreens } from './featureScreens';
+
+export const accountScreens: FeatureScreens = { drawer: {}, stack: {} };

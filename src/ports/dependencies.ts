@@ -1,0 +1,30 @@
+import type { RunSql } from '@src/core/sql';
+import type { AccountPorts } from './account';
+import type { AiPorts } from './ai';
+import type { Device, KeyValueStorage } from './device';
+import type { Notifier } from './notifier';
+import type { NutritionPorts } from './nutrition';
+import type { Packs } from './packs';
+import type { Signals } from './signals';
+import type { TransferPorts } from './transfer';
+import type { VideosPorts } from './videos';
+
+export interface AppConfig {
+    /** `null` in a build that was given no server. */
+    serverUrl: string | null;
+    /** Open Food Facts asks every app for a way to reach its maker. */
+    contactEmail?: string;
+}
+
+/** Everything outside the app's own code. An entry point hands it to the root. */
+export interface Dependencies
+    extends AppConfig, AccountPorts, AiPorts, NutritionPorts, TransferPorts, VideosPorts {
+    now: () => number;
+    newId: () => string;
+    openSql: () => Promise<RunSql>;
+    storage: KeyValueStorage;
+    packs: Packs;
+    device: Device;
+    notifier: Notifier;
+    signals: Signals;
+}

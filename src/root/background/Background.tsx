@@ -1,0 +1,36 @@
+import { noop } from 'es-toolkit';
+import { useEffect } from 'react';
+import { useServiceContext } from '@src/data/context';
+import { useProfile } from '@src/data/profile';
+import { AccountBackground } from './AccountBackground';
+import { AiBackground } from './AiBackground';
+import { NutritionBackground } from './NutritionBackground';
+import { ProgressBackground } from './ProgressBackground';
+import { TransferBackground } from './TransferBackground';
+
+/** Long enough for Today to be on screen first. */
+const PREFETCH_DELAY_MS = 500;
+
+/** What goes on whichever screen is open. */
+export const Background = () => {
+    const { packs } = useServiceContext();
+    const { language } = useProfile();
+
+    useEffect(() => {
+        const timer = setTimeout(() => {
+            packs.prefetch(`exercises-${language}`).catch(noop);
+            packs.prefetch(`foods-${language}`).catch(noop);
+        }, PREFETCH_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, [packs, language]);
+
+    return (
+        <>
+            <AccountBackground />
+            <AiBackground />
+            <NutritionBackground />
+            <ProgressBackground />
+            <TransferBackground />
+        </>
+    );
+};

@@ -1,0 +1,54 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toasts } from '@src/components/modals/Toasts/Toasts';
+import { Services } from '@src/data/context';
+import { Navigation } from '@src/navigation/Navigation';
+import type { Dependencies } from '@src/ports/dependencies';
+import { Background } from './background/Background';
+import { Preferences } from './Preferences';
+import { startUp, type Started } from './startUp';
+import { StartUpFailure } from './StartUpFailure';
+
+export const createApp = (dependencies: Dependencies) => {
+    void SplashScreen.preventAutoHideAsync();
+    const attempt = () => startUp(dependencies).catch((error: unknown) => ({ error }));
+    const firstAttempt = attempt();
+
+    return function App() {
+        const [outcome, setOutcome] = useState<Started | { error: unknown }>();
+        useEffect(() => void firstAttempt.then(setOutcome), []);
+        useEffect(() => {
+            if (outcome) SplashScreen.hide();
+        }, [outcome]);
+
+        if (!outcome) return null;
+        if ('error' in outcome) {
+            return (
+                <StartUpFailure
+                    error={outcome.error}
+                    region={dependencies.device.region}
+                    onRetry={() => void attempt().then(setOutcome)}
+                />
+            );
+        }
+        return (
+            <GestureHandlerRootView>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                    <Services value={outcome.context}>
+                        <QueryClientProvider client={outcome.queryClient}>
+                            <Preferences>
+                                <Navigation>
+                                    <Background />
+                                </Navigation>
+                                <Toasts />
+                            </Preferences>
+                        </QueryClientProvider>
+                    </Services>
+                </SafeAreaProvider>
+            </GestureHandlerRootView>
+        );
+    };
+};

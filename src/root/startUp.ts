@@ -1,0 +1,42 @@
+import { BricolageGrotesque_800ExtraBold } from '@expo-google-fonts/bricolage-grotesque/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { noop } from 'es-toolkit';
+import { loadAsync } from 'expo-font';
+import { showToast } from '@src/components/modals/Toasts/Toasts';
+import { profileQuery } from '@src/data/profile';
+import { createQueryClient } from '@src/data/queryClient';
+import { openDatabase } from '@src/db/database';
+import { translatorFor } from '@src/i18n/translator';
+import type { Dependencies } from '@src/ports/dependencies';
+import { createServiceContext } from '@src/services/context';
+import { createSettingsStore } from '@src/state/settings';
+import { WORDMARK_FONT } from '@src/theme/metrics';
+
+/** Everything that the splash screen waits for. */
+export const startUp = async (dependencies: Dependencies) => {
+    const opening = dependencies.openSql();
+    // A font that fails to load is no reason to keep people from their data.
+    const fonts = loadAsync({
+        ...Ionicons.font,
+        [WORDMARK_FONT]: BricolageGrotesque_800ExtraBold,
+    }).catch(noop);
+
+    const context = createServiceContext(dependencies, await openDatabase(await opening));
+    const profile = profileQuery(context);
+    const queryClient = createQueryClient(context, (retry) => {
+        const { t } = translatorFor(queryClient.getQueryData(profile.queryKey)?.language ?? 'en');
+        showToast(t('common.saveFailed'), {
+            isError: true,
+            action: { label: t('common.retry'), onPress: retry },
+        });
+    });
+
+    await Promise.all([
+        fonts,
+        queryClient.query(profile),
+        context.resolve(createSettingsStore).persist.rehydrate(),
+    ]);
+    return { context, queryClient };
+};
+
+export type Started = Awaited<ReturnType<typeof startUp>>;

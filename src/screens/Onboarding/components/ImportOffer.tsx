@@ -1,0 +1,1 @@
+export const ImportOffer: (props: { finishOnboarding: () => void }) => null = () => null;

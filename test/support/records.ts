@@ -1,0 +1,81 @@
+import { PROFILE_ID, type Profile } from '@src/core/profile/profile';
+import { itemFor } from '@src/core/routines/defaults';
+import type { Routine, RoutineItem } from '@src/core/routines/routine';
+import { volumeOf } from '@src/core/sessions/figures';
+import type { LoggedSet, Session } from '@src/core/sessions/session';
+import { noonOf } from '@src/core/time/localDate';
+
+let lastId = 0;
+const nextId = () => `id-${++lastId}`;
+
+export const aProfile = (fields: Partial<Profile> = {}): Profile => ({
+    id: PROFILE_ID,
+    language: 'en',
+    units: 'kg',
+    heightCm: null,
+    sex: null,
+    birthYear: null,
+    goalWeightKg: null,
+    disclaimerAccepted: true,
+    ...fields,
+});
+
+export const anItem = (fields: Partial<RoutineItem> = {}): RoutineItem => ({
+    ...itemFor(
+        {
+            id: 'barbell-bench-press',
+            measure: 'reps',
+            oneSided: false,
+            defaults: { sets: 3, reps: 8, workS: 30, restS: 60 },
+        },
+        nextId(),
+    ),
+    weightKg: 60,
+    ...fields,
+});
+
+export const aRoutine = (fields: Partial<Routine> = {}): Routine => ({
+    id: nextId(),
+    name: 'Push day',
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    items: [anItem()],
+    blocks: [],
+    source: 'user',
+    locked: false,
+    createdAt: 1,
+    updatedAt: 1,
+    ...fields,
+});
+
+export const aSet = (fields: Partial<LoggedSet> = {}): LoggedSet => ({
+    kind: 'work',
+    reps: 8,
+    weightKg: 60,
+    durationS: 30,
+    distanceM: null,
+    effort: null,
+    note: '',
+    ...fields,
+});
+
+export const aSession = ({
+    date = '2027-01-04',
+    exercises = [{ exerciseId: 'barbell-bench-press', blockId: null, sets: [aSet()] }],
+    ...fields
+}: Partial<Session> = {}): Session => ({
+    id: nextId(),
+    routineId: null,
+    name: 'Push day',
+    date,
+    startedAt: noonOf(date).getTime(),
+    endedAt: noonOf(date).getTime() + 1_800_000,
+    durationS: 1800,
+    state: 'completed',
+    volumeKg: volumeOf(exercises),
+    exercises,
+    blocks: [],
+    snapshot: null,
+    note: '',
+    locked: false,
+    ...fields,
+});

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { createStore } from 'zustand/vanilla';
+import { saveRecordSet } from '@dev/seedIfEmpty';
+import { openDatabase } from '@src/db/database';
+import type { RecordSet } from '@src/db/records/kinds';
+import { createServiceContext } from '@src/services/context';
+import { accountStandIns } from '../stand-ins/ports/account';
+import { aiStandIns } from '../stand-ins/ports/ai';
+import { nutritionStandIns } from '../stand-ins/ports/nutrition';
+import { transferStandIns } from '../stand-ins/ports/transfer';
+import { videosStandIns } from '../stand-ins/ports/videos';
+import { recordingNotifier } from '../stand-ins/recordingNotifier';
+import { recordingSignals } from '../stand-ins/recordingSignals';
+import { sqliteAt } from './sqlite';
+
+const switchable = () => {
+    const store = createStore(() => true);
+    return { get: store.getState, subscribe: store.subscribe, set: store.setState };
+};
+
+const memoryStorage = () => {
+    const items = new Map<string, string>();
+    return {
+        getItem: async (key: string) => items.get(key) ?? null,
+        setItem: async (key: string, value: string) => void items.set(key, value),
+        removeItem: async (key: string) => void items.delete(key),
+        clear: async () => items.clear(),
+    };
+};
+
+/** Real SQLite and the real packs, with stand-ins for the device. Move time through `clock.now`. */
+export const testDependencies = (overrides = {}) => {
+    const clock = { now: new Date(2027, 0, 7, 10).getTime() };
+    const now = () => clock.now;
+    const runSql = sqliteAt();
+    return {
+        clock,
+        now,
+        serverUrl: null,
+        newId: () => randomUUID(),
+        openSql: async () => runSql,
+        storage: memoryStorage(),
+        packs: {
+            read: async (name: string) =>
+                JSON.parse(await readFile(`assets/packs/${name}.pack`, 'utf8')),
+            prefetch: async () => undefined,
+        },
+        device: {
+            region: { localeTags: ['en-GB'], firstWeekday: 1, usesPounds: false },
+            appVersion: '1.0.0',
+            isOnline: switchable(),
+            isForeground: switchable(),
+        },
+        notifier: recordingNotifier(now),
+        signals: recordingSignals(),
+        ...accountStandIns(),
+        ...aiStandIns(),
+        ...nutritionStandIns(),
+        ...transferStandIns(),
+        ...videosStandIns(),
+        ...overrides,
+    };
+};
+
+/** A service context: reach a service with `phone.resolve(createSomeService)`. */
+export const testPhone = async (overrides = {}) => {
+    const dependencies = testDependencies(overrides);
+    const context = createServiceContext(
+        dependencies,
+        await openDatabase(await dependencies.openSql()),
+    );
+    return {
+        ...context,
+        ...dependencies,
+        seed: (records: RecordSet) => context.change((change) => saveRecordSet(change, records)),
+    };
+};

@@ -1,0 +1,32 @@
+import { button, installApp } from '../support/browser';
+import type { Tours } from '../support/tour';
+
+export const tours: Tours = {
+    onboarding: async ({ page, t, stop }) => {
+        await installApp(page);
+        await button(page, t('common.continue')).waitFor();
+        await stop('onboarding-welcome');
+        await button(page, t('common.continue')).click();
+        await stop('onboarding-health');
+        await button(page, t('onboarding.accept')).click();
+        await stop('onboarding-profile');
+        await button(page, t('onboarding.finish')).click();
+        await button(page, t('common.openMenu')).waitFor();
+        await stop('today-empty');
+        await button(page, t('common.openMenu')).click();
+        await page.getByRole('link', { name: t('common.drawer.Today') }).hover();
+        await stop('drawer');
+    },
+    settings: async ({ page, t, open, go, stop }) => {
+        await open();
+        await go('Settings');
+        await stop('settings');
+        await page.getByRole('button', { name: t('settings.profile.title') }).click();
+        await stop('settings-body');
+        await button(page, t('common.close')).click();
+        await button(page, t('settings.about.title')).scrollIntoViewIfNeeded();
+        await stop('settings-end');
+        await button(page, t('settings.about.title')).click();
+        await stop('about');
+    },
+};
