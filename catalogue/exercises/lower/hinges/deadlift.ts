@@ -1,5 +1,27 @@
+import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { MAX_STRENGTH } from '../doses';
+import { COMPOUND, MAX_STRENGTH } from '../doses';
+import {
+    GRIP_INSIDE_LEGS,
+    GRIP_OUTSIDE_LEGS,
+    PUSH_FLOOR_AWAY,
+    ROUNDING_OFF_FLOOR,
+    SPREAD_THE_FLOOR,
+    SUMO_OVER_BAR,
+} from '../phrases/hinges';
+import {
+    ACCELERATE,
+    BANDS_FROM_TOP,
+    BANDS_TO_FLOOR,
+    CHAINS_ON_BAR,
+    LEANING_BACK_AT_TOP,
+} from '../phrases/squats';
+
+const PLATES_ON_BLOCKS: Translated = [
+    'Rest the plates on blocks, with the bar a little below your knees.',
+    'Apoya los discos sobre bloques, con la barra un poco por debajo de las rodillas.',
+    'Apoie as anilhas sobre blocos, com a barra um pouco abaixo dos joelhos.',
+];
 
 export const deadlift = defineFamily({
     id: 'deadlift',
@@ -20,11 +42,7 @@ export const deadlift = defineFamily({
             'Colócate con los pies al ancho de la cadera y la barra sobre la mitad del pie.',
             'Fique com os pés na largura do quadril e a barra sobre o meio dos pés.',
         ],
-        grip: [
-            'Hinge down, grip the bar just outside your legs and flatten your back.',
-            'Lleva la cadera atrás, agarra la barra por fuera de las piernas y pon la espalda recta.',
-            'Leve o quadril para trás, segure a barra por fora das pernas e alinhe a coluna.',
-        ],
+        grip: GRIP_OUTSIDE_LEGS,
         lift: [
             'Brace, push the floor away and stand tall with the bar close to your legs.',
             'Aprieta el abdomen, empuja el suelo y sube con la barra pegada a las piernas.',
@@ -36,12 +54,8 @@ export const deadlift = defineFamily({
             'Leve o quadril para trás e depois flexione os joelhos para apoiar a barra.',
         ],
     },
-    cue: ['Push the floor away.', 'Empuja el suelo con los pies.', 'Empurre o chão com os pés.'],
-    mistake: [
-        'Rounding the lower back as the lift starts.',
-        'Redondear la zona lumbar al iniciar el tirón.',
-        'Arredondar a lombar no início da puxada.',
-    ],
+    cue: PUSH_FLOOR_AWAY,
+    mistake: ROUNDING_OFF_FLOOR,
     variants: [
         {
             id: 'barbell-deadlift',
@@ -53,6 +67,235 @@ export const deadlift = defineFamily({
             ],
             equipment: ['barbell'],
             commonness: 1,
+        },
+        {
+            id: 'deficit-deadlift',
+            name: ['Deficit deadlift', 'Peso muerto con déficit', 'Levantamento terra com déficit'],
+            equipment: ['barbell', 'plate'],
+            level: 'advanced',
+            steps: {
+                setup: [
+                    'Stand on a plate or platform three to eight centimetres high.',
+                    'Súbete a un disco o una plataforma de tres a ocho centímetros.',
+                    'Suba em uma anilha ou plataforma de três a oito centímetros.',
+                ],
+            },
+        },
+        {
+            id: 'snatch-grip-deadlift',
+            name: [
+                'Snatch-grip deadlift',
+                'Peso muerto con agarre de arranque',
+                'Levantamento terra com pegada de arranco',
+            ],
+            aka: [
+                'Wide-grip deadlift; Snatch deadlift',
+                'Peso muerto con agarre ancho; Peso muerto de arrancada',
+                'Terra com pegada aberta',
+            ],
+            equipment: ['barbell'],
+            secondaryMuscles: ['upperBack', 'traps', 'quads', 'forearms'],
+            level: 'advanced',
+            grip: 'wide',
+            steps: {
+                grip: [
+                    'Sink your hips, grip the bar very wide and flatten your back.',
+                    'Baja la cadera, toma la barra con un agarre muy ancho y pon la espalda recta.',
+                    'Abaixe o quadril, segure a barra com pegada bem aberta e alinhe a coluna.',
+                ],
+            },
+        },
+        {
+            id: 'pause-deadlift',
+            name: ['Pause deadlift', 'Peso muerto con pausa', 'Levantamento terra com pausa'],
+            aka: ['Paused deadlift; Halting deadlift', 'Peso muerto pausado', 'Terra pausado'],
+            equipment: ['barbell'],
+            steps: {
+                lift: [
+                    'Lift the bar to just below your knees, hold for two seconds, then stand tall.',
+                    'Sube la barra hasta debajo de las rodillas, aguanta dos segundos y termina de subir.',
+                    'Suba a barra até abaixo dos joelhos, segure dois segundos e termine a subida.',
+                ],
+            },
+        },
+        {
+            id: 'rack-pull',
+            name: ['Rack pull', 'Rack pull', 'Rack pull'],
+            aka: [
+                'Barbell rack pull; Pin pull; Partial deadlift',
+                'Peso muerto parcial; Peso muerto desde soportes',
+                'Meio terra; Levantamento terra parcial',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 2,
+            mainMuscles: ['lowerBack', 'glutes', 'traps'],
+            secondaryMuscles: ['hamstrings', 'upperBack', 'forearms'],
+            steps: {
+                setup: [
+                    "Rest the bar on the rack's pins at about knee height.",
+                    'Apoya la barra en los seguros de la jaula, más o menos a la altura de las rodillas.',
+                    'Apoie a barra nas travas da gaiola, mais ou menos na altura dos joelhos.',
+                ],
+                lower: [
+                    'Send your hips back and set the bar gently on the pins.',
+                    'Lleva la cadera atrás y deja la barra con suavidad en los seguros.',
+                    'Leve o quadril para trás e apoie a barra de leve nas travas.',
+                ],
+            },
+            mistake: LEANING_BACK_AT_TOP,
+        },
+        {
+            id: 'block-pull',
+            name: ['Block pull', 'Peso muerto desde bloques', 'Levantamento terra dos blocos'],
+            aka: ['Block deadlift; Elevated deadlift', 'Peso muerto desde tacos', 'Terra no bloco'],
+            equipment: ['barbell', 'box'],
+            steps: { setup: PLATES_ON_BLOCKS },
+        },
+        {
+            id: 'deadlift-with-bands',
+            name: [
+                'Deadlift with bands',
+                'Peso muerto con barra y bandas',
+                'Levantamento terra com barra e elásticos',
+            ],
+            aka: [
+                'Banded barbell deadlift; Speed deadlift',
+                'Peso muerto de velocidad',
+                'Terra de velocidade',
+            ],
+            equipment: ['barbell', 'band'],
+            commonness: 4,
+            level: 'advanced',
+            steps: { setup: BANDS_TO_FLOOR },
+            cue: ACCELERATE,
+        },
+        {
+            id: 'deadlift-with-chains',
+            name: [
+                'Deadlift with chains',
+                'Peso muerto con cadenas',
+                'Levantamento terra com correntes',
+            ],
+            equipment: ['barbell', 'other'],
+            commonness: 4,
+            level: 'advanced',
+            steps: { setup: CHAINS_ON_BAR },
+            cue: ACCELERATE,
+        },
+        {
+            id: 'reverse-band-deadlift',
+            name: [
+                'Reverse band deadlift',
+                'Peso muerto con bandas invertidas',
+                'Levantamento terra com elásticos invertidos',
+            ],
+            equipment: ['barbell', 'rack', 'band'],
+            commonness: 4,
+            level: 'advanced',
+            steps: { setup: BANDS_FROM_TOP },
+            cue: ACCELERATE,
+        },
+        {
+            id: 'axle-deadlift',
+            name: [
+                'Axle deadlift',
+                'Peso muerto con barra gruesa',
+                'Levantamento terra com barra grossa',
+            ],
+            aka: ['Fat bar deadlift; Thick bar deadlift', 'Peso muerto con axle', 'Terra com axle'],
+            equipment: ['barbell', 'other'],
+            commonness: 4,
+            mainMuscles: ['glutes', 'hamstrings', 'lowerBack', 'forearms'],
+            secondaryMuscles: ['quads', 'traps', 'lats'],
+            strains: ['lowerBack', 'hip', 'wrist'],
+            level: 'advanced',
+            steps: {
+                setup: [
+                    'Load a thick bar with less than your usual deadlift.',
+                    'Carga una barra gruesa con menos peso que en tu peso muerto habitual.',
+                    'Monte uma barra grossa com menos carga do que no seu terra habitual.',
+                ],
+            },
+        },
+        {
+            id: 'smith-machine-deadlift',
+            name: [
+                'Smith machine deadlift',
+                'Peso muerto en máquina Smith',
+                'Levantamento terra no Smith',
+            ],
+            aka: ['Smith deadlift', 'Peso muerto en multipower', 'Terra na barra guiada'],
+            equipment: ['smith'],
+            defaults: COMPOUND,
+            steps: {
+                setup: [
+                    'Lower the Smith bar to its bottom stop.',
+                    'Baja la barra de la Smith hasta su tope inferior.',
+                    'Desça a barra do Smith até o batente inferior.',
+                ],
+            },
+        },
+        {
+            id: 'barbell-sumo-deadlift',
+            name: [
+                'Barbell sumo deadlift',
+                'Peso muerto sumo con barra',
+                'Levantamento terra sumô com barra',
+            ],
+            aka: [
+                'Sumo deadlift; Wide-stance deadlift',
+                'Peso muerto sumo',
+                'Terra sumô; Peso morto sumo',
+            ],
+            equipment: ['barbell'],
+            commonness: 2,
+            muscleGroup: 'glutes',
+            mainMuscles: ['glutes', 'quads', 'adductors'],
+            secondaryMuscles: ['hamstrings', 'lowerBack', 'traps', 'forearms'],
+            stance: 'wide',
+            steps: { stance: SUMO_OVER_BAR, grip: GRIP_INSIDE_LEGS },
+            cue: SPREAD_THE_FLOOR,
+        },
+        {
+            id: 'deficit-sumo-deadlift',
+            name: [
+                'Deficit sumo deadlift',
+                'Peso muerto sumo con déficit',
+                'Levantamento terra sumô com déficit',
+            ],
+            equipment: ['barbell', 'plate'],
+            commonness: 4,
+            muscleGroup: 'glutes',
+            mainMuscles: ['glutes', 'quads', 'adductors'],
+            secondaryMuscles: ['hamstrings', 'lowerBack', 'forearms'],
+            level: 'advanced',
+            stance: 'wide',
+            steps: {
+                setup: [
+                    'Lay a flat plate under each foot.',
+                    'Coloca un disco plano debajo de cada pie.',
+                    'Coloque uma anilha plana sob cada pé.',
+                ],
+                stance: SUMO_OVER_BAR,
+                grip: GRIP_INSIDE_LEGS,
+            },
+            cue: SPREAD_THE_FLOOR,
+        },
+        {
+            id: 'sumo-block-pull',
+            name: [
+                'Sumo block pull',
+                'Peso muerto sumo desde bloques',
+                'Levantamento terra sumô dos blocos',
+            ],
+            equipment: ['barbell', 'box'],
+            commonness: 4,
+            muscleGroup: 'glutes',
+            mainMuscles: ['glutes', 'adductors', 'lowerBack'],
+            secondaryMuscles: ['hamstrings', 'traps', 'forearms'],
+            stance: 'wide',
+            steps: { setup: PLATES_ON_BLOCKS, stance: SUMO_OVER_BAR, grip: GRIP_INSIDE_LEGS },
+            cue: SPREAD_THE_FLOOR,
         },
     ],
 });

@@ -1,5 +1,20 @@
+import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { ACCESSORY } from '../doses';
+import { ACCESSORY, COMPOUND, HIGH_REPS } from '../doses';
+import { BAND_SNAPS_BACK } from '../phrases/hips';
+import { HIPS_STILL, PAUSE_AT_TOP, RETURN_SLOWLY } from '../phrases/knees';
+
+const STRAIGHTEN_ONE_KNEE: Translated = [
+    'Straighten one knee fully and squeeze that thigh.',
+    'Extiende una rodilla por completo y aprieta ese muslo.',
+    'Estenda um joelho por completo e contraia essa coxa.',
+];
+
+const STRAIGHTEN_THAT_KNEE: Translated = [
+    'Straighten that knee fully, keeping the thigh still.',
+    'Extiende esa rodilla por completo sin mover el muslo.',
+    'Estenda esse joelho por completo sem mover a coxa.',
+];
 
 export const legExtension = defineFamily({
     id: 'leg-extension',
@@ -23,17 +38,9 @@ export const legExtension = defineFamily({
             'Extiende las rodillas por completo y aprieta los cuádriceps.',
             'Estenda os joelhos por completo e contraia os quadríceps.',
         ],
-        lower: [
-            'Return slowly to the start.',
-            'Vuelve despacio a la posición inicial.',
-            'Volte devagar à posição inicial.',
-        ],
+        lower: RETURN_SLOWLY,
     },
-    cue: [
-        'Pause for a second at the top.',
-        'Haz una pausa de un segundo arriba.',
-        'Segure um segundo no alto.',
-    ],
+    cue: PAUSE_AT_TOP,
     mistake: [
         'Kicking up fast and dropping back down.',
         'Subir de una patada y bajar sin control.',
@@ -50,6 +57,164 @@ export const legExtension = defineFamily({
             ],
             equipment: ['machine'],
             commonness: 1,
+        },
+        {
+            id: 'single-leg-extension',
+            name: [
+                'Single-leg extension',
+                'Extensión de cuádriceps a una pierna',
+                'Cadeira extensora unilateral',
+            ],
+            aka: [
+                'Single-leg leg extension; One-leg extension',
+                'Extensión de pierna unilateral',
+                'Extensão de perna unilateral',
+            ],
+            equipment: ['machine'],
+            commonness: 2,
+            stance: 'singleLeg',
+            side: 'one',
+            steps: { lift: STRAIGHTEN_ONE_KNEE },
+        },
+        {
+            id: 'eccentric-leg-extension',
+            name: [
+                'Eccentric leg extension',
+                'Extensión de cuádriceps excéntrica',
+                'Cadeira extensora excêntrica',
+            ],
+            aka: [
+                'Two-up one-down leg extension',
+                'Extensión de piernas negativa',
+                'Extensora negativa',
+            ],
+            equipment: ['machine'],
+            commonness: 4,
+            level: 'intermediate',
+            side: 'one',
+            defaults: COMPOUND,
+            steps: {
+                lower: [
+                    'Take one leg away and resist the return with the other for four seconds.',
+                    'Retira una pierna y frena el regreso con la otra durante cuatro segundos.',
+                    'Tire uma perna e freie a volta com a outra por quatro segundos.',
+                ],
+            },
+        },
+        {
+            id: 'band-leg-extension',
+            name: [
+                'Band leg extension',
+                'Extensión de cuádriceps con banda',
+                'Extensão de joelho com elástico',
+            ],
+            aka: [
+                'Resistance band knee extension',
+                'Extensión de rodilla con goma',
+                'Extensora com elástico',
+            ],
+            equipment: ['band', 'bench'],
+            side: 'one',
+            defaults: HIGH_REPS,
+            steps: {
+                setup: [
+                    'Sit on a bench with a band anchored behind you and looped around one ankle.',
+                    'Siéntate en un banco con una banda anclada detrás de ti y pasada por un tobillo.',
+                    'Sente-se em um banco com um elástico preso atrás de você e passado em um tornozelo.',
+                ],
+                lift: STRAIGHTEN_THAT_KNEE,
+            },
+            mistake: BAND_SNAPS_BACK,
+        },
+        {
+            id: 'dumbbell-leg-extension',
+            name: [
+                'Dumbbell leg extension',
+                'Extensión de cuádriceps con mancuerna',
+                'Extensão de joelhos com halter',
+            ],
+            equipment: ['dumbbell', 'bench'],
+            commonness: 4,
+            steps: {
+                setup: [
+                    'Sit on the end of a bench and clamp a dumbbell between your feet.',
+                    'Siéntate en el extremo de un banco y sujeta una mancuerna entre los pies.',
+                    'Sente-se na ponta de um banco e prenda um halter entre os pés.',
+                ],
+            },
+        },
+        {
+            id: 'cable-leg-extension',
+            name: [
+                'Cable leg extension',
+                'Extensión de cuádriceps en polea',
+                'Extensão de joelho na polia',
+            ],
+            equipment: ['cable'],
+            commonness: 4,
+            position: 'standing',
+            side: 'one',
+            steps: {
+                setup: [
+                    'Face away from a low pulley with a cuff on one ankle, and lift that knee in front of you.',
+                    'De espaldas a una polea baja y con la tobillera puesta, levanta esa rodilla al frente.',
+                    'De costas para a polia baixa e com a tornozeleira presa, eleve esse joelho à frente.',
+                ],
+                lift: STRAIGHTEN_THAT_KNEE,
+            },
+        },
+        {
+            id: 'seated-knee-extension',
+            name: [
+                'Seated knee extension',
+                'Extensión de rodilla en silla',
+                'Extensão de joelho na cadeira',
+            ],
+            aka: [
+                'Long arc quad; Chair leg extension',
+                'Extensión de rodilla sentado',
+                'Extensão de joelho sentado',
+            ],
+            equipment: ['bodyweight'],
+            strains: [],
+            side: 'one',
+            defaults: HIGH_REPS,
+            steps: {
+                setup: [
+                    'Sit tall on a chair with your thighs supported.',
+                    'Siéntate en una silla con la espalda recta y los muslos apoyados.',
+                    'Sente-se em uma cadeira com a coluna reta e as coxas apoiadas.',
+                ],
+                lift: STRAIGHTEN_ONE_KNEE,
+            },
+        },
+        {
+            id: 'terminal-knee-extension',
+            name: [
+                'Terminal knee extension',
+                'Extensión terminal de rodilla con banda',
+                'Extensão terminal de joelho com elástico',
+            ],
+            aka: ['TKE; Band TKE', 'TKE', 'TKE'],
+            equipment: ['band'],
+            strains: [],
+            position: 'standing',
+            side: 'one',
+            defaults: HIGH_REPS,
+            steps: {
+                setup: [
+                    'Face the anchor with a tight band behind one slightly bent knee.',
+                    'Ponte frente al anclaje con una banda tensa detrás de una rodilla algo flexionada.',
+                    'Fique de frente para o ponto fixo com um elástico tensionado atrás de um joelho semiflexionado.',
+                ],
+                lift: [
+                    'Press the heel down and straighten the knee against the band.',
+                    'Apoya el talón con fuerza y extiende la rodilla contra la banda.',
+                    'Pressione o calcanhar no chão e estenda o joelho contra o elástico.',
+                ],
+            },
+            cue: HIPS_STILL,
+            mistake: BAND_SNAPS_BACK,
         },
     ],
 });

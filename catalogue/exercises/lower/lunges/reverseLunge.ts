@@ -1,5 +1,32 @@
 import { defineFamily } from '../../family';
-import { ALTERNATING } from '../doses';
+import { ALTERNATING, PER_SIDE } from '../doses';
+import {
+    BAR_ON_BACK,
+    DUMBBELLS_AT_SIDES,
+    DUMBBELL_OVERHEAD,
+    FRONT_RACK,
+    HANDS_ON_HIPS,
+    HOLD_STRAPS,
+    KETTLEBELLS_RACKED,
+    KETTLEBELL_GOBLET,
+    LANDMINE_AT_CHEST,
+    SANDBAG_ON_BACK,
+    SMITH_ON_BACK,
+    ZERCHER,
+} from '../phrases/holds';
+import {
+    FOOT_ON_SLIDER,
+    LOWER_BACK_KNEE,
+    SLIDE_BACK_IN,
+    WEIGHT_ON_FRONT_LEG,
+    WEIGHT_ON_SLIDER,
+} from '../phrases/lunges';
+import {
+    FRONT_FOOT_UP,
+    HAULING_WITH_ARMS,
+    REACH_FOR_CEILING,
+    RUSHING_BALANCE,
+} from '../phrases/squats';
 
 export const reverseLunge = defineFamily({
     id: 'reverse-lunge',
@@ -15,32 +42,20 @@ export const reverseLunge = defineFamily({
     measure: 'reps',
     defaults: ALTERNATING,
     steps: {
-        hold: [
-            'Stand tall with your hands on your hips.',
-            'Ponte de pie con las manos en la cintura.',
-            'Fique em pé com as mãos na cintura.',
-        ],
+        hold: HANDS_ON_HIPS,
         step: [
             'Take a long step back and land on the ball of that foot.',
             'Da un paso largo hacia atrás y apoya la punta de ese pie.',
             'Dê um passo largo para trás e apoie a ponta desse pé.',
         ],
-        lower: [
-            'Bend both knees until the back one almost touches the floor.',
-            'Flexiona ambas rodillas hasta que la de atrás casi toque el suelo.',
-            'Flexione os dois joelhos até o de trás quase tocar o chão.',
-        ],
+        lower: LOWER_BACK_KNEE,
         rise: [
             'Push through the front foot to stand, then change legs.',
             'Empuja con el pie delantero para subir y cambia de pierna.',
             'Empurre com o pé da frente para subir e troque de perna.',
         ],
     },
-    cue: [
-        'Keep your weight on the front leg.',
-        'Mantén el peso en la pierna delantera.',
-        'Mantenha o peso na perna da frente.',
-    ],
+    cue: WEIGHT_ON_FRONT_LEG,
     mistake: [
         'Stepping straight behind the front foot and losing balance.',
         'Poner un pie justo detrás del otro y perder el equilibrio.',
@@ -57,6 +72,233 @@ export const reverseLunge = defineFamily({
             ],
             equipment: ['bodyweight'],
             commonness: 1,
+        },
+        {
+            id: 'dumbbell-reverse-lunge',
+            name: [
+                'Dumbbell reverse lunge',
+                'Zancada hacia atrás con mancuernas',
+                'Afundo reverso com halteres',
+            ],
+            aka: [
+                'Dumbbell rear lunge',
+                'Zancada inversa con mancuernas; Estocada atrás con mancuernas',
+                'Recuo com halteres',
+            ],
+            equipment: ['dumbbell'],
+            commonness: 2,
+            steps: { hold: DUMBBELLS_AT_SIDES },
+        },
+        {
+            id: 'barbell-reverse-lunge',
+            name: [
+                'Barbell reverse lunge',
+                'Zancada hacia atrás con barra',
+                'Afundo reverso com barra',
+            ],
+            aka: [
+                'Barbell rear lunge',
+                'Zancada inversa con barra; Estocada atrás con barra',
+                'Recuo com barra',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 2,
+            strains: ['knee', 'lowerBack'],
+            level: 'intermediate',
+            steps: { hold: BAR_ON_BACK },
+        },
+        {
+            id: 'goblet-reverse-lunge',
+            name: ['Goblet reverse lunge', 'Zancada goblet hacia atrás', 'Afundo reverso goblet'],
+            aka: [
+                'Kettlebell reverse lunge',
+                'Zancada inversa con pesa rusa',
+                'Recuo com kettlebell',
+            ],
+            equipment: ['kettlebell'],
+            steps: { hold: KETTLEBELL_GOBLET },
+        },
+        {
+            id: 'kettlebell-front-rack-reverse-lunge',
+            name: [
+                'Kettlebell front rack reverse lunge',
+                'Zancada hacia atrás con pesas rusas en rack',
+                'Afundo reverso com kettlebells em rack',
+            ],
+            equipment: ['kettlebell'],
+            secondaryMuscles: ['hamstrings', 'upperBack', 'abs'],
+            level: 'intermediate',
+            steps: { hold: KETTLEBELLS_RACKED },
+        },
+        {
+            id: 'barbell-front-rack-reverse-lunge',
+            name: [
+                'Barbell front rack reverse lunge',
+                'Zancada hacia atrás con barra frontal',
+                'Afundo reverso com barra frontal',
+            ],
+            equipment: ['barbell', 'rack'],
+            secondaryMuscles: ['hamstrings', 'upperBack', 'abs'],
+            strains: ['knee', 'lowerBack', 'wrist'],
+            level: 'intermediate',
+            steps: { hold: FRONT_RACK },
+        },
+        {
+            id: 'zercher-reverse-lunge',
+            name: [
+                'Zercher reverse lunge',
+                'Zancada Zercher hacia atrás',
+                'Afundo reverso Zercher',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 4,
+            secondaryMuscles: ['upperBack', 'abs', 'biceps'],
+            strains: ['knee', 'lowerBack', 'elbow'],
+            level: 'advanced',
+            steps: { hold: ZERCHER },
+        },
+        {
+            id: 'smith-machine-reverse-lunge',
+            name: [
+                'Smith machine reverse lunge',
+                'Zancada hacia atrás en máquina Smith',
+                'Afundo reverso no Smith',
+            ],
+            aka: ['Smith machine lunge', 'Zancada en multipower', 'Recuo no Smith'],
+            equipment: ['smith'],
+            strains: ['knee', 'lowerBack'],
+            steps: { hold: SMITH_ON_BACK },
+        },
+        {
+            id: 'deficit-reverse-lunge',
+            name: [
+                'Deficit reverse lunge',
+                'Zancada hacia atrás desde step',
+                'Afundo reverso no step',
+            ],
+            aka: [
+                'Elevated reverse lunge; Elevated back lunge',
+                'Zancada inversa con déficit',
+                'Recuo no step; Afundo reverso com déficit',
+            ],
+            equipment: ['dumbbell', 'box'],
+            muscleGroup: 'glutes',
+            mainMuscles: ['glutes', 'quads'],
+            strains: ['knee', 'hip'],
+            level: 'intermediate',
+            steps: {
+                hold: [
+                    'Stand on a low step with a dumbbell in each hand.',
+                    'Súbete a un step bajo con una mancuerna en cada mano.',
+                    'Suba em um step baixo com um halter em cada mão.',
+                ],
+            },
+        },
+        {
+            id: 'landmine-reverse-lunge',
+            name: [
+                'Landmine reverse lunge',
+                'Zancada hacia atrás con landmine',
+                'Afundo reverso no landmine',
+            ],
+            equipment: ['landmine', 'barbell'],
+            steps: { hold: LANDMINE_AT_CHEST },
+        },
+        {
+            id: 'sandbag-reverse-lunge',
+            name: [
+                'Sandbag reverse lunge',
+                'Zancada hacia atrás con saco',
+                'Afundo reverso com sandbag',
+            ],
+            equipment: ['sandbag'],
+            strains: ['knee', 'lowerBack'],
+            level: 'intermediate',
+            steps: { hold: SANDBAG_ON_BACK },
+        },
+        {
+            id: 'suspension-reverse-lunge',
+            name: [
+                'Suspension reverse lunge',
+                'Zancada hacia atrás en suspensión',
+                'Afundo reverso na fita de suspensão',
+            ],
+            aka: [
+                'TRX reverse lunge; Assisted lunge',
+                'Zancada asistida en TRX',
+                'Afundo assistido no TRX',
+            ],
+            equipment: ['suspension'],
+            steps: { hold: HOLD_STRAPS },
+            mistake: HAULING_WITH_ARMS,
+        },
+        {
+            id: 'single-arm-overhead-reverse-lunge',
+            name: [
+                'Single-arm overhead reverse lunge',
+                'Zancada hacia atrás con mancuerna sobre la cabeza',
+                'Afundo reverso com halter acima da cabeça',
+            ],
+            aka: [
+                'Dumbbell overhead lunge',
+                'Zancada overhead con mancuerna',
+                'Afundo overhead com halter',
+            ],
+            equipment: ['dumbbell'],
+            commonness: 4,
+            secondaryMuscles: ['frontDelts', 'traps', 'obliques'],
+            strains: ['knee', 'shoulder'],
+            level: 'intermediate',
+            side: 'one',
+            defaults: PER_SIDE,
+            steps: { hold: DUMBBELL_OVERHEAD, rise: FRONT_FOOT_UP },
+            cue: REACH_FOR_CEILING,
+        },
+        {
+            id: 'slider-reverse-lunge',
+            name: [
+                'Slider reverse lunge',
+                'Zancada hacia atrás con deslizador',
+                'Afundo reverso com disco deslizante',
+            ],
+            equipment: ['sliders'],
+            side: 'one',
+            defaults: PER_SIDE,
+            steps: {
+                hold: FOOT_ON_SLIDER,
+                step: [
+                    'Slide that foot straight back.',
+                    'Desliza ese pie hacia atrás en línea recta.',
+                    'Deslize esse pé para trás em linha reta.',
+                ],
+                rise: SLIDE_BACK_IN,
+            },
+            mistake: WEIGHT_ON_SLIDER,
+        },
+        {
+            id: 'reverse-lunge-to-knee-drive',
+            name: [
+                'Reverse lunge to knee drive',
+                'Zancada hacia atrás con rodilla al frente',
+                'Afundo reverso com elevação de joelho',
+            ],
+            aka: [
+                'Reverse lunge with knee raise',
+                'Zancada con elevación de rodilla',
+                'Recuo com joelhada',
+            ],
+            equipment: ['bodyweight'],
+            secondaryMuscles: ['hipFlexors', 'hamstrings', 'calves'],
+            side: 'one',
+            defaults: PER_SIDE,
+            steps: {
+                rise: [
+                    'Stand on the front leg and drive the back knee up to hip height.',
+                    'Sube sobre la pierna delantera y lleva la otra rodilla a la altura de la cadera.',
+                    'Suba sobre a perna da frente e leve o outro joelho à altura do quadril.',
+                ],
+            },
+            mistake: RUSHING_BALANCE,
         },
     ],
 });

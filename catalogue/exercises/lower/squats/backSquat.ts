@@ -1,7 +1,30 @@
 import { defineFamily } from '../../family';
-import { COMPOUND, STRENGTH } from '../doses';
-import { SQUAT_DOWN } from '../phrases/squats';
-import { SHOULDER_WIDTH } from '../phrases/stances';
+import { COMPOUND, MODERATE, STRENGTH } from '../doses';
+import { HIPS_FORWARD } from '../phrases/hinges';
+import { BAR_ON_BACK, SAFETY_BAR } from '../phrases/holds';
+import {
+    BOUNCING_AT_BOTTOM,
+    BRACE,
+    CHEST_TALL,
+    DRIVE_UP,
+    HAULING_WITH_ARMS,
+    HEELS_LIFT,
+    KNEES_CAVE,
+    LEANING_BACK_AT_TOP,
+    PLOPPING_DOWN,
+    RELAXING_AT_BOTTOM,
+    SIT_TO_BOX,
+    SQUAT_DOWN,
+    SQUAT_HALFWAY,
+    SQUEEZE_GLUTES,
+} from '../phrases/squats';
+import {
+    BEFORE_BOX,
+    HEELS_RAISED,
+    NARROW_STANCE,
+    SHOULDER_WIDTH,
+    WIDE_STANCE,
+} from '../phrases/stances';
 
 export const backSquat = defineFamily({
     id: 'back-squat',
@@ -16,34 +39,18 @@ export const backSquat = defineFamily({
     defaults: STRENGTH,
     steps: {
         setup: null,
-        hold: [
-            'Take the bar from the rack on your upper back and step clear.',
-            'Saca la barra del soporte sobre la parte alta de la espalda y sepárate un paso.',
-            'Tire a barra do suporte apoiada no trapézio e afaste-se um passo.',
-        ],
+        hold: BAR_ON_BACK,
         stance: SHOULDER_WIDTH,
-        brace: [
-            'Take a deep breath and brace your trunk.',
-            'Toma aire y aprieta el abdomen.',
-            'Puxe o ar e contraia o abdômen.',
-        ],
+        brace: BRACE,
         lower: SQUAT_DOWN,
-        rise: [
-            'Drive back up, raising your hips and chest together.',
-            'Sube con fuerza, elevando la cadera y el pecho a la vez.',
-            'Suba com força, elevando o quadril e o peito juntos.',
-        ],
+        rise: DRIVE_UP,
     },
     cue: [
         'Keep the bar over the middle of your feet.',
         'Mantén la barra sobre la mitad del pie.',
         'Mantenha a barra na linha do meio dos pés.',
     ],
-    mistake: [
-        'Letting the knees cave in on the way up.',
-        'Dejar que las rodillas se vayan hacia dentro al subir.',
-        'Deixar os joelhos caírem para dentro na subida.',
-    ],
+    mistake: KNEES_CAVE,
     variants: [
         {
             id: 'barbell-back-squat',
@@ -56,6 +63,218 @@ export const backSquat = defineFamily({
             equipment: ['barbell', 'rack'],
             commonness: 1,
             defaults: COMPOUND,
+        },
+        {
+            id: 'low-bar-squat',
+            name: ['Low-bar squat', 'Sentadilla con barra baja', 'Agachamento com barra baixa'],
+            aka: [
+                'Low-bar back squat; Powerlifting squat',
+                'Sentadilla low bar',
+                'Agachamento low bar',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 2,
+            steps: {
+                hold: [
+                    'Take the bar from the rack low across your rear shoulders and lean slightly forward.',
+                    'Saca la barra del soporte apoyada sobre los deltoides posteriores e inclínate un poco.',
+                    'Tire a barra do suporte apoiada nos deltoides posteriores e incline-se um pouco.',
+                ],
+                lower: [
+                    'Sit your hips well back until they drop just below your knees.',
+                    'Lleva la cadera bien atrás hasta que baje un poco más que las rodillas.',
+                    'Leve o quadril bem para trás até passar um pouco da linha dos joelhos.',
+                ],
+            },
+        },
+        {
+            id: 'barbell-pause-squat',
+            name: ['Barbell pause squat', 'Sentadilla con pausa', 'Agachamento com pausa'],
+            aka: ['Paused squat', 'Sentadilla pausada con barra', 'Agachamento pausado com barra'],
+            equipment: ['barbell', 'rack'],
+            steps: {
+                rise: [
+                    'Stay tight and still for two seconds, then drive up.',
+                    'Aguanta dos segundos abajo sin perder la tensión y sube con fuerza.',
+                    'Segure dois segundos embaixo sem perder a tensão e suba com força.',
+                ],
+            },
+            mistake: RELAXING_AT_BOTTOM,
+        },
+        {
+            id: 'barbell-box-squat',
+            name: [
+                'Barbell box squat',
+                'Sentadilla al cajón con barra',
+                'Agachamento na caixa com barra',
+            ],
+            aka: [
+                'Box squat; Barbell squat to bench',
+                'Sentadilla al banco con barra; Box squat',
+                'Agachamento no banco com barra; Box squat',
+            ],
+            equipment: ['barbell', 'rack', 'box'],
+            commonness: 2,
+            steps: { stance: BEFORE_BOX, lower: SIT_TO_BOX },
+            mistake: PLOPPING_DOWN,
+        },
+        {
+            id: 'barbell-sumo-squat',
+            name: ['Barbell sumo squat', 'Sentadilla sumo con barra', 'Agachamento sumô com barra'],
+            aka: [
+                'Wide-stance barbell squat',
+                'Sentadilla abierta con barra',
+                'Agachamento aberto com barra',
+            ],
+            equipment: ['barbell', 'rack'],
+            mainMuscles: ['quads', 'glutes', 'adductors'],
+            secondaryMuscles: ['hamstrings', 'lowerBack'],
+            stance: 'wide',
+            steps: { stance: WIDE_STANCE },
+        },
+        {
+            id: 'barbell-narrow-stance-squat',
+            name: [
+                'Barbell narrow-stance squat',
+                'Sentadilla cerrada con barra',
+                'Agachamento fechado com barra',
+            ],
+            aka: [
+                'Close-stance barbell squat',
+                'Sentadilla con barra y pies juntos',
+                'Agachamento com barra e pés juntos',
+            ],
+            equipment: ['barbell', 'rack'],
+            stance: 'narrow',
+            steps: { stance: NARROW_STANCE },
+            mistake: HEELS_LIFT,
+        },
+        {
+            id: 'barbell-heels-elevated-squat',
+            name: [
+                'Barbell heels-elevated squat',
+                'Sentadilla con barra y talones elevados',
+                'Agachamento com barra e calcanhares elevados',
+            ],
+            aka: [
+                'Barbell cyclist squat; Platz squat',
+                'Sentadilla ciclista con barra',
+                'Agachamento ciclista com barra',
+            ],
+            equipment: ['barbell', 'rack', 'other'],
+            mainMuscles: ['quads'],
+            secondaryMuscles: ['glutes', 'adductors', 'lowerBack'],
+            stance: 'narrow',
+            steps: { stance: HEELS_RAISED },
+            mistake: BOUNCING_AT_BOTTOM,
+        },
+        {
+            id: 'barbell-half-squat',
+            name: [
+                'Barbell half squat',
+                'Media sentadilla con barra',
+                'Meio agachamento com barra',
+            ],
+            aka: [
+                'Barbell partial squat',
+                'Sentadilla parcial con barra',
+                'Agachamento parcial com barra',
+            ],
+            equipment: ['barbell', 'rack'],
+            steps: { lower: SQUAT_HALFWAY },
+        },
+        {
+            id: 'barbell-quarter-squat',
+            name: [
+                'Barbell quarter squat',
+                'Cuarto de sentadilla con barra',
+                'Um quarto de agachamento com barra',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 4,
+            steps: {
+                lower: [
+                    'Dip only as far as you would before a jump.',
+                    'Baja solo lo que bajarías antes de un salto.',
+                    'Desça só o que desceria antes de um salto.',
+                ],
+            },
+        },
+        {
+            id: 'safety-bar-squat',
+            name: [
+                'Safety bar squat',
+                'Sentadilla con barra de seguridad',
+                'Agachamento com barra safety',
+            ],
+            aka: [
+                'SSB squat; Safety squat bar squat',
+                'Sentadilla con safety bar',
+                'Agachamento com safety bar',
+            ],
+            equipment: ['barbell', 'rack'],
+            secondaryMuscles: ['adductors', 'upperBack', 'lowerBack', 'abs'],
+            grip: 'neutral',
+            steps: { hold: SAFETY_BAR },
+            cue: CHEST_TALL,
+        },
+        {
+            id: 'hatfield-squat',
+            name: ['Hatfield squat', 'Sentadilla Hatfield', 'Agachamento Hatfield'],
+            aka: [
+                'Hand-supported safety bar squat',
+                'Sentadilla con safety bar y apoyo de manos',
+                'Agachamento com safety bar e apoio das mãos',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 4,
+            level: 'advanced',
+            steps: {
+                hold: [
+                    'Balance a safety bar on your shoulders and rest your hands on the rack in front of you.',
+                    'Equilibra una barra de seguridad sobre los hombros y apoya las manos en el soporte, delante de ti.',
+                    'Equilibre uma barra safety nos ombros e apoie as mãos no suporte à sua frente.',
+                ],
+            },
+            cue: CHEST_TALL,
+            mistake: HAULING_WITH_ARMS,
+        },
+        {
+            id: 'barbell-kneeling-squat',
+            name: [
+                'Barbell kneeling squat',
+                'Sentadilla de rodillas con barra',
+                'Agachamento ajoelhado com barra',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 4,
+            pattern: 'hipExtension',
+            muscleGroup: 'glutes',
+            mainMuscles: ['glutes'],
+            secondaryMuscles: ['quads', 'hamstrings', 'lowerBack'],
+            position: 'kneeling',
+            defaults: MODERATE,
+            steps: {
+                setup: [
+                    'Kneel on a mat inside the rack, knees shoulder-width apart.',
+                    'Arrodíllate en una colchoneta dentro de la jaula, con las rodillas al ancho de los hombros.',
+                    'Ajoelhe-se em um colchonete dentro da gaiola, com os joelhos na largura dos ombros.',
+                ],
+                hold: [
+                    'Lift the bar off low hooks with your upper back.',
+                    'Saca la barra de unos ganchos bajos con la parte alta de la espalda.',
+                    'Tire a barra de ganchos baixos apoiada no trapézio.',
+                ],
+                stance: null,
+                lower: [
+                    'Sit back until your glutes touch your calves.',
+                    'Lleva la cadera atrás hasta que los glúteos toquen las pantorrillas.',
+                    'Leve o quadril para trás até os glúteos tocarem as panturrilhas.',
+                ],
+                rise: HIPS_FORWARD,
+            },
+            cue: SQUEEZE_GLUTES,
+            mistake: LEANING_BACK_AT_TOP,
         },
     ],
 });

@@ -1,7 +1,41 @@
+import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { BALLISTIC, HIGH_REPS } from '../doses';
+import {
+    BALL_AT_CHEST,
+    BAND_AT_SHOULDERS,
+    DUMBBELLS_RACKED,
+    DUMBBELL_RACKED,
+    KETTLEBELLS_RACKED,
+    KETTLEBELL_RACKED,
+    LANDMINE_AT_CHEST,
+} from '../phrases/holds';
 import { SIT_BETWEEN_HEELS } from '../phrases/squats';
 import { SHOULDER_WIDTH } from '../phrases/stances';
+import {
+    BAR_ON_SHOULDERS,
+    LANDMINE_AT_SHOULDER,
+    LEGS_THEN_ARMS,
+    PRESSING_EARLY,
+} from '../phrases/weightlifting';
+
+const BACK_TO_ONE_SHOULDER: Translated = [
+    'Lower the weight to your shoulder and flow into the next squat.',
+    'Baja el peso al hombro y enlaza con la siguiente sentadilla.',
+    'Desça o peso até o ombro e emende no próximo agachamento.',
+];
+
+const PRESS_LANDMINE_AWAY: Translated = [
+    'Stand up fast and press the bar up and forward.',
+    'Sube rápido y empuja la barra arriba y al frente.',
+    'Suba rápido e empurre a barra para cima e para a frente.',
+];
+
+const BACK_TO_CHEST: Translated = [
+    'Lower your hands to your chest and flow into the next squat.',
+    'Baja las manos al pecho y enlaza con la siguiente sentadilla.',
+    'Desça as mãos até o peito e emende no próximo agachamento.',
+];
 
 export const thruster = defineFamily({
     id: 'thruster',
@@ -15,11 +49,7 @@ export const thruster = defineFamily({
     measure: 'reps',
     defaults: BALLISTIC,
     steps: {
-        hold: [
-            'Rest the bar on the front of your shoulders with a full grip, elbows just ahead of it.',
-            'Apoya la barra delante de los hombros, con las manos cerradas y los codos algo adelantados.',
-            'Apoie a barra na frente dos ombros, com as mãos fechadas e os cotovelos um pouco à frente.',
-        ],
+        hold: BAR_ON_SHOULDERS,
         stance: SHOULDER_WIDTH,
         lower: SIT_BETWEEN_HEELS,
         drive: [
@@ -33,16 +63,8 @@ export const thruster = defineFamily({
             'Desça as mãos até os ombros e emende no próximo agachamento.',
         ],
     },
-    cue: [
-        'Legs first, then arms.',
-        'Primero las piernas, luego los brazos.',
-        'Primeiro as pernas, depois os braços.',
-    ],
-    mistake: [
-        'Pressing before the hips have opened.',
-        'Empujar con los brazos antes de extender la cadera.',
-        'Empurrar com os braços antes de estender o quadril.',
-    ],
+    cue: LEGS_THEN_ARMS,
+    mistake: PRESSING_EARLY,
     variants: [
         {
             id: 'barbell-thruster',
@@ -69,11 +91,7 @@ export const thruster = defineFamily({
             level: 'beginner',
             defaults: HIGH_REPS,
             steps: {
-                hold: [
-                    'Hold a medicine ball at your chest, elbows under it.',
-                    'Sostén un balón medicinal frente al pecho, con los codos debajo.',
-                    'Segure uma medicine ball na altura do peito, com os cotovelos por baixo.',
-                ],
+                hold: BALL_AT_CHEST,
                 stance: [
                     "Face the wall an arm's length away, feet shoulder-width apart.",
                     'Ponte frente a la pared, a un brazo de distancia y con los pies al ancho de los hombros.',
@@ -95,6 +113,108 @@ export const thruster = defineFamily({
                     'Receba-a no alto e já desça para o próximo agachamento.',
                 ],
             },
+        },
+        {
+            id: 'dumbbell-thruster',
+            name: ['Dumbbell thruster', 'Thruster con mancuernas', 'Thruster com halteres'],
+            aka: [
+                'Dumbbell squat to press',
+                'Sentadilla con press con mancuernas',
+                'Agachamento com desenvolvimento com halteres',
+            ],
+            equipment: ['dumbbell'],
+            commonness: 2,
+            level: 'beginner',
+            steps: { hold: DUMBBELLS_RACKED },
+        },
+        {
+            id: 'single-arm-dumbbell-thruster',
+            name: [
+                'Single-arm dumbbell thruster',
+                'Thruster con una mancuerna',
+                'Thruster unilateral com halter',
+            ],
+            equipment: ['dumbbell'],
+            secondaryMuscles: ['triceps', 'obliques'],
+            side: 'one',
+            steps: { hold: DUMBBELL_RACKED, finish: BACK_TO_ONE_SHOULDER },
+        },
+        {
+            id: 'kettlebell-thruster',
+            name: ['Kettlebell thruster', 'Thruster con pesas rusas', 'Thruster com kettlebells'],
+            aka: [
+                'Double kettlebell thruster',
+                'Thruster con dos kettlebells',
+                'Thruster duplo com kettlebell',
+            ],
+            equipment: ['kettlebell'],
+            steps: { hold: KETTLEBELLS_RACKED },
+        },
+        {
+            id: 'single-arm-kettlebell-thruster',
+            name: [
+                'Single-arm kettlebell thruster',
+                'Thruster con una pesa rusa',
+                'Thruster unilateral com kettlebell',
+            ],
+            equipment: ['kettlebell'],
+            secondaryMuscles: ['triceps', 'obliques'],
+            side: 'one',
+            steps: { hold: KETTLEBELL_RACKED, finish: BACK_TO_ONE_SHOULDER },
+        },
+        {
+            id: 'landmine-thruster',
+            name: ['Landmine thruster', 'Thruster con landmine', 'Thruster no landmine'],
+            aka: [
+                'Landmine squat to press; Landmine linear jammer',
+                'Sentadilla con press en landmine',
+                'Agachamento com desenvolvimento no landmine',
+            ],
+            equipment: ['landmine', 'barbell'],
+            level: 'beginner',
+            steps: { hold: LANDMINE_AT_CHEST, drive: PRESS_LANDMINE_AWAY, finish: BACK_TO_CHEST },
+        },
+        {
+            id: 'single-arm-landmine-thruster',
+            name: [
+                'Single-arm landmine thruster',
+                'Thruster con landmine a una mano',
+                'Thruster unilateral no landmine',
+            ],
+            equipment: ['landmine', 'barbell'],
+            commonness: 4,
+            secondaryMuscles: ['triceps', 'obliques'],
+            side: 'one',
+            steps: {
+                hold: LANDMINE_AT_SHOULDER,
+                drive: PRESS_LANDMINE_AWAY,
+                finish: BACK_TO_ONE_SHOULDER,
+            },
+        },
+        {
+            id: 'band-thruster',
+            name: ['Band thruster', 'Thruster con banda', 'Thruster com elástico'],
+            aka: [
+                'Band squat to press',
+                'Sentadilla con press con banda',
+                'Agachamento com desenvolvimento com elástico',
+            ],
+            equipment: ['band'],
+            level: 'beginner',
+            defaults: HIGH_REPS,
+            steps: { hold: BAND_AT_SHOULDERS },
+        },
+        {
+            id: 'medicine-ball-thruster',
+            name: [
+                'Medicine ball thruster',
+                'Thruster con balón medicinal',
+                'Thruster com medicine ball',
+            ],
+            equipment: ['medicineBall'],
+            level: 'beginner',
+            defaults: HIGH_REPS,
+            steps: { hold: BALL_AT_CHEST, finish: BACK_TO_CHEST },
         },
     ],
 });

@@ -1,0 +1,31 @@
+import type { Translated } from '@src/core/language';
+
+export const HIPS_DO_THE_WORK: Translated = [
+    'The hips do the work and the arms only guide.',
+    'La cadera hace el trabajo y los brazos solo guían.',
+    'O quadril faz a força e os braços só guiam.',
+];
+
+export const BELLS_FALL: Translated = [
+    'Let them fall between your legs into the next rep.',
+    'Déjalas caer entre las piernas para enlazar la siguiente repetición.',
+    'Deixe-os cair entre as pernas para emendar a próxima repetição.',
+];
+
+export const BELL_FALLS: Translated = [
+    'Let it fall between your legs into the next rep.',
+    'Déjala caer entre las piernas para enlazar la siguiente repetición.',
+    'Deixe-o cair entre as pernas para emendar a próxima repetição.',
+];
+
+export const CRUSH_HANDLE: Translated = [
+    'Crush the handle.',
+    'Aprieta el asa con fuerza.',
+    'Aperte a alça com força.',
+];
+
+export const ARM_VERTICAL: Translated = [
+    'Keep the raised arm vertical.',
+    'Mantén vertical el brazo elevado.',
+    'Mantenha o braço elevado na vertical.',
+];

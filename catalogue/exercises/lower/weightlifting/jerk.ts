@@ -1,0 +1,227 @@
+import { defineFamily } from '../../family';
+import { COMPOUND, POWER, WEIGHTLIFTING } from '../doses';
+import {
+    BAR_ON_BACK,
+    DUMBBELLS_RACKED,
+    FRONT_RACK,
+    KETTLEBELLS_RACKED,
+    KETTLEBELL_RACKED,
+} from '../phrases/holds';
+import {
+    BAR_ON_SHOULDERS,
+    DIP,
+    DIPPING_FORWARD,
+    LEG_DRIVE,
+    PUNCH_UNDER,
+    RECOVER_FROM_SPLIT,
+    SOFT_ELBOWS,
+    SPLIT_OVERHEAD,
+    STRAIGHT_DOWN_STRAIGHT_UP,
+} from '../phrases/weightlifting';
+
+export const jerk = defineFamily({
+    id: 'jerk',
+    pattern: 'olympic',
+    muscleGroup: 'shoulders',
+    mainMuscles: ['frontDelts', 'triceps', 'quads'],
+    secondaryMuscles: ['sideDelts', 'glutes', 'traps', 'abs'],
+    strains: ['shoulder', 'wrist', 'lowerBack', 'knee'],
+    level: 'advanced',
+    position: 'standing',
+    measure: 'reps',
+    defaults: WEIGHTLIFTING,
+    steps: {
+        hold: BAR_ON_SHOULDERS,
+        dip: DIP,
+        drive: LEG_DRIVE,
+        receive: [
+            'Dip again and catch it overhead on locked arms.',
+            'Vuelve a flexionar las rodillas y recíbelo arriba con los codos bloqueados.',
+            'Flexione os joelhos de novo e receba-o no alto com os cotovelos estendidos.',
+        ],
+        finish: [
+            'Stand tall, then lower it to your shoulders.',
+            'Ponte de pie y bájalo a los hombros.',
+            'Fique em pé e desça-o até os ombros.',
+        ],
+    },
+    cue: PUNCH_UNDER,
+    mistake: SOFT_ELBOWS,
+    variants: [
+        {
+            id: 'push-jerk',
+            name: ['Push jerk', 'Push jerk', 'Push jerk'],
+            aka: [
+                'Power jerk; Barbell push jerk; Shoulder to overhead',
+                'Envión de potencia; Power jerk',
+                'Power jerk; Arremesso sem tesoura',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 2,
+        },
+        {
+            id: 'split-jerk',
+            name: ['Split jerk', 'Jerk en tijera', 'Split jerk'],
+            aka: [
+                'Jerk; Barbell split jerk',
+                'Split jerk; Envión en tijera; Segundo tiempo',
+                'Jerk em tesoura; Segundo tempo do arremesso',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 2,
+            stance: 'split',
+            steps: { receive: SPLIT_OVERHEAD, finish: RECOVER_FROM_SPLIT },
+        },
+        {
+            id: 'squat-jerk',
+            name: ['Squat jerk', 'Jerk en sentadilla', 'Squat jerk'],
+            equipment: ['barbell', 'rack'],
+            commonness: 4,
+            steps: {
+                receive: [
+                    'Drop into a full squat and catch it overhead on locked arms.',
+                    'Cae en sentadilla profunda y recíbelo arriba con los codos bloqueados.',
+                    'Caia em agachamento completo e receba-o no alto com os cotovelos estendidos.',
+                ],
+            },
+        },
+        {
+            id: 'behind-the-neck-split-jerk',
+            name: [
+                'Behind-the-neck split jerk',
+                'Jerk en tijera tras nuca',
+                'Split jerk por trás da nuca',
+            ],
+            equipment: ['barbell', 'rack'],
+            commonness: 4,
+            strains: ['shoulder', 'wrist', 'neck', 'lowerBack', 'knee'],
+            stance: 'split',
+            steps: { hold: BAR_ON_BACK, receive: SPLIT_OVERHEAD, finish: RECOVER_FROM_SPLIT },
+        },
+        {
+            id: 'jerk-balance',
+            name: ['Jerk balance', 'Jerk balance', 'Jerk balance'],
+            equipment: ['barbell', 'rack'],
+            commonness: 4,
+            stance: 'split',
+            steps: {
+                dip: [
+                    'Stand in a short lunge and dip straight down.',
+                    'Colócate en una tijera corta y flexiona un poco en vertical.',
+                    'Fique em uma tesoura curta e flexione um pouco na vertical.',
+                ],
+                receive: [
+                    'Step the front foot further forward as you lock the bar overhead.',
+                    'Adelanta más el pie delantero mientras bloqueas la barra arriba.',
+                    'Avance mais o pé da frente enquanto trava a barra no alto.',
+                ],
+                finish: RECOVER_FROM_SPLIT,
+            },
+        },
+        {
+            id: 'jerk-dip',
+            name: ['Jerk dip', 'Dip de jerk', 'Dip de jerk'],
+            aka: ['Jerk dip squat', 'Semiflexión de envión', 'Flexão de arremesso'],
+            equipment: ['barbell', 'rack'],
+            commonness: 4,
+            muscleGroup: 'quads',
+            mainMuscles: ['quads'],
+            secondaryMuscles: ['glutes', 'upperBack', 'abs'],
+            level: 'intermediate',
+            defaults: POWER,
+            steps: {
+                hold: FRONT_RACK,
+                drive: [
+                    'Straighten your legs again without letting the bar leave your shoulders.',
+                    'Vuelve a estirar las piernas sin que la barra se despegue de los hombros.',
+                    'Estenda as pernas de novo sem deixar a barra sair dos ombros.',
+                ],
+                receive: null,
+                finish: null,
+            },
+            cue: STRAIGHT_DOWN_STRAIGHT_UP,
+            mistake: DIPPING_FORWARD,
+        },
+        {
+            id: 'dumbbell-push-jerk',
+            name: ['Dumbbell push jerk', 'Push jerk con mancuernas', 'Push jerk com halteres'],
+            aka: [
+                'Dumbbell jerk; Dumbbell shoulder to overhead',
+                'Envión con mancuernas',
+                'Jerk com halteres',
+            ],
+            equipment: ['dumbbell'],
+            level: 'intermediate',
+            defaults: COMPOUND,
+            steps: { hold: DUMBBELLS_RACKED },
+        },
+        {
+            id: 'kettlebell-jerk',
+            name: ['Kettlebell jerk', 'Jerk con pesa rusa', 'Jerk com kettlebell'],
+            aka: [
+                'One-arm kettlebell jerk',
+                'Envión con kettlebell',
+                'Jerk unilateral com kettlebell',
+            ],
+            equipment: ['kettlebell'],
+            side: 'one',
+            defaults: COMPOUND,
+            steps: {
+                hold: KETTLEBELL_RACKED,
+                receive: [
+                    'Dip again and catch it overhead on a straight arm.',
+                    'Vuelve a flexionar las rodillas y recíbelo arriba con el brazo estirado.',
+                    'Flexione os joelhos de novo e receba-o no alto com o braço estendido.',
+                ],
+                finish: [
+                    'Stand tall, then lower it to your shoulder.',
+                    'Ponte de pie y bájalo al hombro.',
+                    'Fique em pé e desça-o até o ombro.',
+                ],
+            },
+        },
+        {
+            id: 'double-kettlebell-jerk',
+            name: [
+                'Double kettlebell jerk',
+                'Jerk con dos pesas rusas',
+                'Jerk com dois kettlebells',
+            ],
+            aka: [
+                'Two-arm kettlebell jerk',
+                'Envión con dos kettlebells',
+                'Jerk duplo com kettlebell',
+            ],
+            equipment: ['kettlebell'],
+            commonness: 4,
+            defaults: COMPOUND,
+            steps: { hold: KETTLEBELLS_RACKED },
+        },
+        {
+            id: 'kettlebell-split-jerk',
+            name: [
+                'Kettlebell split jerk',
+                'Jerk en tijera con pesa rusa',
+                'Split jerk com kettlebell',
+            ],
+            equipment: ['kettlebell'],
+            commonness: 4,
+            stance: 'split',
+            side: 'one',
+            defaults: POWER,
+            steps: {
+                hold: KETTLEBELL_RACKED,
+                receive: [
+                    'Jump your feet into a lunge and catch it overhead on a straight arm.',
+                    'Abre las piernas en tijera de un salto y recíbelo arriba con el brazo estirado.',
+                    'Salte abrindo as pernas em tesoura e receba-o no alto com o braço estendido.',
+                ],
+                finish: [
+                    'Bring your feet together, then lower it to your shoulder.',
+                    'Junta los pies y bájalo al hombro.',
+                    'Junte os pés e desça-o até o ombro.',
+                ],
+            },
+        },
+    ],
+});
