@@ -1,4 +1,5 @@
 import { defineFamily } from '../../family';
+import { HIGH_PLANK } from '../phrases';
 
 export const mountainClimber = defineFamily({
     id: 'mountain-climber',
@@ -13,11 +14,7 @@ export const mountainClimber = defineFamily({
     position: 'plank',
     side: 'alternating',
     steps: {
-        setup: [
-            'Start in a high plank with your hands under your shoulders.',
-            'Colócate en plancha alta con las manos bajo los hombros.',
-            'Fique em prancha alta com as mãos sob os ombros.',
-        ],
+        setup: HIGH_PLANK,
         move: [
             'Drive one knee towards your chest.',
             'Lleva una rodilla hacia el pecho.',

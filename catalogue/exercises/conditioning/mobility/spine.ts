@@ -1,4 +1,5 @@
 import { defineFamily } from '../../family';
+import { ALL_FOURS } from '../phrases';
 
 export const spineMobility = defineFamily({
     id: 'spine-mobility',
@@ -12,11 +13,7 @@ export const spineMobility = defineFamily({
     defaults: { sets: 2, reps: 10, workS: 45, restS: 15 },
     position: 'quadruped',
     steps: {
-        setup: [
-            'Get on all fours, hands under your shoulders and knees under your hips.',
-            'Ponte en cuatro apoyos, con las manos bajo los hombros y las rodillas bajo la cadera.',
-            'Fique em quatro apoios, com as mãos sob os ombros e os joelhos sob o quadril.',
-        ],
+        setup: ALL_FOURS,
         move: [
             'Breathe in as you let your belly drop and lift your chest.',
             'Inhala mientras dejas caer el abdomen y elevas el pecho.',

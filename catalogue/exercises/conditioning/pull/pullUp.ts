@@ -1,5 +1,15 @@
 import { defineFamily } from '../../family';
-import { CHIN_OVER_BAR, LOWER_TO_STRAIGHT } from './phrases';
+import { BELT_ON, HANG_FROM_RINGS, HANG_OVERHAND, KNEEL_ON_PAD } from '../phrases';
+import {
+    BOUNCING_AT_BOTTOM,
+    CHIN_OVER_BAR,
+    HANG_FROM_TOWELS,
+    HANG_WIDE,
+    KICKING_UP,
+    LOWER_TO_STRAIGHT,
+    START_AT_TOP,
+    STEP_INTO_BAND,
+} from './phrases';
 
 export const pullUp = defineFamily({
     id: 'pull-up',
@@ -13,26 +23,13 @@ export const pullUp = defineFamily({
     defaults: { sets: 3, reps: 8, workS: 30, restS: 120 },
     position: 'hanging',
     grip: 'overhand',
-    steps: {
-        prepare: null,
-        setup: [
-            'Hang from the bar with your palms facing away, hands just wider than your shoulders.',
-            'Cuélgate de la barra con las palmas al frente y las manos algo más separadas que los hombros.',
-            'Pendure-se na barra com as palmas para a frente e as mãos um pouco além da largura dos ombros.',
-        ],
-        pull: CHIN_OVER_BAR,
-        lower: LOWER_TO_STRAIGHT,
-    },
+    steps: { prepare: null, setup: HANG_OVERHAND, pull: CHIN_OVER_BAR, lower: LOWER_TO_STRAIGHT },
     cue: [
         'Draw your shoulders down first and lead with your chest.',
         'Baja primero los hombros y sube con el pecho por delante.',
         'Abaixe primeiro os ombros e suba com o peito aberto.',
     ],
-    mistake: [
-        'Kicking or swinging to get up.',
-        'Patalear o balancearse para subir.',
-        'Chutar ou balançar o corpo para subir.',
-    ],
+    mistake: KICKING_UP,
     variants: [
         {
             id: 'pull-up',
@@ -44,6 +41,173 @@ export const pullUp = defineFamily({
             ],
             equipment: ['pullUpBar'],
             commonness: 1,
+        },
+        {
+            id: 'wide-grip-pull-up',
+            name: ['Wide-grip pull-up', 'Dominadas con agarre ancho', 'Barra fixa aberta'],
+            aka: [
+                'Wide pull-up; Wide-grip chin-up',
+                'Dominadas abiertas',
+                'Barra fixa com pegada aberta',
+            ],
+            equipment: ['pullUpBar'],
+            commonness: 2,
+            defaults: { sets: 3, reps: 6, workS: 25, restS: 120 },
+            grip: 'wide',
+            steps: { setup: HANG_WIDE },
+        },
+        {
+            id: 'close-grip-pull-up',
+            name: ['Close-grip pull-up', 'Dominadas con agarre cerrado', 'Barra fixa fechada'],
+            aka: ['Narrow pull-up', 'Dominadas cerradas', 'Barra fixa com pegada fechada'],
+            equipment: ['pullUpBar'],
+            grip: 'close',
+            steps: {
+                setup: [
+                    'Hang from the bar with your palms facing away and your hands almost touching.',
+                    'Cuélgate de la barra con las palmas al frente y las manos casi juntas.',
+                    'Pendure-se na barra com as palmas para a frente e as mãos quase juntas.',
+                ],
+            },
+        },
+        {
+            id: 'neutral-grip-pull-up',
+            name: [
+                'Neutral-grip pull-up',
+                'Dominadas con agarre neutro',
+                'Barra fixa com pegada neutra',
+            ],
+            aka: [
+                'Parallel-grip pull-up; Hammer-grip pull-up; Narrow parallel grip chin-up',
+                'Dominadas neutras',
+                'Barra neutra',
+            ],
+            equipment: ['pullUpBar'],
+            commonness: 2,
+            grip: 'neutral',
+            steps: {
+                setup: [
+                    'Hang from parallel handles with your palms facing each other.',
+                    'Cuélgate de los agarres paralelos con las palmas enfrentadas.',
+                    'Pendure-se nas pegadas paralelas com as palmas voltadas uma para a outra.',
+                ],
+            },
+        },
+        {
+            id: 'weighted-pull-up',
+            name: ['Weighted pull-up', 'Dominadas con lastre', 'Barra fixa com carga'],
+            aka: [
+                'Pull up (weighted)',
+                'Dominadas lastradas; Dominadas con peso',
+                'Barra fixa com peso',
+            ],
+            equipment: ['pullUpBar', 'plate'],
+            commonness: 2,
+            level: 'advanced',
+            defaults: { sets: 4, reps: 5, workS: 25, restS: 150 },
+            steps: { prepare: BELT_ON },
+        },
+        {
+            id: 'machine-assisted-pull-up',
+            name: [
+                'Machine-assisted pull-up',
+                'Dominadas asistidas en máquina',
+                'Barra fixa no graviton',
+            ],
+            aka: [
+                'Assisted pull-up; Pull-up on machine',
+                'Dominadas asistidas',
+                'Barra fixa assistida; Barra fixa pronada assistida',
+            ],
+            equipment: ['machine'],
+            commonness: 2,
+            level: 'beginner',
+            defaults: { sets: 3, reps: 10, workS: 35, restS: 90 },
+            steps: { prepare: KNEEL_ON_PAD },
+            mistake: BOUNCING_AT_BOTTOM,
+        },
+        {
+            id: 'band-assisted-pull-up',
+            name: [
+                'Band-assisted pull-up',
+                'Dominadas asistidas con banda',
+                'Barra fixa com elástico',
+            ],
+            aka: [
+                'Banded pull-up; Pull up (band)',
+                'Dominadas con goma; Dominadas con liga',
+                'Barra fixa com superband',
+            ],
+            equipment: ['pullUpBar', 'band'],
+            commonness: 2,
+            level: 'beginner',
+            steps: { prepare: STEP_INTO_BAND },
+            mistake: BOUNCING_AT_BOTTOM,
+        },
+        {
+            id: 'negative-pull-up',
+            name: ['Negative pull-up', 'Dominadas negativas', 'Barra fixa negativa'],
+            aka: ['Eccentric pull-up', 'Dominadas excéntricas', 'Barra fixa excêntrica'],
+            equipment: ['pullUpBar'],
+            level: 'beginner',
+            defaults: { sets: 3, reps: 5, workS: 40, restS: 90 },
+            steps: {
+                setup: START_AT_TOP,
+                pull: [
+                    'Steady yourself at the top for a moment.',
+                    'Estabilízate arriba un instante.',
+                    'Estabilize-se em cima por um instante.',
+                ],
+                lower: [
+                    'Take about five seconds to lower to straight arms.',
+                    'Tarda unos cinco segundos en bajar hasta estirar los brazos.',
+                    'Leve uns cinco segundos para descer até estender os braços.',
+                ],
+            },
+            cue: [
+                'Keep the same slow speed all the way down.',
+                'Baja igual de despacio en todo el recorrido.',
+                'Desça na mesma velocidade lenta até o fim.',
+            ],
+            mistake: [
+                'Dropping through the last part of the range.',
+                'Dejarse caer en el último tramo.',
+                'Despencar no último trecho.',
+            ],
+        },
+        {
+            id: 'ring-pull-up',
+            name: ['Ring pull-up', 'Dominadas en anillas', 'Barra nas argolas'],
+            aka: ['Ring chin-up', '', 'Puxada nas argolas'],
+            equipment: ['rings'],
+            grip: 'rotating',
+            steps: {
+                setup: HANG_FROM_RINGS,
+                pull: [
+                    'Pull until the rings are at your shoulders, letting your hands turn freely.',
+                    'Sube hasta tener las anillas junto a los hombros, dejando que las manos giren.',
+                    'Suba até as argolas chegarem aos ombros, deixando as mãos girarem.',
+                ],
+            },
+        },
+        {
+            id: 'towel-pull-up',
+            name: ['Towel pull-up', 'Dominadas con toalla', 'Barra fixa com toalha'],
+            equipment: ['pullUpBar'],
+            commonness: 4,
+            mainMuscles: ['lats', 'forearms'],
+            secondaryMuscles: ['biceps', 'upperBack'],
+            level: 'advanced',
+            defaults: { sets: 3, reps: 5, workS: 20, restS: 120 },
+            grip: 'neutral',
+            steps: {
+                setup: HANG_FROM_TOWELS,
+                pull: [
+                    'Pull until your hands are beside your shoulders.',
+                    'Sube hasta tener las manos junto a los hombros.',
+                    'Suba até as mãos ficarem ao lado dos ombros.',
+                ],
+            },
         },
     ],
 });

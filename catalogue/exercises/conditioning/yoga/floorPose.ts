@@ -1,4 +1,5 @@
 import { defineFamily } from '../../family';
+import { STAY_IN_POSE } from '../phrases';
 
 export const floorPose = defineFamily({
     id: 'floor-pose',
@@ -22,11 +23,7 @@ export const floorPose = defineFamily({
             'Camina con las manos hacia delante y apoya la frente en el suelo.',
             'Caminhe com as mãos para a frente e apoie a testa no chão.',
         ],
-        hold: [
-            'Stay for several slow breaths, then come out gently.',
-            'Quédate varias respiraciones lentas y sal de la postura con suavidad.',
-            'Permaneça por várias respirações lentas e saia da postura com calma.',
-        ],
+        hold: STAY_IN_POSE,
     },
     cue: [
         'Let go a little more each time you breathe out.',
