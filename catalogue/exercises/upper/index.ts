@@ -2,6 +2,8 @@ import type { Family } from '../family';
 import { backFamilies } from './back';
 import { bicepsFamilies } from './biceps';
 import { chestFamilies } from './chest';
+import { forearmFamilies } from './forearms';
+import { neckFamilies } from './neck';
 import { shoulderFamilies } from './shoulders';
 import { tricepsFamilies } from './triceps';
 
@@ -11,4 +13,6 @@ export const upperFamilies: readonly Family[] = [
     ...backFamilies,
     ...bicepsFamilies,
     ...tricepsFamilies,
+    ...forearmFamilies,
+    ...neckFamilies,
 ];

@@ -65,3 +65,105 @@ export const swingingWeight: Translated = [
     'Balancear el cuerpo para impulsar el peso.',
     'Balançar o corpo para dar impulso à carga.',
 ];
+
+export const bandSnapsBack: Translated = [
+    'Letting the band snap back instead of resisting it.',
+    'Dejar que la banda vuelva de golpe en lugar de frenarla.',
+    'Deixar o elástico voltar de uma vez em vez de freá-lo.',
+];
+
+export const stayingSquare: Translated = [
+    'Keep your hips and shoulders square.',
+    'Mantén la cadera y los hombros alineados, sin girar.',
+    'Mantenha o quadril e os ombros alinhados, sem girar.',
+];
+
+export const saggingHips: Translated = [
+    'Letting the hips sag as the set goes on.',
+    'Dejar caer la cadera a medida que avanza la serie.',
+    'Deixar o quadril cair ao longo da série.',
+];
+
+export const flaringElbows: Translated = [
+    'Letting the elbows flare out to the sides.',
+    'Dejar que los codos se abran hacia los lados.',
+    'Deixar os cotovelos abrirem para os lados.',
+];
+
+export const droppingStack: Translated = [
+    'Letting the weight slam down between reps.',
+    'Dejar caer el peso de golpe entre repeticiones.',
+    'Deixar a carga despencar entre as repetições.',
+];
+
+export const slumping: Translated = [
+    'Rounding the lower back or leaning backwards.',
+    'Redondear la zona lumbar o echarse hacia atrás.',
+    'Arredondar a lombar ou jogar o tronco para trás.',
+];
+
+export const leaningSideways: Translated = [
+    'Leaning to one side to get the weight up.',
+    'Inclinarse hacia un lado para subir el peso.',
+    'Inclinar o tronco para o lado para subir a carga.',
+];
+
+export const chestOffPad: Translated = [
+    'Lifting the chest off the pad for momentum.',
+    'Despegar el pecho del apoyo para tomar impulso.',
+    'Tirar o peito do apoio para pegar impulso.',
+];
+
+export const reachForward: Translated = [
+    'Reach forward rather than up, and keep your torso still.',
+    'Piensa en llegar lejos, no alto, y mantén el torso quieto.',
+    'Pense em ir longe, não alto, e mantenha o tronco parado.',
+];
+
+export const reachWide: Translated = [
+    'Think of reaching wide, not of pulling back.',
+    'Piensa en abrir lejos, no en tirar hacia atrás.',
+    'Pense em abrir para longe, não em puxar para trás.',
+];
+
+export const turningIntoRow: Translated = [
+    'Bending the elbows and turning it into a row.',
+    'Flexionar los codos y convertirlo en un remo.',
+    'Dobrar os cotovelos e transformar o movimento em remada.',
+];
+
+export const turnAroundUpperArm: Translated = [
+    'Go light: the upper arm turns on the spot, like an axle.',
+    'Usa poca carga: el brazo gira sobre sí mismo, como un eje.',
+    'Use pouca carga: o braço gira no lugar, como um eixo.',
+];
+
+export const wanderingElbow: Translated = [
+    'Moving the elbow instead of rotating the shoulder.',
+    'Desplazar el codo en lugar de rotar el hombro.',
+    'Deslocar o cotovelo em vez de girar o ombro.',
+];
+
+export const roundingBack: Translated = [
+    'Letting the lower back round.',
+    'Dejar que la zona lumbar se redondee.',
+    'Deixar a lombar arredondar.',
+];
+
+export const elbowsBackShouldersDown: Translated = [
+    'Elbows go back, shoulders stay down.',
+    'Los codos van atrás y los hombros se quedan abajo.',
+    'Os cotovelos vão para trás e os ombros ficam baixos.',
+];
+
+export const elbowToCeiling: Translated = [
+    'Keep the elbow pointing at the ceiling.',
+    'Mantén el codo apuntando al techo.',
+    'Mantenha o cotovelo apontando para o teto.',
+];
+
+export const movingUpperArm: Translated = [
+    'Swinging from the shoulder instead of hinging at the elbow.',
+    'Mover el brazo desde el hombro en lugar de usar solo el codo.',
+    'Mover o braço a partir do ombro em vez de usar só o cotovelo.',
+];

@@ -1,6 +1,9 @@
 import { defineFamily } from '../../family';
-import { straightenArmsSlowly } from '../phrases/movements';
-import { lightSets } from '../sets';
+import { sitAtLowRow } from '../phrases/cables';
+import { dumbbellsHanging } from '../phrases/grips';
+import { lowerToStraightArms, straightenArmsSlowly } from '../phrases/movements';
+import { hingeForward } from '../phrases/positions';
+import { isolationSets, lightSets } from '../sets';
 
 export const facePull = defineFamily({
     id: 'face-pull',
@@ -49,6 +52,107 @@ export const facePull = defineFamily({
             ],
             equipment: ['cable'],
             commonness: 1,
+        },
+        {
+            id: 'seated-face-pull',
+            name: ['Seated face pull', 'Face pull sentado', 'Face pull sentado na polia'],
+            aka: [
+                'Low pulley row to neck',
+                'Remo al cuello en polea baja',
+                'Remada para o pescoço na polia baixa',
+            ],
+            equipment: ['cable'],
+            position: 'seated',
+            steps: {
+                setup: sitAtLowRow,
+                hold: [
+                    'Take both ends of a rope and sit tall with your arms straight.',
+                    'Toma los extremos de la cuerda y endereza el torso con los brazos extendidos.',
+                    'Segure as pontas da corda e endireite o tronco com os braços estendidos.',
+                ],
+            },
+        },
+        {
+            id: 'half-kneeling-face-pull',
+            name: [
+                'Half-kneeling face pull',
+                'Face pull con una rodilla apoyada',
+                'Face pull semiajoelhado',
+            ],
+            aka: ['Kneeling face pull', 'Face pull de rodillas', 'Face pull ajoelhado'],
+            equipment: ['cable'],
+            position: 'halfKneeling',
+            steps: {
+                hold: [
+                    'Drop onto one knee and keep your torso upright.',
+                    'Apoya una rodilla en el suelo y mantén el torso erguido.',
+                    'Apoie um joelho no chão e mantenha o tronco ereto.',
+                ],
+            },
+        },
+        {
+            id: 'lying-face-pull',
+            name: ['Lying face pull', 'Face pull acostado', 'Face pull deitado'],
+            equipment: ['cable'],
+            commonness: 4,
+            position: 'supine',
+            steps: {
+                setup: [
+                    'Take the rope of a high pulley and lie on your back beneath it, knees bent and arms straight.',
+                    'Toma la cuerda de una polea alta y acuéstate debajo boca arriba, con las rodillas flexionadas y los brazos extendidos.',
+                    'Segure a corda da polia alta e deite-se de costas embaixo dela, com os joelhos flexionados e os braços estendidos.',
+                ],
+            },
+        },
+        {
+            id: 'face-pull-with-overhead-raise',
+            name: [
+                'Face pull with overhead raise',
+                'Face pull con elevación sobre la cabeza',
+                'Face pull com elevação acima da cabeça',
+            ],
+            aka: ['Face pull to press', 'Face pull con press', 'Face pull com desenvolvimento'],
+            equipment: ['cable'],
+            commonness: 4,
+            level: 'intermediate',
+            mainMuscles: ['rearDelts', 'traps'],
+            secondaryMuscles: ['upperBack', 'rotatorCuff'],
+            steps: {
+                back: [
+                    'From there, reach overhead, come back to your ears and let your arms straighten forward.',
+                    'Desde ahí, sube las manos sobre la cabeza, vuelve a las orejas y extiende los brazos al frente.',
+                    'Daí, suba as mãos acima da cabeça, volte às orelhas e estenda os braços à frente.',
+                ],
+            },
+        },
+        {
+            id: 'band-face-pull',
+            name: ['Band face pull', 'Face pull con banda', 'Face pull com elástico'],
+            aka: [
+                'Resistance band face pull',
+                'Jalón a la cara con banda elástica',
+                'Puxada para o rosto com faixa elástica',
+            ],
+            equipment: ['band'],
+            commonness: 2,
+            steps: {
+                setup: [
+                    'Anchor a band at forehead height, take both ends and step back until your arms are straight.',
+                    'Ancla una banda a la altura de la frente, toma los extremos y retrocede hasta extender los brazos.',
+                    'Prenda um elástico na altura da testa, segure as pontas e recue até estender os braços.',
+                ],
+            },
+        },
+        {
+            id: 'dumbbell-face-pull',
+            name: ['Dumbbell face pull', 'Face pull con mancuernas', 'Face pull com halteres'],
+            aka: ['Bent-over face pull', 'Face pull inclinado', 'Face pull curvado'],
+            equipment: ['dumbbell'],
+            position: 'bentOver',
+            level: 'intermediate',
+            defaults: isolationSets,
+            strains: ['shoulder', 'lowerBack'],
+            steps: { setup: hingeForward, hold: dumbbellsHanging, back: lowerToStraightArms },
         },
     ],
 });
