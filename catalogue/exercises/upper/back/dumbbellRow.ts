@@ -194,7 +194,7 @@ export const dumbbellRow = defineFamily({
             id: 'renegade-row',
             name: ['Renegade row', 'Remo renegado', 'Remada renegada'],
             aka: [
-                'Dumbbell renegade row; Plank row',
+                'Alternating dumbbell renegade row; Plank row',
                 'Remo en plancha con mancuernas',
                 'Remada na prancha com halteres',
             ],

@@ -230,7 +230,11 @@ export const latPulldown = defineFamily({
         {
             id: 'machine-lat-pulldown',
             name: ['Machine lat pulldown', 'Jalón al pecho en máquina', 'Puxada na máquina'],
-            aka: ['Pulldown machine; Fixed pulldown', 'Jalón en máquina', 'Puxada alta na máquina'],
+            aka: [
+                'Pulldown machine; Fixed pulldown; Vertical traction machine',
+                'Jalón en máquina',
+                'Puxada alta na máquina',
+            ],
             equipment: ['machine'],
             commonness: 2,
             steps: {

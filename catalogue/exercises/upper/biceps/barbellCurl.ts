@@ -7,9 +7,15 @@ import {
     swingingWeight,
 } from '../phrases/coaching';
 import { barUnderhand, ezUnderhand } from '../phrases/grips';
-import { curlBar, lowerToStraightArms } from '../phrases/movements';
+import {
+    curlBar,
+    curlThatArm,
+    lowerToStraightArm,
+    lowerToStraightArms,
+} from '../phrases/movements';
 import { standTall } from '../phrases/positions';
-import { isolationSets } from '../sets';
+import { switchSides } from '../phrases/sides';
+import { isolationSets, oneArmSets } from '../sets';
 
 const dragBar: Translated = [
     'Draw your elbows back and drag the bar up your body to your lower chest.',
@@ -36,6 +42,7 @@ export const barbellCurl = defineFamily({
         hold: barUnderhand,
         curl: curlBar,
         lower: lowerToStraightArms,
+        sides: null,
     },
     variants: [
         {
@@ -78,8 +85,8 @@ export const barbellCurl = defineFamily({
             grip: 'close',
             steps: {
                 hold: [
-                    'Hold the bar underhand with your hands about a fist apart.',
-                    'Sostén la barra con agarre supino y las manos a un puño de distancia.',
+                    "Hold the bar underhand with your hands about a hand's span apart.",
+                    'Sostén la barra con agarre supino y las manos a un palmo de distancia.',
                     'Segure a barra com pegada supinada e as mãos a um palmo de distância.',
                 ],
             },
@@ -151,6 +158,34 @@ export const barbellCurl = defineFamily({
                     'Toma la barra de la Smith con agarre supino junto a los muslos y gírala para liberarla.',
                     'Segure a barra do Smith com pegada supinada junto às coxas e gire-a para destravar.',
                 ],
+            },
+        },
+        {
+            id: 'one-arm-barbell-curl',
+            name: [
+                'One-arm barbell curl',
+                'Curl con barra a una mano',
+                'Rosca unilateral com barra',
+            ],
+            aka: [
+                'Single-arm barbell biceps curl',
+                'Curl unilateral con barra olímpica',
+                'Rosca com barra em uma mão',
+            ],
+            equipment: ['barbell'],
+            commonness: 4,
+            level: 'advanced',
+            side: 'one',
+            defaults: oneArmSets,
+            steps: {
+                curl: curlThatArm,
+                lower: lowerToStraightArm,
+                hold: [
+                    'Hold a light bar underhand at its exact centre in one hand, and keep it level.',
+                    'Sujeta una barra ligera justo por el centro con una mano en supinación y mantenla nivelada.',
+                    'Segure uma barra leve bem no centro com uma mão, em pegada supinada, e mantenha-a nivelada.',
+                ],
+                sides: switchSides,
             },
         },
         {

@@ -1,4 +1,5 @@
 import { defineFamily } from '../../family';
+import { onlyForearmMoves } from '../phrases/coaching';
 import {
     curlBoth,
     curlThatArm,
@@ -83,6 +84,27 @@ export const concentrationCurl = defineFamily({
                     'Let a dumbbell hang straight down from your other shoulder.',
                     'Deja colgar una mancuerna en vertical bajo el otro hombro.',
                     'Deixe um halter pender na vertical abaixo do outro ombro.',
+                ],
+            },
+        },
+        {
+            id: 'reverse-grip-concentration-curl',
+            name: [
+                'Reverse-grip concentration curl',
+                'Curl concentrado inverso',
+                'Rosca concentrada inversa',
+            ],
+            equipment: ['dumbbell', 'bench'],
+            commonness: 4,
+            grip: 'overhand',
+            mainMuscles: ['biceps', 'forearms'],
+            secondaryMuscles: [],
+            cue: onlyForearmMoves,
+            steps: {
+                hold: [
+                    'Hold a dumbbell overhand and brace that arm against your inner thigh.',
+                    'Sostén una mancuerna con agarre prono y apoya ese brazo en la cara interna del muslo.',
+                    'Segure um halter com pegada pronada e apoie esse braço na parte interna da coxa.',
                 ],
             },
         },

@@ -19,6 +19,12 @@ const sweepDown: Translated = [
     'Leve as mãos para baixo e para dentro até juntá-las à frente do quadril.',
 ];
 
+const scoopUp: Translated = [
+    'Scoop upwards with your upper chest, shoulders down.',
+    'Sube con la parte alta del pecho, sin encoger los hombros.',
+    'Suba em movimento de concha, sem encolher os ombros.',
+];
+
 const closeOverChest: Translated = [
     'Bring your hands together in an arc above your chest.',
     'Junta las manos en arco por encima del pecho.',
@@ -131,6 +137,7 @@ export const cableFly = defineFamily({
             commonness: 2,
             stance: 'staggered',
             grip: 'underhand',
+            cue: scoopUp,
             steps: { ...lowToHigh, setup: betweenLowPulleys },
         },
         {
@@ -273,6 +280,7 @@ export const cableFly = defineFamily({
             stance: 'staggered',
             grip: 'underhand',
             defaults: lightSets,
+            cue: scoopUp,
             steps: { ...lowToHigh, setup: bandLowBehind },
         },
         {

@@ -19,9 +19,9 @@ const twoKettlebells: Translated = [
 
 const oneArm = {
     lower: [
-        'Bend one elbow until that upper arm rests lightly on the floor.',
-        'Flexiona un codo hasta apoyar suavemente ese brazo en el suelo.',
-        'Flexione um cotovelo até encostar de leve esse braço no chão.',
+        'Lower the working arm until its elbow rests lightly on the floor.',
+        'Baja el brazo que trabaja hasta apoyar suavemente el codo en el suelo.',
+        'Desça o braço que trabalha até encostar de leve o cotovelo no chão.',
     ],
     press: [
         'Pause, then press back up until the arm is straight.',

@@ -57,7 +57,7 @@ export const pullover = defineFamily({
         ],
         pull: [
             'Pull it back over your chest along the same arc.',
-            'Regrésalo por el mismo arco hasta dejarlo sobre el pecho.',
+            'Llévalo de vuelta por el mismo arco hasta dejarlo sobre el pecho.',
             'Traga-o de volta pelo mesmo arco até ficar acima do peito.',
         ],
     },
@@ -178,7 +178,7 @@ export const pullover = defineFamily({
                 ],
                 pull: [
                     'Bring it all the way back to your thighs.',
-                    'Regrésala por el mismo camino hasta los muslos.',
+                    'Llévala de vuelta por el mismo camino hasta los muslos.',
                     'Traga-a de volta pelo mesmo caminho até as coxas.',
                 ],
             },

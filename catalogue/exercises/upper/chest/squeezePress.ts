@@ -21,7 +21,7 @@ export const squeezePress = defineFamily({
     ],
     mistake: [
         'Easing off the squeeze on the way back.',
-        'Dejar de apretar en la vuelta.',
+        'Dejar de apretar al volver.',
         'Parar de apertar na volta.',
     ],
     steps: {

@@ -54,7 +54,7 @@ export const isometricNeck = defineFamily({
                 'Flexão isométrica de pescoço',
             ],
             aka: [
-                'Static neck flexion; Front neck isometric',
+                'Static neck flexion and extension; Front neck isometric',
                 'Isométrico cervical frontal',
                 'Isometria cervical frontal',
             ],

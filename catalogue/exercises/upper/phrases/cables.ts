@@ -32,14 +32,14 @@ export const betweenMidPulleys: Translated = [
 
 export const betweenHighPulleys: Translated = [
     'Set two pulleys high, take a handle in each hand and step forward, leaning in slightly.',
-    'Ajusta dos poleas arriba, toma un agarre en cada mano y da un paso al frente inclinando un poco el torso.',
-    'Ajuste duas polias no alto, segure um puxador em cada mão e dê um passo à frente, inclinando um pouco o tronco.',
+    'Coloca dos poleas en la posición más alta, toma un agarre en cada mano y da un paso al frente inclinando un poco el torso.',
+    'Ajuste duas polias na posição mais alta, segure um puxador em cada mão e dê um passo à frente, inclinando um pouco o tronco.',
 ];
 
 export const betweenLowPulleys: Translated = [
     'Set two pulleys low, take a handle in each hand and step forward into a staggered stance.',
-    'Ajusta dos poleas abajo, toma un agarre en cada mano y da un paso al frente.',
-    'Ajuste duas polias embaixo, segure um puxador em cada mão e dê um passo à frente.',
+    'Coloca dos poleas en la posición más baja, toma un agarre en cada mano y da un paso al frente.',
+    'Ajuste duas polias na posição mais baixa, segure um puxador em cada mão e dê um passo à frente.',
 ];
 
 export const benchBetweenLowPulleys: Translated = [

@@ -5,9 +5,9 @@ import { compoundSets, oneArmSets } from '../sets';
 
 const oneArm = {
     press: [
-        'Open one elbow out to the side and press overhead, finishing with the palm forward.',
-        'Abre un codo hacia el lado y empuja sobre la cabeza, hasta terminar con la palma al frente.',
-        'Abra um cotovelo para o lado e empurre acima da cabeça, terminando com a palma para a frente.',
+        'Open the working arm out to the side and press overhead, finishing with the palm forward.',
+        'Abre hacia el lado el brazo que trabaja y empuja sobre la cabeza, hasta terminar con la palma al frente.',
+        'Abra para o lado o braço que trabalha e empurre acima da cabeça, terminando com a palma para a frente.',
     ],
     lower: [
         'Reverse the turn on the way down until the palm faces you again.',

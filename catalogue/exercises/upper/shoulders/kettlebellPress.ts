@@ -13,8 +13,8 @@ import { compoundSets } from '../sets';
 
 const doubleRack: Translated = [
     'Rack two kettlebells at your chest with straight wrists and elbows tucked.',
-    'Sostén dos pesas rusas en posición de rack, con las muñecas rectas y los codos pegados.',
-    'Segure dois kettlebells na posição de rack, com os punhos retos e os cotovelos fechados.',
+    'Sostén dos pesas rusas junto al pecho, en posición de rack, con las muñecas rectas y los codos pegados.',
+    'Segure dois kettlebells junto ao peito, na posição de rack, com os punhos retos e os cotovelos fechados.',
 ];
 
 const bottomsUp: Translated = [
@@ -51,8 +51,8 @@ export const kettlebellPress = defineFamily({
         setup: standTall,
         hold: [
             'Rack a kettlebell at your chest with a straight wrist and the elbow tucked.',
-            'Sostén una pesa rusa en posición de rack, con la muñeca recta y el codo pegado.',
-            'Segure um kettlebell na posição de rack, com o punho reto e o cotovelo fechado.',
+            'Sostén una pesa rusa junto al pecho, en posición de rack, con la muñeca recta y el codo pegado.',
+            'Segure um kettlebell junto ao peito, na posição de rack, com o punho reto e o cotovelo fechado.',
         ],
         press: pressOneOverhead,
         lower: [

@@ -42,9 +42,9 @@ export const overheadPress = defineFamily({
     grip: 'overhand',
     measure: 'reps',
     cue: [
-        'Keep your ribs down and finish with your arms by your ears.',
-        'Mantén las costillas abajo y termina con los brazos junto a las orejas.',
-        'Mantenha as costelas baixas e termine com os braços ao lado das orelhas.',
+        'Keep your ribs down and finish with the weight stacked over your shoulders.',
+        'Mantén las costillas abajo y termina con el peso justo sobre los hombros.',
+        'Mantenha as costelas baixas e termine com a carga alinhada sobre os ombros.',
     ],
     mistake: archingBack,
     steps: {

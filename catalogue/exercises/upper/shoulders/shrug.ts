@@ -172,7 +172,7 @@ export const shrug = defineFamily({
                 'Encolhimento no Smith',
             ],
             aka: [
-                'Smith shoulder shrugs',
+                'Smith machine shoulder shrugs',
                 'Encogimientos en multipower',
                 'Encolhimento na barra guiada',
             ],
@@ -214,6 +214,11 @@ export const shrug = defineFamily({
             equipment: ['cable'],
             commonness: 4,
             grip: 'neutral',
+            cue: [
+                'Aim each shoulder at the back of your head.',
+                'Dirige los hombros hacia la nuca.',
+                'Leve os ombros em direção à nuca.',
+            ],
             steps: {
                 hold: null,
                 setup: [

@@ -173,7 +173,7 @@ export const uprightRow = defineFamily({
                 'Remo a las axilas con mancuernas',
                 'Remada alta lateral com halteres',
             ],
-            aka: ['Armpit row; Dumbbell raise', 'Remo del mono', 'Remada macaco'],
+            aka: ['Armpit row; Dumbbell armpit raise', 'Remo del mono', 'Remada macaco'],
             equipment: ['dumbbell'],
             commonness: 4,
             grip: 'neutral',

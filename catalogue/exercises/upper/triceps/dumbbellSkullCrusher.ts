@@ -174,7 +174,7 @@ export const dumbbellSkullCrusher = defineFamily({
             id: 'tate-press',
             name: ['Tate press', 'Press Tate', 'Tríceps Tate'],
             aka: [
-                'Dumbbell Tate press; Elbows-out extension',
+                'Dumbbell Tate press; Wide-elbow triceps press',
                 'Extensión de tríceps con codos abiertos',
                 'Tate press com halteres',
             ],
