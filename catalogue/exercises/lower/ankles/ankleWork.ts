@@ -25,11 +25,7 @@ export const ankleWork = defineFamily({
     measure: 'reps',
     defaults: HIGH_REPS,
     steps: {
-        setup: [
-            'Lean your hips on a wall with your legs straight and your heels a step out.',
-            'Apoya la cadera en una pared, con las piernas estiradas y los talones un paso por delante.',
-            'Encoste o quadril em uma parede, com as pernas estendidas e os calcanhares um passo à frente.',
-        ],
+        setup: HANDS_ON_HIPS,
         move: [
             'Pull your toes towards your shins as far as they go.',
             'Acerca las puntas de los pies a las tibias todo lo que puedas.',
@@ -53,6 +49,13 @@ export const ankleWork = defineFamily({
                 'Tibial anterior; Elevação da ponta dos pés',
             ],
             equipment: ['bodyweight'],
+            steps: {
+                setup: [
+                    'Lean your hips on a wall with your legs straight and your heels a step out.',
+                    'Apoya la cadera en una pared, con las piernas estiradas y los talones un paso por delante.',
+                    'Encoste o quadril em uma parede, com as pernas estendidas e os calcanhares um passo à frente.',
+                ],
+            },
         },
         {
             id: 'dumbbell-tibialis-raise',
@@ -219,7 +222,6 @@ export const ankleWork = defineFamily({
             measure: 'distance',
             defaults: SHORT_WALK,
             steps: {
-                setup: HANDS_ON_HIPS,
                 finish: [
                     'Walk on your heels in short steps.',
                     'Camina sobre los talones con pasos cortos.',
@@ -242,7 +244,6 @@ export const ankleWork = defineFamily({
             measure: 'distance',
             defaults: SHORT_WALK,
             steps: {
-                setup: HANDS_ON_HIPS,
                 move: [
                     'Rise as high as you can onto your toes.',
                     'Ponte de puntillas lo más alto que puedas.',

@@ -1,13 +1,6 @@
 import { defineFamily } from '../../family';
 import { ACCESSORY, HIGH_REPS } from '../doses';
-import {
-    BALLS_ON_EDGE,
-    HEELS_DOWN,
-    HEELS_UP,
-    HEEL_DOWN,
-    HEEL_UP,
-    SHORT_BOUNCES,
-} from '../phrases/ankles';
+import { BALLS_ON_EDGE, BIG_TOE, HEELS_DOWN, HEELS_UP, SHORT_BOUNCES } from '../phrases/ankles';
 import {
     BAND_IN_HANDS,
     BAR_ON_BACK,
@@ -17,7 +10,6 @@ import {
     SMITH_ON_BACK,
 } from '../phrases/holds';
 import { FACE_SUPPORT } from '../phrases/knees';
-import { DUMBBELL_AND_SUPPORT } from '../phrases/lunges';
 
 export const standingCalfRaise = defineFamily({
     id: 'standing-calf-raise',
@@ -31,7 +23,7 @@ export const standingCalfRaise = defineFamily({
     measure: 'reps',
     defaults: HIGH_REPS,
     steps: {
-        hold: HANDS_ON_HIPS,
+        hold: BAR_ON_BACK,
         feet: [
             'Set your feet hip-width apart, knees straight.',
             'Separa los pies al ancho de la cadera, con las rodillas estiradas.',
@@ -40,11 +32,7 @@ export const standingCalfRaise = defineFamily({
         rise: HEELS_UP,
         lower: HEELS_DOWN,
     },
-    cue: [
-        'Press through the base of your big toe.',
-        'Empuja con la base del dedo gordo.',
-        'Empurre com a base do dedão.',
-    ],
+    cue: BIG_TOE,
     mistake: SHORT_BOUNCES,
     variants: [
         {
@@ -61,6 +49,7 @@ export const standingCalfRaise = defineFamily({
             ],
             equipment: ['bodyweight'],
             commonness: 1,
+            steps: { hold: HANDS_ON_HIPS },
         },
         {
             id: 'machine-standing-calf-raise',
@@ -118,7 +107,6 @@ export const standingCalfRaise = defineFamily({
             strains: ['ankle', 'lowerBack'],
             level: 'intermediate',
             defaults: ACCESSORY,
-            steps: { hold: BAR_ON_BACK },
         },
         {
             id: 'smith-machine-calf-raise',
@@ -167,86 +155,6 @@ export const standingCalfRaise = defineFamily({
             steps: { hold: FACE_SUPPORT, feet: BALLS_ON_EDGE },
         },
         {
-            id: 'single-leg-calf-raise',
-            name: [
-                'Single-leg calf raise',
-                'Elevación de talón a una pierna',
-                'Panturrilha unilateral em pé',
-            ],
-            aka: [
-                'One-legged calf raise',
-                'Elevación de gemelos a una pierna',
-                'Elevação de panturrilha unilateral',
-            ],
-            equipment: ['bodyweight'],
-            commonness: 2,
-            stance: 'singleLeg',
-            side: 'one',
-            defaults: ACCESSORY,
-            steps: {
-                hold: FACE_SUPPORT,
-                feet: [
-                    'Lift one foot and keep the other knee straight.',
-                    'Levanta un pie y mantén estirada la otra rodilla.',
-                    'Tire um pé do chão e mantenha o outro joelho estendido.',
-                ],
-                rise: HEEL_UP,
-                lower: HEEL_DOWN,
-            },
-        },
-        {
-            id: 'dumbbell-single-leg-calf-raise',
-            name: [
-                'Dumbbell single-leg calf raise',
-                'Elevación de talón a una pierna con mancuerna',
-                'Panturrilha unilateral com halter',
-            ],
-            aka: [
-                'Weighted single-leg calf raise',
-                'Elevación de gemelos a una pierna con mancuerna',
-                'Elevação de panturrilha unilateral com halter',
-            ],
-            equipment: ['dumbbell', 'box'],
-            stance: 'singleLeg',
-            side: 'one',
-            defaults: ACCESSORY,
-            steps: {
-                hold: DUMBBELL_AND_SUPPORT,
-                feet: [
-                    'Stand on the edge of a step on the ball of one foot.',
-                    'Apoya la parte delantera de un solo pie en el borde de un escalón.',
-                    'Apoie a parte da frente de um só pé na beirada de um degrau.',
-                ],
-                rise: HEEL_UP,
-                lower: HEEL_DOWN,
-            },
-        },
-        {
-            id: 'eccentric-heel-drop',
-            name: [
-                'Eccentric heel drop',
-                'Descenso excéntrico de talón',
-                'Panturrilha excêntrica no degrau',
-            ],
-            aka: [
-                'Eccentric calf raise; Alfredson heel drop',
-                'Excéntricos de gemelo',
-                'Descida excêntrica de calcanhar',
-            ],
-            equipment: ['box'],
-            stance: 'singleLeg',
-            side: 'one',
-            steps: {
-                hold: FACE_SUPPORT,
-                feet: BALLS_ON_EDGE,
-                lower: [
-                    'Lift one foot and take four seconds to lower the other heel.',
-                    'Levanta un pie y tarda cuatro segundos en bajar el otro talón.',
-                    'Tire um pé e leve quatro segundos para descer o outro calcanhar.',
-                ],
-            },
-        },
-        {
             id: 'bent-knee-calf-raise',
             name: [
                 'Bent-knee calf raise',
@@ -283,7 +191,6 @@ export const standingCalfRaise = defineFamily({
             strains: ['ankle', 'lowerBack'],
             level: 'intermediate',
             steps: {
-                hold: BAR_ON_BACK,
                 lower: [
                     'Lower them, then rock back and lift your toes.',
                     'Bájalos, pasa el peso atrás y levanta las puntas.',

@@ -11,12 +11,6 @@ import {
     SHORT_BOUNCES,
 } from '../phrases/ankles';
 
-const LEG_PRESS_SAFETIES_ON: Translated = [
-    'Sit in the leg press and leave its safeties on.',
-    'Siéntate en la prensa y deja puestos los seguros.',
-    'Sente-se no leg press e mantenha as travas acionadas.',
-];
-
 const BALLS_ON_PLATFORM: Translated = [
     "Set the balls of your feet on the platform's lower edge and straighten your legs.",
     'Apoya la parte delantera de los pies en el borde inferior de la plataforma y estira las piernas.',
@@ -48,9 +42,9 @@ export const supportedCalfRaise = defineFamily({
     defaults: HIGH_REPS,
     steps: {
         setup: [
-            'Sit with the pads snug on your lower thighs and release the catch.',
-            'Siéntate con las almohadillas ajustadas cerca de las rodillas y quita el seguro.',
-            'Sente-se com os apoios ajustados perto dos joelhos e solte a trava.',
+            'Sit in the leg press and leave its safeties on.',
+            'Siéntate en la prensa y deja puestos los seguros.',
+            'Sente-se no leg press e mantenha as travas acionadas.',
         ],
         feet: BALLS_ON_EDGE,
         rise: HEELS_UP,
@@ -77,6 +71,13 @@ export const supportedCalfRaise = defineFamily({
             ],
             equipment: ['machine'],
             commonness: 2,
+            steps: {
+                setup: [
+                    'Sit with the pads snug on your lower thighs and release the catch.',
+                    'Siéntate con las almohadillas ajustadas cerca de las rodillas y quita el seguro.',
+                    'Sente-se com os apoios ajustados perto dos joelhos e solte a trava.',
+                ],
+            },
         },
         {
             id: 'dumbbell-seated-calf-raise',
@@ -167,12 +168,7 @@ export const supportedCalfRaise = defineFamily({
             ],
             equipment: ['machine'],
             commonness: 2,
-            steps: {
-                setup: LEG_PRESS_SAFETIES_ON,
-                feet: BALLS_ON_PLATFORM,
-                rise: POINT_TOES,
-                lower: BACK_TO_STRETCH,
-            },
+            steps: { feet: BALLS_ON_PLATFORM, rise: POINT_TOES, lower: BACK_TO_STRETCH },
         },
         {
             id: 'single-leg-leg-press-calf-raise',
@@ -191,7 +187,6 @@ export const supportedCalfRaise = defineFamily({
             side: 'one',
             defaults: ACCESSORY,
             steps: {
-                setup: LEG_PRESS_SAFETIES_ON,
                 feet: [
                     "Set the ball of one foot on the platform's lower edge and straighten that leg.",
                     'Apoya la parte delantera de un pie en el borde inferior de la plataforma y estira esa pierna.',

@@ -1,13 +1,12 @@
-import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { COMPOUND, MAX_STRENGTH } from '../doses';
 import {
-    GRIP_INSIDE_LEGS,
     GRIP_OUTSIDE_LEGS,
+    LIFT_BAR_CLOSE,
+    PLATES_ON_BLOCKS,
     PUSH_FLOOR_AWAY,
     ROUNDING_OFF_FLOOR,
-    SPREAD_THE_FLOOR,
-    SUMO_OVER_BAR,
+    SET_BAR_DOWN,
 } from '../phrases/hinges';
 import {
     ACCELERATE,
@@ -17,12 +16,6 @@ import {
     LEANING_BACK_AT_TOP,
 } from '../phrases/squats';
 
-const PLATES_ON_BLOCKS: Translated = [
-    'Rest the plates on blocks, with the bar a little below your knees.',
-    'Apoya los discos sobre bloques, con la barra un poco por debajo de las rodillas.',
-    'Apoie as anilhas sobre blocos, com a barra um pouco abaixo dos joelhos.',
-];
-
 export const deadlift = defineFamily({
     id: 'deadlift',
     pattern: 'hinge',
@@ -30,7 +23,7 @@ export const deadlift = defineFamily({
     mainMuscles: ['glutes', 'hamstrings', 'lowerBack'],
     secondaryMuscles: ['quads', 'traps', 'lats', 'forearms'],
     strains: ['lowerBack', 'hip'],
-    level: 'intermediate',
+    level: 'advanced',
     position: 'standing',
     grip: 'overhand',
     measure: 'reps',
@@ -43,16 +36,8 @@ export const deadlift = defineFamily({
             'Fique com os pés na largura do quadril e a barra sobre o meio dos pés.',
         ],
         grip: GRIP_OUTSIDE_LEGS,
-        lift: [
-            'Brace, push the floor away and stand tall with the bar close to your legs.',
-            'Aprieta el abdomen, empuja el suelo y sube con la barra pegada a las piernas.',
-            'Contraia o abdômen, empurre o chão e suba com a barra rente às pernas.',
-        ],
-        lower: [
-            'Send your hips back, then bend your knees to set the bar down.',
-            'Lleva la cadera atrás y luego flexiona las rodillas para apoyar la barra.',
-            'Leve o quadril para trás e depois flexione os joelhos para apoiar a barra.',
-        ],
+        lift: LIFT_BAR_CLOSE,
+        lower: SET_BAR_DOWN,
     },
     cue: PUSH_FLOOR_AWAY,
     mistake: ROUNDING_OFF_FLOOR,
@@ -67,12 +52,12 @@ export const deadlift = defineFamily({
             ],
             equipment: ['barbell'],
             commonness: 1,
+            level: 'intermediate',
         },
         {
             id: 'deficit-deadlift',
             name: ['Deficit deadlift', 'Peso muerto con déficit', 'Levantamento terra com déficit'],
             equipment: ['barbell', 'plate'],
-            level: 'advanced',
             steps: {
                 setup: [
                     'Stand on a plate or platform three to eight centimetres high.',
@@ -95,7 +80,6 @@ export const deadlift = defineFamily({
             ],
             equipment: ['barbell'],
             secondaryMuscles: ['upperBack', 'traps', 'quads', 'forearms'],
-            level: 'advanced',
             grip: 'wide',
             steps: {
                 grip: [
@@ -110,6 +94,7 @@ export const deadlift = defineFamily({
             name: ['Pause deadlift', 'Peso muerto con pausa', 'Levantamento terra com pausa'],
             aka: ['Paused deadlift; Halting deadlift', 'Peso muerto pausado', 'Terra pausado'],
             equipment: ['barbell'],
+            level: 'intermediate',
             steps: {
                 lift: [
                     'Lift the bar to just below your knees, hold for two seconds, then stand tall.',
@@ -130,6 +115,7 @@ export const deadlift = defineFamily({
             commonness: 2,
             mainMuscles: ['lowerBack', 'glutes', 'traps'],
             secondaryMuscles: ['hamstrings', 'upperBack', 'forearms'],
+            level: 'intermediate',
             steps: {
                 setup: [
                     "Rest the bar on the rack's pins at about knee height.",
@@ -149,6 +135,7 @@ export const deadlift = defineFamily({
             name: ['Block pull', 'Peso muerto desde bloques', 'Levantamento terra dos blocos'],
             aka: ['Block deadlift; Elevated deadlift', 'Peso muerto desde tacos', 'Terra no bloco'],
             equipment: ['barbell', 'box'],
+            level: 'intermediate',
             steps: { setup: PLATES_ON_BLOCKS },
         },
         {
@@ -165,7 +152,6 @@ export const deadlift = defineFamily({
             ],
             equipment: ['barbell', 'band'],
             commonness: 4,
-            level: 'advanced',
             steps: { setup: BANDS_TO_FLOOR },
             cue: ACCELERATE,
         },
@@ -178,7 +164,6 @@ export const deadlift = defineFamily({
             ],
             equipment: ['barbell', 'other'],
             commonness: 4,
-            level: 'advanced',
             steps: { setup: CHAINS_ON_BAR },
             cue: ACCELERATE,
         },
@@ -191,7 +176,6 @@ export const deadlift = defineFamily({
             ],
             equipment: ['barbell', 'rack', 'band'],
             commonness: 4,
-            level: 'advanced',
             steps: { setup: BANDS_FROM_TOP },
             cue: ACCELERATE,
         },
@@ -208,7 +192,6 @@ export const deadlift = defineFamily({
             mainMuscles: ['glutes', 'hamstrings', 'lowerBack', 'forearms'],
             secondaryMuscles: ['quads', 'traps', 'lats'],
             strains: ['lowerBack', 'hip', 'wrist'],
-            level: 'advanced',
             steps: {
                 setup: [
                     'Load a thick bar with less than your usual deadlift.',
@@ -226,6 +209,7 @@ export const deadlift = defineFamily({
             ],
             aka: ['Smith deadlift', 'Peso muerto en multipower', 'Terra na barra guiada'],
             equipment: ['smith'],
+            level: 'intermediate',
             defaults: COMPOUND,
             steps: {
                 setup: [
@@ -234,68 +218,6 @@ export const deadlift = defineFamily({
                     'Desça a barra do Smith até o batente inferior.',
                 ],
             },
-        },
-        {
-            id: 'barbell-sumo-deadlift',
-            name: [
-                'Barbell sumo deadlift',
-                'Peso muerto sumo con barra',
-                'Levantamento terra sumô com barra',
-            ],
-            aka: [
-                'Sumo deadlift; Wide-stance deadlift',
-                'Peso muerto sumo',
-                'Terra sumô; Peso morto sumo',
-            ],
-            equipment: ['barbell'],
-            commonness: 2,
-            muscleGroup: 'glutes',
-            mainMuscles: ['glutes', 'quads', 'adductors'],
-            secondaryMuscles: ['hamstrings', 'lowerBack', 'traps', 'forearms'],
-            stance: 'wide',
-            steps: { stance: SUMO_OVER_BAR, grip: GRIP_INSIDE_LEGS },
-            cue: SPREAD_THE_FLOOR,
-        },
-        {
-            id: 'deficit-sumo-deadlift',
-            name: [
-                'Deficit sumo deadlift',
-                'Peso muerto sumo con déficit',
-                'Levantamento terra sumô com déficit',
-            ],
-            equipment: ['barbell', 'plate'],
-            commonness: 4,
-            muscleGroup: 'glutes',
-            mainMuscles: ['glutes', 'quads', 'adductors'],
-            secondaryMuscles: ['hamstrings', 'lowerBack', 'forearms'],
-            level: 'advanced',
-            stance: 'wide',
-            steps: {
-                setup: [
-                    'Lay a flat plate under each foot.',
-                    'Coloca un disco plano debajo de cada pie.',
-                    'Coloque uma anilha plana sob cada pé.',
-                ],
-                stance: SUMO_OVER_BAR,
-                grip: GRIP_INSIDE_LEGS,
-            },
-            cue: SPREAD_THE_FLOOR,
-        },
-        {
-            id: 'sumo-block-pull',
-            name: [
-                'Sumo block pull',
-                'Peso muerto sumo desde bloques',
-                'Levantamento terra sumô dos blocos',
-            ],
-            equipment: ['barbell', 'box'],
-            commonness: 4,
-            muscleGroup: 'glutes',
-            mainMuscles: ['glutes', 'adductors', 'lowerBack'],
-            secondaryMuscles: ['hamstrings', 'traps', 'forearms'],
-            stance: 'wide',
-            steps: { setup: PLATES_ON_BLOCKS, stance: SUMO_OVER_BAR, grip: GRIP_INSIDE_LEGS },
-            cue: SPREAD_THE_FLOOR,
         },
     ],
 });

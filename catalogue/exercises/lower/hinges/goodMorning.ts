@@ -32,10 +32,10 @@ export const goodMorning = defineFamily({
     mainMuscles: ['hamstrings', 'glutes', 'lowerBack'],
     secondaryMuscles: ['adductors', 'abs'],
     strains: ['lowerBack', 'hip'],
-    level: 'intermediate',
+    level: 'beginner',
     position: 'standing',
     measure: 'reps',
-    defaults: MODERATE,
+    defaults: HIGH_REPS,
     steps: {
         setup: null,
         hold: BAR_ON_BACK,
@@ -52,6 +52,8 @@ export const goodMorning = defineFamily({
             aka: ['Good morning', 'Buenos días', 'Good morning; Bom dia'],
             equipment: ['barbell', 'rack'],
             commonness: 2,
+            level: 'intermediate',
+            defaults: MODERATE,
         },
         {
             id: 'bodyweight-good-morning',
@@ -63,16 +65,12 @@ export const goodMorning = defineFamily({
             ],
             equipment: ['bodyweight'],
             strains: ['lowerBack'],
-            level: 'beginner',
-            defaults: HIGH_REPS,
             steps: { hold: HANDS_BEHIND_HEAD },
         },
         {
             id: 'band-good-morning',
             name: ['Band good morning', 'Buenos días con banda', 'Bom dia com elástico'],
             equipment: ['band'],
-            level: 'beginner',
-            defaults: HIGH_REPS,
             steps: {
                 hold: [
                     'Stand on a long band and loop its other end over your upper back.',
@@ -86,7 +84,6 @@ export const goodMorning = defineFamily({
             name: ['Dumbbell good morning', 'Buenos días con mancuerna', 'Bom dia com halter'],
             aka: ['Goblet good morning', 'Buenos días goblet', 'Good morning com halter'],
             equipment: ['dumbbell'],
-            level: 'beginner',
             defaults: ACCESSORY,
             steps: { hold: DUMBBELL_GOBLET },
         },
@@ -98,6 +95,8 @@ export const goodMorning = defineFamily({
                 'Bom dia no Smith',
             ],
             equipment: ['smith'],
+            level: 'intermediate',
+            defaults: MODERATE,
             steps: { hold: SMITH_ON_BACK },
         },
         {
@@ -109,6 +108,7 @@ export const goodMorning = defineFamily({
             ],
             equipment: ['barbell', 'rack'],
             commonness: 4,
+            level: 'intermediate',
             defaults: COMPOUND,
             steps: { hold: SAFETY_BAR },
         },
@@ -128,12 +128,12 @@ export const goodMorning = defineFamily({
             name: [
                 'Good morning from pins',
                 'Buenos días desde los seguros',
-                'Bom dia a partir dos pinos',
+                'Bom dia a partir das travas',
             ],
             aka: [
                 'Pin good morning; Suspended good morning',
                 'Buenos días en pines',
-                'Good morning nas travas',
+                'Good morning nos pinos',
             ],
             equipment: ['barbell', 'rack'],
             commonness: 4,
@@ -164,7 +164,9 @@ export const goodMorning = defineFamily({
             muscleGroup: 'back',
             mainMuscles: ['lowerBack', 'glutes'],
             secondaryMuscles: ['adductors', 'hamstrings'],
+            level: 'intermediate',
             position: 'seated',
+            defaults: MODERATE,
             steps: {
                 stance: [
                     'Sit astride a bench with your feet wide and flat.',
@@ -198,7 +200,6 @@ export const goodMorning = defineFamily({
             ],
             equipment: ['other'],
             strains: [],
-            level: 'beginner',
             defaults: ACCESSORY,
             steps: {
                 hold: [
@@ -226,7 +227,6 @@ export const goodMorning = defineFamily({
             muscleGroup: 'glutes',
             mainMuscles: ['glutes', 'hamstrings'],
             secondaryMuscles: ['lowerBack', 'adductors'],
-            level: 'beginner',
             defaults: ACCESSORY,
             steps: {
                 hold: [
@@ -245,8 +245,6 @@ export const goodMorning = defineFamily({
             muscleGroup: 'glutes',
             mainMuscles: ['glutes', 'hamstrings'],
             secondaryMuscles: ['lowerBack', 'adductors'],
-            level: 'beginner',
-            defaults: HIGH_REPS,
             steps: {
                 hold: [
                     'Face away from a low anchor, hold the band between your legs and walk forward.',
@@ -275,8 +273,6 @@ export const goodMorning = defineFamily({
             mainMuscles: ['glutes', 'hamstrings'],
             secondaryMuscles: ['lowerBack'],
             strains: [],
-            level: 'beginner',
-            defaults: HIGH_REPS,
             steps: {
                 hold: [
                     'Step into a band anchored behind you, set it at your hips and walk forward.',

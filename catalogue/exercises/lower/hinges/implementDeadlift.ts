@@ -1,12 +1,14 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { ACCESSORY, HARD_REPS, HIGH_REPS, MODERATE, PER_SIDE, STRENGTH } from '../doses';
+import { ACCESSORY, HARD_REPS, HIGH_REPS, MODERATE, STRENGTH } from '../doses';
 import {
+    BRACE_AND_STAND,
     PUSH_FLOOR_AWAY,
     ROUNDING_FOR_DEPTH,
     ROUNDING_OFF_FLOOR,
+    SAME_PATH_DOWN,
     SPREAD_THE_FLOOR,
-    SUMO_OVER_KETTLEBELL,
+    TAKE_HOLD,
 } from '../phrases/hinges';
 import { BAND_IN_HANDS, DUMBBELLS_AT_SIDES } from '../phrases/holds';
 import { SLACK_BAND, TIPPING_SIDEWAYS } from '../phrases/squats';
@@ -34,21 +36,9 @@ export const implementDeadlift = defineFamily({
             'Colócate en el centro de la barra hexagonal, con los pies al ancho de la cadera.',
             'Fique no centro da barra hexagonal, com os pés na largura do quadril.',
         ],
-        down: [
-            'Send your hips back and bend your knees to take hold, back flat.',
-            'Lleva la cadera atrás y flexiona las rodillas para agarrar la carga con la espalda recta.',
-            'Leve o quadril para trás e flexione os joelhos para pegar a carga com a coluna reta.',
-        ],
-        lift: [
-            'Brace and push through your feet until you stand tall.',
-            'Aprieta el abdomen y empuja con los pies hasta enderezarte.',
-            'Contraia o abdômen e empurre com os pés até endireitar o corpo.',
-        ],
-        lower: [
-            'Go back down along the same path, under control.',
-            'Vuelve a bajar por el mismo camino, con control.',
-            'Desça pelo mesmo caminho, com controle.',
-        ],
+        down: TAKE_HOLD,
+        lift: BRACE_AND_STAND,
+        lower: SAME_PATH_DOWN,
     },
     cue: PUSH_FLOOR_AWAY,
     mistake: ROUNDING_OFF_FLOOR,
@@ -123,80 +113,6 @@ export const implementDeadlift = defineFamily({
                 lower: null,
             },
             cue: SPREAD_THE_FLOOR,
-        },
-        {
-            id: 'kettlebell-deadlift',
-            name: [
-                'Kettlebell deadlift',
-                'Peso muerto con pesa rusa',
-                'Levantamento terra com kettlebell',
-            ],
-            equipment: ['kettlebell'],
-            commonness: 2,
-            steps: {
-                setup: [
-                    'Stand with your feet shoulder-width apart and a kettlebell between them.',
-                    'Separa los pies al ancho de los hombros, con una pesa rusa entre ellos.',
-                    'Afaste os pés na largura dos ombros, com um kettlebell entre eles.',
-                ],
-            },
-        },
-        {
-            id: 'kettlebell-sumo-deadlift',
-            name: [
-                'Kettlebell sumo deadlift',
-                'Peso muerto sumo con pesa rusa',
-                'Levantamento terra sumô com kettlebell',
-            ],
-            equipment: ['kettlebell'],
-            mainMuscles: ['glutes', 'adductors', 'quads'],
-            secondaryMuscles: ['hamstrings', 'lowerBack'],
-            stance: 'wide',
-            steps: { setup: SUMO_OVER_KETTLEBELL },
-            cue: SPREAD_THE_FLOOR,
-        },
-        {
-            id: 'double-kettlebell-deadlift',
-            name: [
-                'Double kettlebell deadlift',
-                'Peso muerto con dos pesas rusas',
-                'Levantamento terra com dois kettlebells',
-            ],
-            equipment: ['kettlebell'],
-            grip: 'neutral',
-            steps: {
-                setup: [
-                    'Stand with your feet hip-width apart and a kettlebell outside each one.',
-                    'Separa los pies al ancho de la cadera, con una pesa rusa por fuera de cada uno.',
-                    'Afaste os pés na largura do quadril, com um kettlebell ao lado de cada um.',
-                ],
-            },
-        },
-        {
-            id: 'kettlebell-suitcase-deadlift',
-            name: [
-                'Kettlebell suitcase deadlift',
-                'Peso muerto maleta con pesa rusa',
-                'Levantamento terra mala com kettlebell',
-            ],
-            aka: [
-                'Suitcase deadlift; Single-arm deadlift',
-                'Peso muerto a una mano',
-                'Terra com uma mão',
-            ],
-            equipment: ['kettlebell'],
-            secondaryMuscles: ['obliques', 'lowerBack', 'forearms'],
-            grip: 'neutral',
-            side: 'one',
-            defaults: PER_SIDE,
-            steps: {
-                setup: [
-                    'Stand with a kettlebell just outside one foot.',
-                    'Colócate con una pesa rusa justo por fuera de un pie.',
-                    'Fique com um kettlebell bem ao lado de um dos pés.',
-                ],
-            },
-            mistake: TIPPING_SIDEWAYS,
         },
         {
             id: 'barbell-suitcase-deadlift',

@@ -1,14 +1,7 @@
-import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { HIGH_REPS } from '../doses';
 import { MOVE_FROM_HIP } from '../phrases/hinges';
 import { ARCHING_FOR_HEIGHT, SQUEEZE_AND_LOWER } from '../phrases/hips';
-
-const PRONE_ON_BENCH_END: Translated = [
-    'Lie face down with your hips at the end of a bench and hold its sides.',
-    'Acuéstate boca abajo con la cadera en el extremo de un banco y sujétate a los lados.',
-    'Deite-se de bruços com o quadril na ponta de um banco e segure nas laterais.',
-];
 
 export const reverseHyperextension = defineFamily({
     id: 'reverse-hyperextension',
@@ -23,9 +16,9 @@ export const reverseHyperextension = defineFamily({
     defaults: HIGH_REPS,
     steps: {
         setup: [
-            'Lie face down on the machine, hips at the edge and ankles in the strap, and hold the handles.',
-            'Acuéstate boca abajo en la máquina, con la cadera en el borde y los tobillos en la correa, y sujeta las asas.',
-            'Deite-se de bruços na máquina, com o quadril na borda e os tornozelos na cinta, e segure as alças.',
+            'Lie face down with your hips at the end of a bench and hold its sides.',
+            'Acuéstate boca abajo con la cadera en el extremo de un banco y sujétate a los lados.',
+            'Deite-se de bruços com o quadril na ponta de um banco e segure nas laterais.',
         ],
         lift: [
             'Raise both legs until they line up with your trunk.',
@@ -51,6 +44,13 @@ export const reverseHyperextension = defineFamily({
             ],
             equipment: ['machine'],
             level: 'intermediate',
+            steps: {
+                setup: [
+                    'Lie face down on the machine, hips at the edge and ankles in the strap, and hold the handles.',
+                    'Acuéstate boca abajo en la máquina, con la cadera en el borde y los tobillos en la correa, y sujeta las asas.',
+                    'Deite-se de bruços na máquina, com o quadril na borda e os tornozelos na cinta, e segure as alças.',
+                ],
+            },
         },
         {
             id: 'bench-reverse-hyperextension',
@@ -60,7 +60,6 @@ export const reverseHyperextension = defineFamily({
                 'Hiperextensão reversa no banco',
             ],
             equipment: ['bodyweight', 'bench'],
-            steps: { setup: PRONE_ON_BENCH_END },
         },
         {
             id: 'frog-reverse-hyperextension',
@@ -74,7 +73,6 @@ export const reverseHyperextension = defineFamily({
             mainMuscles: ['glutes'],
             secondaryMuscles: ['abductors', 'lowerBack'],
             steps: {
-                setup: PRONE_ON_BENCH_END,
                 lift: [
                     'Press your soles together, knees wide, and lift your thighs to bench height.',
                     'Junta las plantas de los pies, abre las rodillas y sube los muslos a la altura del banco.',

@@ -1,4 +1,3 @@
-import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { ACCESSORY, COMPOUND, HIGH_REPS, MODERATE, PER_SIDE } from '../doses';
 import {
@@ -15,18 +14,6 @@ import { BAND_IN_HANDS } from '../phrases/holds';
 import { WEIGHT_ON_FRONT_LEG } from '../phrases/lunges';
 import { KETTLEBELL_IN_BOTH_HANDS, KICKSTAND, TRAP_BAR_HELD } from '../phrases/squats';
 import { HIP_WIDTH, WIDE_STANCE } from '../phrases/stances';
-
-const KNEES_NEARLY_STRAIGHT: Translated = [
-    'Stand with your feet hip-width apart and your knees almost straight.',
-    'Separa los pies al ancho de la cadera, con las rodillas casi estiradas.',
-    'Afaste os pés na largura do quadril, com os joelhos quase estendidos.',
-];
-
-const FOLD_TOWARDS_FEET: Translated = [
-    'Fold at the hips with a flat back, lowering your hands towards your feet.',
-    'Inclínate desde la cadera con la espalda recta y baja las manos hacia los pies.',
-    'Incline-se a partir do quadril com a coluna reta, descendo as mãos em direção aos pés.',
-];
 
 export const romanianDeadlift = defineFamily({
     id: 'romanian-deadlift',
@@ -247,59 +234,6 @@ export const romanianDeadlift = defineFamily({
             defaults: PER_SIDE,
             steps: { stance: KICKSTAND },
             cue: WEIGHT_ON_FRONT_LEG,
-        },
-        {
-            id: 'barbell-stiff-leg-deadlift',
-            name: [
-                'Barbell stiff-leg deadlift',
-                'Peso muerto con piernas rígidas con barra',
-                'Stiff com barra',
-            ],
-            aka: [
-                'Stiff-legged deadlift; Straight-leg deadlift; SLDL',
-                'Peso muerto con piernas rectas; Peso muerto piernas rígidas',
-                'Stiff; Peso morto com pernas esticadas',
-            ],
-            equipment: ['barbell'],
-            commonness: 2,
-            mainMuscles: ['hamstrings', 'glutes', 'lowerBack'],
-            secondaryMuscles: ['adductors', 'forearms'],
-            defaults: COMPOUND,
-            steps: { stance: KNEES_NEARLY_STRAIGHT, lower: FOLD_TOWARDS_FEET },
-        },
-        {
-            id: 'dumbbell-stiff-leg-deadlift',
-            name: [
-                'Dumbbell stiff-leg deadlift',
-                'Peso muerto con piernas rígidas con mancuernas',
-                'Stiff com halteres',
-            ],
-            aka: [
-                'Stiff-legged dumbbell deadlift; Dumbbell straight-leg deadlift',
-                'Peso muerto piernas rectas con mancuernas',
-                'Peso morto com pernas esticadas com halteres',
-            ],
-            equipment: ['dumbbell'],
-            commonness: 2,
-            steps: {
-                hold: DUMBBELLS_AT_THIGHS,
-                stance: KNEES_NEARLY_STRAIGHT,
-                lower: FOLD_TOWARDS_FEET,
-            },
-        },
-        {
-            id: 'smith-machine-stiff-leg-deadlift',
-            name: [
-                'Smith machine stiff-leg deadlift',
-                'Peso muerto con piernas rígidas en máquina Smith',
-                'Stiff no Smith',
-            ],
-            equipment: ['smith'],
-            steps: {
-                hold: SMITH_AT_THIGHS,
-                stance: KNEES_NEARLY_STRAIGHT,
-                lower: FOLD_TOWARDS_FEET,
-            },
         },
     ],
 });

@@ -1,31 +1,19 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { ALTERNATING, COMPOUND, HIGH_REPS, HOLD, MODERATE, PER_SIDE, QUICK_REPS } from '../doses';
+import { ALTERNATING, HIGH_REPS, HOLD, MODERATE, PER_SIDE, QUICK_REPS } from '../doses';
 import {
     ARCHING_FOR_HEIGHT,
     BAR_OVER_HIPS,
+    BRIDGE_ON_ONE_HEEL,
+    BRIDGE_UP,
     DUMBBELL_ON_HIPS,
-    HEELS_ON_BALL,
-    HIPS_SAG,
+    FLATTEN_BACK,
     HIP_DROPS,
     LIE_KNEES_BENT,
-    RAISE_ONE_LEG,
     SQUEEZE_AND_LOWER,
 } from '../phrases/hips';
 import { BAND_ABOVE_KNEES } from '../phrases/holds';
 import { HOLD_AND_BREATHE, SPREAD_THE_BAND } from '../phrases/squats';
-
-const BRIDGE_ON_ONE_HEEL: Translated = [
-    'Press through the supporting heel and lift your hips level.',
-    'Empuja con el talón de apoyo y sube la cadera nivelada.',
-    'Empurre com o calcanhar de apoio e eleve o quadril nivelado.',
-];
-
-const HEELS_ON_BENCH: Translated = [
-    'Lie on your back with your knees bent and your heels on a bench.',
-    'Acuéstate boca arriba con las rodillas flexionadas y los talones sobre un banco.',
-    'Deite-se de costas com os joelhos flexionados e os calcanhares sobre um banco.',
-];
 
 const SOLES_TOGETHER: Translated = [
     'Lie on your back with your soles together and your knees wide.',
@@ -50,21 +38,8 @@ export const gluteBridge = defineFamily({
     position: 'supine',
     measure: 'reps',
     defaults: HIGH_REPS,
-    steps: {
-        setup: LIE_KNEES_BENT,
-        load: null,
-        lift: [
-            'Press through your heels and lift your hips in line with your knees and shoulders.',
-            'Empuja con los talones y sube la cadera hasta alinearla con rodillas y hombros.',
-            'Empurre com os calcanhares e eleve o quadril até alinhá-lo com joelhos e ombros.',
-        ],
-        lower: SQUEEZE_AND_LOWER,
-    },
-    cue: [
-        'Tuck your tailbone before you lift.',
-        'Mete la pelvis antes de subir.',
-        'Encaixe o quadril antes de subir.',
-    ],
+    steps: { setup: LIE_KNEES_BENT, load: null, lift: BRIDGE_UP, lower: SQUEEZE_AND_LOWER },
+    cue: FLATTEN_BACK,
     mistake: ARCHING_FOR_HEIGHT,
     variants: [
         {
@@ -217,111 +192,6 @@ export const gluteBridge = defineFamily({
                 ],
             },
             cue: SPREAD_THE_BAND,
-        },
-        {
-            id: 'feet-elevated-glute-bridge',
-            name: [
-                'Feet-elevated glute bridge',
-                'Puente de glúteos con pies elevados',
-                'Ponte de glúteos com pés elevados',
-            ],
-            aka: ['Bench hamstring bridge', 'Puente con pies en banco', 'Ponte com pés no banco'],
-            equipment: ['bodyweight', 'bench'],
-            mainMuscles: ['glutes', 'hamstrings'],
-            secondaryMuscles: ['abs'],
-            steps: { setup: HEELS_ON_BENCH },
-        },
-        {
-            id: 'single-leg-hamstring-bridge',
-            name: [
-                'Single-leg hamstring bridge',
-                'Puente de isquiotibiales a una pierna',
-                'Ponte unilateral para posteriores no banco',
-            ],
-            aka: [
-                'Single-leg elevated glute bridge',
-                'Puente a una pierna en banco',
-                'Ponte unilateral com pé elevado',
-            ],
-            equipment: ['bodyweight', 'bench'],
-            muscleGroup: 'hamstrings',
-            mainMuscles: ['hamstrings', 'glutes'],
-            secondaryMuscles: ['abs'],
-            level: 'intermediate',
-            stance: 'singleLeg',
-            side: 'one',
-            defaults: PER_SIDE,
-            steps: { setup: HEELS_ON_BENCH, load: RAISE_ONE_LEG, lift: BRIDGE_ON_ONE_HEEL },
-            mistake: HIP_DROPS,
-        },
-        {
-            id: 'hamstring-bridge',
-            name: [
-                'Hamstring bridge',
-                'Puente de isquiotibiales',
-                'Ponte para posteriores de coxa',
-            ],
-            aka: [
-                'Long-lever bridge; Lying hamstring bridge',
-                'Puente femoral; Puente de palanca larga',
-                'Ponte com alavanca longa',
-            ],
-            equipment: ['bodyweight'],
-            muscleGroup: 'hamstrings',
-            mainMuscles: ['hamstrings'],
-            secondaryMuscles: ['glutes', 'calves'],
-            steps: {
-                setup: [
-                    'Lie on your back with your legs almost straight and only your heels down.',
-                    'Acuéstate boca arriba con las piernas casi estiradas y solo los talones apoyados.',
-                    'Deite-se de costas com as pernas quase estendidas e só os calcanhares apoiados.',
-                ],
-            },
-        },
-        {
-            id: 'hamstring-walkout',
-            name: [
-                'Hamstring walkout',
-                'Caminata de talones en puente',
-                'Caminhada de calcanhares na ponte',
-            ],
-            aka: [
-                'Bridge walkout; Walking bridge',
-                'Walkout de isquiotibiales',
-                'Walkout de posteriores',
-            ],
-            equipment: ['bodyweight'],
-            pattern: 'kneeFlexion',
-            muscleGroup: 'hamstrings',
-            mainMuscles: ['hamstrings'],
-            secondaryMuscles: ['glutes', 'abs'],
-            level: 'intermediate',
-            defaults: COMPOUND,
-            steps: {
-                lower: [
-                    'Walk your heels out in small steps, then walk them back in.',
-                    'Aleja los talones con pasos cortos y vuelve a acercarlos.',
-                    'Afaste os calcanhares com passos curtos e traga-os de volta.',
-                ],
-            },
-            mistake: HIPS_SAG,
-        },
-        {
-            id: 'stability-ball-glute-bridge',
-            name: [
-                'Stability ball glute bridge',
-                'Puente de glúteos en fitball',
-                'Ponte de glúteos na bola',
-            ],
-            aka: [
-                'Swiss ball hip bridge; Physioball hip raise',
-                'Puente con pies en pelota',
-                'Elevação pélvica na bola suíça',
-            ],
-            equipment: ['stabilityBall'],
-            mainMuscles: ['glutes', 'hamstrings'],
-            secondaryMuscles: ['abs', 'calves'],
-            steps: { setup: HEELS_ON_BALL },
         },
         {
             id: 'frog-pump',

@@ -1,36 +1,15 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { ACCESSORY, HIGH_REPS } from '../doses';
-import {
-    ANKLE_CUFF,
-    ANKLE_WEIGHTS,
-    BAND_SNAPS_BACK,
-    LEANING_FOR_RANGE,
-    LIE_KNEES_BENT,
-    PAUSE_OPEN,
-    PELVIS_ROLLS_BACK,
-    STACK_SLAMS,
-} from '../phrases/hips';
+import { ANKLE_CUFF, ANKLE_WEIGHTS, LEANING_FOR_RANGE, PELVIS_ROLLS_BACK } from '../phrases/hips';
 import { BAND_ABOVE_KNEES, BAND_AT_ANKLES } from '../phrases/holds';
 import { HIPS_STILL, RETURN_SLOWLY } from '../phrases/knees';
 import { ON_STEP_EDGE } from '../phrases/lunges';
 
-const PADS_OUTSIDE_KNEES: Translated = [
-    'Sit in the machine with the pads against the outside of your knees.',
-    'Siéntate en la máquina con las almohadillas por fuera de las rodillas.',
-    'Sente-se na máquina com os apoios do lado de fora dos joelhos.',
-];
-
-const KNEES_APART: Translated = [
-    'Push your knees as far apart as you can.',
-    'Separa las rodillas todo lo que puedas.',
-    'Afaste os joelhos o máximo que conseguir.',
-];
-
-const LIE_ON_SIDE: Translated = [
-    'Lie on your side with your legs straight and your hips stacked.',
-    'Acuéstate de lado con las piernas estiradas y una cadera sobre la otra.',
-    'Deite-se de lado com as pernas estendidas e o quadril alinhado.',
+const SIDE_ON_TO_SUPPORT: Translated = [
+    'Stand side-on to a support and rest a hand on it.',
+    'Ponte de lado a un apoyo y sujétate con una mano.',
+    'Fique de lado para um apoio e segure-se com uma mão.',
 ];
 
 const LIFT_TOP_LEG: Translated = [
@@ -54,9 +33,9 @@ export const hipAbduction = defineFamily({
     steps: {
         load: null,
         setup: [
-            'Stand side-on to a support and rest a hand on it.',
-            'Ponte de lado a un apoyo y sujétate con una mano.',
-            'Fique de lado para um apoio e segure-se com uma mão.',
+            'Lie on your side with your legs straight and your hips stacked.',
+            'Acuéstate de lado con las piernas estiradas y una cadera sobre la otra.',
+            'Deite-se de lado com as pernas estendidas e o quadril alinhado.',
         ],
         open: [
             'Lift the outer leg out to the side, toes pointing forward.',
@@ -68,48 +47,6 @@ export const hipAbduction = defineFamily({
     cue: HIPS_STILL,
     mistake: LEANING_FOR_RANGE,
     variants: [
-        {
-            id: 'machine-hip-abduction',
-            name: ['Machine hip abduction', 'Abductores en máquina', 'Cadeira abdutora'],
-            aka: [
-                'Hip abductor; Thigh abductor; Seated hip abduction; Outer thigh machine',
-                'Abducción de cadera; Máquina de abductores',
-                'Abdutora; Abdução de quadril na máquina',
-            ],
-            equipment: ['machine'],
-            commonness: 2,
-            mainMuscles: ['abductors', 'glutes'],
-            secondaryMuscles: [],
-            position: 'seated',
-            side: 'both',
-            steps: { setup: PADS_OUTSIDE_KNEES, open: KNEES_APART },
-            cue: PAUSE_OPEN,
-            mistake: STACK_SLAMS,
-        },
-        {
-            id: 'forward-leaning-machine-hip-abduction',
-            name: [
-                'Forward-leaning machine hip abduction',
-                'Abductores en máquina con tronco inclinado',
-                'Cadeira abdutora com tronco inclinado',
-            ],
-            equipment: ['machine'],
-            muscleGroup: 'glutes',
-            mainMuscles: ['glutes', 'abductors'],
-            secondaryMuscles: [],
-            position: 'seated',
-            side: 'both',
-            steps: {
-                setup: PADS_OUTSIDE_KNEES,
-                open: [
-                    'Lean well forward with a flat back and push your knees apart.',
-                    'Inclínate bien hacia delante con la espalda recta y separa las rodillas.',
-                    'Incline-se bem à frente com a coluna reta e afaste os joelhos.',
-                ],
-            },
-            cue: PAUSE_OPEN,
-            mistake: STACK_SLAMS,
-        },
         {
             id: 'standing-machine-hip-abduction',
             name: [
@@ -174,7 +111,7 @@ export const hipAbduction = defineFamily({
                 'Abdução com miniband',
             ],
             equipment: ['band'],
-            steps: { load: BAND_AT_ANKLES },
+            steps: { load: BAND_AT_ANKLES, setup: SIDE_ON_TO_SUPPORT },
         },
         {
             id: 'standing-hip-abduction',
@@ -184,12 +121,13 @@ export const hipAbduction = defineFamily({
                 'Abdução de quadril em pé',
             ],
             aka: [
-                'Standing side leg raise; Lateral leg raise',
+                'Side leg raise; Standing side leg raise; Lateral leg raise',
                 'Elevación lateral de pierna de pie',
                 'Elevação lateral de perna em pé',
             ],
             equipment: ['bodyweight'],
             strains: [],
+            steps: { setup: SIDE_ON_TO_SUPPORT },
         },
         {
             id: 'side-lying-hip-abduction',
@@ -207,7 +145,7 @@ export const hipAbduction = defineFamily({
             commonness: 2,
             strains: [],
             position: 'sideLying',
-            steps: { setup: LIE_ON_SIDE, open: LIFT_TOP_LEG },
+            steps: { open: LIFT_TOP_LEG },
             mistake: PELVIS_ROLLS_BACK,
         },
         {
@@ -219,7 +157,7 @@ export const hipAbduction = defineFamily({
             ],
             equipment: ['band'],
             position: 'sideLying',
-            steps: { load: BAND_ABOVE_KNEES, setup: LIE_ON_SIDE, open: LIFT_TOP_LEG },
+            steps: { load: BAND_ABOVE_KNEES, open: LIFT_TOP_LEG },
             mistake: PELVIS_ROLLS_BACK,
         },
         {
@@ -231,47 +169,8 @@ export const hipAbduction = defineFamily({
             ],
             equipment: ['other'],
             position: 'sideLying',
-            steps: { load: ANKLE_WEIGHTS, setup: LIE_ON_SIDE, open: LIFT_TOP_LEG },
+            steps: { load: ANKLE_WEIGHTS, open: LIFT_TOP_LEG },
             mistake: PELVIS_ROLLS_BACK,
-        },
-        {
-            id: 'seated-band-hip-abduction',
-            name: [
-                'Seated band hip abduction',
-                'Abducción de cadera sentado con banda',
-                'Abdução de quadril sentado com elástico',
-            ],
-            equipment: ['band', 'bench'],
-            position: 'seated',
-            side: 'both',
-            steps: {
-                load: BAND_ABOVE_KNEES,
-                setup: [
-                    'Sit on the edge of a bench with your feet flat.',
-                    'Siéntate en el borde de un banco con los pies apoyados.',
-                    'Sente-se na beirada de um banco com os pés no chão.',
-                ],
-                open: KNEES_APART,
-            },
-            cue: PAUSE_OPEN,
-            mistake: BAND_SNAPS_BACK,
-        },
-        {
-            id: 'supine-band-hip-abduction',
-            name: [
-                'Supine band hip abduction',
-                'Abducción de cadera boca arriba con banda',
-                'Abdução de quadril deitado de costas com elástico',
-            ],
-            aka: ['Supine clamshell', 'Almeja boca arriba', 'Ostra em decúbito dorsal'],
-            equipment: ['band'],
-            commonness: 4,
-            strains: [],
-            position: 'supine',
-            side: 'both',
-            steps: { load: BAND_ABOVE_KNEES, setup: LIE_KNEES_BENT, open: KNEES_APART },
-            cue: PAUSE_OPEN,
-            mistake: BAND_SNAPS_BACK,
         },
         {
             id: 'hip-hike',

@@ -1,25 +1,27 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { ACCESSORY, COMPOUND, HIGH_REPS, MODERATE } from '../doses';
+import { ACCESSORY, COMPOUND, HIGH_REPS, HOLD, MODERATE } from '../doses';
 import {
     ANKLE_CUFF,
     BAND_ON_ONE_ANKLE,
+    HIPS_SAG,
     LEANING_FOR_RANGE,
     LIE_KNEES_BENT,
     PELVIS_ROLLS_BACK,
 } from '../phrases/hips';
 import { HIPS_STILL, RETURN_SLOWLY } from '../phrases/knees';
-
-const SQUEEZE_INNER_THIGHS: Translated = [
-    'Squeeze with your inner thighs.',
-    'Aprieta con la cara interna de los muslos.',
-    'Aperte com a parte interna das coxas.',
-];
+import { HOLD_AND_BREATHE } from '../phrases/squats';
 
 const OPENING_TOO_WIDE: Translated = [
     'Opening wider than you can control.',
     'Abrir más de lo que se puede controlar.',
     'Abrir mais do que dá para controlar.',
+];
+
+const COPENHAGEN_LIFT: Translated = [
+    'Press into the bench to lift your hips and bring the lower leg up to it.',
+    'Presiona el banco para subir la cadera y acerca a él la pierna de abajo.',
+    'Pressione o banco para elevar o quadril e aproxime dele a perna de baixo.',
 ];
 
 export const hipAdduction = defineFamily({
@@ -30,16 +32,16 @@ export const hipAdduction = defineFamily({
     secondaryMuscles: [],
     strains: ['hip'],
     level: 'beginner',
-    position: 'standing',
+    position: 'sideLying',
     side: 'one',
     measure: 'reps',
     defaults: HIGH_REPS,
     steps: {
         load: null,
         setup: [
-            'Sit in the machine with your legs apart and the pads inside your knees.',
-            'Siéntate en la máquina con las piernas abiertas y las almohadillas por dentro de las rodillas.',
-            'Sente-se na máquina com as pernas afastadas e os apoios do lado de dentro dos joelhos.',
+            'Lie on your side on one forearm, with your top ankle on a bench.',
+            'Colócate de lado sobre un antebrazo, con el tobillo de arriba en un banco.',
+            'Fique de lado sobre um antebraço, com o tornozelo de cima em um banco.',
         ],
         close: [
             'Sweep that leg across in front of the other.',
@@ -48,7 +50,11 @@ export const hipAdduction = defineFamily({
         ],
         open: RETURN_SLOWLY,
     },
-    cue: HIPS_STILL,
+    cue: [
+        'Squeeze with your inner thighs.',
+        'Aprieta con la cara interna de los muslos.',
+        'Aperte com a parte interna das coxas.',
+    ],
     mistake: LEANING_FOR_RANGE,
     variants: [
         {
@@ -64,13 +70,17 @@ export const hipAdduction = defineFamily({
             position: 'seated',
             side: 'both',
             steps: {
+                setup: [
+                    'Sit in the machine with your legs apart and the pads inside your knees.',
+                    'Siéntate en la máquina con las piernas abiertas y las almohadillas por dentro de las rodillas.',
+                    'Sente-se na máquina com as pernas afastadas e os apoios do lado de dentro dos joelhos.',
+                ],
                 close: [
                     'Squeeze your legs together until the pads meet.',
                     'Cierra las piernas hasta que se junten las almohadillas.',
                     'Feche as pernas até os apoios se encontrarem.',
                 ],
             },
-            cue: SQUEEZE_INNER_THIGHS,
             mistake: OPENING_TOO_WIDE,
         },
         {
@@ -86,6 +96,7 @@ export const hipAdduction = defineFamily({
                 'Adução no cabo; Adução no cross',
             ],
             equipment: ['cable'],
+            position: 'standing',
             defaults: ACCESSORY,
             steps: {
                 load: ANKLE_CUFF,
@@ -95,6 +106,7 @@ export const hipAdduction = defineFamily({
                     'Fique de lado, com a perna da tornozeleira mais perto da polia, e deixe-a abrir.',
                 ],
             },
+            cue: HIPS_STILL,
         },
         {
             id: 'band-hip-adduction',
@@ -104,6 +116,7 @@ export const hipAdduction = defineFamily({
                 'Adução de quadril com elástico',
             ],
             equipment: ['band'],
+            position: 'standing',
             steps: {
                 load: BAND_ON_ONE_ANKLE,
                 setup: [
@@ -112,6 +125,7 @@ export const hipAdduction = defineFamily({
                     'Fique de lado, com essa perna mais perto do ponto fixo e o elástico tensionado.',
                 ],
             },
+            cue: HIPS_STILL,
         },
         {
             id: 'side-lying-hip-adduction',
@@ -127,7 +141,6 @@ export const hipAdduction = defineFamily({
             ],
             equipment: ['bodyweight'],
             strains: [],
-            position: 'sideLying',
             steps: {
                 setup: [
                     'Lie on your side and plant your top foot in front of the lower thigh.',
@@ -140,6 +153,7 @@ export const hipAdduction = defineFamily({
                     'Eleve a perna de baixo sem flexioná-la.',
                 ],
             },
+            cue: HIPS_STILL,
             mistake: PELVIS_ROLLS_BACK,
         },
         {
@@ -172,7 +186,6 @@ export const hipAdduction = defineFamily({
                     'Alivie sem deixá-la cair.',
                 ],
             },
-            cue: SQUEEZE_INNER_THIGHS,
             mistake: [
                 'Holding your breath as you squeeze.',
                 'Contener la respiración al apretar.',
@@ -191,21 +204,8 @@ export const hipAdduction = defineFamily({
             secondaryMuscles: ['obliques', 'abs'],
             strains: ['hip', 'knee', 'shoulder'],
             level: 'advanced',
-            position: 'sideLying',
             defaults: COMPOUND,
-            steps: {
-                setup: [
-                    'Lie on your side on one forearm, with your top ankle on a bench.',
-                    'Colócate de lado sobre un antebrazo, con el tobillo de arriba en un banco.',
-                    'Fique de lado sobre um antebraço, com o tornozelo de cima em um banco.',
-                ],
-                close: [
-                    'Press into the bench to lift your hips and bring the lower leg up to it.',
-                    'Presiona el banco para subir la cadera y acerca a él la pierna de abajo.',
-                    'Pressione o banco para elevar o quadril e aproxime dele a perna de baixo.',
-                ],
-            },
-            cue: SQUEEZE_INNER_THIGHS,
+            steps: { close: COPENHAGEN_LIFT },
             mistake: PELVIS_ROLLS_BACK,
         },
         {
@@ -244,8 +244,20 @@ export const hipAdduction = defineFamily({
                     'Pressione o chão e volte a uni-los.',
                 ],
             },
-            cue: SQUEEZE_INNER_THIGHS,
             mistake: OPENING_TOO_WIDE,
+        },
+        {
+            id: 'copenhagen-plank',
+            name: ['Copenhagen plank', 'Plancha Copenhague', 'Prancha Copenhague'],
+            aka: ['Adductor side plank', 'Plancha de aductores', 'Prancha de adutores'],
+            equipment: ['bodyweight', 'bench'],
+            secondaryMuscles: ['obliques', 'abs'],
+            strains: ['hip', 'knee', 'shoulder'],
+            level: 'intermediate',
+            measure: 'time',
+            defaults: HOLD,
+            steps: { close: COPENHAGEN_LIFT, open: HOLD_AND_BREATHE },
+            mistake: HIPS_SAG,
         },
     ],
 });

@@ -28,7 +28,7 @@ export const hipThrust = defineFamily({
     level: 'beginner',
     position: 'supine',
     measure: 'reps',
-    defaults: MODERATE,
+    defaults: HIGH_REPS,
     steps: {
         setup: [
             'Sit on the floor with your shoulder blades against the edge of a bench.',
@@ -66,6 +66,7 @@ export const hipThrust = defineFamily({
             equipment: ['barbell', 'bench'],
             commonness: 1,
             level: 'intermediate',
+            defaults: MODERATE,
             steps: {
                 load: [
                     'Roll the padded bar into the crease of your hips and hold it steady.',
@@ -89,7 +90,6 @@ export const hipThrust = defineFamily({
             equipment: ['bodyweight', 'bench'],
             commonness: 2,
             strains: [],
-            defaults: HIGH_REPS,
         },
         {
             id: 'dumbbell-hip-thrust',
@@ -114,6 +114,7 @@ export const hipThrust = defineFamily({
             ],
             equipment: ['machine'],
             commonness: 2,
+            defaults: MODERATE,
             steps: {
                 setup: [
                     'Sit in the machine with your upper back on the pad.',
@@ -137,6 +138,7 @@ export const hipThrust = defineFamily({
             aka: ['Smith hip raise', 'Hip thrust en multipower', 'Hip thrust no Smith'],
             equipment: ['smith', 'bench'],
             commonness: 2,
+            defaults: MODERATE,
             steps: {
                 load: [
                     'Line up the padded Smith bar with the crease of your hips and unhook it.',
@@ -149,7 +151,6 @@ export const hipThrust = defineFamily({
             id: 'band-hip-thrust',
             name: ['Band hip thrust', 'Hip thrust con banda', 'Elevação pélvica com elástico'],
             equipment: ['band', 'bench'],
-            defaults: HIGH_REPS,
             steps: {
                 load: [
                     'Stretch a band over your hips, anchored to the floor on both sides.',
@@ -167,7 +168,6 @@ export const hipThrust = defineFamily({
             ],
             equipment: ['band', 'bench'],
             secondaryMuscles: ['abductors', 'hamstrings'],
-            defaults: HIGH_REPS,
             steps: { load: BAND_ABOVE_KNEES },
             cue: SPREAD_THE_BAND,
         },
@@ -242,7 +242,6 @@ export const hipThrust = defineFamily({
             mainMuscles: ['glutes', 'hamstrings'],
             secondaryMuscles: ['adductors'],
             level: 'intermediate',
-            defaults: HIGH_REPS,
             steps: {
                 feet: [
                     'Put your feet on a box about as high as the bench and let your hips sink.',
@@ -262,7 +261,6 @@ export const hipThrust = defineFamily({
             commonness: 4,
             strains: ['knee'],
             position: 'kneeling',
-            defaults: HIGH_REPS,
             steps: {
                 setup: [
                     'Kneel with a band around your hips, anchored behind you.',

@@ -21,7 +21,7 @@ const ON_LOW_BOX: Translated = [
 
 const STEP_OFF_BOX: Translated = [
     'Step off, without jumping, and land on both feet.',
-    'Déjate caer con un paso, sin saltar, y cae con ambos pies.',
+    'Sal con un paso, sin saltar, y aterriza con ambos pies.',
     'Saia com um passo, sem saltar, e aterrisse com os dois pés.',
 ];
 
@@ -45,12 +45,12 @@ export const boxJump = defineFamily({
         load: DIP_ARMS_BACK,
         jump: [
             'Jump and land softly with both feet fully on the box.',
-            'Salta y cae suave con los dos pies enteros sobre el cajón.',
+            'Salta y aterriza suave con los dos pies enteros sobre el cajón.',
             'Salte e aterrisse leve, com os dois pés inteiros na caixa.',
         ],
         finish: [
             'Stand tall, then step down.',
-            'Estírate por completo y baja con un paso.',
+            'Enderézate del todo y baja con un pie cada vez.',
             'Estenda o corpo e desça com um pé de cada vez.',
         ],
     },
@@ -108,7 +108,7 @@ export const boxJump = defineFamily({
                 ],
                 jump: [
                     'Jump and land on the box on the same leg.',
-                    'Salta y cae sobre el cajón con la misma pierna.',
+                    'Salta y aterriza sobre el cajón con la misma pierna.',
                     'Salte e aterrisse na caixa com a mesma perna.',
                 ],
             },
@@ -127,7 +127,7 @@ export const boxJump = defineFamily({
                 ],
                 jump: [
                     'Jump sideways and land with both feet fully on the box.',
-                    'Salta de lado y cae con los dos pies enteros sobre el cajón.',
+                    'Salta de lado y aterriza con los dos pies enteros sobre el cajón.',
                     'Salte de lado e aterrisse com os dois pés inteiros na caixa.',
                 ],
             },
@@ -141,7 +141,7 @@ export const boxJump = defineFamily({
             steps: {
                 finish: [
                     'Stay low, step off the far side and turn around.',
-                    'Sin estirarte, baja por el otro lado y date la vuelta.',
+                    'Sin enderezarte, baja por el otro lado y date la vuelta.',
                     'Sem estender o corpo, desça do outro lado e vire-se.',
                 ],
             },
@@ -213,7 +213,7 @@ export const boxJump = defineFamily({
                 ],
                 finish: [
                     'Land with the same foot on the box and the other on the floor.',
-                    'Cae con el mismo pie en el cajón y el otro en el suelo.',
+                    'Aterriza con el mismo pie en el cajón y el otro en el suelo.',
                     'Aterrisse com o mesmo pé na caixa e o outro no chão.',
                 ],
             },

@@ -1,19 +1,19 @@
 import { defineFamily } from '../../family';
-import { ALTERNATING, BALLISTIC, POWER, QUICK_REPS } from '../doses';
+import { ALTERNATING, BALLISTIC, POWER } from '../doses';
 import { ON_ONE_LEG } from '../phrases/hinges';
-import { DUMBBELLS_AT_SIDES } from '../phrases/holds';
 import {
     DIP_ARMS_BACK,
+    JUMP_HIGH,
     KNEE_CAVES_ON_LANDING,
     LAND_ON_SAME_LEG,
     LAND_QUIETLY,
     LAND_SOFTLY,
+    QUICK_DIP,
     STICK_LANDING,
     STIFF_LANDING,
 } from '../phrases/jumps';
 import { LOWER_BACK_KNEE } from '../phrases/lunges';
-import { HANDS_CLASPED, SQUAT_DOWN, SQUAT_HALFWAY, TRAP_BAR_HELD } from '../phrases/squats';
-import { HIP_WIDTH, NARROW_STANCE, SHOULDER_WIDTH } from '../phrases/stances';
+import { HIP_WIDTH, NARROW_STANCE } from '../phrases/stances';
 
 export const verticalJump = defineFamily({
     id: 'vertical-jump',
@@ -25,38 +25,11 @@ export const verticalJump = defineFamily({
     level: 'intermediate',
     position: 'standing',
     measure: 'reps',
-    defaults: BALLISTIC,
-    steps: {
-        hold: null,
-        stance: SHOULDER_WIDTH,
-        load: [
-            'Sink quickly into a quarter squat.',
-            'Baja rápido a un cuarto de sentadilla.',
-            'Desça rápido a um quarto de agachamento.',
-        ],
-        jump: [
-            'Jump straight up as high as you can.',
-            'Salta en vertical lo más alto que puedas.',
-            'Salte na vertical o mais alto que conseguir.',
-        ],
-        land: LAND_SOFTLY,
-    },
+    defaults: POWER,
+    steps: { stance: HIP_WIDTH, load: QUICK_DIP, jump: JUMP_HIGH, land: LAND_SOFTLY },
     cue: LAND_QUIETLY,
     mistake: STIFF_LANDING,
     variants: [
-        {
-            id: 'jump-squat',
-            name: ['Jump squat', 'Sentadilla con salto', 'Agachamento com salto'],
-            aka: [
-                'Squat jump; Bodyweight jump squat',
-                'Salto en sentadilla; Sentadilla explosiva',
-                'Agachamento saltado; Squat jump',
-            ],
-            equipment: ['bodyweight'],
-            commonness: 2,
-            level: 'beginner',
-            steps: { load: SQUAT_DOWN },
-        },
         {
             id: 'vertical-jump',
             name: ['Vertical jump', 'Salto vertical', 'Salto vertical'],
@@ -67,9 +40,7 @@ export const verticalJump = defineFamily({
             ],
             equipment: ['bodyweight'],
             level: 'beginner',
-            defaults: POWER,
             steps: {
-                stance: HIP_WIDTH,
                 load: DIP_ARMS_BACK,
                 jump: [
                     'Throw your arms up and jump as high as you can.',
@@ -77,47 +48,6 @@ export const verticalJump = defineFamily({
                     'Lance os braços para cima e salte o mais alto que conseguir.',
                 ],
             },
-        },
-        {
-            id: 'dumbbell-jump-squat',
-            name: [
-                'Dumbbell jump squat',
-                'Sentadilla con salto con mancuernas',
-                'Agachamento com salto com halteres',
-            ],
-            aka: ['Weighted jump squat', 'Salto con mancuernas', 'Salto com halteres'],
-            equipment: ['dumbbell'],
-            defaults: POWER,
-            steps: { hold: DUMBBELLS_AT_SIDES, stance: HIP_WIDTH },
-        },
-        {
-            id: 'barbell-jump-squat',
-            name: [
-                'Barbell jump squat',
-                'Sentadilla con salto con barra',
-                'Agachamento com salto com barra',
-            ],
-            equipment: ['barbell', 'rack'],
-            strains: ['knee', 'ankle', 'lowerBack'],
-            level: 'advanced',
-            defaults: POWER,
-            steps: {
-                hold: [
-                    'Pull a light bar tight against your upper back.',
-                    'Sujeta una barra ligera bien pegada a la parte alta de la espalda.',
-                    'Segure uma barra leve bem firme contra o trapézio.',
-                ],
-            },
-        },
-        {
-            id: 'trap-bar-jump',
-            name: ['Trap bar jump', 'Salto con barra hexagonal', 'Salto com barra hexagonal'],
-            aka: ['Hex bar jump squat', 'Salto con trap bar', 'Salto com trap bar'],
-            equipment: ['trapBar'],
-            strains: ['knee', 'ankle', 'lowerBack'],
-            level: 'advanced',
-            defaults: POWER,
-            steps: { hold: TRAP_BAR_HELD, stance: HIP_WIDTH },
         },
         {
             id: 'tuck-jump',
@@ -130,8 +60,8 @@ export const verticalJump = defineFamily({
             equipment: ['bodyweight'],
             commonness: 2,
             secondaryMuscles: ['calves', 'hipFlexors', 'abs'],
+            defaults: BALLISTIC,
             steps: {
-                stance: HIP_WIDTH,
                 jump: [
                     'Jump and pull both knees up towards your chest.',
                     'Salta y lleva ambas rodillas hacia el pecho.',
@@ -153,8 +83,8 @@ export const verticalJump = defineFamily({
             ],
             equipment: ['bodyweight'],
             commonness: 4,
+            defaults: BALLISTIC,
             steps: {
-                stance: HIP_WIDTH,
                 jump: [
                     'Jump and flick both heels up to your glutes.',
                     'Salta y lleva ambos talones a los glúteos.',
@@ -168,6 +98,7 @@ export const verticalJump = defineFamily({
             aka: ['X jump', 'Salto en X', 'Salto em X'],
             equipment: ['bodyweight'],
             secondaryMuscles: ['calves', 'abductors', 'sideDelts'],
+            defaults: BALLISTIC,
             steps: {
                 stance: NARROW_STANCE,
                 load: [
@@ -180,55 +111,6 @@ export const verticalJump = defineFamily({
                     'Salta, abre brazos y piernas en el aire y vuelve a cerrarlos.',
                     'Salte, abra braços e pernas no ar e feche-os de novo.',
                 ],
-            },
-        },
-        {
-            id: 'half-turn-jump-squat',
-            name: [
-                '180 jump squat',
-                'Sentadilla con salto y medio giro',
-                'Agachamento com salto e meio giro',
-            ],
-            aka: ['Half-turn jump; 180 jump', 'Salto de 180 grados', 'Salto 180 graus'],
-            equipment: ['bodyweight'],
-            steps: {
-                load: SQUAT_HALFWAY,
-                jump: [
-                    'Jump and make a half turn in the air, changing direction each rep.',
-                    'Salta y da medio giro en el aire, cambiando de sentido en cada repetición.',
-                    'Salte e dê meio giro no ar, trocando o sentido a cada repetição.',
-                ],
-            },
-        },
-        {
-            id: 'pop-squat',
-            name: [
-                'Pop squat',
-                'Sentadilla abriendo y cerrando con salto',
-                'Agachamento abre e fecha',
-            ],
-            aka: [
-                'Squat jack; In-and-out squat',
-                'Sentadilla jack; Pop squat',
-                'Agachamento polichinelo; Pop squat',
-            ],
-            equipment: ['bodyweight'],
-            level: 'beginner',
-            defaults: QUICK_REPS,
-            steps: {
-                hold: HANDS_CLASPED,
-                stance: NARROW_STANCE,
-                load: [
-                    'Hop your feet wide and sink straight into a squat.',
-                    'Abre los pies de un salto y baja directo a sentadilla.',
-                    'Afaste os pés com um salto e já desça em agachamento.',
-                ],
-                jump: [
-                    'Spring up and land with your feet together again.',
-                    'Sube de un salto y cae de nuevo con los pies juntos.',
-                    'Suba com um salto e aterrisse com os pés juntos de novo.',
-                ],
-                land: null,
             },
         },
         {
@@ -270,7 +152,6 @@ export const verticalJump = defineFamily({
             level: 'advanced',
             stance: 'split',
             side: 'one',
-            defaults: POWER,
             steps: {
                 stance: [
                     'Rest the top of one foot on a bench behind you.',
@@ -302,7 +183,6 @@ export const verticalJump = defineFamily({
             equipment: ['bodyweight'],
             stance: 'singleLeg',
             side: 'one',
-            defaults: POWER,
             steps: { stance: ON_ONE_LEG, land: LAND_ON_SAME_LEG },
             mistake: KNEE_CAVES_ON_LANDING,
         },
@@ -321,7 +201,6 @@ export const verticalJump = defineFamily({
             secondaryMuscles: ['hipFlexors', 'hamstrings'],
             level: 'advanced',
             position: 'kneeling',
-            defaults: POWER,
             steps: {
                 stance: [
                     'Kneel on a mat with your knees hip-width apart.',
@@ -340,7 +219,7 @@ export const verticalJump = defineFamily({
                 ],
                 land: [
                     'Land in a squat, then kneel again one leg at a time.',
-                    'Cae en sentadilla y vuelve a arrodillarte con una pierna cada vez.',
+                    'Aterriza en sentadilla y vuelve a arrodillarte con una pierna cada vez.',
                     'Aterrisse em agachamento e ajoelhe-se de novo, uma perna de cada vez.',
                 ],
             },
@@ -356,9 +235,7 @@ export const verticalJump = defineFamily({
             equipment: ['bodyweight'],
             commonness: 4,
             level: 'beginner',
-            defaults: POWER,
             steps: {
-                stance: HIP_WIDTH,
                 load: [
                     'Rise onto your toes with your arms overhead.',
                     'Ponte de puntillas con los brazos arriba.',

@@ -28,12 +28,6 @@ const BELL_TO_FLOOR: Translated = [
     'Desça-o rente ao corpo e apoie-o no chão.',
 ];
 
-const SNATCH_BELL: Translated = [
-    'Snap your hips, keep it close and punch your hand through to lock out overhead.',
-    'Extiende la cadera de golpe, llévala cerca del cuerpo y mete la mano hasta bloquear arriba.',
-    'Estenda o quadril com explosão, mantenha-o perto do corpo e encaixe a mão até travar no alto.',
-];
-
 export const kettlebellClean = defineFamily({
     id: 'kettlebell-clean',
     pattern: 'olympic',
@@ -46,7 +40,15 @@ export const kettlebellClean = defineFamily({
     side: 'one',
     measure: 'reps',
     defaults: BALLISTIC,
-    steps: { setup: HIKE_ONE_BELL, drive: CLEAN_ONE_BELL, finish: BELL_FALLS },
+    steps: {
+        setup: HIKE_ONE_BELL,
+        drive: [
+            'Snap your hips, keep it close and punch your hand through to lock out overhead.',
+            'Extiende la cadera de golpe, llévala cerca del cuerpo y mete la mano hasta bloquear arriba.',
+            'Estenda o quadril com explosão, mantenha-o perto do corpo e encaixe a mão até travar no alto.',
+        ],
+        finish: BELL_FALLS,
+    },
     cue: [
         'Loosen your grip so that the handle can turn.',
         'Afloja el agarre para que el asa pueda girar.',
@@ -68,6 +70,7 @@ export const kettlebellClean = defineFamily({
             ],
             equipment: ['kettlebell'],
             commonness: 2,
+            steps: { drive: CLEAN_ONE_BELL },
         },
         {
             id: 'double-kettlebell-clean',
@@ -155,7 +158,6 @@ export const kettlebellClean = defineFamily({
             mainMuscles: ['glutes', 'hamstrings', 'frontDelts'],
             secondaryMuscles: ['traps', 'forearms', 'lowerBack', 'abs'],
             level: 'advanced',
-            steps: { drive: SNATCH_BELL },
         },
         {
             id: 'kettlebell-half-snatch',
@@ -167,7 +169,6 @@ export const kettlebellClean = defineFamily({
             equipment: ['kettlebell'],
             commonness: 4,
             steps: {
-                drive: SNATCH_BELL,
                 finish: [
                     'Lower it to your shoulder first, then let it swing between your legs.',
                     'Bájala primero al hombro y luego déjala pasar entre las piernas.',
@@ -187,7 +188,7 @@ export const kettlebellClean = defineFamily({
             mainMuscles: ['glutes', 'hamstrings', 'quads'],
             level: 'advanced',
             defaults: POWER,
-            steps: { setup: BELL_BETWEEN_FEET, drive: SNATCH_BELL, finish: BELL_TO_FLOOR },
+            steps: { setup: BELL_BETWEEN_FEET, finish: BELL_TO_FLOOR },
         },
         {
             id: 'double-kettlebell-snatch',

@@ -4,10 +4,10 @@ import { ALTERNATING, BALLISTIC, HIGH_REPS } from '../doses';
 import { BELLS_FALL, BELL_FALLS, HIPS_DO_THE_WORK } from '../phrases/kettlebell';
 import { ARCHING_OVERHEAD, HIKE_TWO_BELLS, LEGS_THEN_ARMS } from '../phrases/weightlifting';
 
-const ONE_HAND_ON_BELL: Translated = [
-    'Stand a step behind the kettlebell, hinge and take its handle in one hand.',
-    'Colócate un paso detrás de la pesa rusa, lleva la cadera atrás y toma el asa con una mano.',
-    'Fique um passo atrás do kettlebell, leve o quadril para trás e segure a alça com uma mão.',
+const BOTH_HANDS_ON_BELL: Translated = [
+    'Stand a step behind the kettlebell, hinge and take its handle in both hands.',
+    'Colócate un paso detrás de la pesa rusa, lleva la cadera atrás y toma el asa con ambas manos.',
+    'Fique um passo atrás do kettlebell, leve o quadril para trás e segure a alça com as duas mãos.',
 ];
 
 export const swing = defineFamily({
@@ -23,14 +23,14 @@ export const swing = defineFamily({
     defaults: HIGH_REPS,
     steps: {
         setup: [
-            'Stand a step behind the kettlebell, hinge and take its handle in both hands.',
-            'Colócate un paso detrás de la pesa rusa, lleva la cadera atrás y toma el asa con ambas manos.',
-            'Fique um passo atrás do kettlebell, leve o quadril para trás e segure a alça com as duas mãos.',
+            'Stand a step behind the kettlebell, hinge and take its handle in one hand.',
+            'Colócate un paso detrás de la pesa rusa, lleva la cadera atrás y toma el asa con una mano.',
+            'Fique um passo atrás do kettlebell, leve o quadril para trás e segure a alça com uma mão.',
         ],
         hike: [
             'Hike it back between your thighs, keeping your back flat.',
-            'Lánzala hacia atrás entre los muslos, con la espalda recta.',
-            'Lance-o para trás entre as coxas, com a coluna reta.',
+            'Balancéala hacia atrás entre los muslos, con la espalda recta.',
+            'Balance-o para trás entre as coxas, com a coluna reta.',
         ],
         drive: [
             'Snap your hips forward and let it float to chest height.',
@@ -60,21 +60,21 @@ export const swing = defineFamily({
             ],
             equipment: ['kettlebell'],
             commonness: 1,
+            steps: { setup: BOTH_HANDS_ON_BELL },
         },
         {
-            id: 'single-arm-kettlebell-swing',
+            id: 'one-arm-kettlebell-swing',
             name: [
-                'Single-arm kettlebell swing',
+                'One-arm kettlebell swing',
                 'Swing con pesa rusa a una mano',
                 'Swing unilateral com kettlebell',
             ],
-            aka: ['One-arm kettlebell swing', 'Swing a un brazo', 'Swing com uma mão'],
+            aka: ['Single-arm kettlebell swing', 'Swing a un brazo', 'Swing com uma mão'],
             equipment: ['kettlebell'],
             commonness: 2,
             secondaryMuscles: ['lowerBack', 'obliques', 'forearms'],
             side: 'one',
             defaults: BALLISTIC,
-            steps: { setup: ONE_HAND_ON_BELL },
         },
         {
             id: 'alternating-kettlebell-swing',
@@ -89,7 +89,6 @@ export const swing = defineFamily({
             side: 'alternating',
             defaults: ALTERNATING,
             steps: {
-                setup: ONE_HAND_ON_BELL,
                 finish: [
                     'Change hands while it floats, then hinge again.',
                     'Cambia de mano mientras flota y vuelve a llevar la cadera atrás.',
@@ -109,9 +108,10 @@ export const swing = defineFamily({
             commonness: 2,
             strains: ['lowerBack', 'hip', 'shoulder'],
             steps: {
+                setup: BOTH_HANDS_ON_BELL,
                 drive: [
                     'Snap your hips forward and guide it all the way overhead.',
-                    'Extiende la cadera de golpe y guíala hasta arriba de la cabeza.',
+                    'Extiende la cadera de golpe y guíala hasta encima de la cabeza.',
                     'Estenda o quadril com explosão e guie-o até acima da cabeça.',
                 ],
             },
@@ -164,7 +164,6 @@ export const swing = defineFamily({
             side: 'one',
             defaults: BALLISTIC,
             steps: {
-                setup: ONE_HAND_ON_BELL,
                 drive: [
                     'Snap your hips and, as it rises, draw your elbow back at shoulder height.',
                     'Extiende la cadera de golpe y, mientras sube, lleva el codo atrás a la altura del hombro.',

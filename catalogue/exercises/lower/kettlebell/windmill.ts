@@ -1,7 +1,8 @@
 import { defineFamily } from '../../family';
 import { COMPOUND, HARD_REPS } from '../doses';
-import { DUMBBELL_OVERHEAD, KETTLEBELL_OVERHEAD } from '../phrases/holds';
+import { DUMBBELL_OVERHEAD, KETTLEBELL_OVERHEAD, KETTLEBELL_RACKED } from '../phrases/holds';
 import { ARM_VERTICAL } from '../phrases/kettlebell';
+import { PUNCH_UNDER } from '../phrases/weightlifting';
 
 export const windmill = defineFamily({
     id: 'windmill',
@@ -92,6 +93,39 @@ export const windmill = defineFamily({
             equipment: ['dumbbell'],
             commonness: 4,
             steps: { hold: DUMBBELL_OVERHEAD },
+        },
+        {
+            id: 'kettlebell-bent-press',
+            name: [
+                'Kettlebell bent press',
+                'Bent press con pesa rusa',
+                'Bent press com kettlebell',
+            ],
+            aka: ['Bent press', 'Press en torsión', 'Desenvolvimento com inclinação de tronco'],
+            equipment: ['kettlebell'],
+            commonness: 4,
+            mainMuscles: ['obliques', 'frontDelts'],
+            secondaryMuscles: ['lats', 'triceps', 'rotatorCuff', 'glutes'],
+            level: 'advanced',
+            steps: {
+                hold: KETTLEBELL_RACKED,
+                stance: [
+                    'Stand wide and turn both feet away from the weight.',
+                    'Separa los pies y gíralos hacia el lado contrario al peso.',
+                    'Afaste os pés e gire-os para o lado oposto ao peso.',
+                ],
+                lower: [
+                    'Turn and fold away under it until your arm is straight.',
+                    'Gira e inclínate por debajo de él hasta que el brazo quede estirado.',
+                    'Gire e incline-se por baixo dele até o braço ficar estendido.',
+                ],
+                rise: [
+                    'Stand up with the arm locked, then lower the weight to your shoulder.',
+                    'Enderézate con el brazo bloqueado y baja el peso al hombro.',
+                    'Endireite o corpo com o braço travado e desça o peso até o ombro.',
+                ],
+            },
+            cue: PUNCH_UNDER,
         },
     ],
 });

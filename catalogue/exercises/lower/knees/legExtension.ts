@@ -25,6 +25,7 @@ export const legExtension = defineFamily({
     strains: ['knee'],
     level: 'beginner',
     position: 'seated',
+    side: 'one',
     measure: 'reps',
     defaults: ACCESSORY,
     steps: {
@@ -57,6 +58,7 @@ export const legExtension = defineFamily({
             ],
             equipment: ['machine'],
             commonness: 1,
+            side: 'both',
         },
         {
             id: 'single-leg-extension',
@@ -73,7 +75,6 @@ export const legExtension = defineFamily({
             equipment: ['machine'],
             commonness: 2,
             stance: 'singleLeg',
-            side: 'one',
             steps: { lift: STRAIGHTEN_ONE_KNEE },
         },
         {
@@ -91,7 +92,6 @@ export const legExtension = defineFamily({
             equipment: ['machine'],
             commonness: 4,
             level: 'intermediate',
-            side: 'one',
             defaults: COMPOUND,
             steps: {
                 lower: [
@@ -114,7 +114,6 @@ export const legExtension = defineFamily({
                 'Extensora com elástico',
             ],
             equipment: ['band', 'bench'],
-            side: 'one',
             defaults: HIGH_REPS,
             steps: {
                 setup: [
@@ -135,6 +134,7 @@ export const legExtension = defineFamily({
             ],
             equipment: ['dumbbell', 'bench'],
             commonness: 4,
+            side: 'both',
             steps: {
                 setup: [
                     'Sit on the end of a bench and clamp a dumbbell between your feet.',
@@ -153,7 +153,6 @@ export const legExtension = defineFamily({
             equipment: ['cable'],
             commonness: 4,
             position: 'standing',
-            side: 'one',
             steps: {
                 setup: [
                     'Face away from a low pulley with a cuff on one ankle, and lift that knee in front of you.',
@@ -177,7 +176,6 @@ export const legExtension = defineFamily({
             ],
             equipment: ['bodyweight'],
             strains: [],
-            side: 'one',
             defaults: HIGH_REPS,
             steps: {
                 setup: [
@@ -199,7 +197,6 @@ export const legExtension = defineFamily({
             equipment: ['band'],
             strains: [],
             position: 'standing',
-            side: 'one',
             defaults: HIGH_REPS,
             steps: {
                 setup: [

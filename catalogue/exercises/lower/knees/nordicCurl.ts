@@ -1,13 +1,6 @@
-import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { COMPOUND, HARD_REPS } from '../doses';
 import { FOLDING_AT_HIPS, KNEES_TO_SHOULDERS } from '../phrases/squats';
-
-const HAMSTRINGS_PULL_UP: Translated = [
-    'Pull with your hamstrings to come back upright.',
-    'Tira con los isquiotibiales para volver a la vertical.',
-    'Puxe com os posteriores de coxa para voltar à vertical.',
-];
 
 export const nordicCurl = defineFamily({
     id: 'nordic-curl',
@@ -33,9 +26,9 @@ export const nordicCurl = defineFamily({
             'Incline-se à frente a partir dos joelhos o mais devagar que conseguir.',
         ],
         rise: [
-            'Catch yourself on your hands and push off just enough to come back up.',
-            'Frena con las manos y empuja lo justo para volver a subir.',
-            'Amorteça com as mãos e empurre só o necessário para voltar.',
+            'Pull with your hamstrings to come back upright.',
+            'Tira con los isquiotibiales para volver a la vertical.',
+            'Puxe com os posteriores de coxa para voltar à vertical.',
         ],
     },
     cue: KNEES_TO_SHOULDERS,
@@ -51,6 +44,13 @@ export const nordicCurl = defineFamily({
             ],
             equipment: ['bodyweight'],
             commonness: 2,
+            steps: {
+                rise: [
+                    'Catch yourself on your hands and push off just enough to come back up.',
+                    'Frena con las manos y empuja lo justo para volver a subir.',
+                    'Amorteça com as mãos e empurre só o necessário para voltar.',
+                ],
+            },
         },
         {
             id: 'band-assisted-nordic-curl',
@@ -67,7 +67,6 @@ export const nordicCurl = defineFamily({
                     'Pásate por el pecho una banda anclada en alto detrás de ti.',
                     'Passe pelo peito um elástico preso no alto atrás de você.',
                 ],
-                rise: HAMSTRINGS_PULL_UP,
             },
         },
         {
@@ -93,7 +92,6 @@ export const nordicCurl = defineFamily({
                     'Extiende las rodillas despacio hasta que el cuerpo quede paralelo al suelo.',
                     'Estenda os joelhos devagar até o corpo ficar paralelo ao chão.',
                 ],
-                rise: HAMSTRINGS_PULL_UP,
             },
         },
     ],

@@ -126,9 +126,9 @@ export const bulgarianSplitSquat = defineFamily({
             steps: { hold: SMITH_ON_BACK },
         },
         {
-            id: 'single-arm-bulgarian-split-squat',
+            id: 'one-arm-bulgarian-split-squat',
             name: [
-                'Single-arm Bulgarian split squat',
+                'One-arm Bulgarian split squat',
                 'Sentadilla búlgara con una mancuerna',
                 'Agachamento búlgaro com um halter',
             ],

@@ -11,22 +11,22 @@ import {
 import { FOOT_ON_SLIDER, SLIDE_BACK_IN, WEIGHT_ON_SLIDER } from '../phrases/lunges';
 import { ARMS_FORWARD, HANDS_CLASPED, KNEE_OVER_FOOT } from '../phrases/squats';
 
-const VERY_WIDE: Translated = [
-    'Set your feet about twice shoulder-width apart.',
-    'Separa los pies al doble del ancho de los hombros.',
-    'Afaste os pés o dobro da largura dos ombros.',
+const STEP_WIDE: Translated = [
+    'Take a wide step to one side, toes pointing forward.',
+    'Da un paso amplio hacia un lado, con las puntas al frente.',
+    'Dê um passo largo para o lado, com as pontas dos pés para a frente.',
+];
+
+const PUSH_BACK_TOGETHER: Translated = [
+    'Push off to bring your feet together, then change sides.',
+    'Impúlsate para juntar los pies y cambia de lado.',
+    'Empurre o chão para juntar os pés e troque de lado.',
 ];
 
 const SHIFT_OVER_ONE_LEG: Translated = [
     'Sit back over one leg while the other stays straight, both feet flat.',
     'Lleva la cadera atrás sobre una pierna y deja la otra estirada, con ambos pies apoyados.',
     'Leve o quadril para trás sobre uma perna e deixe a outra estendida, com os dois pés no chão.',
-];
-
-const BACK_TO_MIDDLE: Translated = [
-    'Push back to the middle and go to the other side.',
-    'Empuja para volver al centro y pasa al otro lado.',
-    'Empurre para voltar ao centro e vá para o outro lado.',
 ];
 
 const COSSACK_DOWN: Translated = [
@@ -51,9 +51,9 @@ export const lateralLunge = defineFamily({
     steps: {
         hold: HANDS_CLASPED,
         step: [
-            'Take a wide step to one side, toes pointing forward.',
-            'Da un paso amplio hacia un lado, con las puntas al frente.',
-            'Dê um passo largo para o lado, com as pontas dos pés para a frente.',
+            'Set your feet about twice shoulder-width apart.',
+            'Separa los pies al doble del ancho de los hombros.',
+            'Afaste os pés o dobro da largura dos ombros.',
         ],
         lower: [
             'Sit back over that leg and keep the other one straight.',
@@ -61,9 +61,9 @@ export const lateralLunge = defineFamily({
             'Leve o quadril para trás sobre essa perna e mantenha a outra estendida.',
         ],
         rise: [
-            'Push off to bring your feet together, then change sides.',
-            'Impúlsate para juntar los pies y cambia de lado.',
-            'Empurre o chão para juntar os pés e troque de lado.',
+            'Push back to the middle and go to the other side.',
+            'Empuja para volver al centro y pasa al otro lado.',
+            'Empurre para voltar ao centro e vá para o outro lado.',
         ],
     },
     cue: KNEE_OVER_FOOT,
@@ -79,6 +79,7 @@ export const lateralLunge = defineFamily({
             ],
             equipment: ['bodyweight'],
             commonness: 2,
+            steps: { step: STEP_WIDE, rise: PUSH_BACK_TOGETHER },
         },
         {
             id: 'dumbbell-lateral-lunge',
@@ -94,7 +95,7 @@ export const lateralLunge = defineFamily({
             ],
             equipment: ['dumbbell'],
             commonness: 2,
-            steps: { hold: DUMBBELLS_AT_SIDES },
+            steps: { hold: DUMBBELLS_AT_SIDES, step: STEP_WIDE, rise: PUSH_BACK_TOGETHER },
         },
         {
             id: 'barbell-lateral-lunge',
@@ -107,7 +108,7 @@ export const lateralLunge = defineFamily({
             equipment: ['barbell', 'rack'],
             strains: ['knee', 'hip', 'lowerBack'],
             level: 'intermediate',
-            steps: { hold: BAR_ON_BACK },
+            steps: { hold: BAR_ON_BACK, step: STEP_WIDE, rise: PUSH_BACK_TOGETHER },
         },
         {
             id: 'goblet-lateral-lunge',
@@ -118,7 +119,7 @@ export const lateralLunge = defineFamily({
                 'Afundo lateral com kettlebell',
             ],
             equipment: ['kettlebell'],
-            steps: { hold: KETTLEBELL_GOBLET },
+            steps: { hold: KETTLEBELL_GOBLET, step: STEP_WIDE, rise: PUSH_BACK_TOGETHER },
         },
         {
             id: 'slider-lateral-lunge',
@@ -156,7 +157,7 @@ export const lateralLunge = defineFamily({
                 'Afundo lateral parado',
             ],
             equipment: ['bodyweight'],
-            steps: { step: VERY_WIDE, lower: SHIFT_OVER_ONE_LEG, rise: BACK_TO_MIDDLE },
+            steps: { lower: SHIFT_OVER_ONE_LEG },
         },
         {
             id: 'barbell-lateral-squat',
@@ -174,12 +175,7 @@ export const lateralLunge = defineFamily({
             commonness: 4,
             strains: ['knee', 'hip', 'lowerBack'],
             level: 'intermediate',
-            steps: {
-                hold: BAR_ON_BACK,
-                step: VERY_WIDE,
-                lower: SHIFT_OVER_ONE_LEG,
-                rise: BACK_TO_MIDDLE,
-            },
+            steps: { hold: BAR_ON_BACK, lower: SHIFT_OVER_ONE_LEG },
         },
         {
             id: 'dumbbell-lateral-squat',
@@ -190,12 +186,7 @@ export const lateralLunge = defineFamily({
             ],
             aka: ['Dumbbell side squat', 'Sentadilla lateral goblet', 'Agachamento lateral goblet'],
             equipment: ['dumbbell'],
-            steps: {
-                hold: DUMBBELL_GOBLET,
-                step: VERY_WIDE,
-                lower: SHIFT_OVER_ONE_LEG,
-                rise: BACK_TO_MIDDLE,
-            },
+            steps: { hold: DUMBBELL_GOBLET, lower: SHIFT_OVER_ONE_LEG },
         },
         {
             id: 'cossack-squat',
@@ -205,12 +196,7 @@ export const lateralLunge = defineFamily({
             strains: ['knee', 'hip', 'ankle'],
             level: 'intermediate',
             defaults: ACCESSORY,
-            steps: {
-                hold: ARMS_FORWARD,
-                step: VERY_WIDE,
-                lower: COSSACK_DOWN,
-                rise: BACK_TO_MIDDLE,
-            },
+            steps: { hold: ARMS_FORWARD, lower: COSSACK_DOWN },
         },
         {
             id: 'kettlebell-cossack-squat',
@@ -228,12 +214,7 @@ export const lateralLunge = defineFamily({
             strains: ['knee', 'hip', 'ankle'],
             level: 'advanced',
             defaults: MODERATE,
-            steps: {
-                hold: KETTLEBELL_GOBLET,
-                step: VERY_WIDE,
-                lower: COSSACK_DOWN,
-                rise: BACK_TO_MIDDLE,
-            },
+            steps: { hold: KETTLEBELL_GOBLET, lower: COSSACK_DOWN },
         },
     ],
 });

@@ -1,9 +1,8 @@
 import { defineFamily } from '../../family';
-import { ALTERNATING, PER_SIDE } from '../doses';
+import { ALTERNATING } from '../doses';
 import {
     BAR_ON_BACK,
     DUMBBELLS_AT_SIDES,
-    DUMBBELL_OVERHEAD,
     FRONT_RACK,
     HANDS_ON_HIPS,
     HOLD_STRAPS,
@@ -14,19 +13,8 @@ import {
     SMITH_ON_BACK,
     ZERCHER,
 } from '../phrases/holds';
-import {
-    FOOT_ON_SLIDER,
-    LOWER_BACK_KNEE,
-    SLIDE_BACK_IN,
-    WEIGHT_ON_FRONT_LEG,
-    WEIGHT_ON_SLIDER,
-} from '../phrases/lunges';
-import {
-    FRONT_FOOT_UP,
-    HAULING_WITH_ARMS,
-    REACH_FOR_CEILING,
-    RUSHING_BALANCE,
-} from '../phrases/squats';
+import { FEET_IN_LINE, LOWER_BACK_KNEE, STEP_BACK, WEIGHT_ON_FRONT_LEG } from '../phrases/lunges';
+import { HAULING_WITH_ARMS } from '../phrases/squats';
 
 export const reverseLunge = defineFamily({
     id: 'reverse-lunge',
@@ -43,11 +31,7 @@ export const reverseLunge = defineFamily({
     defaults: ALTERNATING,
     steps: {
         hold: HANDS_ON_HIPS,
-        step: [
-            'Take a long step back and land on the ball of that foot.',
-            'Da un paso largo hacia atrás y apoya la punta de ese pie.',
-            'Dê um passo largo para trás e apoie a ponta desse pé.',
-        ],
+        step: STEP_BACK,
         lower: LOWER_BACK_KNEE,
         rise: [
             'Push through the front foot to stand, then change legs.',
@@ -56,11 +40,7 @@ export const reverseLunge = defineFamily({
         ],
     },
     cue: WEIGHT_ON_FRONT_LEG,
-    mistake: [
-        'Stepping straight behind the front foot and losing balance.',
-        'Poner un pie justo detrás del otro y perder el equilibrio.',
-        'Colocar um pé bem atrás do outro e perder o equilíbrio.',
-    ],
+    mistake: FEET_IN_LINE,
     variants: [
         {
             id: 'reverse-lunge',
@@ -231,74 +211,6 @@ export const reverseLunge = defineFamily({
             equipment: ['suspension'],
             steps: { hold: HOLD_STRAPS },
             mistake: HAULING_WITH_ARMS,
-        },
-        {
-            id: 'single-arm-overhead-reverse-lunge',
-            name: [
-                'Single-arm overhead reverse lunge',
-                'Zancada hacia atrás con mancuerna sobre la cabeza',
-                'Afundo reverso com halter acima da cabeça',
-            ],
-            aka: [
-                'Dumbbell overhead lunge',
-                'Zancada overhead con mancuerna',
-                'Afundo overhead com halter',
-            ],
-            equipment: ['dumbbell'],
-            commonness: 4,
-            secondaryMuscles: ['frontDelts', 'traps', 'obliques'],
-            strains: ['knee', 'shoulder'],
-            level: 'intermediate',
-            side: 'one',
-            defaults: PER_SIDE,
-            steps: { hold: DUMBBELL_OVERHEAD, rise: FRONT_FOOT_UP },
-            cue: REACH_FOR_CEILING,
-        },
-        {
-            id: 'slider-reverse-lunge',
-            name: [
-                'Slider reverse lunge',
-                'Zancada hacia atrás con deslizador',
-                'Afundo reverso com disco deslizante',
-            ],
-            equipment: ['sliders'],
-            side: 'one',
-            defaults: PER_SIDE,
-            steps: {
-                hold: FOOT_ON_SLIDER,
-                step: [
-                    'Slide that foot straight back.',
-                    'Desliza ese pie hacia atrás en línea recta.',
-                    'Deslize esse pé para trás em linha reta.',
-                ],
-                rise: SLIDE_BACK_IN,
-            },
-            mistake: WEIGHT_ON_SLIDER,
-        },
-        {
-            id: 'reverse-lunge-to-knee-drive',
-            name: [
-                'Reverse lunge to knee drive',
-                'Zancada hacia atrás con rodilla al frente',
-                'Afundo reverso com elevação de joelho',
-            ],
-            aka: [
-                'Reverse lunge with knee raise',
-                'Zancada con elevación de rodilla',
-                'Recuo com joelhada',
-            ],
-            equipment: ['bodyweight'],
-            secondaryMuscles: ['hipFlexors', 'hamstrings', 'calves'],
-            side: 'one',
-            defaults: PER_SIDE,
-            steps: {
-                rise: [
-                    'Stand on the front leg and drive the back knee up to hip height.',
-                    'Sube sobre la pierna delantera y lleva la otra rodilla a la altura de la cadera.',
-                    'Suba sobre a perna da frente e leve o outro joelho à altura do quadril.',
-                ],
-            },
-            mistake: RUSHING_BALANCE,
         },
     ],
 });

@@ -112,9 +112,9 @@ export const stepUp = defineFamily({
             steps: { hold: KETTLEBELL_GOBLET },
         },
         {
-            id: 'single-arm-overhead-step-up',
+            id: 'one-arm-overhead-step-up',
             name: [
-                'Single-arm overhead step-up',
+                'One-arm overhead step-up',
                 'Subida al cajón con mancuerna sobre la cabeza',
                 'Subida na caixa com halter acima da cabeça',
             ],

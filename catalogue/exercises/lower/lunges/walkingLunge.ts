@@ -135,9 +135,9 @@ export const walkingLunge = defineFamily({
             steps: { hold: KETTLEBELLS_RACKED },
         },
         {
-            id: 'single-arm-front-rack-walking-lunge',
+            id: 'one-arm-front-rack-walking-lunge',
             name: [
-                'Single-arm front rack walking lunge',
+                'One-arm front rack walking lunge',
                 'Zancadas caminando con una mancuerna al hombro',
                 'Passada com um halter no ombro',
             ],
@@ -196,9 +196,9 @@ export const walkingLunge = defineFamily({
             mistake: ARMS_DRIFT_FORWARD,
         },
         {
-            id: 'single-arm-overhead-walking-lunge',
+            id: 'one-arm-overhead-walking-lunge',
             name: [
-                'Single-arm overhead walking lunge',
+                'One-arm overhead walking lunge',
                 'Zancadas caminando con mancuerna sobre la cabeza',
                 'Passada com halter acima da cabeça',
             ],

@@ -12,6 +12,12 @@ export const HEELS_DOWN: Translated = [
     'Desça-os devagar até o fim do movimento.',
 ];
 
+export const BIG_TOE: Translated = [
+    'Press through the base of your big toe.',
+    'Empuja con la base del dedo gordo.',
+    'Empurre com a base do dedão.',
+];
+
 export const SHORT_BOUNCES: Translated = [
     'Bouncing through short, fast reps.',
     'Rebotar con repeticiones cortas y rápidas.',

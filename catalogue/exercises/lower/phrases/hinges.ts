@@ -6,6 +6,18 @@ export const GRIP_OUTSIDE_LEGS: Translated = [
     'Leve o quadril para trás, segure a barra por fora das pernas e alinhe a coluna.',
 ];
 
+export const LIFT_BAR_CLOSE: Translated = [
+    'Brace, push the floor away and stand tall with the bar close to your legs.',
+    'Aprieta el abdomen, empuja el suelo y sube con la barra pegada a las piernas.',
+    'Contraia o abdômen, empurre o chão e suba com a barra rente às pernas.',
+];
+
+export const SET_BAR_DOWN: Translated = [
+    'Send your hips back, then bend your knees to set the bar down.',
+    'Lleva la cadera atrás y luego flexiona las rodillas para apoyar la barra.',
+    'Leve o quadril para trás e depois flexione os joelhos para apoiar a barra.',
+];
+
 export const PUSH_FLOOR_AWAY: Translated = [
     'Push the floor away.',
     'Empuja el suelo con los pies.',
@@ -48,6 +60,12 @@ export const ROUNDING_FOR_DEPTH: Translated = [
     'Arredondar as costas para descer mais.',
 ];
 
+export const PLATES_ON_BLOCKS: Translated = [
+    'Rest the plates on blocks, with the bar a little below your knees.',
+    'Apoya los discos sobre bloques, con la barra un poco por debajo de las rodillas.',
+    'Apoie as anilhas sobre blocos, com a barra um pouco abaixo dos joelhos.',
+];
+
 export const SUMO_OVER_BAR: Translated = [
     'Stand very wide with your toes out and your shins close to the bar.',
     'Abre mucho las piernas, con las puntas hacia fuera y las tibias junto a la barra.',
@@ -64,6 +82,24 @@ export const SPREAD_THE_FLOOR: Translated = [
     'Spread the floor with your feet.',
     'Empuja el suelo hacia fuera con los pies.',
     'Empurre o chão para fora com os pés.',
+];
+
+export const TAKE_HOLD: Translated = [
+    'Send your hips back and bend your knees to take hold, back flat.',
+    'Lleva la cadera atrás y flexiona las rodillas para agarrar la carga con la espalda recta.',
+    'Leve o quadril para trás e flexione os joelhos para pegar a carga com a coluna reta.',
+];
+
+export const BRACE_AND_STAND: Translated = [
+    'Brace and push through your feet until you stand tall.',
+    'Aprieta el abdomen y empuja con los pies hasta enderezarte.',
+    'Contraia o abdômen e empurre com os pés até endireitar o corpo.',
+];
+
+export const SAME_PATH_DOWN: Translated = [
+    'Go back down along the same path, under control.',
+    'Vuelve a bajar por el mismo camino, con control.',
+    'Desça pelo mesmo caminho, com controle.',
 ];
 
 export const SUMO_OVER_KETTLEBELL: Translated = [

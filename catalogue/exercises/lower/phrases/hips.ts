@@ -18,6 +18,18 @@ export const LIE_KNEES_BENT: Translated = [
     'Deite-se de costas com os joelhos flexionados e os pés no chão.',
 ];
 
+export const BRIDGE_UP: Translated = [
+    'Press through your heels and lift your hips in line with your knees and shoulders.',
+    'Empuja con los talones y sube la cadera hasta alinearla con rodillas y hombros.',
+    'Empurre com os calcanhares e eleve o quadril até alinhá-lo com joelhos e ombros.',
+];
+
+export const FLATTEN_BACK: Translated = [
+    'Flatten your lower back before you lift.',
+    'Pega la zona lumbar al suelo antes de subir.',
+    'Cole a lombar no chão antes de subir.',
+];
+
 export const DUMBBELL_ON_HIPS: Translated = [
     'Rest a dumbbell across your hips and hold its ends.',
     'Apoya una mancuerna sobre la cadera y sujétala por los extremos.',
@@ -36,6 +48,12 @@ export const BAR_OVER_HIPS: Translated = [
     'Coloque uma barra com protetor sobre o quadril e segure-a com as duas mãos.',
 ];
 
+export const BRIDGE_ON_ONE_HEEL: Translated = [
+    'Press through the supporting heel and lift your hips level.',
+    'Empuja con el talón de apoyo y sube la cadera nivelada.',
+    'Empurre com o calcanhar de apoio e eleve o quadril nivelado.',
+];
+
 export const RAISE_ONE_LEG: Translated = [
     'Raise one leg and keep it in the air.',
     'Levanta una pierna y mantenla en el aire.',
@@ -52,6 +70,12 @@ export const HEELS_ON_BALL: Translated = [
     'Lie on your back with your legs straight and your heels on the ball.',
     'Acuéstate boca arriba con las piernas estiradas y los talones sobre el fitball.',
     'Deite-se de costas com as pernas estendidas e os calcanhares sobre a bola.',
+];
+
+export const LEG_BACK_SLOWLY: Translated = [
+    'Squeeze the glute, then bring the leg back slowly.',
+    'Aprieta el glúteo y regresa la pierna despacio.',
+    'Contraia o glúteo e volte a perna devagar.',
 ];
 
 export const ANKLE_CUFF: Translated = [

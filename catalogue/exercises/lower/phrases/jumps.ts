@@ -8,25 +8,37 @@ export const DIP_ARMS_BACK: Translated = [
 
 export const LAND_QUIETLY: Translated = [
     'Land without a sound.',
-    'Cae sin hacer ruido.',
+    'Aterriza sin hacer ruido.',
     'Aterrisse sem fazer barulho.',
+];
+
+export const QUICK_DIP: Translated = [
+    'Sink quickly into a quarter squat.',
+    'Baja rápido a un cuarto de sentadilla.',
+    'Desça rápido a um quarto de agachamento.',
+];
+
+export const JUMP_HIGH: Translated = [
+    'Jump straight up as high as you can.',
+    'Salta en vertical lo más alto que puedas.',
+    'Salte na vertical o mais alto que conseguir.',
 ];
 
 export const LAND_SOFTLY: Translated = [
     'Land on the balls of your feet and bend your knees to absorb it.',
-    'Cae sobre la parte delantera de los pies y amortigua con las rodillas.',
+    'Aterriza sobre la parte delantera de los pies y amortigua con las rodillas.',
     'Aterrisse na parte da frente dos pés e amorteça com os joelhos.',
 ];
 
 export const STIFF_LANDING: Translated = [
     'Landing stiff or with the knees caving in.',
-    'Caer con las piernas rígidas o con las rodillas hacia dentro.',
+    'Aterrizar con las piernas rígidas o con las rodillas hacia dentro.',
     'Aterrissar com as pernas duras ou com os joelhos para dentro.',
 ];
 
 export const LAND_ON_SAME_LEG: Translated = [
     'Land softly on the same leg and steady yourself.',
-    'Cae suave sobre la misma pierna y estabilízate.',
+    'Aterriza suave sobre la misma pierna y estabilízate.',
     'Aterrisse leve na mesma perna e estabilize-se.',
 ];
 

@@ -1,5 +1,11 @@
 import type { Translated } from '@src/core/language';
 
+export const STEP_BACK: Translated = [
+    'Take a long step back and land on the ball of that foot.',
+    'Da un paso largo hacia atrás y apoya la punta de ese pie.',
+    'Dê um passo largo para trás e apoie a ponta desse pé.',
+];
+
 export const LOWER_BACK_KNEE: Translated = [
     'Bend both knees until the back one almost touches the floor.',
     'Flexiona ambas rodillas hasta que la de atrás casi toque el suelo.',
@@ -10,6 +16,12 @@ export const WEIGHT_ON_FRONT_LEG: Translated = [
     'Keep your weight on the front leg.',
     'Mantén el peso en la pierna delantera.',
     'Mantenha o peso na perna da frente.',
+];
+
+export const FEET_IN_LINE: Translated = [
+    'Stepping straight behind the front foot and losing balance.',
+    'Poner un pie justo detrás del otro y perder el equilibrio.',
+    'Colocar um pé bem atrás do outro e perder o equilíbrio.',
 ];
 
 export const STEP_FORWARD: Translated = [

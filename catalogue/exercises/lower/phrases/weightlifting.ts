@@ -162,16 +162,40 @@ export const LANDMINE_AT_SHOULDER: Translated = [
     'Fique de frente para o landmine e segure a ponta da barra junto a um ombro.',
 ];
 
+export const STRICT_PRESS: Translated = [
+    'Stand, brace and press overhead without using your legs.',
+    'Ponte de pie, aprieta el abdomen y empuja sobre la cabeza sin usar las piernas.',
+    'Fique em pé, contraia o abdômen e empurre acima da cabeça sem usar as pernas.',
+];
+
+export const DOWN_IN_STAGES: Translated = [
+    'Bring the weight back down in two stages, under control.',
+    'Baja el peso en dos tiempos, con control.',
+    'Desça o peso em duas etapas, com controle.',
+];
+
+export const RESET_BREATH: Translated = [
+    'Reset your breath before going overhead.',
+    'Vuelve a tomar aire antes de ir arriba.',
+    'Respire de novo antes de levar o peso ao alto.',
+];
+
 export const ARCHING_OVERHEAD: Translated = [
     'Arching the lower back to finish overhead.',
     'Arquear la zona lumbar para terminar arriba.',
     'Arquear a lombar para terminar no alto.',
 ];
 
+export const DIP_DRIVE_DIP: Translated = [
+    'Stand, dip and drive, then dip again to lock out overhead.',
+    'Ponte de pie, flexiona e impulsa, y vuelve a flexionar para bloquear arriba.',
+    'Fique em pé, flexione e impulsione, e flexione de novo para travar no alto.',
+];
+
 export const HIKE_ONE_BELL: Translated = [
-    'Take a kettlebell in one hand and hike it back between your legs.',
-    'Toma una pesa rusa con una mano y lánzala hacia atrás entre las piernas.',
-    'Pegue um kettlebell com uma mão e lance-o para trás entre as pernas.',
+    'Hinge, take a kettlebell in one hand and hike it back between your legs.',
+    'Lleva la cadera atrás, toma una pesa rusa con una mano y balancéala hacia atrás entre las piernas.',
+    'Leve o quadril para trás, pegue um kettlebell com uma mão e balance-o para trás entre as pernas.',
 ];
 
 export const CLEAN_ONE_BELL: Translated = [
@@ -182,8 +206,8 @@ export const CLEAN_ONE_BELL: Translated = [
 
 export const HIKE_TWO_BELLS: Translated = [
     'Stand wide, take a kettlebell in each hand and hike them back between your legs.',
-    'Separa bien los pies, toma una pesa rusa con cada mano y lánzalas hacia atrás entre las piernas.',
-    'Afaste bem os pés, pegue um kettlebell em cada mão e lance-os para trás entre as pernas.',
+    'Separa bien los pies, toma una pesa rusa con cada mano y balancéalas hacia atrás entre las piernas.',
+    'Afaste bem os pés, pegue um kettlebell em cada mão e balance-os para trás entre as pernas.',
 ];
 
 export const CLEAN_TWO_BELLS: Translated = [

@@ -1,30 +1,18 @@
 import { defineFamily } from '../../family';
-import { ACCESSORY, ALTERNATING, HIGH_REPS } from '../doses';
-import { BAND_ABOVE_KNEES, HANDS_BEHIND_HEAD, HOLD_STRAPS } from '../phrases/holds';
+import { ALTERNATING, HIGH_REPS } from '../doses';
+import { HANDS_BEHIND_HEAD } from '../phrases/holds';
 import {
-    ARMS_DRIFT_FORWARD,
     ARMS_FORWARD,
     BOUNCING_AT_BOTTOM,
-    FEET_FORWARD,
     HANDS_CLASPED,
-    HAULING_WITH_ARMS,
     HEELS_LIFT,
     KNEES_CAVE,
     KNEES_OVER_TOES,
-    PLOPPING_DOWN,
-    RUSHING_BALANCE,
-    SPREAD_THE_BAND,
     SQUAT_DOWN,
     SQUAT_HALFWAY,
     STAND_UP,
 } from '../phrases/squats';
-import {
-    HEELS_RAISED,
-    HIP_WIDTH,
-    NARROW_STANCE,
-    SHOULDER_WIDTH,
-    WIDE_STANCE,
-} from '../phrases/stances';
+import { HIP_WIDTH, NARROW_STANCE, SHOULDER_WIDTH, WIDE_STANCE } from '../phrases/stances';
 
 export const bodyweightSquat = defineFamily({
     id: 'bodyweight-squat',
@@ -37,7 +25,7 @@ export const bodyweightSquat = defineFamily({
     position: 'standing',
     measure: 'reps',
     defaults: HIGH_REPS,
-    steps: { hold: null, stance: SHOULDER_WIDTH, lower: SQUAT_DOWN, rise: STAND_UP },
+    steps: { stance: SHOULDER_WIDTH, hold: HANDS_CLASPED, lower: SQUAT_DOWN, rise: STAND_UP },
     cue: KNEES_OVER_TOES,
     mistake: HEELS_LIFT,
     variants: [
@@ -82,7 +70,7 @@ export const bodyweightSquat = defineFamily({
             mainMuscles: ['quads', 'glutes', 'adductors'],
             secondaryMuscles: ['hamstrings'],
             stance: 'wide',
-            steps: { hold: HANDS_CLASPED, stance: WIDE_STANCE },
+            steps: { stance: WIDE_STANCE },
         },
         {
             id: 'narrow-squat',
@@ -94,7 +82,7 @@ export const bodyweightSquat = defineFamily({
             ],
             equipment: ['bodyweight'],
             stance: 'narrow',
-            steps: { hold: ARMS_FORWARD, stance: NARROW_STANCE },
+            steps: { stance: NARROW_STANCE, hold: ARMS_FORWARD },
         },
         {
             id: 'half-squat',
@@ -108,32 +96,6 @@ export const bodyweightSquat = defineFamily({
             steps: { hold: ARMS_FORWARD, lower: SQUAT_HALFWAY },
         },
         {
-            id: 'chair-squat',
-            name: ['Chair squat', 'Sentadilla a la silla', 'Sentar e levantar da cadeira'],
-            aka: [
-                'Sit to stand; Bodyweight box squat; Sit squat',
-                'Sentarse y levantarse',
-                'Agachamento na cadeira; Senta e levanta',
-            ],
-            equipment: ['bodyweight'],
-            commonness: 2,
-            defaults: ACCESSORY,
-            steps: {
-                hold: ARMS_FORWARD,
-                stance: [
-                    'Stand just in front of a sturdy chair, feet shoulder-width apart.',
-                    'Colócate de espaldas a una silla firme, con los pies al ancho de los hombros.',
-                    'Fique de costas para uma cadeira firme, com os pés na largura dos ombros.',
-                ],
-                lower: [
-                    'Reach your hips back and sit down lightly.',
-                    'Lleva la cadera atrás y siéntate con suavidad.',
-                    'Leve o quadril para trás e sente-se de leve.',
-                ],
-            },
-            mistake: PLOPPING_DOWN,
-        },
-        {
             id: 'pulse-squat',
             name: ['Pulse squat', 'Sentadilla con rebotes', 'Agachamento com insistência'],
             aka: [
@@ -143,7 +105,6 @@ export const bodyweightSquat = defineFamily({
             ],
             equipment: ['bodyweight'],
             steps: {
-                hold: HANDS_CLASPED,
                 rise: [
                     'Stay low and move a few centimetres up and down for each rep.',
                     'Quédate abajo y sube y baja unos centímetros en cada repetición.',
@@ -162,6 +123,7 @@ export const bodyweightSquat = defineFamily({
             level: 'intermediate',
             steps: {
                 stance: HIP_WIDTH,
+                hold: null,
                 lower: [
                     'Sweep your arms back and sink onto the balls of your feet, trunk upright.',
                     'Lleva los brazos atrás y baja sobre las puntas de los pies con el tronco erguido.',
@@ -176,46 +138,6 @@ export const bodyweightSquat = defineFamily({
             mistake: BOUNCING_AT_BOTTOM,
         },
         {
-            id: 'heels-elevated-squat',
-            name: [
-                'Heels-elevated squat',
-                'Sentadilla con talones elevados',
-                'Agachamento com calcanhares elevados',
-            ],
-            aka: ['Slant board squat', 'Sentadilla en cuña', 'Agachamento na rampa'],
-            equipment: ['bodyweight', 'other'],
-            mainMuscles: ['quads'],
-            secondaryMuscles: ['glutes', 'adductors'],
-            stance: 'narrow',
-            steps: { hold: ARMS_FORWARD, stance: HEELS_RAISED },
-            mistake: BOUNCING_AT_BOTTOM,
-        },
-        {
-            id: 'dowel-overhead-squat',
-            name: [
-                'Dowel overhead squat',
-                'Sentadilla overhead con bastón',
-                'Agachamento overhead com bastão',
-            ],
-            aka: [
-                'PVC overhead squat; Bodyweight overhead squat',
-                'Sentadilla con pica sobre la cabeza',
-                'Agachamento com bastão acima da cabeça',
-            ],
-            equipment: ['other'],
-            secondaryMuscles: ['upperBack', 'frontDelts', 'abs'],
-            strains: ['knee', 'shoulder'],
-            grip: 'wide',
-            steps: {
-                hold: [
-                    'Hold a stick overhead with a wide grip and straight arms.',
-                    'Sostén un bastón sobre la cabeza con agarre ancho y los brazos estirados.',
-                    'Sustente um bastão acima da cabeça com pegada aberta e os braços estendidos.',
-                ],
-            },
-            mistake: ARMS_DRIFT_FORWARD,
-        },
-        {
             id: 'squat-to-calf-raise',
             name: [
                 'Squat to calf raise',
@@ -225,7 +147,6 @@ export const bodyweightSquat = defineFamily({
             equipment: ['bodyweight'],
             mainMuscles: ['quads', 'glutes', 'calves'],
             steps: {
-                hold: HANDS_CLASPED,
                 rise: [
                     'Stand and carry on up onto your toes, then lower your heels.',
                     'Sube hasta quedar de puntillas y vuelve a apoyar los talones.',
@@ -247,7 +168,6 @@ export const bodyweightSquat = defineFamily({
             side: 'alternating',
             defaults: ALTERNATING,
             steps: {
-                hold: HANDS_CLASPED,
                 rise: [
                     'Stand and lift one leg out to the side, changing legs each rep.',
                     'Sube y eleva una pierna hacia el lado, alternando en cada repetición.',
@@ -271,7 +191,6 @@ export const bodyweightSquat = defineFamily({
             side: 'alternating',
             defaults: ALTERNATING,
             steps: {
-                hold: HANDS_CLASPED,
                 stance: [
                     'Start with your feet together and step out to one side.',
                     'Empieza con los pies juntos y da un paso hacia un lado.',
@@ -282,81 +201,6 @@ export const bodyweightSquat = defineFamily({
                     'Sube, junta los pies y repite hacia el otro lado.',
                     'Suba, junte os pés e repita para o outro lado.',
                 ],
-            },
-        },
-        {
-            id: 'mini-band-squat',
-            name: ['Mini band squat', 'Sentadilla con minibanda', 'Agachamento com miniband'],
-            aka: [
-                'Loop band squat; Booty band squat',
-                'Sentadilla con banda en las rodillas',
-                'Agachamento com elástico nos joelhos',
-            ],
-            equipment: ['band'],
-            commonness: 2,
-            secondaryMuscles: ['abductors', 'hamstrings'],
-            steps: { hold: BAND_ABOVE_KNEES },
-            cue: SPREAD_THE_BAND,
-            mistake: KNEES_CAVE,
-        },
-        {
-            id: 'bosu-squat',
-            name: ['BOSU squat', 'Sentadilla en BOSU', 'Agachamento no BOSU'],
-            aka: [
-                'Balance trainer squat',
-                'Sentadilla en superficie inestable',
-                'Agachamento na meia bola',
-            ],
-            equipment: ['other'],
-            secondaryMuscles: ['calves', 'abs', 'adductors'],
-            strains: ['knee', 'ankle'],
-            level: 'intermediate',
-            steps: {
-                hold: ARMS_FORWARD,
-                stance: [
-                    'Step onto the dome, feet hip-width apart, and find your balance.',
-                    'Sube a la cúpula con los pies al ancho de la cadera y busca el equilibrio.',
-                    'Suba na parte arredondada com os pés na largura do quadril e equilibre-se.',
-                ],
-            },
-            mistake: RUSHING_BALANCE,
-        },
-        {
-            id: 'suspension-squat',
-            name: [
-                'Suspension squat',
-                'Sentadilla en suspensión',
-                'Agachamento na fita de suspensão',
-            ],
-            aka: [
-                'TRX squat; Assisted squat',
-                'Sentadilla en TRX; Sentadilla asistida',
-                'Agachamento no TRX; Agachamento assistido',
-            ],
-            equipment: ['suspension'],
-            steps: { hold: HOLD_STRAPS },
-            mistake: HAULING_WITH_ARMS,
-        },
-        {
-            id: 'stability-ball-wall-squat',
-            name: [
-                'Stability ball wall squat',
-                'Sentadilla con fitball en la pared',
-                'Agachamento com bola na parede',
-            ],
-            aka: [
-                'Swiss ball squat; Exercise ball squat',
-                'Sentadilla con pelota en la pared',
-                'Agachamento com bola suíça',
-            ],
-            equipment: ['stabilityBall'],
-            steps: {
-                hold: [
-                    'Pin the ball between your lower back and a wall.',
-                    'Sujeta el fitball entre la zona lumbar y la pared.',
-                    'Prenda a bola entre a lombar e a parede.',
-                ],
-                stance: FEET_FORWARD,
             },
         },
     ],

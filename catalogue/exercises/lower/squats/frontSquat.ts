@@ -170,9 +170,9 @@ export const frontSquat = defineFamily({
             steps: { hold: DUMBBELLS_RACKED },
         },
         {
-            id: 'single-arm-dumbbell-front-squat',
+            id: 'one-arm-dumbbell-front-squat',
             name: [
-                'Single-arm dumbbell front squat',
+                'One-arm dumbbell front squat',
                 'Sentadilla frontal con una mancuerna',
                 'Agachamento frontal com um halter',
             ],
@@ -192,9 +192,9 @@ export const frontSquat = defineFamily({
             mistake: TIPPING_SIDEWAYS,
         },
         {
-            id: 'single-arm-dumbbell-overhead-squat',
+            id: 'one-arm-dumbbell-overhead-squat',
             name: [
-                'Single-arm dumbbell overhead squat',
+                'One-arm dumbbell overhead squat',
                 'Sentadilla overhead con una mancuerna',
                 'Agachamento overhead com um halter',
             ],
@@ -225,9 +225,9 @@ export const frontSquat = defineFamily({
             cue: CHEST_TALL,
         },
         {
-            id: 'single-arm-kettlebell-front-squat',
+            id: 'one-arm-kettlebell-front-squat',
             name: [
-                'Single-arm kettlebell front squat',
+                'One-arm kettlebell front squat',
                 'Sentadilla frontal con una pesa rusa',
                 'Agachamento frontal com um kettlebell',
             ],
@@ -240,9 +240,9 @@ export const frontSquat = defineFamily({
             mistake: TIPPING_SIDEWAYS,
         },
         {
-            id: 'single-arm-kettlebell-overhead-squat',
+            id: 'one-arm-kettlebell-overhead-squat',
             name: [
-                'Single-arm kettlebell overhead squat',
+                'One-arm kettlebell overhead squat',
                 'Sentadilla overhead con una pesa rusa',
                 'Agachamento overhead com um kettlebell',
             ],

@@ -1,3 +1,4 @@
+import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { MODERATE } from '../doses';
 import { ROUNDING_FOR_DEPTH } from '../phrases/hinges';
@@ -18,6 +19,12 @@ import {
 } from '../phrases/squats';
 import { BEFORE_BOX, NARROW_STANCE, SHOULDER_WIDTH, WIDE_STANCE } from '../phrases/stances';
 
+const BACK_ON_SLED: Translated = [
+    'Set your back against the sled, shoulders under the pads, and release the safeties.',
+    'Apoya la espalda en el respaldo, con los hombros bajo las almohadillas, y quita los seguros.',
+    'Apoie as costas no encosto, com os ombros sob as almofadas, e solte as travas.',
+];
+
 export const machineSquat = defineFamily({
     id: 'machine-squat',
     pattern: 'squat',
@@ -30,11 +37,7 @@ export const machineSquat = defineFamily({
     measure: 'reps',
     defaults: MODERATE,
     steps: {
-        setup: [
-            'Set your back against the sled, shoulders under the pads, and release the safeties.',
-            'Apoya la espalda en el respaldo, con los hombros bajo las almohadillas, y quita los seguros.',
-            'Apoie as costas no encosto, com os ombros sob as almofadas, e solte as travas.',
-        ],
+        setup: SMITH_ON_BACK,
         stance: SHOULDER_WIDTH,
         lower: SQUAT_DOWN,
         rise: [
@@ -58,6 +61,7 @@ export const machineSquat = defineFamily({
             commonness: 2,
             mainMuscles: ['quads'],
             secondaryMuscles: ['glutes', 'adductors'],
+            steps: { setup: BACK_ON_SLED },
         },
         {
             id: 'narrow-stance-hack-squat',
@@ -70,7 +74,7 @@ export const machineSquat = defineFamily({
             mainMuscles: ['quads'],
             secondaryMuscles: ['glutes'],
             stance: 'narrow',
-            steps: { stance: NARROW_STANCE },
+            steps: { setup: BACK_ON_SLED, stance: NARROW_STANCE },
         },
         {
             id: 'reverse-hack-squat',
@@ -103,6 +107,7 @@ export const machineSquat = defineFamily({
             secondaryMuscles: ['glutes', 'adductors'],
             level: 'intermediate',
             steps: {
+                setup: BACK_ON_SLED,
                 lower: [
                     "Follow the machine's arc down until your knees are fully bent.",
                     'Sigue el arco de la máquina hasta flexionar las rodillas por completo.',
@@ -186,7 +191,6 @@ export const machineSquat = defineFamily({
             equipment: ['smith'],
             commonness: 2,
             strains: ['knee', 'hip', 'lowerBack'],
-            steps: { setup: SMITH_ON_BACK },
         },
         {
             id: 'smith-machine-front-squat',
@@ -222,7 +226,7 @@ export const machineSquat = defineFamily({
                 'Agachamento hack no Smith',
             ],
             equipment: ['smith'],
-            steps: { setup: SMITH_ON_BACK, stance: FEET_FORWARD },
+            steps: { stance: FEET_FORWARD },
             mistake: FOLDING_AT_HIPS,
         },
         {
@@ -237,7 +241,7 @@ export const machineSquat = defineFamily({
             secondaryMuscles: ['hamstrings'],
             strains: ['knee', 'hip', 'lowerBack'],
             stance: 'wide',
-            steps: { setup: SMITH_ON_BACK, stance: WIDE_STANCE },
+            steps: { stance: WIDE_STANCE },
             mistake: KNEES_CAVE,
         },
         {
@@ -250,7 +254,7 @@ export const machineSquat = defineFamily({
             equipment: ['smith', 'box'],
             commonness: 4,
             strains: ['knee', 'hip', 'lowerBack'],
-            steps: { setup: SMITH_ON_BACK, stance: BEFORE_BOX, lower: SIT_TO_BOX },
+            steps: { stance: BEFORE_BOX, lower: SIT_TO_BOX },
             mistake: PLOPPING_DOWN,
         },
         {

@@ -41,11 +41,15 @@ export const powerliftingSquat = defineFamily({
     variants: [
         {
             id: 'pin-squat',
-            name: ['Pin squat', 'Sentadilla a los seguros', 'Agachamento até os pinos'],
+            name: [
+                'Pin squat',
+                'Sentadilla con parada en los seguros',
+                'Agachamento com parada nas travas',
+            ],
             aka: [
                 'Barbell pin squat; Dead-stop squat',
                 'Sentadilla en pines; Pin squat',
-                'Pin squat; Agachamento com parada nas travas',
+                'Pin squat; Agachamento nos pinos',
             ],
             equipment: ['barbell', 'rack'],
             level: 'intermediate',

@@ -1,36 +1,21 @@
-import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { CARRY, HOLD, SHORT_HAUL, SHORT_WALK } from '../doses';
+import { CARRY, SHORT_HAUL } from '../doses';
 import {
-    BAR_OVERHEAD,
     DUMBBELLS_AT_SIDES,
     DUMBBELL_GOBLET,
     KETTLEBELLS_RACKED,
-    KETTLEBELL_OVERHEAD,
     SANDBAG_HUGGED,
     ZERCHER,
 } from '../phrases/holds';
-import { CRUSH_HANDLE } from '../phrases/kettlebell';
+import { KETTLEBELL_AT_SIDE, TIPPING_SIDEWAYS, TRAP_BAR_HELD } from '../phrases/squats';
 import {
-    ARMS_DRIFT_FORWARD,
-    KETTLEBELL_AT_SIDE,
-    REACH_FOR_CEILING,
-    TIPPING_SIDEWAYS,
-    TRAP_BAR_HELD,
-} from '../phrases/squats';
-import { WALK_TALL } from '../phrases/strongman';
-
-const LEANING_BACK_UNDER_LOAD: Translated = [
-    'Leaning back to balance the load.',
-    'Echarse hacia atrás para compensar la carga.',
-    'Inclinar-se para trás para compensar a carga.',
-];
-
-const MARCH_IN_PLACE: Translated = [
-    'March slowly on the spot, lifting each knee to hip height.',
-    'Marcha despacio en el sitio, subiendo cada rodilla a la altura de la cadera.',
-    'Marche devagar no lugar, elevando cada joelho até a altura do quadril.',
-];
+    LEANING_BACK_UNDER_LOAD,
+    SET_LOAD_DOWN,
+    SHOULDERS_SLUMP,
+    STAND_BRACED,
+    WALK_STEADILY,
+    WALK_TALL,
+} from '../phrases/strongman';
 
 export const carry = defineFamily({
     id: 'carry',
@@ -39,7 +24,7 @@ export const carry = defineFamily({
     mainMuscles: ['forearms', 'traps'],
     secondaryMuscles: ['abs', 'obliques', 'glutes', 'quads'],
     strains: ['lowerBack'],
-    level: 'beginner',
+    level: 'intermediate',
     position: 'standing',
     grip: 'neutral',
     measure: 'distance',
@@ -50,28 +35,12 @@ export const carry = defineFamily({
             'Levanta una pesa rusa pesada con cada mano, con la espalda recta.',
             'Levante um kettlebell pesado em cada mão, com a coluna reta.',
         ],
-        brace: [
-            'Stand tall and brace your trunk.',
-            'Endereza el cuerpo y aprieta el abdomen.',
-            'Endireite o corpo e contraia o abdômen.',
-        ],
-        walk: [
-            'Walk the distance with short, steady steps.',
-            'Recorre la distancia con pasos cortos y firmes.',
-            'Percorra a distância com passos curtos e firmes.',
-        ],
-        finish: [
-            'Stop, then set the load down under control.',
-            'Detente y deja la carga con control.',
-            'Pare e apoie a carga com controle.',
-        ],
+        brace: STAND_BRACED,
+        walk: WALK_STEADILY,
+        finish: SET_LOAD_DOWN,
     },
     cue: WALK_TALL,
-    mistake: [
-        'Letting the shoulders slump and the load swing.',
-        'Dejar que los hombros se hundan y la carga se balancee.',
-        'Deixar os ombros caírem e a carga balançar.',
-    ],
+    mistake: SHOULDERS_SLUMP,
     variants: [
         {
             id: 'farmers-carry',
@@ -83,6 +52,7 @@ export const carry = defineFamily({
             ],
             equipment: ['kettlebell'],
             commonness: 2,
+            level: 'beginner',
         },
         {
             id: 'dumbbell-farmers-carry',
@@ -98,6 +68,7 @@ export const carry = defineFamily({
             ],
             equipment: ['dumbbell'],
             commonness: 2,
+            level: 'beginner',
             steps: { hold: DUMBBELLS_AT_SIDES },
         },
         {
@@ -113,7 +84,6 @@ export const carry = defineFamily({
                 'Farmer walk com trap bar',
             ],
             equipment: ['trapBar'],
-            level: 'intermediate',
             defaults: SHORT_HAUL,
             steps: { hold: TRAP_BAR_HELD },
         },
@@ -134,6 +104,7 @@ export const carry = defineFamily({
             muscleGroup: 'core',
             mainMuscles: ['obliques', 'forearms'],
             secondaryMuscles: ['traps', 'abductors', 'abs'],
+            level: 'beginner',
             side: 'one',
             steps: { hold: KETTLEBELL_AT_SIDE },
             mistake: TIPPING_SIDEWAYS,
@@ -149,7 +120,6 @@ export const carry = defineFamily({
             equipment: ['kettlebell'],
             mainMuscles: ['abs', 'upperBack'],
             secondaryMuscles: ['frontDelts', 'obliques', 'glutes'],
-            level: 'intermediate',
             steps: { hold: KETTLEBELLS_RACKED },
             mistake: LEANING_BACK_UNDER_LOAD,
         },
@@ -159,125 +129,9 @@ export const carry = defineFamily({
             equipment: ['dumbbell'],
             mainMuscles: ['abs', 'upperBack'],
             secondaryMuscles: ['biceps', 'frontDelts', 'glutes'],
+            level: 'beginner',
             steps: { hold: DUMBBELL_GOBLET },
             mistake: LEANING_BACK_UNDER_LOAD,
-        },
-        {
-            id: 'waiters-carry',
-            name: ["Waiter's carry", 'Paseo del camarero', 'Caminhada do garçom'],
-            aka: [
-                "Single-arm overhead carry; Waiter's walk",
-                'Caminata del mesero; Caminata con pesa sobre la cabeza',
-                'Caminhada overhead unilateral',
-            ],
-            equipment: ['kettlebell'],
-            mainMuscles: ['frontDelts', 'traps'],
-            secondaryMuscles: ['rotatorCuff', 'obliques', 'triceps'],
-            strains: ['shoulder', 'lowerBack'],
-            level: 'intermediate',
-            side: 'one',
-            steps: { hold: KETTLEBELL_OVERHEAD },
-            cue: REACH_FOR_CEILING,
-            mistake: TIPPING_SIDEWAYS,
-        },
-        {
-            id: 'dumbbell-overhead-carry',
-            name: [
-                'Dumbbell overhead carry',
-                'Caminata con mancuernas sobre la cabeza',
-                'Caminhada com halteres acima da cabeça',
-            ],
-            aka: ['Overhead carry; Overhead walk', 'Caminata overhead', 'Caminhada overhead'],
-            equipment: ['dumbbell'],
-            mainMuscles: ['frontDelts', 'traps'],
-            secondaryMuscles: ['rotatorCuff', 'abs', 'triceps'],
-            strains: ['shoulder', 'lowerBack'],
-            level: 'intermediate',
-            steps: {
-                hold: [
-                    'Lock two dumbbells out overhead, arms beside your ears.',
-                    'Sostén dos mancuernas sobre la cabeza, con los brazos estirados junto a las orejas.',
-                    'Sustente dois halteres acima da cabeça, com os braços estendidos ao lado das orelhas.',
-                ],
-            },
-            cue: REACH_FOR_CEILING,
-            mistake: ARMS_DRIFT_FORWARD,
-        },
-        {
-            id: 'barbell-overhead-carry',
-            name: [
-                'Barbell overhead carry',
-                'Caminata con barra sobre la cabeza',
-                'Caminhada com barra acima da cabeça',
-            ],
-            equipment: ['barbell'],
-            commonness: 4,
-            mainMuscles: ['frontDelts', 'traps'],
-            secondaryMuscles: ['upperBack', 'abs', 'triceps'],
-            strains: ['shoulder', 'wrist', 'lowerBack'],
-            level: 'advanced',
-            grip: 'wide',
-            defaults: SHORT_HAUL,
-            steps: { hold: BAR_OVERHEAD },
-            cue: REACH_FOR_CEILING,
-            mistake: ARMS_DRIFT_FORWARD,
-        },
-        {
-            id: 'cross-body-carry',
-            name: [
-                'Cross-body carry',
-                'Caminata mixta con pesas rusas',
-                'Caminhada mista com kettlebells',
-            ],
-            aka: [
-                'Overhead and suitcase carry; Offset carry',
-                'Caminata con una pesa arriba y otra abajo',
-                'Caminhada com um peso em cima e outro embaixo',
-            ],
-            equipment: ['kettlebell'],
-            commonness: 4,
-            mainMuscles: ['obliques', 'frontDelts'],
-            secondaryMuscles: ['forearms', 'traps', 'rotatorCuff'],
-            strains: ['shoulder', 'lowerBack'],
-            level: 'intermediate',
-            side: 'one',
-            steps: {
-                hold: [
-                    'Lock a light kettlebell out overhead and hold a heavier one at your other side.',
-                    'Sostén una pesa rusa ligera sobre la cabeza y otra más pesada al costado contrario.',
-                    'Sustente um kettlebell leve acima da cabeça e outro mais pesado do lado oposto.',
-                ],
-            },
-            mistake: TIPPING_SIDEWAYS,
-        },
-        {
-            id: 'kettlebell-bottoms-up-carry',
-            name: [
-                'Kettlebell bottoms-up carry',
-                'Caminata con pesa rusa invertida',
-                'Caminhada com kettlebell invertido',
-            ],
-            aka: ['Bottoms-up walk', 'Paseo bottoms-up', 'Caminhada bottoms-up'],
-            equipment: ['kettlebell'],
-            mainMuscles: ['forearms', 'rotatorCuff'],
-            secondaryMuscles: ['frontDelts', 'obliques'],
-            strains: ['shoulder', 'wrist'],
-            level: 'intermediate',
-            side: 'one',
-            defaults: SHORT_WALK,
-            steps: {
-                hold: [
-                    'Balance a light kettlebell upside down in front of your shoulder, forearm vertical.',
-                    'Equilibra una pesa rusa ligera con la base hacia arriba frente al hombro, con el antebrazo vertical.',
-                    'Equilibre um kettlebell leve de base para cima à frente do ombro, com o antebraço na vertical.',
-                ],
-            },
-            cue: CRUSH_HANDLE,
-            mistake: [
-                'Letting the wrist bend and the elbow drift out.',
-                'Dejar que la muñeca se doble y el codo se abra.',
-                'Deixar o punho dobrar e o cotovelo abrir.',
-            ],
         },
         {
             id: 'zercher-carry',
@@ -287,7 +141,6 @@ export const carry = defineFamily({
             mainMuscles: ['upperBack', 'abs', 'biceps'],
             secondaryMuscles: ['glutes', 'quads', 'lowerBack'],
             strains: ['lowerBack', 'elbow'],
-            level: 'intermediate',
             defaults: SHORT_HAUL,
             steps: { hold: ZERCHER },
             mistake: LEANING_BACK_UNDER_LOAD,
@@ -307,7 +160,6 @@ export const carry = defineFamily({
             equipment: ['sandbag'],
             mainMuscles: ['upperBack', 'abs'],
             secondaryMuscles: ['biceps', 'glutes', 'lowerBack'],
-            level: 'intermediate',
             steps: { hold: SANDBAG_HUGGED },
             mistake: LEANING_BACK_UNDER_LOAD,
         },
@@ -321,7 +173,6 @@ export const carry = defineFamily({
             equipment: ['sandbag'],
             mainMuscles: ['obliques', 'traps'],
             secondaryMuscles: ['abs', 'glutes', 'quads'],
-            level: 'intermediate',
             side: 'one',
             steps: {
                 hold: [
@@ -350,36 +201,6 @@ export const carry = defineFamily({
                     'Apoie a trave do yoke no trapézio, segure as colunas e levante-o.',
                 ],
             },
-        },
-        {
-            id: 'farmers-march',
-            name: ["Farmer's march", 'Marcha del granjero', 'Marcha do fazendeiro'],
-            aka: ['Dumbbell march; Weighted march', 'Marcha con mancuernas', 'Marcha com halteres'],
-            equipment: ['dumbbell'],
-            secondaryMuscles: ['hipFlexors', 'abs', 'obliques', 'abductors'],
-            side: 'alternating',
-            measure: 'time',
-            defaults: HOLD,
-            steps: { hold: DUMBBELLS_AT_SIDES, walk: MARCH_IN_PLACE },
-        },
-        {
-            id: 'kettlebell-front-rack-march',
-            name: [
-                'Kettlebell front rack march',
-                'Marcha con pesas rusas en rack',
-                'Marcha com kettlebells em rack',
-            ],
-            equipment: ['kettlebell'],
-            commonness: 4,
-            muscleGroup: 'core',
-            mainMuscles: ['abs', 'hipFlexors'],
-            secondaryMuscles: ['upperBack', 'obliques', 'abductors'],
-            level: 'intermediate',
-            side: 'alternating',
-            measure: 'time',
-            defaults: HOLD,
-            steps: { hold: KETTLEBELLS_RACKED, walk: MARCH_IN_PLACE },
-            mistake: LEANING_BACK_UNDER_LOAD,
         },
     ],
 });

@@ -1,13 +1,6 @@
-import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { POWER, WEIGHTLIFTING } from '../doses';
 import { HIPS_DO_THE_WORK } from '../phrases/kettlebell';
-
-const LOAD_ON_PLATFORM: Translated = [
-    'Drive your hips forward and place it on the platform.',
-    'Extiende la cadera con fuerza y colócala sobre la plataforma.',
-    'Estenda o quadril com força e coloque-a sobre a plataforma.',
-];
 
 export const oddObjectLift = defineFamily({
     id: 'odd-object-lift',
@@ -32,9 +25,9 @@ export const oddObjectLift = defineFamily({
             'Suba a carga até as coxas e envolva-a com os braços.',
         ],
         lift: [
-            'Drive your hips forward and heave it onto one shoulder.',
-            'Extiende la cadera con fuerza y súbela a un hombro.',
-            'Estenda o quadril com força e leve-a até um ombro.',
+            'Drive your hips forward and place it on the platform.',
+            'Extiende la cadera con fuerza y colócala sobre la plataforma.',
+            'Estenda o quadril com força e coloque-a sobre a plataforma.',
         ],
         finish: [
             'Return it to the floor and reset.',
@@ -58,6 +51,13 @@ export const oddObjectLift = defineFamily({
                 'Levantamento de saco de areia ao ombro',
             ],
             equipment: ['sandbag'],
+            steps: {
+                lift: [
+                    'Drive your hips forward and heave it onto one shoulder.',
+                    'Extiende la cadera con fuerza y súbela a un hombro.',
+                    'Estenda o quadril com força e leve-a até um ombro.',
+                ],
+            },
         },
         {
             id: 'sandbag-over-shoulder',
@@ -95,7 +95,6 @@ export const oddObjectLift = defineFamily({
             ],
             equipment: ['sandbag', 'box'],
             commonness: 4,
-            steps: { lift: LOAD_ON_PLATFORM },
         },
         {
             id: 'atlas-stone-lift',
@@ -115,7 +114,6 @@ export const oddObjectLift = defineFamily({
                     'Colócate con la piedra entre los pies, inclínate y abrázala por abajo con los brazos estirados.',
                     'Fique com a pedra entre os pés, incline-se e abrace-a por baixo com os braços estendidos.',
                 ],
-                lift: LOAD_ON_PLATFORM,
             },
         },
         {

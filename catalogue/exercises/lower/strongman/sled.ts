@@ -4,22 +4,16 @@ import { BALLISTIC, SHORT_HAUL } from '../doses';
 import { HIPS_SQUARE } from '../phrases/lunges';
 import { CHEST_DROPS } from '../phrases/squats';
 
-const SIT_BACK_AGAINST_SLED: Translated = [
-    'Bend your knees and sit your weight back.',
-    'Flexiona las rodillas y echa el peso hacia atrás.',
-    'Flexione os joelhos e jogue o peso para trás.',
+const LEAN_INTO_SLED: Translated = [
+    'Lean forward in one line from head to heel.',
+    'Inclínate hacia delante formando una línea de la cabeza al talón.',
+    'Incline-se para a frente formando uma linha da cabeça ao calcanhar.',
 ];
 
 const ARMS_ALONE: Translated = [
     'Pulling with the arms alone and a rounded back.',
     'Tirar solo con los brazos y con la espalda redondeada.',
     'Puxar só com os braços e com as costas arredondadas.',
-];
-
-const FACE_SLED_STRAPS: Translated = [
-    'Face the sled and hold its straps with long arms.',
-    'Ponte frente al trineo y sujeta las correas con los brazos estirados.',
-    'Fique de frente para o trenó e segure as fitas com os braços estendidos.',
 ];
 
 export const sled = defineFamily({
@@ -35,14 +29,14 @@ export const sled = defineFamily({
     defaults: SHORT_HAUL,
     steps: {
         setup: [
-            "Grip the sled's posts at about chest height.",
-            'Agarra los postes del trineo más o menos a la altura del pecho.',
-            'Segure as hastes do trenó mais ou menos na altura do peito.',
+            'Face the sled and hold its straps with long arms.',
+            'Ponte frente al trineo y sujeta las correas con los brazos estirados.',
+            'Fique de frente para o trenó e segure as fitas com os braços estendidos.',
         ],
         lean: [
-            'Lean forward in one line from head to heel.',
-            'Inclínate hacia delante formando una línea de la cabeza al talón.',
-            'Incline-se para a frente formando uma linha da cabeça ao calcanhar.',
+            'Bend your knees and sit your weight back.',
+            'Flexiona las rodillas y echa el peso hacia atrás.',
+            'Flexione os joelhos e jogue o peso para trás.',
         ],
         move: [
             'Drive off the balls of your feet with strong, steady steps.',
@@ -68,6 +62,14 @@ export const sled = defineFamily({
             equipment: ['sled'],
             commonness: 2,
             secondaryMuscles: ['calves', 'hamstrings', 'abs', 'frontDelts', 'triceps'],
+            steps: {
+                setup: [
+                    "Grip the sled's posts at about chest height.",
+                    'Agarra los postes del trineo más o menos a la altura del pecho.',
+                    'Segure as hastes do trenó mais ou menos na altura do peito.',
+                ],
+                lean: LEAN_INTO_SLED,
+            },
         },
         {
             id: 'sled-pull',
@@ -88,7 +90,6 @@ export const sled = defineFamily({
                     'Ponte frente al trineo, en el extremo de la cuerda, y ténsala.',
                     'Fique de frente para o trenó, na ponta da corda, e estique-a.',
                 ],
-                lean: SIT_BACK_AGAINST_SLED,
                 move: [
                     'Haul the rope hand over hand until the sled reaches you.',
                     'Tira de la cuerda con una mano tras otra hasta que llegue el trineo.',
@@ -139,8 +140,6 @@ export const sled = defineFamily({
             mainMuscles: ['quads'],
             secondaryMuscles: ['glutes', 'calves', 'forearms'],
             steps: {
-                setup: FACE_SLED_STRAPS,
-                lean: SIT_BACK_AGAINST_SLED,
                 move: [
                     'Walk backwards, toes first, straightening each knee fully.',
                     'Camina hacia atrás apoyando primero la punta y extendiendo bien cada rodilla.',
@@ -164,6 +163,7 @@ export const sled = defineFamily({
                     'Ponte de espaldas al trineo, con la correa enganchada a un cinturón o arnés.',
                     'Fique de costas para o trenó, com a fita presa a um cinto ou colete.',
                 ],
+                lean: LEAN_INTO_SLED,
             },
         },
         {
@@ -208,8 +208,6 @@ export const sled = defineFamily({
             measure: 'reps',
             defaults: BALLISTIC,
             steps: {
-                setup: FACE_SLED_STRAPS,
-                lean: SIT_BACK_AGAINST_SLED,
                 move: [
                     'Pull your hands to your ribs, then step back until the straps are tight again.',
                     'Tira de las correas hasta las costillas y retrocede hasta volver a tensarlas.',

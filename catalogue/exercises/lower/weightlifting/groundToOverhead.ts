@@ -3,30 +3,22 @@ import { defineFamily } from '../../family';
 import { COMPOUND, HIGH_REPS, POWER, WEIGHTLIFTING } from '../doses';
 import {
     ARCHING_OVERHEAD,
-    CLEAN_ONE_BELL,
     CLEAN_START,
-    CLEAN_TWO_BELLS,
-    DUMBBELLS_AT_FEET,
-    DUMBBELL_BETWEEN_KNEES,
-    HIKE_ONE_BELL,
-    HIKE_TWO_BELLS,
+    DIP_DRIVE_DIP,
+    DOWN_IN_STAGES,
     LEGS_THEN_ARMS,
     PRESSING_EARLY,
     RECOVER_FROM_SPLIT,
+    RESET_BREATH,
     SANDBAG_HANDLES,
     SOFT_ELBOWS,
+    STRICT_PRESS,
 } from '../phrases/weightlifting';
 
 const FULL_CLEAN: Translated = [
     'Pull it explosively and catch it on your shoulders in a full squat.',
     'Tira de ella de forma explosiva y recíbela sobre los hombros en sentadilla profunda.',
     'Puxe-a com explosão e receba-a nos ombros em agachamento completo.',
-];
-
-const DIP_DRIVE_DIP: Translated = [
-    'Stand, dip and drive, then dip again to lock out overhead.',
-    'Ponte de pie, flexiona e impulsa, y vuelve a flexionar para bloquear arriba.',
-    'Fique em pé, flexione e impulsione, e flexione de novo para travar no alto.',
 ];
 
 export const groundToOverhead = defineFamily({
@@ -36,10 +28,10 @@ export const groundToOverhead = defineFamily({
     mainMuscles: ['glutes', 'quads', 'frontDelts'],
     secondaryMuscles: ['hamstrings', 'traps', 'triceps', 'lowerBack'],
     strains: ['lowerBack', 'knee', 'shoulder', 'wrist'],
-    level: 'intermediate',
+    level: 'advanced',
     position: 'standing',
     measure: 'reps',
-    defaults: POWER,
+    defaults: WEIGHTLIFTING,
     steps: {
         setup: CLEAN_START,
         clean: [
@@ -47,22 +39,10 @@ export const groundToOverhead = defineFamily({
             'Tira de ella de forma explosiva y recíbela sobre los hombros en un cuarto de sentadilla.',
             'Puxe-a com explosão e receba-a nos ombros em um quarto de agachamento.',
         ],
-        overhead: [
-            'Stand, brace and press overhead without using your legs.',
-            'Ponte de pie, aprieta el abdomen y empuja sobre la cabeza sin usar las piernas.',
-            'Fique em pé, contraia o abdômen e empurre acima da cabeça sem usar as pernas.',
-        ],
-        finish: [
-            'Bring the weight back down in two stages, under control.',
-            'Baja el peso en dos tiempos, con control.',
-            'Desça o peso em duas etapas, com controle.',
-        ],
+        overhead: STRICT_PRESS,
+        finish: DOWN_IN_STAGES,
     },
-    cue: [
-        'Reset your breath before going overhead.',
-        'Vuelve a tomar aire antes de ir arriba.',
-        'Respire de novo antes de levar o peso ao alto.',
-    ],
+    cue: RESET_BREATH,
     mistake: ARCHING_OVERHEAD,
     variants: [
         {
@@ -75,8 +55,6 @@ export const groundToOverhead = defineFamily({
             ],
             equipment: ['barbell'],
             commonness: 2,
-            level: 'advanced',
-            defaults: WEIGHTLIFTING,
             steps: {
                 clean: FULL_CLEAN,
                 overhead: [
@@ -97,8 +75,6 @@ export const groundToOverhead = defineFamily({
                 'Power clean e push jerk',
             ],
             equipment: ['barbell'],
-            level: 'advanced',
-            defaults: WEIGHTLIFTING,
             steps: { overhead: DIP_DRIVE_DIP },
             mistake: SOFT_ELBOWS,
         },
@@ -111,8 +87,6 @@ export const groundToOverhead = defineFamily({
             ],
             equipment: ['barbell'],
             commonness: 4,
-            level: 'advanced',
-            defaults: WEIGHTLIFTING,
             steps: {
                 setup: [
                     'Hold the bar at your thighs and hinge until it is just above your knees.',
@@ -137,13 +111,15 @@ export const groundToOverhead = defineFamily({
             ],
             equipment: ['barbell'],
             commonness: 2,
+            level: 'intermediate',
+            defaults: POWER,
         },
         {
             id: 'cluster',
             name: ['Cluster', 'Cluster', 'Cluster'],
             aka: ['Squat clean thruster', 'Cargada con thruster', 'Clean com thruster'],
             equipment: ['barbell'],
-            level: 'advanced',
+            defaults: POWER,
             steps: {
                 clean: FULL_CLEAN,
                 overhead: [
@@ -154,102 +130,6 @@ export const groundToOverhead = defineFamily({
             },
             cue: LEGS_THEN_ARMS,
             mistake: PRESSING_EARLY,
-        },
-        {
-            id: 'dumbbell-clean-and-press',
-            name: [
-                'Dumbbell clean and press',
-                'Cargada y press con mancuernas',
-                'Clean e desenvolvimento com halteres',
-            ],
-            equipment: ['dumbbell'],
-            commonness: 2,
-            defaults: COMPOUND,
-            steps: {
-                setup: DUMBBELLS_AT_FEET,
-                clean: [
-                    'Stand explosively and catch the dumbbells on your shoulders.',
-                    'Sube de forma explosiva y recibe las mancuernas sobre los hombros.',
-                    'Suba com explosão e receba os halteres nos ombros.',
-                ],
-            },
-        },
-        {
-            id: 'dumbbell-hang-clean-and-jerk',
-            name: [
-                'Dumbbell hang clean and jerk',
-                'Cargada colgante y jerk con mancuerna',
-                'Hang clean and jerk com halter',
-            ],
-            aka: [
-                'Single-arm dumbbell clean and jerk',
-                'Clean and jerk con mancuerna',
-                'Clean and jerk com halter',
-            ],
-            equipment: ['dumbbell'],
-            side: 'one',
-            steps: {
-                setup: DUMBBELL_BETWEEN_KNEES,
-                clean: [
-                    'Snap your hips open and catch it on your shoulder.',
-                    'Extiende la cadera de golpe y recíbela sobre el hombro.',
-                    'Estenda o quadril com explosão e receba-o no ombro.',
-                ],
-                overhead: DIP_DRIVE_DIP,
-            },
-        },
-        {
-            id: 'kettlebell-clean-and-press',
-            name: [
-                'Kettlebell clean and press',
-                'Cargada y press con pesa rusa',
-                'Clean e desenvolvimento com kettlebell',
-            ],
-            aka: [
-                'One-arm kettlebell clean and press',
-                'Clean and press con kettlebell',
-                'Clean and press com kettlebell',
-            ],
-            equipment: ['kettlebell'],
-            commonness: 2,
-            side: 'one',
-            steps: { setup: HIKE_ONE_BELL, clean: CLEAN_ONE_BELL },
-        },
-        {
-            id: 'double-kettlebell-clean-and-press',
-            name: [
-                'Double kettlebell clean and press',
-                'Cargada y press con dos pesas rusas',
-                'Clean e desenvolvimento com dois kettlebells',
-            ],
-            equipment: ['kettlebell'],
-            steps: { setup: HIKE_TWO_BELLS, clean: CLEAN_TWO_BELLS },
-        },
-        {
-            id: 'kettlebell-clean-and-jerk',
-            name: [
-                'Kettlebell clean and jerk',
-                'Cargada y jerk con pesa rusa',
-                'Clean and jerk com kettlebell',
-            ],
-            aka: ['One-arm long cycle', 'Ciclo largo a una mano', 'Ciclo longo unilateral'],
-            equipment: ['kettlebell'],
-            level: 'advanced',
-            side: 'one',
-            steps: { setup: HIKE_ONE_BELL, clean: CLEAN_ONE_BELL, overhead: DIP_DRIVE_DIP },
-        },
-        {
-            id: 'double-kettlebell-clean-and-jerk',
-            name: [
-                'Double kettlebell clean and jerk',
-                'Cargada y jerk con dos pesas rusas',
-                'Clean and jerk com dois kettlebells',
-            ],
-            aka: ['Long cycle', 'Ciclo largo', 'Ciclo longo'],
-            equipment: ['kettlebell'],
-            commonness: 4,
-            level: 'advanced',
-            steps: { setup: HIKE_TWO_BELLS, clean: CLEAN_TWO_BELLS, overhead: DIP_DRIVE_DIP },
         },
         {
             id: 'plate-ground-to-overhead',
@@ -300,6 +180,7 @@ export const groundToOverhead = defineFamily({
             ],
             equipment: ['sandbag'],
             commonness: 4,
+            level: 'intermediate',
             defaults: COMPOUND,
             steps: {
                 setup: SANDBAG_HANDLES,
@@ -320,9 +201,7 @@ export const groundToOverhead = defineFamily({
             ],
             equipment: ['other'],
             commonness: 4,
-            level: 'advanced',
             grip: 'neutral',
-            defaults: WEIGHTLIFTING,
             steps: {
                 setup: [
                     'Lift the log by its handles onto your lap and squat with it against your chest.',

@@ -1,4 +1,3 @@
-import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { BALLISTIC, POWER, WEIGHTLIFTING } from '../doses';
 import {
@@ -21,12 +20,6 @@ import {
     SNATCH_START,
 } from '../phrases/weightlifting';
 
-const ELBOWS_HIGH: Translated = [
-    'Lead with your elbows and let the weight rise to your chest.',
-    'Guía con los codos y deja que el peso suba hasta el pecho.',
-    'Guie com os cotovelos e deixe o peso subir até o peito.',
-];
-
 export const olympicPull = defineFamily({
     id: 'olympic-pull',
     pattern: 'olympic',
@@ -43,7 +36,11 @@ export const olympicPull = defineFamily({
         setup: CLEAN_START,
         start: FIRST_PULL,
         pull: EXPLODE,
-        arms: null,
+        arms: [
+            'Lead with your elbows and let the weight rise to your chest.',
+            'Guía con los codos y deja que el peso suba hasta el pecho.',
+            'Guie com os cotovelos e deixe o peso subir até o peito.',
+        ],
         finish: LOWER_AND_RESET,
     },
     cue: LEGS_THEN_ARMS,
@@ -59,6 +56,7 @@ export const olympicPull = defineFamily({
             ],
             equipment: ['barbell'],
             defaults: WEIGHTLIFTING,
+            steps: { arms: null },
             cue: BAR_CLOSE,
         },
         {
@@ -72,7 +70,7 @@ export const olympicPull = defineFamily({
             equipment: ['barbell'],
             grip: 'wide',
             defaults: WEIGHTLIFTING,
-            steps: { setup: SNATCH_START },
+            steps: { setup: SNATCH_START, arms: null },
             cue: BAR_CLOSE,
         },
         {
@@ -86,7 +84,6 @@ export const olympicPull = defineFamily({
             equipment: ['barbell'],
             secondaryMuscles: ['sideDelts', 'quads', 'lowerBack', 'biceps'],
             strains: ['lowerBack', 'knee', 'shoulder'],
-            steps: { arms: ELBOWS_HIGH },
         },
         {
             id: 'snatch-high-pull',
@@ -96,7 +93,7 @@ export const olympicPull = defineFamily({
             secondaryMuscles: ['sideDelts', 'rearDelts', 'quads', 'lowerBack'],
             strains: ['lowerBack', 'knee', 'shoulder'],
             grip: 'wide',
-            steps: { setup: SNATCH_START, arms: ELBOWS_HIGH },
+            steps: { setup: SNATCH_START },
         },
         {
             id: 'hang-high-pull',
@@ -104,7 +101,7 @@ export const olympicPull = defineFamily({
             equipment: ['barbell'],
             secondaryMuscles: ['sideDelts', 'quads', 'biceps'],
             strains: ['lowerBack', 'shoulder'],
-            steps: { setup: BAR_AT_THIGHS, start: HANG_ABOVE_KNEES, arms: ELBOWS_HIGH },
+            steps: { setup: BAR_AT_THIGHS, start: HANG_ABOVE_KNEES },
         },
         {
             id: 'clean-shrug',
@@ -114,7 +111,7 @@ export const olympicPull = defineFamily({
             commonness: 4,
             mainMuscles: ['traps'],
             secondaryMuscles: ['quads', 'glutes', 'calves', 'forearms'],
-            steps: { setup: BAR_AT_THIGHS, start: DIP },
+            steps: { setup: BAR_AT_THIGHS, start: DIP, arms: null },
             cue: BAR_CLOSE,
         },
         {
@@ -125,7 +122,7 @@ export const olympicPull = defineFamily({
             mainMuscles: ['traps'],
             secondaryMuscles: ['quads', 'glutes', 'calves', 'upperBack'],
             grip: 'wide',
-            steps: { setup: WIDE_BAR_AT_HIPS, start: DIP },
+            steps: { setup: WIDE_BAR_AT_HIPS, start: DIP, arms: null },
             cue: BAR_CLOSE,
         },
         {
@@ -145,7 +142,7 @@ export const olympicPull = defineFamily({
             strains: ['lowerBack', 'shoulder'],
             stance: 'wide',
             defaults: BALLISTIC,
-            steps: { setup: SUMO_OVER_BAR, start: GRIP_INSIDE_LEGS, arms: ELBOWS_HIGH },
+            steps: { setup: SUMO_OVER_BAR, start: GRIP_INSIDE_LEGS },
         },
         {
             id: 'kettlebell-sumo-high-pull',
@@ -167,7 +164,6 @@ export const olympicPull = defineFamily({
                     'Baja la cadera y toma el asa con ambas manos, con la espalda recta.',
                     'Abaixe o quadril e segure a alça com as duas mãos, com a coluna reta.',
                 ],
-                arms: ELBOWS_HIGH,
                 finish: [
                     'Straighten your arms first, then squat it back to the floor.',
                     'Estira primero los brazos y luego flexiona las piernas para dejarla en el suelo.',

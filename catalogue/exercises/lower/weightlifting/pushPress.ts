@@ -88,9 +88,9 @@ export const pushPress = defineFamily({
             steps: { hold: DUMBBELLS_RACKED },
         },
         {
-            id: 'single-arm-dumbbell-push-press',
+            id: 'one-arm-dumbbell-push-press',
             name: [
-                'Single-arm dumbbell push press',
+                'One-arm dumbbell push press',
                 'Push press con una mancuerna',
                 'Push press unilateral com halter',
             ],

@@ -49,7 +49,7 @@ export const thruster = defineFamily({
     measure: 'reps',
     defaults: BALLISTIC,
     steps: {
-        hold: BAR_ON_SHOULDERS,
+        hold: BALL_AT_CHEST,
         stance: SHOULDER_WIDTH,
         lower: SIT_BETWEEN_HEELS,
         drive: [
@@ -77,6 +77,7 @@ export const thruster = defineFamily({
             equipment: ['barbell'],
             commonness: 2,
             strains: ['knee', 'shoulder', 'wrist', 'lowerBack'],
+            steps: { hold: BAR_ON_SHOULDERS },
         },
         {
             id: 'wall-ball',
@@ -91,7 +92,6 @@ export const thruster = defineFamily({
             level: 'beginner',
             defaults: HIGH_REPS,
             steps: {
-                hold: BALL_AT_CHEST,
                 stance: [
                     "Face the wall an arm's length away, feet shoulder-width apart.",
                     'Ponte frente a la pared, a un brazo de distancia y con los pies al ancho de los hombros.',
@@ -128,9 +128,9 @@ export const thruster = defineFamily({
             steps: { hold: DUMBBELLS_RACKED },
         },
         {
-            id: 'single-arm-dumbbell-thruster',
+            id: 'one-arm-dumbbell-thruster',
             name: [
-                'Single-arm dumbbell thruster',
+                'One-arm dumbbell thruster',
                 'Thruster con una mancuerna',
                 'Thruster unilateral com halter',
             ],
@@ -151,9 +151,9 @@ export const thruster = defineFamily({
             steps: { hold: KETTLEBELLS_RACKED },
         },
         {
-            id: 'single-arm-kettlebell-thruster',
+            id: 'one-arm-kettlebell-thruster',
             name: [
-                'Single-arm kettlebell thruster',
+                'One-arm kettlebell thruster',
                 'Thruster con una pesa rusa',
                 'Thruster unilateral com kettlebell',
             ],
@@ -175,9 +175,9 @@ export const thruster = defineFamily({
             steps: { hold: LANDMINE_AT_CHEST, drive: PRESS_LANDMINE_AWAY, finish: BACK_TO_CHEST },
         },
         {
-            id: 'single-arm-landmine-thruster',
+            id: 'one-arm-landmine-thruster',
             name: [
-                'Single-arm landmine thruster',
+                'One-arm landmine thruster',
                 'Thruster con landmine a una mano',
                 'Thruster unilateral no landmine',
             ],
@@ -214,7 +214,7 @@ export const thruster = defineFamily({
             equipment: ['medicineBall'],
             level: 'beginner',
             defaults: HIGH_REPS,
-            steps: { hold: BALL_AT_CHEST, finish: BACK_TO_CHEST },
+            steps: { finish: BACK_TO_CHEST },
         },
     ],
 });
