@@ -1,0 +1,96 @@
+import { VERTEX_SIZE } from './light';
+
+/** A square of samples. One with no nearness is empty. */
+export interface Layer {
+    size: number;
+    nearness: Float32Array;
+    /** Red in the lowest byte, then green, blue, and how much it hides of the figure (to 64). */
+    colours: Int32Array;
+    /** Which tiles have been drawn on. */
+    touched: Uint8Array;
+}
+
+/** A tile is 16 samples wide. */
+export const TILE_BITS = 4;
+export const COVER_BITS = 6;
+
+export const createLayer = (size: number): Layer => ({
+    size,
+    nearness: new Float32Array(size * size),
+    colours: new Int32Array(size * size),
+    touched: new Uint8Array((size >> TILE_BITS) ** 2),
+});
+
+const { ceil, max, min } = Math;
+
+/** Fills the triangles that face the camera, row by row, blending their corners' colours. */
+export const rasterise = (
+    layer: Layer,
+    lit: Float32Array,
+    triangles: Uint32Array,
+    cover: number,
+) => {
+    const { size, nearness, colours, touched } = layer;
+    const coverBits = (cover * (1 << COVER_BITS)) << 24;
+    for (let corner = 0; corner < triangles.length; corner += 3) {
+        let a = VERTEX_SIZE * (triangles[corner] ?? 0);
+        let b = VERTEX_SIZE * (triangles[corner + 1] ?? 0);
+        let c = VERTEX_SIZE * (triangles[corner + 2] ?? 0);
+        // With the highest corner first, b is on the left of a facing triangle and c on its right.
+        while ((lit[b + 1] ?? 0) < (lit[a + 1] ?? 0) || (lit[c + 1] ?? 0) < (lit[a + 1] ?? 0)) {
+            const first = a;
+            a = b;
+            b = c;
+            c = first;
+        }
+        const ax = (lit[a] ?? 0) - 0.5;
+        const ay = (lit[a + 1] ?? 0) - 0.5;
+        const bx = (lit[b] ?? 0) - 0.5 - ax;
+        const by = (lit[b + 1] ?? 0) - 0.5 - ay;
+        const cx = (lit[c] ?? 0) - 0.5 - ax;
+        const cy = (lit[c + 1] ?? 0) - 0.5 - ay;
+        const area = bx * cy - cx * by;
+        if (!(area < 0)) continue;
+
+        const near = lit[a + 2] ?? 0,
+            nearB = (lit[b + 2] ?? 0) - near,
+            nearC = (lit[c + 2] ?? 0) - near;
+        const red = lit[a + 3] ?? 0,
+            redB = (lit[b + 3] ?? 0) - red,
+            redC = (lit[c + 3] ?? 0) - red;
+        const green = lit[a + 4] ?? 0,
+            greenB = (lit[b + 4] ?? 0) - green,
+            greenC = (lit[c + 4] ?? 0) - green;
+        const blue = lit[a + 5] ?? 0,
+            blueB = (lit[b + 5] ?? 0) - blue,
+            blueC = (lit[c + 5] ?? 0) - blue;
+        const perArea = 1 / area;
+        const leftSlope = bx / by;
+        const rightSlope = cx / cy;
+        const baseSlope = (cx - bx) / (cy - by);
+
+        const endRow = min(size, ceil(ay + (by > cy ? by : cy)) | 0);
+        for (let row = max(0, ceil(ay) | 0); row < endRow; row++) {
+            const y = row - ay;
+            const left = y < by ? y * leftSlope : bx + (y - by) * baseSlope;
+            const right = y < cy ? y * rightSlope : cx + (y - cy) * baseSlope;
+            const endColumn = min(size, ceil(ax + right) | 0);
+            const tileRow = (row >> TILE_BITS) * (size >> TILE_BITS);
+            for (let column = max(0, ceil(ax + left) | 0); column < endColumn; column++) {
+                const x = column - ax;
+                const toB = (x * cy - cx * y) * perArea;
+                const toC = (bx * y - x * by) * perArea;
+                const own = near + nearB * toB + nearC * toC;
+                const sample = row * size + column;
+                if (own <= (nearness[sample] ?? 0)) continue;
+                nearness[sample] = own;
+                touched[tileRow + (column >> TILE_BITS)] = 1;
+                colours[sample] =
+                    coverBits |
+                    (red + redB * toB + redC * toC) |
+                    ((green + greenB * toB + greenC * toC) << 8) |
+                    ((blue + blueB * toB + blueC * toC) << 16);
+            }
+        }
+    }
+};

@@ -1,0 +1,3 @@
+import type { Motions } from '@catalogue/figure/motion';
+
+export const conditioningMotions: Motions = {};

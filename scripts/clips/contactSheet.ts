@@ -1,0 +1,68 @@
+import type { Demonstration } from '@catalogue/demonstrations';
+import { createPainter } from '@catalogue/figure/render/painter';
+import { buildScene, type Scene } from '@catalogue/figure/scene';
+import { createCanvas, GlobalFonts, ImageData } from '@napi-rs/canvas';
+import { range, sumBy } from 'es-toolkit';
+
+const FONT = '@expo-google-fonts/bricolage-grotesque/500Medium/BricolageGrotesque_500Medium.ttf';
+const LABEL_PX = 22;
+const GAP_PX = 4;
+
+const keyTimes = ({ timeline: { spans } }: Scene, most: number) => {
+    const times = spans.map(({ arriveS }) => arriveS);
+    const [first] = spans;
+    if (first && spans.length === 2) return [0, (first.leaveS + first.endS) / 2, first.endS];
+    const isCycle = spans.every(({ from }) => from.key.flows);
+    const count = Math.min(isCycle ? most - 3 : most, times.length);
+    return range(count).map((step) => times[Math.floor((step * times.length) / count)] ?? 0);
+};
+
+const drawStrip = (demonstration: Demonstration, sizePx: number, mostFrames: number) => {
+    const scene = buildScene(demonstration.motion);
+    const { paint, usedWidth } = createPainter(scene, demonstration, sizePx);
+    const times = keyTimes(scene, mostFrames);
+    const framePx = Math.round(sizePx * Math.max(0.45, usedWidth));
+    const cropPx = Math.floor((sizePx - framePx) / 2);
+    const strip = createCanvas(framePx * times.length, sizePx + LABEL_PX);
+    const pen = strip.getContext('2d');
+    pen.fillRect(0, 0, strip.width, LABEL_PX);
+    times.forEach((timeS, index) => {
+        const frame = new ImageData(paint(timeS).slice(), sizePx, sizePx);
+        pen.putImageData(frame, index * framePx - cropPx, LABEL_PX, cropPx, 0, framePx, sizePx);
+    });
+    pen.font = '17px Label';
+    pen.fillStyle = 'white';
+    pen.fillText(
+        `${demonstration.id}  ${scene.timeline.durationS.toFixed(1)} s`,
+        4,
+        17,
+        strip.width - 8,
+    );
+    return strip;
+};
+
+/** A PNG with a labelled strip of key frames for each exercise. Fewer exercises are drawn larger. */
+export const drawContactSheet = (shown: readonly Demonstration[]) => {
+    GlobalFonts.registerFromPath(require.resolve(FONT), 'Label');
+    const [sizePx, mostFrames] =
+        shown.length <= 4 ? [400, 12] : shown.length <= 12 ? [264, 8] : [200, 6];
+    const strips = shown.map((demonstration) => drawStrip(demonstration, sizePx, mostFrames));
+    const rowPx = sizePx + LABEL_PX + GAP_PX;
+    const area = sumBy(strips, ({ width }) => width * rowPx);
+    const widthPx = Math.max(Math.sqrt(1.5 * area), ...strips.map(({ width }) => width));
+
+    const rowEnds: number[] = [];
+    const places = strips.map((strip) => {
+        const roomy = rowEnds.findIndex((end) => end + strip.width <= widthPx);
+        const row = roomy < 0 ? rowEnds.length : roomy;
+        const x = rowEnds[row] ?? 0;
+        rowEnds[row] = x + strip.width + GAP_PX;
+        return { strip, x, y: row * rowPx };
+    });
+    const sheet = createCanvas(Math.max(...rowEnds), rowEnds.length * rowPx);
+    const pen = sheet.getContext('2d');
+    pen.fillStyle = '#3a3a40';
+    pen.fillRect(0, 0, sheet.width, sheet.height);
+    for (const place of places) pen.drawImage(place.strip, place.x, place.y);
+    return sheet.encode('png');
+};
