@@ -32,9 +32,9 @@ export const backRack = (handOut = 38): ArmReach => ({
 export const frontRack = (handOut = 25): ArmReach => ({
     hand: [FRONT_RACK[0], FRONT_RACK[1], handOut],
     from: 'chest',
-    elbowTo: [1, -0.5, 0],
-    grip: 60,
-    wrist: -75,
+    elbowTo: [1, -0.4, 0],
+    grip: 85,
+    wrist: -100,
     protract: 4,
 });
 
