@@ -12,24 +12,6 @@ export const FROM_THE_KNEES: Translated = [
     'Apoie os joelhos no chão e forme uma linha da cabeça aos joelhos.',
 ];
 
-export const SHOULDERS_LEVEL: Translated = [
-    'Keep both shoulders at the same height.',
-    'Mantén los dos hombros a la misma altura.',
-    'Mantenha os dois ombros na mesma altura.',
-];
-
-export const HIPS_LEVEL: Translated = [
-    'Keep your hips level and still.',
-    'Mantén la cadera nivelada y quieta.',
-    'Mantenha o quadril nivelado e parado.',
-];
-
-export const HIPS_SAG: Translated = [
-    'Letting the hips sag.',
-    'Dejar que la cadera se hunda.',
-    'Deixar o quadril cair.',
-];
-
 export const HANG_OVERHAND: Translated = [
     'Hang from the bar with your palms facing away, hands just wider than your shoulders.',
     'Cuélgate de la barra con las palmas al frente y las manos algo más separadas que los hombros.',
@@ -72,12 +54,6 @@ export const HOLD_AND_BREATHE: Translated = [
     'Sustente a posição sem prender a respiração.',
 ];
 
-export const SHOULDERS_DOWN: Translated = [
-    'Keep your shoulders away from your ears.',
-    'Mantén los hombros lejos de las orejas.',
-    'Mantenha os ombros longe das orelhas.',
-];
-
 export const HIGH_PLANK: Translated = [
     'Start in a high plank with your hands under your shoulders.',
     'Colócate en plancha alta con las manos bajo los hombros.',
@@ -96,16 +72,82 @@ export const ALL_FOURS: Translated = [
     'Fique em quatro apoios, com as mãos sob os ombros e os joelhos sob o quadril.',
 ];
 
-export const GLUTES_AND_RIBS: Translated = [
-    'Squeeze your glutes and keep your ribs down.',
-    'Aprieta los glúteos y no saques las costillas.',
-    'Contraia os glúteos e mantenha as costelas fechadas.',
+export const HOVER_KNEES: Translated = [
+    'Tuck your toes and lift your knees just off the floor.',
+    'Apoya las puntas de los pies y despega un poco las rodillas.',
+    'Apoie as pontas dos pés e tire um pouco os joelhos do chão.',
+];
+
+export const LIE_KNEES_BENT: Translated = [
+    'Lie on your back with your knees bent and your feet flat on the floor.',
+    'Acuéstate boca arriba con las rodillas flexionadas y los pies en el suelo.',
+    'Deite-se de costas com os joelhos flexionados e os pés no chão.',
+];
+
+export const LIE_SOLES_TOGETHER: Translated = [
+    'Lie on your back with the soles of your feet together and your knees open.',
+    'Acuéstate boca arriba con las plantas de los pies juntas y las rodillas abiertas.',
+    'Deite-se de costas com as solas dos pés unidas e os joelhos abertos.',
+];
+
+export const LIE_LEGS_STRAIGHT: Translated = [
+    'Lie on your back with your legs straight and together.',
+    'Acuéstate boca arriba con las piernas estiradas y juntas.',
+    'Deite-se de costas com as pernas estendidas e unidas.',
+];
+
+export const RETURN_AND_SWITCH: Translated = [
+    'Return to the start and repeat on the other side.',
+    'Vuelve a la posición inicial y repite con el otro lado.',
+    'Volte à posição inicial e repita do outro lado.',
+];
+
+export const PLANK_ON_SLIDERS: Translated = [
+    'Hold a high plank with a slider under each foot.',
+    'Colócate en plancha alta con un deslizador bajo cada pie.',
+    'Fique em prancha alta com um disco deslizante sob cada pé.',
+];
+
+export const STAND_FEET_TOGETHER: Translated = [
+    'Stand with your feet together and your arms by your sides.',
+    'Ponte de pie con los pies juntos y los brazos a los lados.',
+    'Fique em pé com os pés juntos e os braços ao lado do corpo.',
+];
+
+export const STAND_HIP_WIDTH: Translated = [
+    'Stand tall with your feet hip-width apart.',
+    'Ponte de pie con los pies al ancho de la cadera.',
+    'Fique em pé com os pés na largura do quadril.',
+];
+
+export const SWING_ARMS: Translated = [
+    'Swing your arms in time with your legs.',
+    'Acompaña el movimiento con los brazos.',
+    'Acompanhe o movimento com os braços.',
+];
+
+export const RETURN_SLOWLY: Translated = [
+    'Return to the start under control.',
+    'Vuelve con control a la posición inicial.',
+    'Volte com controle à posição inicial.',
+];
+
+export const TURN_BOTH_WAYS: Translated = [
+    'Turn your torso to one side and then to the other.',
+    'Gira el torso hacia un lado y luego hacia el otro.',
+    'Gire o tronco para um lado e depois para o outro.',
 ];
 
 export const STAY_IN_POSE: Translated = [
     'Stay for several slow breaths, then come out gently.',
     'Quédate varias respiraciones lentas y sal de la postura con suavidad.',
     'Permaneça por várias respirações lentas e saia da postura com calma.',
+];
+
+export const FOOT_BESIDE_HAND: Translated = [
+    'From a high plank, step one foot to the outside of the same hand.',
+    'Desde la plancha alta, lleva un pie por fuera de la mano del mismo lado.',
+    'Da prancha alta, leve um pé para fora da mão do mesmo lado.',
 ];
 
 export const SHINS_ON_BALL: Translated = [
@@ -120,6 +162,18 @@ export const FEET_IN_STRAPS: Translated = [
     'Encaixe os pés nas alças e fique em prancha alta.',
 ];
 
+export const SIT_HANDS_BEHIND: Translated = [
+    'Sit with your knees bent, feet flat and hands on the floor behind you.',
+    'Siéntate con las rodillas flexionadas, los pies apoyados y las manos en el suelo detrás de ti.',
+    'Sente-se com os joelhos flexionados, os pés apoiados e as mãos no chão atrás de você.',
+];
+
+export const LIFT_HIPS_OFF_FLOOR: Translated = [
+    'Lift your hips off the floor.',
+    'Despega la cadera del suelo.',
+    'Tire o quadril do chão.',
+];
+
 export const KICK_UP_TO_WALL: Translated = [
     'Place your hands a palm’s length from a wall and kick up to a handstand.',
     'Apoya las manos a un palmo de la pared y sube a la parada de manos.',
@@ -132,42 +186,6 @@ export const KIP_SWING: Translated = [
     'Balance a partir dos ombros, alternando o corpo em arco e em canoa.',
 ];
 
-export const LEGS_TIGHT: Translated = [
-    'Keep your legs together and your body tight.',
-    'Mantén las piernas juntas y el cuerpo firme.',
-    'Mantenha as pernas unidas e o corpo firme.',
-];
-
-export const SLACK_SHOULDERS: Translated = [
-    'Dropping onto relaxed shoulders.',
-    'Caer con los hombros relajados.',
-    'Cair com os ombros relaxados.',
-];
-
-export const BENDING_ELBOWS: Translated = [
-    'Bending the elbows.',
-    'Flexionar los codos.',
-    'Flexionar os cotovelos.',
-];
-
-export const RETURN_SLOWLY: Translated = [
-    'Return to the start under control.',
-    'Vuelve con control a la posición inicial.',
-    'Volte com controle à posição inicial.',
-];
-
-export const PUSH_FLOOR_AWAY: Translated = [
-    'Push the floor away the whole time.',
-    'Empuja el suelo en todo momento.',
-    'Empurre o chão o tempo todo.',
-];
-
-export const ARCHING_BACK: Translated = [
-    'Arching the lower back.',
-    'Arquear la zona lumbar.',
-    'Arquear a lombar.',
-];
-
 export const LEGS_TO_LEVEL: Translated = [
     'Raise your straight legs until they are level with your hips.',
     'Eleva las piernas estiradas hasta la altura de la cadera.',
@@ -178,4 +196,34 @@ export const KNEES_TO_CHEST: Translated = [
     'Draw your knees up towards your chest.',
     'Sube las rodillas hacia el pecho.',
     'Suba os joelhos em direção ao peito.',
+];
+
+export const REVERSE_HALFWAY: Translated = [
+    'Change direction halfway through.',
+    'Cambia de sentido a la mitad.',
+    'Inverta o sentido na metade.',
+];
+
+export const LIE_FACE_DOWN_LONG: Translated = [
+    'Lie face down with your arms stretched out in front.',
+    'Acuéstate boca abajo con los brazos estirados al frente.',
+    'Deite-se de bruços com os braços estendidos à frente.',
+];
+
+export const LIE_FACE_DOWN: Translated = [
+    'Lie face down with your arms by your sides.',
+    'Acuéstate boca abajo con los brazos a los lados.',
+    'Deite-se de bruços com os braços ao lado do corpo.',
+];
+
+export const STAND_RELAXED: Translated = [
+    'Stand tall with your shoulders relaxed.',
+    'Ponte de pie con la espalda recta y los hombros relajados.',
+    'Fique em pé com a coluna reta e os ombros relaxados.',
+];
+
+export const ON_ONE_LEG: Translated = [
+    'Stand on one leg, holding on to something if you need to.',
+    'Apóyate en una pierna y sujétate a algo si lo necesitas.',
+    'Fique em uma perna só, segurando em algo se precisar.',
 ];

@@ -1,4 +1,6 @@
 import { defineFamily } from '../../family';
+import { SHOULDERS_DOWN } from '../advice';
+import { EASE_OFF } from './phrases';
 
 export const ergometer = defineFamily({
     id: 'ergometer',
@@ -90,6 +92,41 @@ export const ergometer = defineFamily({
                 'Squatting deep and pulling only with the arms.',
                 'Hacer una sentadilla profunda y tirar solo con los brazos.',
                 'Agachar demais e puxar só com os braços.',
+            ],
+        },
+        {
+            id: 'arm-ergometer',
+            name: ['Arm ergometer', 'Ergómetro de brazos', 'Ergômetro de braços'],
+            aka: [
+                'Arm bike; Upper-body ergometer; UBE',
+                'Bicicleta de brazos',
+                'Bicicleta de braço',
+            ],
+            equipment: ['cardioMachine'],
+            commonness: 4,
+            mainMuscles: ['frontDelts', 'triceps'],
+            secondaryMuscles: ['biceps', 'upperBack', 'chest'],
+            strains: ['shoulder'],
+            measure: 'time',
+            defaults: { sets: 1, workS: 600, restS: 60 },
+            steps: {
+                setup: [
+                    'Sit with the crank at chest height and take both handles.',
+                    'Siéntate con el eje a la altura del pecho y toma los dos agarres.',
+                    'Sente-se com o eixo na altura do peito e segure as duas manoplas.',
+                ],
+                drive: [
+                    'Turn the cranks smoothly, pushing with one arm as the other pulls.',
+                    'Gira las manivelas con fluidez: un brazo empuja mientras el otro tira.',
+                    'Gire as manivelas de forma contínua: um braço empurra enquanto o outro puxa.',
+                ],
+                recover: EASE_OFF,
+            },
+            cue: SHOULDERS_DOWN,
+            mistake: [
+                'Sitting so far away that the elbows lock.',
+                'Sentarse tan lejos que se bloqueen los codos.',
+                'Sentar tão longe que os cotovelos travem.',
             ],
         },
     ],

@@ -1,6 +1,7 @@
 import { defineFamily } from '../../family';
-import { ALL_FOURS, HOLD_AND_BREATHE } from '../phrases';
-import { LIE_KNEES_BENT, TABLETOP_LEGS } from './phrases';
+import { NECK_RELAXED } from '../advice';
+import { ALL_FOURS, HOLD_AND_BREATHE, LIE_KNEES_BENT } from '../phrases';
+import { TABLETOP_LEGS } from './phrases';
 
 export const bracing = defineFamily({
     id: 'bracing',
@@ -30,11 +31,7 @@ export const bracing = defineFamily({
             'Mantenha-o para dentro com respirações curtas e depois relaxe.',
         ],
     },
-    cue: [
-        'Keep your neck and shoulders relaxed.',
-        'Mantén el cuello y los hombros relajados.',
-        'Mantenha o pescoço e os ombros relaxados.',
-    ],
+    cue: NECK_RELAXED,
     mistake: [
         'Straining and holding the breath.',
         'Hacer fuerza de más y aguantar la respiración.',

@@ -1,12 +1,11 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
+import { LIE_KNEES_BENT, LIE_SOLES_TOGETHER } from '../phrases';
 import {
     DUMBBELL_OVER_CHEST,
     HANDS_BEHIND_HEAD,
     LEADING_WITH_NECK,
     LEGS_TO_CEILING,
-    LIE_KNEES_BENT,
-    LIE_SOLES_TOGETHER,
     ON_DECLINE_BENCH,
     PLATE_ON_CHEST,
     RIBS_TO_PELVIS,
@@ -36,7 +35,7 @@ export const crunch = defineFamily({
         arms: HANDS_BEHIND_HEAD,
         curl: [
             'Breathe out and curl up until your shoulder blades leave the floor.',
-            'Exhala y enrolla el tronco hasta despegar las escápulas del suelo.',
+            'Exhala y enrolla el tronco hasta despegar los omóplatos del suelo.',
             'Solte o ar e enrole o tronco até tirar as escápulas do chão.',
         ],
         lower: UNCURL_SLOWLY,

@@ -1,12 +1,7 @@
 import { defineFamily } from '../../family';
-import { ALL_FOURS, ARCHING_BACK, HIPS_LEVEL } from '../phrases';
-import {
-    DUMBBELL_OVER_CHEST,
-    LOWER_BACK_DOWN,
-    REACH_OPPOSITES,
-    RETURN_AND_SWITCH,
-    TABLETOP_LEGS,
-} from './phrases';
+import { ARCHING_BACK, HIPS_LEVEL } from '../advice';
+import { ALL_FOURS, RETURN_AND_SWITCH } from '../phrases';
+import { DUMBBELL_OVER_CHEST, LOWER_BACK_DOWN, REACH_OPPOSITES, TABLETOP_LEGS } from './phrases';
 
 export const deadBug = defineFamily({
     id: 'dead-bug',

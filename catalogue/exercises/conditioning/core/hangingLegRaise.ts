@@ -1,10 +1,10 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
+import { LEGS_TIGHT } from '../advice';
 import {
     HANG_OVERHAND,
     KIP_SWING,
     KNEES_TO_CHEST,
-    LEGS_TIGHT,
     LEGS_TO_LEVEL,
     SUPPORT_ON_BARS,
 } from '../phrases';

@@ -1,8 +1,8 @@
 import { defineFamily } from '../../family';
+import { CHEST_LIFTED, ROUNDING_BACK } from '../advice';
 import { HOLD_AND_BREATHE } from '../phrases';
 import {
     ARCHING_AS_LEGS_LOWER,
-    CHEST_LIFTED,
     LEADING_WITH_NECK,
     LIE_LONG,
     LOWER_BACK_DOWN,
@@ -118,7 +118,7 @@ export const hollowBody = defineFamily({
                 ],
             },
             cue: CHEST_LIFTED,
-            mistake: ['Rounding the back.', 'Encorvar la espalda.', 'Curvar as costas.'],
+            mistake: ROUNDING_BACK,
         },
     ],
 });

@@ -1,6 +1,6 @@
 import { defineFamily } from '../../family';
-import { HIPS_LEVEL } from '../phrases';
-import { CHEST_LIFTED } from './phrases';
+import { CHEST_LIFTED, HIPS_LEVEL } from '../advice';
+import { REVERSE_HALFWAY } from '../phrases';
 
 export const windmill = defineFamily({
     id: 'windmill',
@@ -91,11 +91,7 @@ export const kettlebellPass = defineFamily({
             'Pásala alrededor del cuerpo, cambiando de mano detrás y delante.',
             'Passe-o ao redor do corpo, trocando de mão atrás e na frente.',
         ],
-        finish: [
-            'Change direction halfway through.',
-            'Cambia de sentido a la mitad.',
-            'Inverta o sentido na metade.',
-        ],
+        finish: REVERSE_HALFWAY,
     },
     cue: HIPS_LEVEL,
     mistake: [

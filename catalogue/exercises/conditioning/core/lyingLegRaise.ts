@@ -1,12 +1,12 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { GLUTES_AND_RIBS, KNEES_TO_CHEST } from '../phrases';
+import { GLUTES_AND_RIBS } from '../advice';
+import { KNEES_TO_CHEST, RETURN_AND_SWITCH } from '../phrases';
 import {
     ARCHING_AS_LEGS_LOWER,
     EXTEND_WITHOUT_TOUCHING,
     HEAD_AT_HIGH_END,
     LOWER_BACK_DOWN,
-    RETURN_AND_SWITCH,
     TABLETOP_LEGS,
 } from './phrases';
 
@@ -222,7 +222,7 @@ export const lyingLegRaise = defineFamily({
                 setup: LIE_GRIPPING_BENCH,
                 raise: [
                     'Lift your legs and hips until you rest on your shoulder blades with a straight body.',
-                    'Eleva las piernas y la cadera hasta apoyarte en las escápulas con el cuerpo recto.',
+                    'Eleva las piernas y la cadera hasta apoyarte en los omóplatos con el cuerpo recto.',
                     'Eleve as pernas e o quadril até se apoiar nas escápulas com o corpo reto.',
                 ],
                 lower: [

@@ -1,15 +1,8 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import {
-    GLUTES_AND_RIBS,
-    HIGH_PLANK,
-    HIPS_LEVEL,
-    HIPS_SAG,
-    PUSH_FLOOR_AWAY,
-    RETURN_SLOWLY,
-    SHOULDERS_LEVEL,
-} from '../phrases';
-import { REACH_OPPOSITES, RETURN_AND_SWITCH } from './phrases';
+import { GLUTES_AND_RIBS, HIPS_LEVEL, HIPS_SAG, PUSH_FLOOR_AWAY, SHOULDERS_LEVEL } from '../advice';
+import { HIGH_PLANK, RETURN_AND_SWITCH, RETURN_SLOWLY } from '../phrases';
+import { REACH_OPPOSITES } from './phrases';
 
 const FOREARM_PLANK: Translated = [
     'Start in a forearm plank with your body in one line.',

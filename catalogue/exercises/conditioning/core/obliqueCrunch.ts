@@ -1,11 +1,10 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
+import { LIE_KNEES_BENT, RETURN_AND_SWITCH, STAND_HIP_WIDTH } from '../phrases';
 import {
     HANDS_BEHIND_HEAD,
     LEADING_WITH_NECK,
-    LIE_KNEES_BENT,
     ON_DECLINE_BENCH,
-    RETURN_AND_SWITCH,
     SIDE_ON_BALL,
     TABLETOP_LEGS,
     UNCURL_SLOWLY,
@@ -21,12 +20,6 @@ const RIBS_TO_HIP: Translated = [
     'Lift your shoulders sideways, closing the gap between ribs and hip.',
     'Eleva los hombros de lado, acercando las costillas a la cadera.',
     'Eleve os ombros de lado, aproximando as costelas do quadril.',
-];
-
-const STAND_HIP_WIDTH: Translated = [
-    'Stand tall with your feet hip-width apart.',
-    'Ponte de pie con los pies al ancho de la cadera.',
-    'Fique em pé com os pés na largura do quadril.',
 ];
 
 export const obliqueCrunch = defineFamily({

@@ -1,11 +1,5 @@
 import type { Translated } from '@src/core/language';
 
-export const LIE_KNEES_BENT: Translated = [
-    'Lie on your back with your knees bent and your feet flat on the floor.',
-    'Acuéstate boca arriba con las rodillas flexionadas y los pies en el suelo.',
-    'Deite-se de costas com os joelhos flexionados e os pés no chão.',
-];
-
 export const HANDS_BEHIND_HEAD: Translated = [
     'Rest your fingertips behind your head, elbows wide.',
     'Apoya los dedos detrás de la cabeza, con los codos abiertos.',
@@ -48,12 +42,6 @@ export const LEGS_TO_CEILING: Translated = [
     'Deite-se de costas com as pernas estendidas para o teto.',
 ];
 
-export const LIE_SOLES_TOGETHER: Translated = [
-    'Lie on your back with the soles of your feet together and your knees open.',
-    'Acuéstate boca arriba con las plantas de los pies juntas y las rodillas abiertas.',
-    'Deite-se de costas com as solas dos pés unidas e os joelhos abertos.',
-];
-
 export const RIBS_TO_PELVIS: Translated = [
     'Bring your ribs towards your pelvis.',
     'Acerca las costillas a la pelvis.',
@@ -64,12 +52,6 @@ export const LEADING_WITH_NECK: Translated = [
     'Yanking the head forward instead of using the abs.',
     'Tirar del cuello en vez de usar el abdomen.',
     'Forçar o pescoço em vez de usar o abdômen.',
-];
-
-export const RETURN_AND_SWITCH: Translated = [
-    'Return to the start and repeat on the other side.',
-    'Vuelve a la posición inicial y repite con el otro lado.',
-    'Volte à posição inicial e repita do outro lado.',
 ];
 
 export const REACH_OPPOSITES: Translated = [
@@ -124,12 +106,6 @@ export const SIT_LEANING_BACK: Translated = [
     'Sit with your knees bent and lean back with a long spine.',
     'Siéntate con las rodillas flexionadas e inclínate atrás con la espalda recta.',
     'Sente-se com os joelhos flexionados e incline-se para trás com a coluna reta.',
-];
-
-export const CHEST_LIFTED: Translated = [
-    'Keep your chest lifted.',
-    'Mantén el pecho alto.',
-    'Mantenha o peito aberto.',
 ];
 
 export const CHEST_FOLLOWS_HANDS: Translated = [

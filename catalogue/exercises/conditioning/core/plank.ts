@@ -1,15 +1,14 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
+import { BACK_LIKE_TABLE, GLUTES_AND_RIBS, HIPS_LEVEL, HIPS_SAG, HIPS_TOO_HIGH } from '../advice';
 import {
     ALL_FOURS,
     BODY_IN_LINE,
     FROM_THE_KNEES,
-    GLUTES_AND_RIBS,
     HIGH_PLANK,
-    HIPS_LEVEL,
-    HIPS_SAG,
     HOLD_AND_BREATHE,
     HOLD_THEN_SWITCH,
+    HOVER_KNEES,
 } from '../phrases';
 
 const FOREARMS_ON_BALL: Translated = [
@@ -229,24 +228,9 @@ export const plank = defineFamily({
             strains: ['wrist', 'shoulder'],
             defaults: { sets: 3, workS: 30, restS: 45 },
             position: 'quadruped',
-            steps: {
-                setup: ALL_FOURS,
-                brace: [
-                    'Tuck your toes and lift your knees just off the floor.',
-                    'Apoya las puntas de los pies y despega un poco las rodillas.',
-                    'Apoie as pontas dos pés e tire um pouco os joelhos do chão.',
-                ],
-            },
-            cue: [
-                'Keep your back as flat as a table.',
-                'Mantén la espalda plana como una mesa.',
-                'Mantenha as costas retas como uma mesa.',
-            ],
-            mistake: [
-                'Lifting the hips too high.',
-                'Subir demasiado la cadera.',
-                'Subir demais o quadril.',
-            ],
+            steps: { setup: ALL_FOURS, brace: HOVER_KNEES },
+            cue: BACK_LIKE_TABLE,
+            mistake: HIPS_TOO_HIGH,
         },
         {
             id: 'reverse-plank',

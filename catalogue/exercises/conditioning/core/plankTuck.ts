@@ -1,17 +1,12 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { FEET_IN_STRAPS, HIPS_SAG, PUSH_FLOOR_AWAY, SHINS_ON_BALL } from '../phrases';
+import { HIPS_SAG, PUSH_FLOOR_AWAY } from '../advice';
+import { FEET_IN_STRAPS, PLANK_ON_SLIDERS, SHINS_ON_BALL } from '../phrases';
 
 const PIKE_HIPS_UP: Translated = [
     'With your legs straight, lift your hips high and draw your feet in.',
     'Con las piernas rectas, sube bien la cadera y acerca los pies.',
     'Com as pernas retas, suba bem o quadril e aproxime os pés.',
-];
-
-const PLANK_ON_SLIDERS: Translated = [
-    'Hold a high plank with a slider under each foot.',
-    'Colócate en plancha alta con un deslizador bajo cada pie.',
-    'Fique em prancha alta com um disco deslizante sob cada pé.',
 ];
 
 export const plankTuck = defineFamily({

@@ -1,13 +1,6 @@
-import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { HOLD_AND_BREATHE } from '../phrases';
-import { RETURN_AND_SWITCH } from './phrases';
-
-const SHRUGGING: Translated = [
-    'Shrugging the shoulders towards the ears.',
-    'Encoger los hombros hacia las orejas.',
-    'Encolher os ombros em direção às orelhas.',
-];
+import { EYES_DOWN } from '../advice';
+import { HOLD_AND_BREATHE, LIE_FACE_DOWN_LONG, RETURN_AND_SWITCH } from '../phrases';
 
 export const proneExtension = defineFamily({
     id: 'prone-extension',
@@ -21,11 +14,7 @@ export const proneExtension = defineFamily({
     defaults: { sets: 3, reps: 12, workS: 40, restS: 45 },
     position: 'prone',
     steps: {
-        setup: [
-            'Lie face down with your arms stretched out in front.',
-            'Acuéstate boca abajo con los brazos estirados al frente.',
-            'Deite-se de bruços com os braços estendidos à frente.',
-        ],
+        setup: LIE_FACE_DOWN_LONG,
         lift: [
             'Lift your arms, chest and legs off the floor together.',
             'Despega a la vez los brazos, el pecho y las piernas.',
@@ -37,11 +26,7 @@ export const proneExtension = defineFamily({
             'Faça uma pausa em cima e desça devagar.',
         ],
     },
-    cue: [
-        'Look at the floor to keep your neck long.',
-        'Mira al suelo para mantener el cuello alineado.',
-        'Olhe para o chão para manter o pescoço alinhado.',
-    ],
+    cue: EYES_DOWN,
     mistake: [
         'Jerking up to get higher.',
         'Dar un tirón para subir más.',
@@ -155,59 +140,6 @@ export const proneExtension = defineFamily({
                     'Eleve o peito até alinhá-lo com as pernas.',
                 ],
             },
-        },
-        {
-            id: 'reverse-snow-angel',
-            name: ['Reverse snow angel', 'Ángel invertido', 'Anjo invertido'],
-            aka: ['Prone angel; Around the world superman', 'Ángel boca abajo', 'Anjo de bruços'],
-            equipment: ['bodyweight'],
-            pattern: 'rearDelt',
-            mainMuscles: ['upperBack', 'rearDelts'],
-            secondaryMuscles: ['traps', 'lowerBack'],
-            strains: ['shoulder'],
-            defaults: { sets: 3, reps: 10, workS: 45, restS: 45 },
-            steps: {
-                setup: [
-                    'Lie face down with your arms by your sides.',
-                    'Acuéstate boca abajo con los brazos a los lados.',
-                    'Deite-se de bruços com os braços ao lado do corpo.',
-                ],
-                lift: [
-                    'Lift your chest slightly and sweep your straight arms out and overhead.',
-                    'Eleva un poco el pecho y lleva los brazos estirados por los lados hasta el frente.',
-                    'Eleve um pouco o peito e leve os braços estendidos pelos lados até a frente.',
-                ],
-                finish: [
-                    'Sweep them back to your hips without touching the floor.',
-                    'Devuélvelos a la cadera sin tocar el suelo.',
-                    'Traga-os de volta ao quadril sem tocar o chão.',
-                ],
-            },
-            mistake: SHRUGGING,
-        },
-        {
-            id: 'floor-y-t-w-raise',
-            name: ['Floor Y-T-W raise', 'Y-T-W en el suelo', 'Y-T-W no solo'],
-            aka: ['YTW; YWT; Prone Y-T-W', 'Elevaciones YTW', 'Elevação YTW'],
-            equipment: ['bodyweight'],
-            pattern: 'rearDelt',
-            mainMuscles: ['traps', 'rearDelts'],
-            secondaryMuscles: ['upperBack', 'rotatorCuff'],
-            strains: ['shoulder'],
-            defaults: { sets: 3, reps: 6, workS: 45, restS: 45 },
-            steps: {
-                lift: [
-                    'With your thumbs up, lift your arms in a Y, then out wide in a T.',
-                    'Con los pulgares arriba, eleva los brazos en Y y después abiertos en T.',
-                    'Com os polegares para cima, eleve os braços em Y e depois abertos em T.',
-                ],
-                finish: [
-                    'Bend your elbows and lift once more in a W to finish the rep.',
-                    'Flexiona los codos y elévalos en W para completar la repetición.',
-                    'Flexione os cotovelos e eleve-os em W para completar a repetição.',
-                ],
-            },
-            mistake: SHRUGGING,
         },
     ],
 });

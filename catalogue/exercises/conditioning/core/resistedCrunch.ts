@@ -1,5 +1,6 @@
 import { defineFamily } from '../../family';
-import { RETURN_AND_SWITCH, RIBS_TO_PELVIS, UNCURL_SLOWLY } from './phrases';
+import { RETURN_AND_SWITCH } from '../phrases';
+import { RIBS_TO_PELVIS, UNCURL_SLOWLY } from './phrases';
 
 export const resistedCrunch = defineFamily({
     id: 'resisted-crunch',

@@ -1,5 +1,5 @@
 import { defineFamily } from '../../family';
-import { GLUTES_AND_RIBS } from '../phrases';
+import { GLUTES_AND_RIBS } from '../advice';
 
 export const rollout = defineFamily({
     id: 'rollout',

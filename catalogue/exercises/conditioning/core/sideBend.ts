@@ -1,6 +1,7 @@
 import { defineFamily } from '../../family';
-import { RETURN_SLOWLY } from '../phrases';
-import { RETURN_AND_SWITCH, SIDE_ON_BALL } from './phrases';
+import { STAY_IN_PLANE, TIPPING_FORWARD } from '../advice';
+import { RETURN_AND_SWITCH, RETURN_SLOWLY } from '../phrases';
+import { SIDE_ON_BALL } from './phrases';
 
 export const sideBend = defineFamily({
     id: 'side-bend',
@@ -31,16 +32,8 @@ export const sideBend = defineFamily({
             'Contraia o lado oposto da cintura para subir de volta.',
         ],
     },
-    cue: [
-        'Move straight to the side, as if between two walls.',
-        'Muévete solo de lado, como entre dos paredes.',
-        'Mova-se só para o lado, como entre duas paredes.',
-    ],
-    mistake: [
-        'Tipping forward or twisting.',
-        'Inclinarse hacia delante o girar.',
-        'Inclinar para a frente ou girar.',
-    ],
+    cue: STAY_IN_PLANE,
+    mistake: TIPPING_FORWARD,
     variants: [
         {
             id: 'dumbbell-side-bend',

@@ -1,5 +1,6 @@
 import { defineFamily } from '../../family';
-import { HIPS_SAG, HOLD_THEN_SWITCH } from '../phrases';
+import { HIPS_SAG } from '../advice';
+import { HOLD_THEN_SWITCH } from '../phrases';
 
 export const sidePlank = defineFamily({
     id: 'side-plank',
@@ -189,6 +190,31 @@ export const sidePlank = defineFamily({
                     'Steady a dumbbell on your top hip and hold, then change sides.',
                     'Sujeta una mancuerna sobre la cadera, aguanta y luego cambia de lado.',
                     'Segure um halter sobre o quadril, sustente e depois troque de lado.',
+                ],
+            },
+        },
+        {
+            id: 'copenhagen-plank',
+            name: ['Copenhagen plank', 'Plancha Copenhague', 'Prancha Copenhague'],
+            aka: ['Adductor side plank', 'Plancha de aductores', 'Prancha de adutores'],
+            equipment: ['bodyweight', 'bench'],
+            pattern: 'hipAdduction',
+            muscleGroup: 'hips',
+            mainMuscles: ['adductors', 'obliques'],
+            secondaryMuscles: ['abs', 'sideDelts'],
+            strains: ['shoulder', 'hip', 'knee'],
+            level: 'advanced',
+            defaults: { sets: 3, workS: 20, restS: 45 },
+            steps: {
+                setup: [
+                    'Lie on your side with your elbow under your shoulder and your top foot on a bench.',
+                    'Acuéstate de lado con el codo bajo el hombro y el pie de arriba sobre un banco.',
+                    'Deite-se de lado com o cotovelo sob o ombro e o pé de cima sobre um banco.',
+                ],
+                lift: [
+                    'Press that leg into the bench to lift your hips and your bottom leg.',
+                    'Presiona el banco con esa pierna para elevar la cadera y la pierna de abajo.',
+                    'Pressione o banco com essa perna para elevar o quadril e a perna de baixo.',
                 ],
             },
         },

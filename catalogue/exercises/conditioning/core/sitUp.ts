@@ -1,13 +1,16 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import {
+    LIE_KNEES_BENT,
+    LIE_LEGS_STRAIGHT,
+    LIE_SOLES_TOGETHER,
+    RETURN_AND_SWITCH,
+} from '../phrases';
+import {
     DUMBBELL_OVER_CHEST,
     HANDS_BEHIND_HEAD,
-    LIE_KNEES_BENT,
-    LIE_SOLES_TOGETHER,
     ON_DECLINE_BENCH,
     PLATE_ON_CHEST,
-    RETURN_AND_SWITCH,
 } from './phrases';
 
 const ARMS_OVERHEAD: Translated = [
@@ -20,12 +23,6 @@ const SIT_UP_UNDER_WEIGHT: Translated = [
     'Sit up, pushing the weight to the ceiling so that it ends overhead.',
     'Siéntate empujando el peso hacia el techo hasta dejarlo sobre la cabeza.',
     'Sente-se empurrando o peso para o teto até ele ficar acima da cabeça.',
-];
-
-const LIE_LEGS_STRAIGHT: Translated = [
-    'Lie on your back with your legs straight and together.',
-    'Acuéstate boca arriba con las piernas estiradas y juntas.',
-    'Deite-se de costas com as pernas estendidas e unidas.',
 ];
 
 export const sitUp = defineFamily({

@@ -1,10 +1,10 @@
 import { defineFamily } from '../../family';
-import { RETURN_SLOWLY } from '../phrases';
+import { SHOULDERS_ON_FLOOR } from '../advice';
+import { RETURN_AND_SWITCH, RETURN_SLOWLY, TURN_BOTH_WAYS } from '../phrases';
 import {
     ARMS_ONLY,
     CHEST_FOLLOWS_HANDS,
     LEGS_TO_CEILING,
-    RETURN_AND_SWITCH,
     SIT_LEANING_BACK,
     TABLETOP_LEGS,
 } from './phrases';
@@ -28,11 +28,7 @@ export const russianTwist = defineFamily({
             'Junta las manos delante del pecho.',
             'Junte as mãos à frente do peito.',
         ],
-        turn: [
-            'Turn your torso to one side and then to the other.',
-            'Gira el torso hacia un lado y luego hacia el otro.',
-            'Gire o tronco para um lado e depois para o outro.',
-        ],
+        turn: TURN_BOTH_WAYS,
     },
     cue: CHEST_FOLLOWS_HANDS,
     mistake: ARMS_ONLY,
@@ -222,11 +218,7 @@ export const windshieldWiper = defineFamily({
         ],
         finish: RETURN_AND_SWITCH,
     },
-    cue: [
-        'Keep both shoulders on the floor.',
-        'Mantén los dos hombros en el suelo.',
-        'Mantenha os dois ombros no chão.',
-    ],
+    cue: SHOULDERS_ON_FLOOR,
     mistake: [
         'Letting the legs fall instead of lowering them.',
         'Dejar caer las piernas en vez de frenarlas.',

@@ -1,12 +1,7 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { RETURN_SLOWLY } from '../phrases';
-import {
-    ARCHING_AS_LEGS_LOWER,
-    EXTEND_WITHOUT_TOUCHING,
-    LIE_LONG,
-    RETURN_AND_SWITCH,
-} from './phrases';
+import { RETURN_AND_SWITCH, RETURN_SLOWLY } from '../phrases';
+import { ARCHING_AS_LEGS_LOWER, EXTEND_WITHOUT_TOUCHING, LIE_LONG } from './phrases';
 
 const KNEES_AND_CHEST_MEET: Translated = [
     'Bring your knees and chest towards each other.',

@@ -1,5 +1,6 @@
 import { defineFamily } from '../../family';
-import { HIGH_PLANK } from '../phrases';
+import { HIGH_PLANK, PLANK_ON_SLIDERS } from '../phrases';
+import { SHOULDERS_OVER_HANDS } from './phrases';
 
 export const mountainClimber = defineFamily({
     id: 'mountain-climber',
@@ -26,11 +27,7 @@ export const mountainClimber = defineFamily({
             'Troque de perna rapidamente, como se estivesse correndo.',
         ],
     },
-    cue: [
-        'Keep your shoulders over your hands.',
-        'Mantén los hombros sobre las manos.',
-        'Mantenha os ombros na linha das mãos.',
-    ],
+    cue: SHOULDERS_OVER_HANDS,
     mistake: [
         'Bouncing the hips high in the air.',
         'Rebotar con la cadera muy alta.',
@@ -47,6 +44,77 @@ export const mountainClimber = defineFamily({
             ],
             equipment: ['bodyweight'],
             commonness: 2,
+        },
+        {
+            id: 'cross-body-mountain-climber',
+            name: ['Cross-body mountain climber', 'Escaladores cruzados', 'Escalador cruzado'],
+            aka: ['Plank cross knee drive', '', 'Alpinista cruzado'],
+            equipment: ['bodyweight'],
+            mainMuscles: ['obliques', 'abs'],
+            secondaryMuscles: ['hipFlexors', 'frontDelts'],
+            steps: {
+                move: [
+                    'Drive one knee towards the opposite elbow.',
+                    'Lleva una rodilla hacia el codo contrario.',
+                    'Leve um joelho em direção ao cotovelo oposto.',
+                ],
+            },
+        },
+        {
+            id: 'incline-mountain-climber',
+            name: [
+                'Incline mountain climber',
+                'Escaladores con manos en banco',
+                'Escalador com mãos no banco',
+            ],
+            equipment: ['bodyweight', 'bench'],
+            steps: {
+                setup: [
+                    'Hold a plank with your hands on the edge of a bench.',
+                    'Colócate en plancha con las manos en el borde de un banco.',
+                    'Fique em prancha com as mãos na borda de um banco.',
+                ],
+            },
+        },
+        {
+            id: 'slider-mountain-climber',
+            name: [
+                'Slider mountain climber',
+                'Escaladores con deslizadores',
+                'Escalador com discos deslizantes',
+            ],
+            equipment: ['sliders'],
+            commonness: 4,
+            steps: {
+                setup: PLANK_ON_SLIDERS,
+                move: [
+                    'Slide one knee in towards your chest.',
+                    'Desliza un pie para llevar la rodilla hacia el pecho.',
+                    'Deslize um pé para levar o joelho em direção ao peito.',
+                ],
+            },
+        },
+        {
+            id: 'groiner',
+            name: ['Groiner', 'Escaladores abiertos', 'Escalador aberto'],
+            aka: ['Spider climber; Plank lunge; Groiners', 'Escalador araña', 'Escalador aranha'],
+            equipment: ['bodyweight'],
+            mainMuscles: ['hipFlexors', 'adductors'],
+            secondaryMuscles: ['abs', 'frontDelts', 'glutes'],
+            strains: ['wrist', 'shoulder', 'hip'],
+            level: 'intermediate',
+            steps: {
+                move: [
+                    'Jump one foot to the outside of the same hand.',
+                    'Lleva de un salto un pie al lado de la mano, por fuera.',
+                    'Salte levando um pé para o lado de fora da mão.',
+                ],
+                finish: [
+                    'Swap feet with another jump.',
+                    'Cambia de pie con otro salto.',
+                    'Troque de pé com outro salto.',
+                ],
+            },
         },
     ],
 });

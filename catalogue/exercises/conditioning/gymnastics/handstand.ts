@@ -1,12 +1,7 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import {
-    ARCHING_BACK,
-    HOLD_AND_BREATHE,
-    KICK_UP_TO_WALL,
-    PUSH_FLOOR_AWAY,
-    STAY_IN_POSE,
-} from '../phrases';
+import { ARCHING_BACK, PUSH_FLOOR_AWAY } from '../advice';
+import { HOLD_AND_BREATHE, KICK_UP_TO_WALL, STAY_IN_POSE } from '../phrases';
 
 const PLANK_AT_WALL: Translated = [
     'Start in a high plank with your feet against a wall.',

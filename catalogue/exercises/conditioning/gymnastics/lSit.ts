@@ -1,10 +1,9 @@
 import { defineFamily } from '../../family';
+import { BENDING_ELBOWS, SHOULDERS_DOWN } from '../advice';
 import {
-    BENDING_ELBOWS,
     HOLD_AND_BREATHE,
     KNEES_TO_CHEST,
     LEGS_TO_LEVEL,
-    SHOULDERS_DOWN,
     SUPPORT_ON_BARS,
     SUPPORT_ON_RINGS,
 } from '../phrases';

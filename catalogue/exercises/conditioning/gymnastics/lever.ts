@@ -1,6 +1,7 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { HANG_OVERHAND, HOLD_AND_BREATHE, HOLD_THEN_SWITCH, SLACK_SHOULDERS } from '../phrases';
+import { SLACK_SHOULDERS } from '../advice';
+import { HANG_OVERHAND, HOLD_AND_BREATHE, HOLD_THEN_SWITCH } from '../phrases';
 
 const TUCK_TO_LEVEL: Translated = [
     'Tuck your knees and press the bar down until your back is level with the floor.',

@@ -1,5 +1,6 @@
 import { defineFamily } from '../../family';
-import { BENDING_ELBOWS, HOLD_AND_BREATHE } from '../phrases';
+import { BENDING_ELBOWS } from '../advice';
+import { HOLD_AND_BREATHE } from '../phrases';
 
 export const planche = defineFamily({
     id: 'planche',
@@ -27,7 +28,7 @@ export const planche = defineFamily({
     },
     cue: [
         'Spread your shoulder blades and push the floor away.',
-        'Separa las escápulas y empuja el suelo.',
+        'Separa los omóplatos y empuja el suelo.',
         'Afaste as escápulas e empurre o chão.',
     ],
     mistake: BENDING_ELBOWS,

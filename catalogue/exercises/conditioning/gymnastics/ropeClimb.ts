@@ -1,5 +1,5 @@
 import { defineFamily } from '../../family';
-import { LEGS_TIGHT } from '../phrases';
+import { LEGS_TIGHT } from '../advice';
 
 export const ropeClimb = defineFamily({
     id: 'rope-climb',

@@ -1,19 +1,12 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import {
-    BELT_ON,
-    BENDING_ELBOWS,
-    HANG_OVERHAND,
-    HOLD_AND_BREATHE,
-    HOLD_THEN_SWITCH,
-    LEGS_TIGHT,
-    SHOULDERS_DOWN,
-} from '../phrases';
+import { BENDING_ELBOWS, LEGS_TIGHT, SHOULDERS_DOWN } from '../advice';
+import { BELT_ON, HANG_OVERHAND, HOLD_AND_BREATHE, HOLD_THEN_SWITCH } from '../phrases';
 import { HANG_BY_ONE_HAND, HANG_FROM_TOWELS, START_AT_TOP } from './phrases';
 
 const DEPRESS_SHOULDERS: Translated = [
     'Without bending your elbows, pull your shoulder blades down.',
-    'Sin flexionar los codos, lleva las escápulas hacia abajo.',
+    'Sin flexionar los codos, lleva los omóplatos hacia abajo.',
     'Sem flexionar os cotovelos, puxe as escápulas para baixo.',
 ];
 
@@ -97,7 +90,7 @@ export const hang = defineFamily({
             },
             cue: [
                 'The movement is small: only your shoulder blades work.',
-                'El recorrido es corto: solo se mueven las escápulas.',
+                'El recorrido es corto: solo se mueven los omóplatos.',
                 'O movimento é curto: só as escápulas se mexem.',
             ],
             mistake: BENDING_ELBOWS,

@@ -1,6 +1,6 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { HIPS_SAG } from '../phrases';
+import { HIPS_SAG } from '../advice';
 import { HANDS_TO_RIBS, LOWER_TO_STRAIGHT } from './phrases';
 
 const HEELS_ON_BOX: Translated = [
@@ -47,7 +47,7 @@ export const invertedRow = defineFamily({
     },
     cue: [
         'Squeeze your shoulder blades together at the top.',
-        'Junta las escápulas al final del recorrido.',
+        'Junta los omóplatos al final del recorrido.',
         'Aproxime as escápulas no fim do movimento.',
     ],
     mistake: HIPS_SAG,

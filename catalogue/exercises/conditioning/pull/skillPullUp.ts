@@ -1,6 +1,7 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { HANG_OVERHAND, KIP_SWING, LEGS_TIGHT, SHOULDERS_DOWN, SLACK_SHOULDERS } from '../phrases';
+import { LEGS_TIGHT, SHOULDERS_DOWN, SLACK_SHOULDERS } from '../advice';
+import { HANG_OVERHAND, KIP_SWING } from '../phrases';
 import { CHIN_OVER_BAR, CRANING_NECK, HANG_WIDE, KICKING_UP, LOWER_TO_STRAIGHT } from './phrases';
 
 const LOWER_AND_SWITCH: Translated = [

@@ -1,6 +1,7 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { HIPS_SAG, RETURN_SLOWLY } from '../phrases';
+import { HIPS_SAG } from '../advice';
+import { RETURN_SLOWLY } from '../phrases';
 import { HANDS_TO_RIBS } from './phrases';
 
 const CURL_BECOMES_ROW: Translated = [

@@ -1,6 +1,7 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { GLUTES_AND_RIBS, HIGH_PLANK, HIPS_SAG } from '../phrases';
+import { GLUTES_AND_RIBS, HIPS_SAG } from '../advice';
+import { HIGH_PLANK } from '../phrases';
 import { CHEST_TO_FLOOR, INVERTED_V, PRESS_TO_STRAIGHT } from './phrases';
 
 const LAND_ON_SOFT_ARMS: Translated = [

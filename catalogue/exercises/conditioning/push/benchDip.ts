@@ -1,4 +1,5 @@
 import { defineFamily } from '../../family';
+import { LIFT_HIPS_OFF_FLOOR, SIT_HANDS_BEHIND } from '../phrases';
 import { DIPPING_TOO_DEEP, PRESS_TO_STRAIGHT } from './phrases';
 
 export const benchDip = defineFamily({
@@ -106,16 +107,8 @@ export const benchDip = defineFamily({
             aka: ['Crab dip; Floor triceps dip', 'Fondos de cangrejo', 'Mergulho no solo'],
             equipment: ['bodyweight'],
             steps: {
-                setup: [
-                    'Sit with your knees bent, feet flat and hands on the floor behind you.',
-                    'Siéntate con las rodillas flexionadas, los pies apoyados y las manos en el suelo detrás de ti.',
-                    'Sente-se com os joelhos flexionados, os pés apoiados e as mãos no chão atrás de você.',
-                ],
-                legs: [
-                    'Lift your hips off the floor.',
-                    'Despega la cadera del suelo.',
-                    'Tire o quadril do chão.',
-                ],
+                setup: SIT_HANDS_BEHIND,
+                legs: LIFT_HIPS_OFF_FLOOR,
                 lower: [
                     'Bend your elbows until your hips almost touch down.',
                     'Flexiona los codos hasta que la cadera casi toque el suelo.',

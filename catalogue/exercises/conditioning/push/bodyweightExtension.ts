@@ -1,5 +1,5 @@
 import { defineFamily } from '../../family';
-import { HIPS_SAG } from '../phrases';
+import { HIPS_SAG } from '../advice';
 import { LEAN_ON_STRAPS, PRESS_TO_STRAIGHT } from './phrases';
 
 export const bodyweightTricepsExtension = defineFamily({

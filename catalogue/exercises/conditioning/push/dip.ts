@@ -1,20 +1,13 @@
-import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
+import { SHOULDERS_DOWN, SINKING_SHOULDERS } from '../advice';
 import {
     BELT_ON,
     HOLD_AND_BREATHE,
     KNEEL_ON_PAD,
-    SHOULDERS_DOWN,
     SUPPORT_ON_BARS,
     SUPPORT_ON_RINGS,
 } from '../phrases';
 import { DIPPING_TOO_DEEP, PRESS_TO_STRAIGHT, RINGS_CLOSE } from './phrases';
-
-const SINKING_SHOULDERS: Translated = [
-    'Sinking between the shoulders.',
-    'Hundirse entre los hombros.',
-    'Afundar entre os ombros.',
-];
 
 export const dip = defineFamily({
     id: 'dip',

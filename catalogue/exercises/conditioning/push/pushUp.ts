@@ -1,5 +1,6 @@
 import { defineFamily } from '../../family';
-import { BODY_IN_LINE, FROM_THE_KNEES, HIPS_LEVEL, HIPS_SAG, SHOULDERS_LEVEL } from '../phrases';
+import { HIPS_LEVEL, HIPS_SAG, SHOULDERS_LEVEL, WRISTS_STRAIGHT } from '../advice';
+import { BODY_IN_LINE, FROM_THE_KNEES } from '../phrases';
 import {
     CHEST_BETWEEN_HANDS,
     CHEST_TO_FLOOR,
@@ -201,11 +202,7 @@ export const pushUp = defineFamily({
                 ],
                 lower: CHEST_BETWEEN_HANDS,
             },
-            cue: [
-                'Keep your wrists straight and firm.',
-                'Mantén las muñecas rectas y firmes.',
-                'Mantenha os punhos retos e firmes.',
-            ],
+            cue: WRISTS_STRAIGHT,
         },
         {
             id: 'hand-release-push-up',

@@ -1,5 +1,6 @@
 import { defineFamily } from '../../family';
-import { BODY_IN_LINE, FROM_THE_KNEES, HIPS_SAG, SHINS_ON_BALL, SHOULDERS_LEVEL } from '../phrases';
+import { HIPS_SAG, SHOULDERS_LEVEL } from '../advice';
+import { BODY_IN_LINE, FROM_THE_KNEES, SHINS_ON_BALL } from '../phrases';
 import {
     CHEST_BETWEEN_HANDS,
     ELBOWS_AT_45,

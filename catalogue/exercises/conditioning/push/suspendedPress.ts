@@ -1,6 +1,7 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { FEET_IN_STRAPS, GLUTES_AND_RIBS, HIPS_SAG } from '../phrases';
+import { GLUTES_AND_RIBS, HIPS_SAG } from '../advice';
+import { FEET_IN_STRAPS } from '../phrases';
 import {
     CHEST_BETWEEN_HANDS,
     FACE_TO_FLOOR,

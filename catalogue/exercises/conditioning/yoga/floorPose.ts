@@ -1,5 +1,6 @@
 import { defineFamily } from '../../family';
-import { STAY_IN_POSE } from '../phrases';
+import { KNEE_PAIN, PUSHING_INTO_PAIN, SINK_ON_EXHALE } from '../advice';
+import { ALL_FOURS, FOOT_BESIDE_HAND, LIE_SOLES_TOGETHER, STAY_IN_POSE } from '../phrases';
 
 export const floorPose = defineFamily({
     id: 'floor-pose',
@@ -25,16 +26,8 @@ export const floorPose = defineFamily({
         ],
         hold: STAY_IN_POSE,
     },
-    cue: [
-        'Let go a little more each time you breathe out.',
-        'Suelta un poco más con cada exhalación.',
-        'Relaxe um pouco mais a cada expiração.',
-    ],
-    mistake: [
-        'Pushing past mild tension into pain.',
-        'Pasar de una tensión suave al dolor.',
-        'Passar da tensão leve para a dor.',
-    ],
+    cue: SINK_ON_EXHALE,
+    mistake: PUSHING_INTO_PAIN,
     variants: [
         {
             id: 'childs-pose',
@@ -46,6 +39,202 @@ export const floorPose = defineFamily({
             ],
             equipment: ['bodyweight'],
             commonness: 2,
+        },
+        {
+            id: 'downward-dog',
+            name: ['Downward dog', 'Perro boca abajo', 'Cachorro olhando para baixo'],
+            aka: [
+                'Downward-facing dog; Adho mukha svanasana; Down dog',
+                'Perro mirando hacia abajo',
+                'Cão olhando para baixo',
+            ],
+            equipment: ['bodyweight'],
+            commonness: 2,
+            muscleGroup: 'fullBody',
+            mainMuscles: ['hamstrings', 'calves'],
+            secondaryMuscles: ['lats', 'frontDelts'],
+            strains: ['wrist', 'shoulder'],
+            defaults: { sets: 2, workS: 30, restS: 15 },
+            position: 'plank',
+            steps: {
+                setup: ALL_FOURS,
+                enter: [
+                    'Lift your hips up and back and let your heels sink towards the floor.',
+                    'Lleva la cadera arriba y atrás y deja que los talones bajen hacia el suelo.',
+                    'Leve o quadril para cima e para trás e deixe os calcanhares descerem.',
+                ],
+            },
+            cue: [
+                'Bend your knees if that helps you keep a long back.',
+                'Flexiona las rodillas si así mantienes la espalda larga.',
+                'Flexione os joelhos se isso ajudar a manter a coluna alongada.',
+            ],
+        },
+        {
+            id: 'puppy-pose',
+            name: ['Puppy pose', 'Postura del cachorro', 'Postura do filhote'],
+            aka: ['Melting heart; Uttana shishosana', 'Anahatasana', 'Anahatasana'],
+            equipment: ['bodyweight'],
+            mainMuscles: ['lats', 'chest'],
+            secondaryMuscles: ['upperBack'],
+            strains: ['shoulder'],
+            defaults: { sets: 2, workS: 30, restS: 15 },
+            steps: {
+                setup: ALL_FOURS,
+                enter: [
+                    'With your hips over your knees, walk your hands out and lower your chest.',
+                    'Con la cadera sobre las rodillas, adelanta las manos y baja el pecho.',
+                    'Com o quadril acima dos joelhos, avance as mãos e desça o peito.',
+                ],
+            },
+        },
+        {
+            id: 'pigeon-pose',
+            name: ['Pigeon pose', 'Postura de la paloma', 'Postura do pombo'],
+            aka: [
+                'Pigeon stretch; Eka pada rajakapotasana',
+                'Estiramiento de la paloma',
+                'Alongamento do pombo',
+            ],
+            equipment: ['bodyweight'],
+            commonness: 2,
+            muscleGroup: 'glutes',
+            mainMuscles: ['glutes'],
+            secondaryMuscles: ['hipFlexors', 'abductors'],
+            strains: ['knee', 'hip'],
+            level: 'intermediate',
+            position: 'floorSeated',
+            side: 'one',
+            steps: {
+                setup: [
+                    'From all fours, bring one knee behind its wrist and angle the shin across.',
+                    'En cuatro apoyos, lleva una rodilla tras su muñeca y cruza la espinilla.',
+                    'Em quatro apoios, leve um joelho para trás do punho e cruze a canela à frente.',
+                ],
+                enter: [
+                    'Slide the other leg back and lean forward with your hips level.',
+                    'Desliza la otra pierna atrás e inclínate al frente con la cadera nivelada.',
+                    'Deslize a outra perna para trás e incline-se à frente com o quadril nivelado.',
+                ],
+            },
+            mistake: KNEE_PAIN,
+        },
+        {
+            id: 'lizard-pose',
+            name: ['Lizard pose', 'Postura del lagarto', 'Postura do lagarto'],
+            aka: ['Utthan pristhasana', '', ''],
+            equipment: ['bodyweight'],
+            muscleGroup: 'hips',
+            mainMuscles: ['hipFlexors', 'adductors'],
+            secondaryMuscles: ['hamstrings'],
+            strains: ['hip'],
+            level: 'intermediate',
+            position: 'halfKneeling',
+            side: 'one',
+            steps: {
+                setup: FOOT_BESIDE_HAND,
+                enter: [
+                    'Rest your back knee down and lower onto your forearms.',
+                    'Apoya la rodilla de atrás y baja sobre los antebrazos.',
+                    'Apoie o joelho de trás e desça sobre os antebraços.',
+                ],
+            },
+        },
+        {
+            id: 'happy-baby',
+            name: ['Happy baby', 'Postura del bebé feliz', 'Postura do bebê feliz'],
+            aka: ['Ananda balasana', '', ''],
+            equipment: ['bodyweight'],
+            muscleGroup: 'hips',
+            mainMuscles: ['adductors', 'glutes'],
+            secondaryMuscles: ['lowerBack', 'hamstrings'],
+            strains: ['hip'],
+            position: 'supine',
+            steps: {
+                setup: [
+                    'Lie on your back and bring your knees towards your armpits.',
+                    'Acuéstate boca arriba y lleva las rodillas hacia las axilas.',
+                    'Deite-se de costas e leve os joelhos em direção às axilas.',
+                ],
+                enter: [
+                    'Hold your feet with the soles facing up and draw them gently down.',
+                    'Sujeta los pies con las plantas hacia el techo y tira con suavidad hacia abajo.',
+                    'Segure os pés com as solas para o teto e puxe-os de leve para baixo.',
+                ],
+            },
+        },
+        {
+            id: 'reclined-butterfly',
+            name: ['Reclined butterfly', 'Mariposa acostada', 'Borboleta deitada'],
+            aka: ['Supta baddha konasana; Reclining bound angle', '', ''],
+            equipment: ['bodyweight'],
+            muscleGroup: 'hips',
+            mainMuscles: ['adductors'],
+            secondaryMuscles: [],
+            strains: ['hip'],
+            defaults: { sets: 1, workS: 60, restS: 15 },
+            position: 'supine',
+            steps: {
+                setup: LIE_SOLES_TOGETHER,
+                enter: [
+                    'Rest your arms on the floor and let your knees sink.',
+                    'Descansa los brazos en el suelo y deja caer las rodillas.',
+                    'Descanse os braços no chão e deixe os joelhos descerem.',
+                ],
+            },
+        },
+        {
+            id: 'reclining-hero-pose',
+            name: [
+                'Reclining hero pose',
+                'Postura del héroe reclinado',
+                'Postura do herói deitado',
+            ],
+            aka: ['Supta virasana; Saddle pose', '', ''],
+            equipment: ['bodyweight'],
+            commonness: 4,
+            muscleGroup: 'quads',
+            mainMuscles: ['quads', 'hipFlexors'],
+            secondaryMuscles: ['shins'],
+            strains: ['knee', 'ankle', 'lowerBack'],
+            level: 'advanced',
+            steps: {
+                setup: [
+                    'Kneel and sit down between your heels.',
+                    'Arrodíllate y siéntate entre los talones.',
+                    'Ajoelhe-se e sente-se entre os calcanhares.',
+                ],
+                enter: [
+                    'Lean back onto your hands, then your elbows, keeping your knees down.',
+                    'Reclínate sobre las manos y luego sobre los codos, sin levantar las rodillas.',
+                    'Recline-se sobre as mãos e depois sobre os cotovelos, sem levantar os joelhos.',
+                ],
+            },
+            mistake: KNEE_PAIN,
+        },
+        {
+            id: 'legs-up-the-wall',
+            name: ['Legs up the wall', 'Piernas en la pared', 'Pernas na parede'],
+            aka: ['Viparita karani', '', ''],
+            equipment: ['bodyweight'],
+            muscleGroup: 'hamstrings',
+            mainMuscles: ['hamstrings'],
+            secondaryMuscles: ['lowerBack'],
+            strains: [],
+            defaults: { sets: 1, workS: 120, restS: 15 },
+            position: 'supine',
+            steps: {
+                setup: [
+                    'Lie on your back with your hips close to a wall.',
+                    'Acuéstate boca arriba con la cadera cerca de una pared.',
+                    'Deite-se de costas com o quadril perto de uma parede.',
+                ],
+                enter: [
+                    'Rest your legs up the wall and let your arms relax.',
+                    'Apoya las piernas en la pared y relaja los brazos.',
+                    'Apoie as pernas na parede e relaxe os braços.',
+                ],
+            },
         },
     ],
 });

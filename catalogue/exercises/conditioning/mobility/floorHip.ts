@@ -1,0 +1,218 @@
+import { defineFamily } from '../../family';
+import { BACK_LIKE_TABLE, FORCING_RANGE, MOVE_WITH_BREATH } from '../advice';
+import {
+    ALL_FOURS,
+    FOOT_BESIDE_HAND,
+    LIE_LEGS_STRAIGHT,
+    RETURN_AND_SWITCH,
+    RETURN_SLOWLY,
+    REVERSE_HALFWAY,
+} from '../phrases';
+
+export const floorHipMobility = defineFamily({
+    id: 'floor-hip-mobility',
+    pattern: 'mobility',
+    muscleGroup: 'hips',
+    mainMuscles: ['glutes', 'adductors'],
+    secondaryMuscles: ['hipFlexors'],
+    strains: ['hip', 'knee'],
+    level: 'beginner',
+    measure: 'reps',
+    defaults: { sets: 2, reps: 10, workS: 40, restS: 15 },
+    position: 'floorSeated',
+    steps: { setup: null, move: null, finish: RETURN_SLOWLY },
+    cue: MOVE_WITH_BREATH,
+    mistake: FORCING_RANGE,
+    variants: [
+        {
+            id: 'worlds-greatest-stretch',
+            name: [
+                'World’s greatest stretch',
+                'El mejor estiramiento del mundo',
+                'Melhor alongamento do mundo',
+            ],
+            aka: [
+                'WGS; Spiderman lunge with rotation; Lunge with twist stretch',
+                'Zancada con rotación torácica',
+                'Afundo com rotação torácica',
+            ],
+            equipment: ['bodyweight'],
+            commonness: 2,
+            mainMuscles: ['hipFlexors', 'upperBack'],
+            secondaryMuscles: ['glutes', 'adductors', 'hamstrings'],
+            strains: ['hip'],
+            defaults: { sets: 2, reps: 5, workS: 35, restS: 15 },
+            position: 'plank',
+            side: 'one',
+            steps: {
+                setup: FOOT_BESIDE_HAND,
+                move: [
+                    'Lower the elbow on that side towards your ankle.',
+                    'Baja el codo de ese lado hacia el tobillo.',
+                    'Desça o cotovelo desse lado em direção ao tornozelo.',
+                ],
+                finish: [
+                    'Turn your chest and reach that arm to the ceiling.',
+                    'Gira el pecho y estira ese brazo hacia el techo.',
+                    'Gire o peito e estenda esse braço para o teto.',
+                ],
+            },
+        },
+        {
+            id: '90-90-hip-switch',
+            name: ['90/90 hip switch', 'Cambios de cadera 90/90', 'Troca de quadril 90/90'],
+            aka: ['Shin box; Shinbox switch', 'Movilidad 90/90', 'Mobilidade 90/90'],
+            equipment: ['bodyweight'],
+            side: 'alternating',
+            steps: {
+                setup: [
+                    'Sit with your knees bent, feet wide and hands on the floor behind you.',
+                    'Siéntate con las rodillas flexionadas, los pies separados y las manos apoyadas atrás.',
+                    'Sente-se com os joelhos flexionados, os pés afastados e as mãos apoiadas atrás.',
+                ],
+                move: [
+                    'Tip both knees to one side until they reach the floor.',
+                    'Deja caer las dos rodillas hacia un lado hasta el suelo.',
+                    'Deixe os dois joelhos caírem para um lado até o chão.',
+                ],
+                finish: RETURN_AND_SWITCH,
+            },
+        },
+        {
+            id: 'quadruped-hip-circles',
+            name: [
+                'Quadruped hip circles',
+                'Círculos de cadera en cuadrupedia',
+                'Círculos de quadril em quatro apoios',
+            ],
+            aka: ['Hip CARs; Fire hydrant circles', '', ''],
+            equipment: ['bodyweight'],
+            mainMuscles: ['glutes', 'abductors'],
+            strains: ['hip'],
+            defaults: { sets: 2, reps: 8, workS: 35, restS: 15 },
+            position: 'quadruped',
+            side: 'one',
+            steps: {
+                setup: ALL_FOURS,
+                move: [
+                    'Draw a big circle with one bent knee: forward, out and back.',
+                    'Dibuja un círculo amplio con una rodilla flexionada: adelante, afuera y atrás.',
+                    'Desenhe um círculo grande com um joelho flexionado: para a frente, para fora e para trás.',
+                ],
+                finish: REVERSE_HALFWAY,
+            },
+            cue: BACK_LIKE_TABLE,
+        },
+        {
+            id: 'adductor-rock-back',
+            name: [
+                'Adductor rock-back',
+                'Balanceo de aductores',
+                'Mobilidade de adutores em quatro apoios',
+            ],
+            aka: ['Adductor rocks', '', ''],
+            equipment: ['bodyweight'],
+            mainMuscles: ['adductors'],
+            secondaryMuscles: ['hamstrings'],
+            position: 'quadruped',
+            side: 'one',
+            steps: {
+                setup: [
+                    'From all fours, straighten one leg out to the side with the foot flat.',
+                    'En cuatro apoyos, estira una pierna hacia el lado con el pie apoyado.',
+                    'Em quatro apoios, estenda uma perna para o lado com o pé apoiado.',
+                ],
+                move: [
+                    'Rock your hips back towards your heel with a flat back.',
+                    'Lleva la cadera hacia el talón con la espalda recta.',
+                    'Leve o quadril em direção ao calcanhar com as costas retas.',
+                ],
+            },
+        },
+        {
+            id: 'deep-squat-with-rotation',
+            name: [
+                'Deep squat with rotation',
+                'Sentadilla profunda con rotación',
+                'Agachamento profundo com rotação',
+            ],
+            aka: ['Squat and reach', '', ''],
+            equipment: ['bodyweight'],
+            mainMuscles: ['adductors', 'upperBack'],
+            secondaryMuscles: ['glutes', 'calves'],
+            strains: ['knee', 'ankle'],
+            position: 'standing',
+            side: 'alternating',
+            steps: {
+                setup: [
+                    'Sit in a deep squat with your hands on the floor between your feet.',
+                    'Baja a sentadilla profunda con las manos en el suelo, entre los pies.',
+                    'Desça em um agachamento profundo com as mãos no chão, entre os pés.',
+                ],
+                move: [
+                    'Turn your chest and reach one arm to the ceiling.',
+                    'Gira el pecho y estira un brazo hacia el techo.',
+                    'Gire o peito e estenda um braço para o teto.',
+                ],
+                finish: RETURN_AND_SWITCH,
+            },
+        },
+        {
+            id: 'heel-slide',
+            name: ['Heel slide', 'Deslizamiento de talón', 'Deslizamento de calcanhar'],
+            equipment: ['bodyweight'],
+            commonness: 4,
+            mainMuscles: ['hamstrings', 'hipFlexors'],
+            secondaryMuscles: ['quads'],
+            strains: [],
+            position: 'supine',
+            side: 'one',
+            steps: {
+                setup: LIE_LEGS_STRAIGHT,
+                move: [
+                    'Slide one heel along the floor towards your glutes.',
+                    'Desliza un talón por el suelo hacia el glúteo.',
+                    'Deslize um calcanhar pelo chão em direção ao glúteo.',
+                ],
+            },
+        },
+        {
+            id: 'sciatic-nerve-floss',
+            name: [
+                'Sciatic nerve floss',
+                'Deslizamiento del nervio ciático',
+                'Mobilização do nervo ciático',
+            ],
+            aka: [
+                'Nerve glide; 90/90 hamstring stretch; Active knee extension',
+                'Neurodinamia del ciático',
+                'Mobilização neural',
+            ],
+            equipment: ['bodyweight'],
+            commonness: 4,
+            muscleGroup: 'hamstrings',
+            mainMuscles: ['hamstrings'],
+            secondaryMuscles: ['calves'],
+            strains: [],
+            position: 'supine',
+            side: 'one',
+            steps: {
+                setup: [
+                    'Lie on your back and hold one thigh upright with the knee bent.',
+                    'Acuéstate boca arriba y sujeta un muslo en vertical con la rodilla flexionada.',
+                    'Deite-se de costas e segure uma coxa na vertical com o joelho flexionado.',
+                ],
+                move: [
+                    'Straighten that knee until you feel the first light pull.',
+                    'Estira esa rodilla hasta notar la primera tensión suave.',
+                    'Estenda esse joelho até sentir a primeira tensão leve.',
+                ],
+            },
+            mistake: [
+                'Carrying on through tingling or pain.',
+                'Seguir a pesar del hormigueo o el dolor.',
+                'Continuar mesmo com formigamento ou dor.',
+            ],
+        },
+    ],
+});
