@@ -1,6 +1,5 @@
 import type { Family } from '../family';
 import { ankleWork } from './ankles/ankleWork';
-import { balance } from './ankles/balance';
 import { singleLegCalfRaise } from './ankles/singleLegCalfRaise';
 import { standingCalfRaise } from './ankles/standingCalfRaise';
 import { supportedCalfRaise } from './ankles/supportedCalfRaise';
@@ -30,11 +29,10 @@ import { hop } from './jumps/hop';
 import { jumpSquat } from './jumps/jumpSquat';
 import { longJump } from './jumps/longJump';
 import { verticalJump } from './jumps/verticalJump';
+import { bentPress } from './kettlebell/bentPress';
 import { getUp } from './kettlebell/getUp';
 import { kettlebellClean } from './kettlebell/kettlebellClean';
-import { kettlebellPass } from './kettlebell/kettlebellPass';
 import { swing } from './kettlebell/swing';
-import { windmill } from './kettlebell/windmill';
 import { bridgeLegCurl } from './knees/bridgeLegCurl';
 import { legCurl } from './knees/legCurl';
 import { legExtension } from './knees/legExtension';
@@ -67,7 +65,6 @@ import { overheadCarry } from './strongman/overheadCarry';
 import { sled } from './strongman/sled';
 import { bellToOverhead } from './weightlifting/bellToOverhead';
 import { clean } from './weightlifting/clean';
-import { dumbbellComplex } from './weightlifting/dumbbellComplex';
 import { groundToOverhead } from './weightlifting/groundToOverhead';
 import { implementClean } from './weightlifting/implementClean';
 import { jerk } from './weightlifting/jerk';
@@ -131,13 +128,11 @@ export const lowerFamilies: readonly Family[] = [
     jerk,
     pushPress,
     groundToOverhead,
-    dumbbellComplex,
     bellToOverhead,
     swing,
     kettlebellClean,
     getUp,
-    windmill,
-    kettlebellPass,
+    bentPress,
     boxJump,
     verticalJump,
     hop,
@@ -151,6 +146,5 @@ export const lowerFamilies: readonly Family[] = [
     standingCalfRaise,
     supportedCalfRaise,
     ankleWork,
-    balance,
     singleLegCalfRaise,
 ];

@@ -3,7 +3,6 @@ import { defineFamily } from '../../family';
 import { ACCESSORY, COMPOUND, HOLD, PER_SIDE } from '../doses';
 import { LONG_SPINE } from '../phrases/hinges';
 import { ARCHING_FOR_HEIGHT } from '../phrases/hips';
-import { HANDS_BEHIND_HEAD } from '../phrases/holds';
 import { RETURN_SLOWLY } from '../phrases/knees';
 import { SQUEEZE_GLUTES } from '../phrases/squats';
 
@@ -229,25 +228,6 @@ export const backExtension = defineFamily({
                 'Usar el impulso en vez de controlar el movimiento.',
                 'Usar o embalo em vez de controlar o movimento.',
             ],
-        },
-        {
-            id: 'stability-ball-back-extension',
-            name: [
-                'Stability ball back extension',
-                'Extensión lumbar en fitball',
-                'Extensão lombar na bola',
-            ],
-            aka: ['Swiss ball hyperextension', 'Lumbares en pelota', 'Hiperextensão na bola suíça'],
-            equipment: ['stabilityBall'],
-            position: 'onBall',
-            steps: {
-                setup: [
-                    'Lie with your hips on the ball and your feet wide on the floor behind you.',
-                    'Apoya la cadera sobre el fitball, boca abajo, con los pies separados en el suelo.',
-                    'Apoie o quadril na bola, de bruços, com os pés afastados no chão.',
-                ],
-                hold: HANDS_BEHIND_HEAD,
-            },
         },
     ],
 });

@@ -1,27 +1,19 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { ACCESSORY, COMPOUND, HIGH_REPS, HOLD, MODERATE } from '../doses';
+import { ACCESSORY, COMPOUND, HIGH_REPS, MODERATE } from '../doses';
 import {
     ANKLE_CUFF,
     BAND_ON_ONE_ANKLE,
-    HIPS_SAG,
     LEANING_FOR_RANGE,
     LIE_KNEES_BENT,
     PELVIS_ROLLS_BACK,
 } from '../phrases/hips';
 import { HIPS_STILL, RETURN_SLOWLY } from '../phrases/knees';
-import { HOLD_AND_BREATHE } from '../phrases/squats';
 
 const OPENING_TOO_WIDE: Translated = [
     'Opening wider than you can control.',
     'Abrir más de lo que se puede controlar.',
     'Abrir mais do que dá para controlar.',
-];
-
-const COPENHAGEN_LIFT: Translated = [
-    'Press into the bench to lift your hips and bring the lower leg up to it.',
-    'Presiona el banco para subir la cadera y acerca a él la pierna de abajo.',
-    'Pressione o banco para elevar o quadril e aproxime dele a perna de baixo.',
 ];
 
 export const hipAdduction = defineFamily({
@@ -32,16 +24,16 @@ export const hipAdduction = defineFamily({
     secondaryMuscles: [],
     strains: ['hip'],
     level: 'beginner',
-    position: 'sideLying',
+    position: 'standing',
     side: 'one',
     measure: 'reps',
     defaults: HIGH_REPS,
     steps: {
         load: null,
         setup: [
-            'Lie on your side on one forearm, with your top ankle on a bench.',
-            'Colócate de lado sobre un antebrazo, con el tobillo de arriba en un banco.',
-            'Fique de lado sobre um antebraço, com o tornozelo de cima em um banco.',
+            'Sit in the machine with your legs apart and the pads inside your knees.',
+            'Siéntate en la máquina con las piernas abiertas y las almohadillas por dentro de las rodillas.',
+            'Sente-se na máquina com as pernas afastadas e os apoios do lado de dentro dos joelhos.',
         ],
         close: [
             'Sweep that leg across in front of the other.',
@@ -70,11 +62,6 @@ export const hipAdduction = defineFamily({
             position: 'seated',
             side: 'both',
             steps: {
-                setup: [
-                    'Sit in the machine with your legs apart and the pads inside your knees.',
-                    'Siéntate en la máquina con las piernas abiertas y las almohadillas por dentro de las rodillas.',
-                    'Sente-se na máquina com as pernas afastadas e os apoios do lado de dentro dos joelhos.',
-                ],
                 close: [
                     'Squeeze your legs together until the pads meet.',
                     'Cierra las piernas hasta que se junten las almohadillas.',
@@ -96,7 +83,6 @@ export const hipAdduction = defineFamily({
                 'Adução no cabo; Adução no cross',
             ],
             equipment: ['cable'],
-            position: 'standing',
             defaults: ACCESSORY,
             steps: {
                 load: ANKLE_CUFF,
@@ -116,7 +102,6 @@ export const hipAdduction = defineFamily({
                 'Adução de quadril com elástico',
             ],
             equipment: ['band'],
-            position: 'standing',
             steps: {
                 load: BAND_ON_ONE_ANKLE,
                 setup: [
@@ -141,6 +126,7 @@ export const hipAdduction = defineFamily({
             ],
             equipment: ['bodyweight'],
             strains: [],
+            position: 'sideLying',
             steps: {
                 setup: [
                     'Lie on your side and plant your top foot in front of the lower thigh.',
@@ -204,8 +190,20 @@ export const hipAdduction = defineFamily({
             secondaryMuscles: ['obliques', 'abs'],
             strains: ['hip', 'knee', 'shoulder'],
             level: 'advanced',
+            position: 'sideLying',
             defaults: COMPOUND,
-            steps: { close: COPENHAGEN_LIFT },
+            steps: {
+                setup: [
+                    'Lie on your side on one forearm, with your top ankle on a bench.',
+                    'Colócate de lado sobre un antebrazo, con el tobillo de arriba en un banco.',
+                    'Fique de lado sobre um antebraço, com o tornozelo de cima em um banco.',
+                ],
+                close: [
+                    'Press into the bench to lift your hips and bring the lower leg up to it.',
+                    'Presiona el banco para subir la cadera y acerca a él la pierna de abajo.',
+                    'Pressione o banco para elevar o quadril e aproxime dele a perna de baixo.',
+                ],
+            },
             mistake: PELVIS_ROLLS_BACK,
         },
         {
@@ -245,19 +243,6 @@ export const hipAdduction = defineFamily({
                 ],
             },
             mistake: OPENING_TOO_WIDE,
-        },
-        {
-            id: 'copenhagen-plank',
-            name: ['Copenhagen plank', 'Plancha Copenhague', 'Prancha Copenhague'],
-            aka: ['Adductor side plank', 'Plancha de aductores', 'Prancha de adutores'],
-            equipment: ['bodyweight', 'bench'],
-            secondaryMuscles: ['obliques', 'abs'],
-            strains: ['hip', 'knee', 'shoulder'],
-            level: 'intermediate',
-            measure: 'time',
-            defaults: HOLD,
-            steps: { close: COPENHAGEN_LIFT, open: HOLD_AND_BREATHE },
-            mistake: HIPS_SAG,
         },
     ],
 });

@@ -1,6 +1,5 @@
 import { defineFamily } from '../../family';
 import { GET_UP, HARD_REPS } from '../doses';
-import { ARM_VERTICAL } from '../phrases/kettlebell';
 
 export const getUp = defineFamily({
     id: 'get-up',
@@ -41,7 +40,11 @@ export const getUp = defineFamily({
             'Refaça cada etapa ao contrário até voltar ao chão.',
         ],
     },
-    cue: ARM_VERTICAL,
+    cue: [
+        'Keep the raised arm vertical.',
+        'Mantén vertical el brazo elevado.',
+        'Mantenha o braço elevado na vertical.',
+    ],
     mistake: [
         'Rushing and letting the top elbow bend.',
         'Ir con prisa y dejar que se doble el codo de arriba.',

@@ -23,9 +23,3 @@ export const CRUSH_HANDLE: Translated = [
     'Aprieta el asa con fuerza.',
     'Aperte a alça com força.',
 ];
-
-export const ARM_VERTICAL: Translated = [
-    'Keep the raised arm vertical.',
-    'Mantén vertical el brazo elevado.',
-    'Mantenha o braço elevado na vertical.',
-];
