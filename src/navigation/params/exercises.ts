@@ -1,1 +1,5 @@
-export type ExercisesParams = object;
+export interface ExercisesParams {
+    Exercise: { exerciseId: string };
+    /** With `replacing`, one exercise is picked, and that exercise's alternatives come first. */
+    PickExercises: { replacing?: string };
+}

@@ -1,1 +1,6 @@
-export type HistoryParams = object;
+export interface HistoryParams {
+    Workout: { sessionId: string };
+    /** Without a session, it adds a past workout. */
+    WorkoutEditor: { sessionId?: string };
+    ExerciseProgress: { exerciseId: string };
+}

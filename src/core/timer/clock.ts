@@ -1,0 +1,110 @@
+import { HOUR_MS, SECOND_MS } from '../time/localDate';
+import { logAsPlanned } from './log';
+import { isEffort, type Phase, type Plan } from './plan';
+import { elapsedMs, lengthMs, passedSets, phaseOf, remainingMs, setOf, type Run } from './run';
+
+/** Each of these is pure: the run after something happened at a given time. */
+export type Command = (plan: Plan, run: Run, now: number) => Run;
+
+const FORGOTTEN_AFTER_MS = 3 * HOUR_MS;
+/** A slow walk, so that a long distance is not taken for a forgotten timer. */
+const MS_PER_METRE = SECOND_MS;
+/** Past this, Back restarts the set under way instead of going to the one before. */
+const RESTART_AFTER_MS = 3 * SECOND_MS;
+
+export const enterPhase = (run: Run, phaseIdx: number, now: number): Run => ({
+    ...run,
+    phaseIdx,
+    phaseStartedAt: run.pausedAt ?? now,
+    extraMs: 0,
+    visit: run.visit + 1,
+    earlierMs: run.earlierMs + elapsedMs(run, now),
+});
+
+export const markEffort = (run: Run, now: number): Run => ({
+    ...run,
+    lastEffort: { at: run.pausedAt ?? now, trainedMs: run.earlierMs + elapsedMs(run, now) },
+});
+
+const credit = (plan: Plan, phase: Phase, run: Run, now: number): Run => {
+    const set = setOf(plan, phase);
+    if (!set || !isEffort(phase)) return run;
+    const spentMs = elapsedMs(run, now);
+    if (phase.kind === 'left') return { ...run, leftSideMs: spentMs };
+    if (set.block?.kind === 'amrap') return markEffort(run, now);
+    const otherSideMs = phase.kind === 'right' ? run.leftSideMs : 0;
+    if (otherSideMs === null) return run;
+    return markEffort({ ...run, log: logAsPlanned(run.log, set, otherSideMs + spentMs) }, now);
+};
+
+/** Ends the phase as done. */
+export const complete: Command = (plan, run, now) => {
+    const phase = phaseOf(plan, run);
+    return phase ? enterPhase(credit(plan, phase, run, now), run.phaseIdx + 1, now) : run;
+};
+
+/** Ends the phase without credit. A set with a skipped side is not done. */
+export const skip: Command = (plan, run, now) =>
+    enterPhase(
+        phaseOf(plan, run)?.kind === 'left' ? { ...run, leftSideMs: null } : run,
+        run.phaseIdx + 1,
+        now,
+    );
+
+export const end: Command = (plan, run, now) => enterPhase(run, plan.phases.length, now);
+
+/** Steps through every phase that ended before `now`. Gives the same run back if none did. */
+export const catchUp: Command = (plan, start, now) => {
+    let run = start;
+    for (
+        let phase = phaseOf(plan, run);
+        phase && run.pausedAt === null;
+        phase = phaseOf(plan, run)
+    ) {
+        if (phase.isOpen) {
+            const allowedMs =
+                FORGOTTEN_AFTER_MS + (setOf(plan, phase)?.item.distanceM ?? 0) * MS_PER_METRE;
+            return elapsedMs(run, now) > allowedMs ? end(plan, run, now) : run;
+        }
+        const endsAt = run.phaseStartedAt + lengthMs(phase, run);
+        if (now < endsAt) break;
+        run = complete(plan, run, endsAt);
+    }
+    return run;
+};
+
+export const pause: Command = (_plan, run, now) =>
+    run.pausedAt === null ? { ...run, pausedAt: now } : run;
+
+export const resume: Command = (_plan, run, now) =>
+    run.pausedAt === null
+        ? run
+        : { ...run, pausedAt: null, phaseStartedAt: now - elapsedMs(run, now) };
+
+/** Goes to the start of a set, which then counts only if it is done again. */
+export const back: Command = (plan, run, now) => {
+    const phase = phaseOf(plan, run);
+    if (!phase) return run;
+    const isJustStarted =
+        (phase.kind === 'work' || phase.kind === 'left') && elapsedMs(run, now) <= RESTART_AFTER_MS;
+    const position = isJustStarted ? Math.max(0, passedSets(phase) - 1) : phase.setPosition;
+    const set = plan.sets[position];
+    // Rounds were counted by hand, so they stay.
+    const log =
+        set?.block?.kind === 'amrap' ? run.log : run.log.filter(({ key }) => key !== set?.key);
+    return enterPhase(
+        { ...run, log },
+        plan.phases.findIndex(({ setPosition }) => setPosition === position),
+        now,
+    );
+};
+
+/** Adds or takes time, but leaves at least a second. */
+export const adjust =
+    (byMs: number): Command =>
+    (plan, run, now) => {
+        const phase = phaseOf(plan, run);
+        if (!phase || phase.isOpen) return run;
+        const spareMs = Math.max(0, remainingMs(phase, run, now) - SECOND_MS);
+        return { ...run, extraMs: run.extraMs + Math.max(byMs, -spareMs) };
+    };

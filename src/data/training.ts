@@ -1,0 +1,58 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { proposeWeight } from '@src/core/lifting/progression';
+import { groupsOf, targetsOf } from '@src/core/routines/groups';
+import type { Programme } from '@src/core/routines/routine';
+import type { LocalDate } from '@src/core/time/localDate';
+import { createTrainingService } from '@src/services/training';
+import { useService } from './context';
+import { useExerciseLibrary } from './exercises';
+import { useProfile } from './profile';
+
+const meta = { tables: ['sessions'] } as const;
+
+export const useCurrentStreak = (today: LocalDate) => {
+    const { streak } = useService(createTrainingService);
+    return useQuery({ queryKey: ['currentStreak', today], queryFn: () => streak(today), meta });
+};
+
+export const useCompletedOn = (date: LocalDate) => {
+    const { completedOn } = useService(createTrainingService);
+    return useQuery({ queryKey: ['completedOn', date], queryFn: () => completedOn(date), meta });
+};
+
+export const useRecentSets = ({ items, blocks }: Programme) => {
+    const { recentSets } = useService(createTrainingService);
+    return useQuery({
+        queryKey: [
+            'recentSets',
+            items.map(({ id, exerciseId, sets }) => [id, exerciseId, sets]),
+            blocks,
+        ],
+        queryFn: () => recentSets({ items, blocks }),
+        placeholderData: keepPreviousData,
+        meta,
+    });
+};
+
+/** The weights worth changing in a routine. Conditioning blocks are done at a set weight, so they get none. */
+export const useProposals = (programme: Programme) => {
+    const { units } = useProfile();
+    const recent = useRecentSets(programme).data;
+    const library = useExerciseLibrary().data;
+    return groupsOf(programme)
+        .filter(({ block }) => !block || block.kind === 'superset' || block.kind === 'circuit')
+        .flatMap(({ block, items }) =>
+            items.flatMap((item) => {
+                const exercise = library?.byId.get(item.exerciseId);
+                const proposal =
+                    exercise &&
+                    proposeWeight(
+                        targetsOf(item, block),
+                        recent?.[item.id] ?? [],
+                        units,
+                        exercise.equipment[0],
+                    );
+                return proposal ? [{ ...proposal, itemId: item.id, name: exercise.name }] : [];
+            }),
+        );
+};

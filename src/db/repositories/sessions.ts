@@ -1,0 +1,49 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { LoggedSet } from '@src/core/sessions/session';
+import type { LocalDate } from '@src/core/time/localDate';
+import type { Db } from '../database';
+import { sessionExercises, sessions } from '../schema/training';
+
+const isCompleted = eq(sessions.state, 'completed');
+
+export const listTrainedDates = async (db: Db): Promise<LocalDate[]> => {
+    // One string crosses from SQLite far faster than thousands of rows.
+    const [row] = await db
+        .select({ dates: sql<string | null>`group_concat(${sessions.date})` })
+        .from(sessions)
+        .where(isCompleted);
+    return row?.dates?.split(',') ?? [];
+};
+
+export const listCompletedOn = (db: Db, day: LocalDate) => {
+    const { id, routineId, name, durationS, volumeKg, date, startedAt } = sessions;
+    return db
+        .select({ id, routineId, name, durationS, volumeKg })
+        .from(sessions)
+        .where(and(eq(date, day), isCompleted))
+        .orderBy(startedAt);
+};
+
+/** The exercise's sets in each of its latest workouts, newest first. */
+export const listRecentSets = async (
+    db: Db,
+    id: string,
+    workouts: number,
+): Promise<LoggedSet[][]> => {
+    const { exerciseId, startedAt, position, sets } = sessionExercises;
+    const latest = db
+        .selectDistinct({ startedAt })
+        .from(sessionExercises)
+        .where(eq(exerciseId, id))
+        .orderBy(desc(startedAt))
+        .limit(workouts);
+    const rows = await db
+        .select({ startedAt, sets })
+        .from(sessionExercises)
+        .where(and(eq(exerciseId, id), sql`${startedAt} in ${latest}`))
+        .orderBy(desc(startedAt), position);
+    const starts = [...new Set(rows.map((row) => row.startedAt))];
+    return starts.map((start) =>
+        rows.filter((row) => row.startedAt === start).flatMap((row) => row.sets),
+    );
+};
