@@ -9,3 +9,14 @@ export interface ByteSource {
 
 /** Adds to the end of a file. Once it resolves, the caller may reuse the bytes. */
 export type Append = (bytes: Uint8Array) => Promise<void>;
+
+interface Sliceable {
+    size: number;
+    slice: (start: number, end: number) => { arrayBuffer: () => Promise<ArrayBuffer> };
+}
+
+export const sourceOfBlob = (blob: Sliceable): ByteSource => ({
+    sizeBytes: blob.size,
+    read: async (offset, length) =>
+        new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+});

@@ -1,5 +1,6 @@
 import type { Table } from 'drizzle-orm';
 import type * as bookkeeping from './schema/bookkeeping';
+import type * as imports from './schema/imports';
 import type * as nutrition from './schema/nutrition';
 import type * as profile from './schema/profile';
 import type * as progress from './schema/progress';
@@ -7,6 +8,7 @@ import type * as training from './schema/training';
 import type * as videos from './schema/videos';
 
 type Schema = typeof bookkeeping &
+    typeof imports &
     typeof nutrition &
     typeof profile &
     typeof progress &

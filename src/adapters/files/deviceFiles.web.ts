@@ -1,6 +1,6 @@
 /// <reference lib="dom.asynciterable" />
 import { getDocumentAsync } from 'expo-document-picker';
-import type { ByteSource } from '@src/core/bytes';
+import { sourceOfBlob } from '@src/core/bytes';
 import type { Files, Folder, StoredFile } from '@src/ports/files';
 
 /** One address per file, so that a player's source stays the same from one render to the next. */
@@ -36,12 +36,6 @@ const namesIn = async (folder: Folder) => {
     // Chromium lists its own copy of a file that is being written.
     return names.filter((name) => !name.endsWith('.crswap'));
 };
-
-const sourceOf = (blob: Blob): ByteSource => ({
-    sizeBytes: blob.size,
-    read: async (offset, length) =>
-        new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-});
 
 const remove: Files['remove'] = async (folder, name) => {
     forgetAddress(folder, name);
@@ -93,7 +87,7 @@ export const deviceFiles: Files = {
 
     open: async (folder, name) => {
         const file = await existing(folder, name);
-        return file && sourceOf(file);
+        return file && sourceOfBlob(file);
     },
 
     list: async (folder) => {
@@ -113,7 +107,7 @@ export const deviceFiles: Files = {
 
     pick: async () => {
         const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-        return file ? sourceOf(file) : null;
+        return file ? sourceOfBlob(file) : null;
     },
 
     onReceive: (listener) => {
@@ -122,7 +116,7 @@ export const deviceFiles: Files = {
             if (!event.dataTransfer?.types.includes('Files')) return;
             event.preventDefault();
             const file = event.dataTransfer.files[0];
-            if (file && event.type === 'drop') listener(sourceOf(file));
+            if (file && event.type === 'drop') listener(sourceOfBlob(file));
         };
         window.addEventListener('dragover', handle, { signal: subscription.signal });
         window.addEventListener('drop', handle, { signal: subscription.signal });

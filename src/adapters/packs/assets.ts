@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import exerciseNames from '@assets/packs/exercise-names.pack';
 import exercisesEn from '@assets/packs/exercises-en.pack';
 import exercisesEs from '@assets/packs/exercises-es.pack';
 import exercisesPt from '@assets/packs/exercises-pt.pack';
@@ -8,6 +9,7 @@ import foodsPt from '@assets/packs/foods-pt.pack';
 import type { PackName } from '@src/ports/packs';
 
 const MODULES: Record<PackName, number> = {
+    'exercise-names': exerciseNames,
     'exercises-en': exercisesEn,
     'exercises-es': exercisesEs,
     'exercises-pt': exercisesPt,

@@ -5,8 +5,7 @@ import type { Session } from '../sessions/session';
 import { fromKg, type WeightUnit } from '../units';
 import type { Cell } from './csv';
 
-export const EXPORT_SUBJECTS = ['workouts', 'food', 'weight'] as const;
-export type ExportSubject = (typeof EXPORT_SUBJECTS)[number];
+export type ExportSubject = 'workouts' | 'food' | 'weight';
 
 /** Headings are in English whatever the app's language, because the importer reads them back. */
 export interface ExportTable<T> {

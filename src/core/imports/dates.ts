@@ -81,7 +81,9 @@ const readDay = (text: string, clock: Clock | null): When[] => {
     if (figures.length !== 3) return [];
     if (isYearFirst) return reading([first, second, third], clock);
     if (figures[2]?.length === 1) return [];
-    if (first === second) return reading([third, second, first], clock);
+    // Wherever dates are written with points, the day comes first.
+    if (first === second || /\d\.\s?\d+\./.test(text))
+        return reading([third, second, first], clock);
     return [
         ...reading([third, second, first], clock, 'dayFirst'),
         ...reading([third, first, second], clock, 'monthFirst'),

@@ -28,8 +28,8 @@ export interface SkippedRow {
     reason: SkipReason;
 }
 
-/** Known so far only by the name that the other app gave it. */
-export interface NamedExercise extends Omit<LoggedExercise, 'exerciseId'> {
+/** Known so far only by the name that the other app gave it, whose fingerprint stands as its id. */
+export interface NamedExercise extends LoggedExercise {
     name: string;
     category: string;
 }

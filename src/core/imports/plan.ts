@@ -5,7 +5,7 @@ import type { Session } from '../sessions/session';
 import { MINUTE_MS, SECOND_MS } from '../time/localDate';
 import { groupInMap } from '../transfer/groupInMap';
 import type { Log, SkippedRow, Sourced, Workout } from './log';
-import { chosenFor, type Choices, type ResolvedName } from './names/resolve';
+import { chosenFor, countMatchedSets, type Choices, type ResolvedName } from './names/resolve';
 
 /** What the phone already has of the things in a log. */
 export interface Present {
@@ -53,15 +53,11 @@ export const withoutPresent = (log: Log, present: Present): Log => {
 };
 
 export const sessionsOf = ({ workouts, names }: ImportPlan, choices: Choices): Session[] => {
-    const ids = new Map(
-        names.flatMap((name) =>
-            name.spellings.map((spelling) => [spelling, chosenFor(name, choices)]),
-        ),
-    );
+    const ids = new Map(names.map((name) => [name.key, chosenFor(name, choices)]));
     return workouts.map(({ record }) => ({
         ...record,
-        exercises: record.exercises.map(({ name, blockId, sets }) => ({
-            exerciseId: ids.get(name) ?? '',
+        exercises: record.exercises.map(({ exerciseId, blockId, sets }) => ({
+            exerciseId: ids.get(exerciseId) ?? exerciseId,
             blockId,
             sets,
         })),
@@ -83,9 +79,7 @@ export const summaryOf = (plan: ImportPlan, choices: Choices = {}) => {
             sumBy(workouts, ({ record }) => volumeOf(record.exercises)),
             2,
         ),
-        matchedSets: sumBy(names, (name) =>
-            chosenFor(name, choices) === name.custom.id ? 0 : name.sets,
-        ),
+        matchedSets: countMatchedSets(names, choices),
         foodDays: new Set(meals.map(({ record }) => record.date)).size,
         kcal: roundTo(
             sumBy(meals, ({ record }) => record.kcal),

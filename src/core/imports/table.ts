@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 import Papa from 'papaparse';
 import { MEGABYTE, type ByteSource } from '../bytes';
 import { Refused } from '../transfer/refusal';
-import { recognise, type Recognised, type Row } from './recognise';
+import { filledCells, recognise, type Recognised, type Row } from './recognise';
 
 export const TABLE_LIMITS = { bytes: 64 * MEGABYTE, rows: 500_000, rowLength: 100_000 };
 
@@ -60,6 +60,9 @@ export const readTable = async (source: ByteSource): Promise<Table> => {
     for (const index of new Set(errors.map(({ row = 0 }) => row))) {
         if (rows[index]?.some((cell) => cell.includes('\n')))
             throw new Refused('openQuote', index + 1);
+    }
+    if (!rows.some((row, index) => index >= recognised.start && filledCells(row).length > 0)) {
+        throw new Refused('empty');
     }
     return { ...recognised, rows };
 };

@@ -103,7 +103,13 @@ export const workoutReader = (cells: Cells): RowReader => {
             if (workout.record.exercises.length === LOG_LIMITS.exercises) return null;
             const blockId = blockIdOf(row, workout);
             run = {
-                exercise: { name, category: categoryOf(row), blockId, sets: [] },
+                exercise: {
+                    exerciseId: fingerprintOf(name),
+                    name,
+                    category: categoryOf(row),
+                    blockId,
+                    sets: [],
+                },
                 order,
                 note: '',
             };

@@ -8,7 +8,10 @@ export const exerciseIdsOf = (routines: readonly Routine[]): Set<string> =>
     new Set(routines.flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId)));
 
 /** Why a routine cannot be shared: its own lock, or that of an exercise in it. */
-export const shareObstacleOf = (routine: Routine, customExercises: readonly CustomExercise[]) => {
+export const shareObstacleOf = (
+    routine: Routine,
+    customExercises: readonly CustomExercise[],
+): 'locked' | 'lockedExercise' | null => {
     if (routine.locked) return 'locked';
     const used = exerciseIdsOf([routine]);
     return customExercises.some(({ id, locked }) => locked && used.has(id))

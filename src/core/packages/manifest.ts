@@ -1,9 +1,11 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { MEGABYTE } from '../bytes';
 import { customExerciseSchema } from '../exercises/customExercise';
 import { idSchema, instantSchema, integerIn, numberIn } from '../fields';
 import { mealPlanSchema, recipeSchema } from '../nutrition/records';
 import { routineSchema } from '../routines/routine';
+import { settingsSchema } from '../settings';
 
 export const CONTAINER_LIMITS = {
     manifestBytes: 8 * MEGABYTE,
@@ -16,6 +18,13 @@ export const CONTAINER_LIMITS = {
     recipes: 1000,
 };
 
+/** What the user chooses about a package or a backup. */
+export interface Packing {
+    hasVideos: boolean;
+    /** `null` for none. */
+    password: string | null;
+}
+
 export const VIDEO_FORMATS = ['mp4', 'mov', 'webm'] as const;
 
 /** The bytes of each video follow the manifest, in this order. Their names never travel. */
@@ -26,6 +35,9 @@ const packedVideoSchema = z.object({
     durationS: numberIn({ min: 0, max: 15 }),
 });
 export type PackedVideo = z.infer<typeof packedVideoSchema>;
+
+export const bytesOf = (videos: readonly PackedVideo[]) =>
+    sumBy(videos, ({ sizeBytes }) => sizeBytes);
 
 export const packageManifestSchema = z.object({
     routines: z.array(routineSchema).max(CONTAINER_LIMITS.routines),
@@ -41,6 +53,7 @@ export const backupManifestSchema = z.object({
     createdAt: instantSchema,
     /** How many records of each kind follow the videos. */
     counts: z.record(z.string(), z.int().nonnegative()),
+    settings: settingsSchema,
     hasVideos: z.boolean(),
     videos: z
         .array(packedVideoSchema.extend({ createdAt: instantSchema, locked: z.boolean() }))

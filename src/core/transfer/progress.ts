@@ -1,4 +1,4 @@
-import { Refused } from './refusal';
+import { Refused, type Refusal } from './refusal';
 
 /** Someone watching a long job, who may cancel it. */
 export interface Watcher {
@@ -25,3 +25,12 @@ export const unlessCancelled = <T>(step: Promise<T>, { signal }: Watcher): Promi
         signal?.addEventListener('abort', () => reject(new Refused('cancelled')));
         step.then(resolve, reject);
     });
+
+/** What a screen shows of a long job. */
+export interface JobState {
+    isRunning: boolean;
+    share: number;
+    cancel: () => void;
+    /** Why the last run did nothing; `failed` is for the unforeseen, such as a full disk. */
+    problem: Refusal | 'failed' | null;
+}

@@ -6,6 +6,7 @@ export type RefusalReason =
     | 'locked'
     | 'packageTooLarge'
     | 'tableTooLarge'
+    | 'unreadable'
     | 'empty'
     | 'zipped'
     | 'notText'
@@ -15,15 +16,15 @@ export type RefusalReason =
 export interface Refusal {
     status: 'refused';
     reason: RefusalReason;
-    /** The row at fault, numbered as a spreadsheet would. */
-    row?: number;
+    /** The row at fault, numbered as a spreadsheet would; 0 for none. */
+    row: number;
 }
 
 /** Thrown from deep in a stream or a transaction, so that everything on the way up is undone. */
 export class Refused extends Error {
     constructor(
         readonly reason: RefusalReason,
-        readonly row?: number,
+        readonly row = 0,
     ) {
         super(reason);
     }

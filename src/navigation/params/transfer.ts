@@ -1,1 +1,6 @@
-export type TransferParams = object;
+export interface TransferParams {
+    /** What starts out ticked. */
+    Share: { routineId?: string; mealPlan?: boolean } | undefined;
+    Import: undefined;
+    Backup: undefined;
+}

@@ -26,9 +26,9 @@ const WORK_BETWEEN_PAUSES_MS = 80;
 const tidy = (password: string) => password.trim().normalize('NFC');
 
 /** Without a password the key is no secret, and sealing only reveals damage. */
-const keyFor = async ({ encrypted, salt, rounds }: Header, password: string) =>
+const keyFor = async ({ encrypted, salt, rounds }: Header, password: string | null) =>
     encrypted
-        ? pbkdf2Async(sha256, tidy(password), salt, {
+        ? pbkdf2Async(sha256, tidy(password ?? ''), salt, {
               c: rounds,
               asyncTick: WORK_BETWEEN_PAUSES_MS,
           })
@@ -44,8 +44,7 @@ export interface ReadyFile {
 interface ContainerRequest {
     content: Header['content'];
     title: string;
-    /** Empty for none. */
-    password: string;
+    password: string | null;
     watcher: Watcher;
 }
 
@@ -54,7 +53,7 @@ export const writeContainer = async (
     { content, title, password, watcher }: ContainerRequest,
     fill: (append: Append) => Promise<void>,
 ): Promise<ReadyFile> => {
-    const encrypted = password !== '';
+    const encrypted = password !== null;
     const header: Header = {
         version: FORMAT_VERSION,
         content,

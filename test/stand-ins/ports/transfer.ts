@@ -1,1 +1,4 @@
-export const transferStandIns = () => ({});
+import { memoryFiles } from '../memoryFiles';
+import { nodeCipher } from '../nodeCipher';
+
+export const transferStandIns = () => ({ files: memoryFiles(), cipher: nodeCipher });

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 import type { CustomExercise } from '../../exercises/customExercise';
 import type { Measure, MuscleGroup } from '../../exercises/taxonomy';
 import type { LoggedSet } from '../../sessions/session';
@@ -14,7 +14,6 @@ export type Choices = Record<string, string>;
 /** One exercise of a log, under all its spellings. */
 export interface ResolvedName {
     key: string;
-    spellings: string[];
     sets: number;
     /** What it becomes unless the user chooses otherwise: a known exercise, or `custom`. */
     exerciseId: string;
@@ -69,13 +68,12 @@ export const resolveNames = (
     const ownIds = new Map(own.map(({ id, name }) => [fingerprint(name), id]));
     const existingIds = new Set([...own, ...known.index.exercises].map(({ id }) => id));
 
-    const bySpelling = groupInMap(
+    const byKey = groupInMap(
         workouts.flatMap(({ exercises }) => exercises),
-        ({ name }) => name,
+        ({ exerciseId }) => exerciseId,
     );
-    const byKey = groupInMap(bySpelling.values(), ([{ name }]) => fingerprint(name));
-    const resolved = [...byKey].map(([key, groups]): ResolvedName => {
-        const [[first]] = groups;
+    const resolved = [...byKey].map(([key, uses]): ResolvedName => {
+        const [first] = uses;
         const match = matchOf(first.name);
         const custom = customFor(key, first, match);
         const earlierId = [known.choices[key], ownIds.get(key), custom.id].find(
@@ -83,8 +81,7 @@ export const resolveNames = (
         );
         return {
             key,
-            spellings: groups.map(([{ name }]) => name),
-            sets: groups.flat().reduce((count, { sets }) => count + sets.length, 0),
+            sets: sumBy(uses, ({ sets }) => sets.length),
             exerciseId: earlierId ?? (match?.isSure ? match.exercise.id : custom.id),
             suggestedId: match?.exercise.id ?? null,
             custom,
@@ -95,3 +92,6 @@ export const resolveNames = (
 
 export const chosenFor = (name: ResolvedName, choices: Choices): string =>
     choices[name.key] ?? name.exerciseId;
+
+export const countMatchedSets = (names: readonly ResolvedName[], choices: Choices): number =>
+    sumBy(names, (name) => (chosenFor(name, choices) === name.custom.id ? 0 : name.sets));
