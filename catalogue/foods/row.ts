@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { z } from 'zod';
 import { AISLES, ALLERGENS, DIETS, SOURCES, type Food } from '@src/core/foods/food';
 import { SERVING_UNITS, unitLabels } from '@src/core/foods/servingUnits';
@@ -32,7 +33,8 @@ export const parseRow = (row: string, language: Language): Food => {
     if (!parsed.success) throw new Error(`${row}\n${z.prettifyError(parsed.error)}`);
     const [en, es, pt, [source, sourceId], macros, [usual, ...others], gramsPerMl, tags] =
         parsed.data;
-    const [name, ...synonyms] = inLanguage([en, es, pt], language);
+    const [name, ...otherNames] = inLanguage([en, es, pt], language);
+    const [near, synonyms] = partition(otherNames, (other) => other.startsWith('~'));
     const [kcal, proteinG, carbsG, fatG] = macros;
     const [commonness, aisle, diet, ...allergens] = tags;
     const labelled = ([unit, grams]: typeof usual) => ({
@@ -44,6 +46,7 @@ export const parseRow = (row: string, language: Language): Food => {
         id: `${source}-${sourceId}`,
         name,
         synonyms,
+        nearNames: near.map((marked) => marked.slice(1)),
         per100g: { kcal, proteinG, carbsG, fatG },
         servings: [labelled(usual), ...others.map(labelled)],
         gramsPerMl,

@@ -15,7 +15,7 @@ Baked kibbeh | Kibbe al horno | Quibe assado | taco 440 | 136 14.6 12.9 2.7 | ch
 Rice fritter | Buñuelo de arroz | Bolinho de arroz | taco 530 | 274 8 41.7 8.3 | piece~40 | - | 0 prepared vegetarian gluten dairy egg
 Acarajé | Acarajé | Acarajé | taco 525 | 289 8.3 19.1 19.9 | piece~120 | - | 1 prepared pescatarian nuts peanut shellfish
 Vatapá | Vatapá | Vatapá | taco 554 | 255 6 9.7 23.2 | serving~120 heaped~35 | - | 0 prepared pescatarian gluten dairy nuts peanut fish shellfish
-Bahian shrimp stew | Camarones a la bahiana | Camarão à baiana | taco 531 | 101 7.9 3.2 6 | serving~200 ladle~130 | - | 0 prepared pescatarian nuts shellfish
+Bahian shrimp stew | Camarones a la bahiana | Camarão à baiana; ~bobó de camarão; ~moqueca de camarão | taco 531 | 101 7.9 3.2 6 | serving~200 ladle~130 | - | 0 prepared pescatarian nuts shellfish
 Steak with fried egg | Bife a caballo | Bife a cavalo | taco 529 | 291 23.7 0 21.1 | steak~170 | - | 1 prepared meat egg
 Brazilian chicken salad | Salpicón de pollo | Salpicão de frango; salpicão | taco 547 | 148 13.9 4.6 7.8 | serving~130 heaped~30 | - | 1 prepared meat dairy egg
 Cuscuz paulista | Cuscús paulista | Cuscuz paulista | taco 534 | 142 2.6 22.5 4.6 | slice~100 | - | 0 prepared meat egg fish shellfish

@@ -1,6 +1,6 @@
 export const cereals = `
 Breakfast cereal; cereal | Cereales de desayuno; cereal | Cereal matinal; cereal | fndds 57100100 | 379 7.74 77.71 4.01 | serving=30 cup=35 bowl~40 | 0.15 | 2 grains vegetarian gluten dairy nuts soy
-Granola; muesli | Granola; muesli | Granola; muesli | fndds 57227000 | 420 9.82 67.35 13.01 | serving~50 heaped~12 bowl~60 cup=110 | 0.46 | 2 grains vegetarian gluten dairy nuts peanut soy sesame
+Granola | Granola | Granola | fndds 57227000 | 420 9.82 67.35 13.01 | serving~50 heaped~12 bowl~60 cup=110 | 0.46 | 2 grains vegetarian gluten dairy nuts peanut soy sesame
 Corn flakes; cornflakes | Hojuelas de maíz; copos de maíz; corn flakes | Flocos de milho; corn flakes | fndds 57134000 | 365 6.4 79.52 1.6 | serving=30 cup=30 bowl~40 | 0.13 | 2 grains vegan gluten
 Frosted corn flakes; frosted flakes; frosties | Hojuelas de maíz azucaradas; zucaritas | Flocos de milho açucarados; sucrilhos | fndds 57348000 | 375 4.77 84.68 1.27 | serving=30 cup=40 bowl=40 | 0.17 | 1 grains vegan gluten
 Toasted oat rings; cheerios | Aros de avena; cheerios | Anéis de aveia; cheerios | fndds 57123000 | 374 12.42 67.92 6.17 | serving=30 cup=30 bowl~40 | 0.13 | 1 grains vegan gluten
@@ -17,4 +17,6 @@ Fruit ring cereal; froot loops | Aros de cereal de frutas; froot loops | Anéis 
 Cinnamon cereal; cinnamon toast crunch | Cereales de canela | Cereal de canela | fndds 57125000 | 414 5.88 75.23 9.92 | serving=30 cup=40 bowl=40 | 0.17 | 0 grains vegetarian gluten dairy soy
 Oat cluster cereal | Cereales con racimos de avena | Cereal crocante de aveia | fndds 57237100 | 392 7.43 76.25 6.06 | serving=30 cup=45 bowl~40 | 0.19 | 0 grains vegetarian gluten dairy nuts
 Multigrain cereal; whole grain cereal | Cereales integrales | Cereal integral | fndds 57301600 | 373 11.64 73.96 3.59 | serving=30 cup=50 bowl~40 | 0.21 | 1 grains vegetarian gluten dairy nuts soy
+Muesli | Muesli; musli | Muesli; musli | sr28 43241 | 388 9.5 73.8 6.3 | serving~50 heaped~12 bowl~60 cup=122 | 0.52 | 2 grains vegetarian gluten dairy nuts peanut
+Whole wheat cereal biscuits; weetabix | Galletas de cereal de trigo; weetabix | Cereal de trigo em tabletes; weetabix | sr28 42237 | 371 11.43 81.5 2.86 | serving~38 piece~19 cup=57 | 0.24 | 1 grains vegan gluten
 `;

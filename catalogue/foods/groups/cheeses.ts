@@ -1,27 +1,27 @@
 export const cheeses = `
-Cheese; shredded cheese; grated cheese | Queso | Queijo | fndds 14010000 | 381 20.7 4.33 31.26 | slice=21 chunk~30 cube~10 cup=113 | 0.48 | 3 dairy vegetarian dairy
+Cheese; shredded cheese; grated cheese; ~halloumi; ~manchego | Queso; ~queso manchego; ~manchego; ~queso curado; ~queso semicurado; ~queso cremoso | Queijo; ~queijo coalho; ~queijo canastra | fndds 14010000 | 381 20.7 4.33 31.26 | slice=21 chunk~30 cube~10 cup=113 | 0.48 | 3 dairy vegetarian dairy
 Cheddar; cheddar cheese | Queso cheddar; cheddar | Queijo cheddar; cheddar | sr28 01009 | 404 22.87 3.09 33.31 | slice~21 chunk~30 cube~10 cup=132 | 0.56 | 2 dairy vegetarian dairy
 Mozzarella; mozzarella cheese | Mozzarella; queso mozzarella; muzzarella | Muçarela fresca | sr28 01026 | 300 22.17 2.19 22.35 | serving~30 slice~20 ball~125 cup=112 | 0.47 | 2 dairy vegetarian dairy
 Brazilian mozzarella | Mozzarella brasileña | Queijo muçarela; muçarela; mussarela; queijo mussarela; mozarela | taco 463 | 330 22.6 3 25.2 | slice~20 chunk~30 cup~112 | 0.47 | 2 dairy vegetarian dairy
 String cheese; part skim mozzarella; cheese stick | Mozzarella light; palito de queso | Muçarela light | fndds 14107030 | 296 23.7 4.44 20.4 | piece~28 slice=21 cup=113 | 0.48 | 1 dairy vegetarian dairy
 Parmesan; parmesan cheese; parmigiano | Queso parmesano; parmesano | Queijo parmesão; parmesão | sr28 01033 | 392 35.75 3.22 25.83 | serving~10 tbsp~5 chunk~20 | 0.34 | 2 dairy meat dairy
 Grated parmesan | Queso rallado; parmesano rallado | Queijo ralado; parmesão ralado | sr28 01032 | 420 28.42 13.91 27.84 | tbsp=5 cup=100 | 0.42 | 1 dairy meat dairy
-Cottage cheese | Queso cottage; cottage | Queijo cottage; cottage | sr28 01012 | 98 11.12 3.38 4.3 | serving~110 heaped~30 cup=210 | 0.89 | 2 dairy vegetarian dairy
-Low-fat cottage cheese | Queso cottage light | Cottage light | sr28 01015 | 81 10.45 4.76 2.27 | serving~110 heaped~30 cup=226 | 0.96 | 2 dairy vegetarian dairy
-Fat-free quark; quark | Queso quark desnatado; queso fresco batido; queso batido | Queijo quark | fndds 14203010 | 72 10.34 6.66 0.29 | serving~125 cup~240 | 0.89 | 1 dairy vegetarian dairy
+Cottage cheese | Queso cottage; cottage | Queijo cottage; cottage | sr28 01012 | 98 11.12 3.38 4.3 | serving~110 heaped~30 pot~200 cup=210 | 0.89 | 2 dairy vegetarian dairy
+Low-fat cottage cheese | Queso cottage light | Cottage light | sr28 01015 | 81 10.45 4.76 2.27 | serving~110 heaped~30 pot~200 cup=226 | 0.96 | 2 dairy vegetarian dairy
+Fat-free quark; quark | Queso quark desnatado; ~queso fresco batido; ~queso batido | Queijo quark | fndds 14203010 | 72 10.34 6.66 0.29 | serving~125 cup~240 | 0.89 | 1 dairy vegetarian dairy
 Cream cheese; philadelphia | Queso crema; queso de untar; philadelphia; queso untable | Cream cheese; queijo creme | sr28 01017 | 350 6.15 5.52 34.44 | serving~30 tbsp=14.5 cup=232 | 0.98 | 2 dairy vegetarian dairy
 Light cream cheese | Queso crema light | Cream cheese light | fndds 14303010 | 264 9.09 5.59 22.66 | serving=30 tbsp=15 cup=240 | 1.01 | 1 dairy vegetarian dairy
-Requeijão cheese spread | Requesón cremoso brasileño | Requeijão; requeijão cremoso | taco 468 | 257 9.6 2.4 23.4 | heaped~30 tbsp~15 | 1.01 | 2 dairy vegetarian dairy
+Requeijão cheese spread | Requesón cremoso brasileño | Requeijão; requeijão cremoso; ~catupiry; ~requeijão light | taco 468 | 257 9.6 2.4 23.4 | heaped~30 tbsp~15 | 1.01 | 2 dairy vegetarian dairy
 Ricotta; ricotta cheese | Requesón; ricota | Ricota | sr28 01036 | 174 11.26 3.04 12.98 | serving~60 slice~30 cup=248 | 1.05 | 2 dairy vegetarian dairy
 Part-skim ricotta | Requesón light; ricota magra | Ricota light | sr28 01037 | 138 11.39 5.14 7.91 | serving~60 cup=248 | 1.05 | 0 dairy vegetarian dairy
-Queso fresco | Queso fresco; queso blanco | Queijo fresco mexicano | sr28 01228 | 299 18.09 2.98 23.82 | serving~40 slice~30 cup=122 | 0.52 | 2 dairy vegetarian dairy
+Queso fresco | Queso fresco; queso blanco; ~queso panela; ~queso de Burgos | Queijo fresco mexicano | sr28 01228 | 299 18.09 2.98 23.82 | serving~40 slice~30 cup=122 | 0.52 | 2 dairy vegetarian dairy
 Minas cheese | Queso minas | Queijo minas frescal; queijo minas; queijo branco; queijo fresco | taco 461 | 264 17.4 3.2 20.2 | slice~30 | - | 2 dairy vegetarian dairy
 Half-cured Minas cheese | Queso minas semicurado | Queijo meia cura; queijo minas padrão | taco 462 | 321 21.2 3.6 24.6 | slice~30 | - | 1 dairy vegetarian dairy
 Prato cheese | Queso prato | Queijo prato | taco 467 | 360 22.7 1.9 29.1 | slice~20 | - | 2 dairy vegetarian dairy
 Feta; feta cheese | Queso feta; feta | Queijo feta; feta | sr28 01019 | 264 14.21 4.09 21.28 | serving~30 cup=150 | 0.63 | 2 dairy vegetarian dairy
 Gouda; gouda cheese | Queso gouda; gouda | Queijo gouda; gouda | sr28 01022 | 356 24.94 2.22 27.44 | slice~21 | - | 1 dairy vegetarian dairy
 Edam; edam cheese | Queso edam; queso de bola | Queijo edam; queijo flamengo | sr28 01018 | 357 24.99 1.43 27.8 | slice~21 | - | 1 dairy vegetarian dairy
-Swiss cheese; emmental | Queso emmental; queso suizo | Queijo suíço; emmental | sr28 01040 | 393 26.96 1.44 30.99 | slice~21 cup=132 | 0.56 | 1 dairy vegetarian dairy
+Swiss cheese; emmental; swiss | Queso emmental; queso suizo | Queijo suíço; emmental | sr28 01040 | 393 26.96 1.44 30.99 | slice~21 cup=132 | 0.56 | 1 dairy vegetarian dairy
 Gruyère | Queso gruyer | Queijo gruyère | sr28 01023 | 413 29.81 0.36 32.34 | slice~21 cup=132 | 0.56 | 0 dairy meat dairy
 Provolone | Queso provolone; provolone; provoleta | Queijo provolone; provolone | sr28 01035 | 351 25.58 2.14 26.62 | slice~21 cup=132 | 0.56 | 1 dairy vegetarian dairy
 Brie; brie cheese | Queso brie; brie | Queijo brie; brie | sr28 01006 | 334 20.75 0.45 27.68 | chunk~30 cup=144 | 0.61 | 1 dairy vegetarian dairy

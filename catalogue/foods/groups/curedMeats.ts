@@ -1,6 +1,6 @@
 export const curedMeats = `
 Ham; deli ham; cooked ham | Jamón cocido; jamón; jamón york; jamón dulce | Presunto; presunto cozido; fiambre | fndds 25230210 | 101 16.7 0.27 3.73 | slice~20 cup=140 | 0.59 | 3 meat meat
-Dry-cured ham; prosciutto; serrano ham; parma ham | Jamón curado; jamón serrano; jamón crudo; prosciutto | Presunto cru; presunto de parma | fndds 22311450 | 195 27.8 0.3 8.32 | serving~30 slice~15 cup=56 | 0.24 | 2 meat meat
+Dry-cured ham; prosciutto; serrano ham; parma ham | Jamón curado; jamón serrano; jamón crudo; prosciutto; ~jamón ibérico; ~lomo embuchado | Presunto cru; presunto de parma | fndds 22311450 | 195 27.8 0.3 8.32 | serving~30 slice~15 cup=56 | 0.24 | 2 meat meat
 Deli turkey; turkey slices; smoked turkey | Fiambre de pavo; pechuga de pavo; pavo en lonchas | Peito de peru; peito de peru defumado | fndds 25230780 | 106 14.81 2.2 3.77 | slice~20 cup=140 | 0.59 | 2 meat meat
 Turkey ham | Jamón de pavo | Presunto de peru; blanquet de peru | fndds 25230800 | 106 14.81 2.2 3.77 | slice~20 cup=140 | 0.59 | 1 meat meat
 Deli chicken | Fiambre de pollo | Peito de frango defumado | fndds 25230320 | 98 17.4 2.92 1.86 | slice~20 cup=140 | 0.59 | 1 meat meat
@@ -9,7 +9,7 @@ Ham steak; gammon | Jamón asado; lacón | Tênder | fndds 22311000 | 117 19.04 
 Bacon; cooked bacon; fried bacon; crispy bacon | Tocino; bacon; beicon; tocineta | Bacon; bacon frito | fndds 22600200 | 484 37.41 1.9 35.8 | serving~24 slice=8 cup=80 | 0.34 | 2 meat meat
 Turkey bacon | Tocino de pavo | Bacon de peru | fndds 24208500 | 368 29.5 4.24 25.87 | serving=22 slice=11 cup=82 | 0.35 | 1 meat meat
 Canadian bacon; back bacon | Lomo canadiense | Lombo canadense | fndds 22501010 | 146 28.31 1.8 2.78 | slice~14 | - | 0 meat meat
-Pork sausage; sausage; breakfast sausage | Salchicha de cerdo; salchicha fresca | Salsicha fresca | fndds 25221405 | 325 18.53 1.42 27.25 | piece~45 cup=138 slice=15 | 0.58 | 2 meat meat gluten
+Pork sausage; sausage; breakfast sausage; bangers | Salchicha de cerdo; salchicha fresca | Salsicha fresca | fndds 25221405 | 325 18.53 1.42 27.25 | piece~45 cup=138 slice=15 | 0.58 | 2 meat meat gluten
 Grilled pork linguiça | Chorizo parrillero; longaniza; chorizo criollo | Linguiça de porco; linguiça; linguiça toscana | taco 423 | 296 23.2 0 21.9 | piece~70 slice~10 | - | 2 meat meat
 Chicken linguiça | Longaniza de pollo | Linguiça de frango | taco 420 | 244 18.2 0 18.4 | piece~70 | - | 1 meat meat
 Smoked sausage | Salchicha ahumada | Linguiça defumada; linguiça calabresa; calabresa | sr28 07074 | 309 11.98 0.94 28.23 | piece=68 slice~10 | - | 1 meat meat
@@ -22,7 +22,7 @@ Italian sausage | Salchicha italiana | Linguiça italiana | fndds 25221350 | 317
 Polish sausage; kielbasa | Salchicha polaca | Linguiça polonesa | fndds 25221310 | 337 12.45 5.03 29.68 | serving~85 cup=138 slice=15 | 0.58 | 0 meat meat
 Vienna sausage | Salchicha de Viena en lata | Salsicha em lata | fndds 25221910 | 230 10.5 2.6 19.4 | piece=16 cup=151 | 0.64 | 0 meat meat
 Blood sausage; black pudding | Morcilla; moronga | Morcela | sr28 07005 | 379 14.6 1.29 34.5 | serving~60 slice=25 piece~100 | - | 1 meat meat gluten
-Salami | Salami; salame; salchichón; salamín | Salame | sr28 07072 | 378 21.07 0.72 31.65 | serving~30 slice~10 | - | 2 meat meat dairy
+Salami | Salami; salame; salamín; ~salchichón; ~fuet | Salame | sr28 07072 | 378 21.07 0.72 31.65 | serving~30 slice~10 | - | 2 meat meat dairy
 Pepperoni | Pepperoni | Pepperoni | fndds 25221250 | 504 19.25 1.18 46.28 | serving~28 slice=2 cup=140 | 0.59 | 1 meat meat
 Mortadella | Mortadela | Mortadela | taco 424 | 269 12 5.8 21.6 | slice~15 | - | 2 meat meat nuts soy
 Bologna | Boloña | Mortadela americana | fndds 25220410 | 281 10.34 6.31 23.77 | slice=28 cup=140 | 0.59 | 0 meat meat dairy

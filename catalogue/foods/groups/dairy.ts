@@ -20,15 +20,15 @@ Coconut milk drink | Bebida de coco | Bebida de coco | fndds 11370000 | 31 0.21 
 Drinking yogurt; yogurt drink | Yogur bebible; yogur líquido | Iogurte líquido; iogurte de beber | fndds 11436000 | 74 3.65 12.55 1.07 | bottle~200 glass~259 cup=245 splash~41 | 1.04 | 1 dairy vegetarian dairy
 Fermented milk drink; yakult | Leche fermentada; yakult | Leite fermentado; yakult | taco 460 | 70 1.9 15.7 0.1 | bottle~80 piece~80 cup~250 | 1.06 | 1 dairy vegetarian dairy
 Whey and milk drink | Bebida láctea | Bebida láctea | taco 446 | 55 2.1 7.6 1.9 | glass~200 cup~250 | 1.06 | 0 dairy vegetarian dairy
-Plain yogurt; yogurt; yoghurt; natural yogurt | Yogur natural; yogur; yogurt; yoghurt; yogurt natural | Iogurte natural; iogurte; iogurte integral; iogurte natural integral | fndds 11411100 | 78 3.82 5.57 4.48 | pot~150 cup=245 | 1.04 | 3 dairy vegetarian dairy
+Plain yogurt; yogurt; yoghurt; natural yogurt | Yogur natural; yogur; yogurt; yoghurt; yogurt natural; ~cuajada | Iogurte natural; iogurte; iogurte integral; iogurte natural integral; ~coalhada | fndds 11411100 | 78 3.82 5.57 4.48 | pot~150 cup=245 | 1.04 | 3 dairy vegetarian dairy
 Low-fat yogurt | Yogur bajo en grasa | Iogurte semidesnatado | fndds 11411200 | 63 5.25 7.04 1.55 | pot~150 cup=245 | 1.04 | 1 dairy vegetarian dairy
 Nonfat yogurt; fat free yogurt | Yogur desnatado; yogur descremado; yogur 0%; yogur natural desnatado; yogur light | Iogurte desnatado; iogurte natural desnatado; iogurte magro; iogurte zero | fndds 11411300 | 50 4.23 8.08 0.09 | pot~150 cup=245 | 1.04 | 2 dairy vegetarian dairy
-Greek yogurt; plain Greek yogurt; Greek yoghurt; full fat Greek yogurt | Yogur griego; yogurt griego; yogur griego natural | Iogurte grego natural; iogurte grego | sr28 01293 | 97 9 3.98 5 | pot~150 | - | 3 dairy vegetarian dairy
-Nonfat Greek yogurt; 0% Greek yogurt; fat free Greek yogurt; protein yogurt; Greek yogurt | Yogur griego desnatado; yogur griego 0%; yogur proteico; yogur griego | Iogurte grego desnatado; iogurte grego zero; iogurte proteico; iogurte grego | sr28 01256 | 59 10.19 3.6 0.39 | pot=170 cup~245 | 1.04 | 2 dairy vegetarian dairy
+Greek yogurt; plain Greek yogurt; Greek yoghurt; full fat Greek yogurt | Yogur griego; yogurt griego; yogur griego natural | Iogurte grego natural; iogurte grego | sr28 01293 | 97 9 3.98 5 | pot~150 cup~245 | 1.04 | 3 dairy vegetarian dairy
+Nonfat Greek yogurt; 0% Greek yogurt; fat free Greek yogurt; Greek yogurt; ~skyr; ~protein yogurt | Yogur griego desnatado; yogur griego 0%; yogur griego; ~skyr; ~yogur proteico | Iogurte grego desnatado; iogurte grego zero; iogurte grego; ~skyr; ~iogurte proteico | sr28 01256 | 59 10.19 3.6 0.39 | pot=170 cup~245 | 1.04 | 2 dairy vegetarian dairy
 Low-fat Greek yogurt; 2% Greek yogurt | Yogur griego ligero; yogur griego light | Iogurte grego light | sr28 01287 | 73 9.95 3.94 1.92 | pot~170 cup~245 | 1.04 | 1 dairy vegetarian dairy
 Fruit Greek yogurt; strawberry Greek yogurt | Yogur griego de frutas | Iogurte grego de frutas | fndds 11434010 | 91 9.11 10.78 1.33 | pot=150 cup=245 | 1.04 | 1 dairy vegetarian dairy
 Vanilla Greek yogurt | Yogur griego de vainilla | Iogurte grego de baunilha | sr28 01297 | 95 8.64 9.54 2.5 | pot~150 cup~245 | 1.04 | 0 dairy vegetarian dairy
-Fruit yogurt; strawberry yogurt; flavored yogurt | Yogur de frutas; yogur de fresa; yogur de sabores; yogur de frutilla | Iogurte de frutas; iogurte de morango | fndds 11432000 | 93 4.57 15.69 1.34 | pot~150 cup=245 | 1.04 | 2 dairy vegetarian dairy
+Fruit yogurt; strawberry yogurt; flavored yogurt | Yogur de frutas; yogur de fresa; yogur de sabores; yogur de frutilla; ~danone | Iogurte de frutas; iogurte de morango; ~danone | fndds 11432000 | 93 4.57 15.69 1.34 | pot~150 cup=245 | 1.04 | 2 dairy vegetarian dairy
 Vanilla yogurt | Yogur de vainilla | Iogurte de baunilha | fndds 11434200 | 82 4.51 13.02 1.36 | pot~150 cup=245 | 1.04 | 1 dairy vegetarian dairy
 Yogurt parfait | Parfait de yogur | Parfait de iogurte | fndds 11446000 | 104 5.25 16.08 2.18 | serving=150 | - | 0 dairy vegetarian gluten dairy nuts
 Soy yogurt | Yogur de soja; yogur de soya | Iogurte de soja | fndds 41420380 | 90 4.83 12.27 2.63 | pot=150 cup=245 | 1.04 | 2 dairy vegan soy
@@ -39,13 +39,13 @@ Whole milk powder; powdered milk; milk powder | Leche en polvo | Leite em pó; l
 Skim milk powder | Leche desnatada en polvo | Leite em pó desnatado | taco 456 | 362 34.7 53 0.9 | serving~20 tbsp~8 heaped~10 | 0.54 | 1 dairy vegetarian dairy
 Condensed milk | Leche condensada; lechera | Leite condensado | fndds 11220000 | 321 7.91 54.4 8.7 | tbsp~19 cup=304 | 1.28 | 1 dairy vegetarian dairy
 Evaporated milk | Leche evaporada | Leite evaporado | fndds 11211050 | 134 6.81 10.04 7.56 | tbsp~15.8 cup=252 | 1.07 | 1 dairy vegetarian dairy
-Heavy cream; cream; double cream; whipping cream | Nata para montar; crema para batir; nata | Creme de leite fresco; natas | fndds 12130100 | 343 2.02 3.8 35.56 | tbsp~15 cup=240 | 1.01 | 1 dairy vegetarian dairy
+Heavy cream; cream; double cream; whipping cream | Nata para montar; crema para batir; nata | Creme de leite fresco; natas | fndds 12130100 | 343 2.02 3.8 35.56 | tbsp~14.8 cup=240 | 1 | 1 dairy vegetarian dairy
 Table cream; single cream; cooking cream | Crema de leche; nata para cocinar; media crema; crema | Creme de leite | taco 447 | 221 1.5 4.5 22.5 | tbsp~15 can~300 | 1.01 | 1 dairy vegetarian dairy
-Half and half | Mezcla de leche y crema | Mistura de leite e creme | fndds 12120100 | 131 3.13 4.3 11.5 | tbsp~15 splash=30 cup=240 | 1.01 | 1 dairy vegetarian dairy
+Half and half | Mezcla de leche y crema | Mistura de leite e creme | fndds 12120100 | 131 3.13 4.3 11.5 | tbsp~14.8 splash=30 cup=240 | 1 | 1 dairy vegetarian dairy
 Sour cream | Crema agria; crema ácida | Creme azedo | fndds 12310100 | 196 3.07 5.56 17.99 | tbsp=15 cup=240 | 1.01 | 1 dairy vegetarian dairy
 Light sour cream | Crema agria ligera | Creme azedo light | fndds 12310350 | 136 3.5 7.1 10.6 | tbsp=15 cup=240 | 1.01 | 0 dairy vegetarian dairy
 Whipped cream | Nata montada; crema batida; chantilly | Chantili; chantilly | sr28 01054 | 257 3.2 12.49 22.22 | serving~15 cup=60 tbsp=3 | 0.25 | 1 dairy vegetarian dairy
-Coffee creamer; creamer | Crema para café | Creme para café | fndds 12210200 | 136 1 11.38 9.97 | tbsp~15 cup=240 | 1.01 | 1 dairy vegetarian dairy soy
+Coffee creamer; creamer | Crema para café | Creme para café | fndds 12210200 | 136 1 11.38 9.97 | tbsp~14.8 cup=240 | 1 | 1 dairy vegetarian dairy soy
 Lactose-free whole milk | Leche entera sin lactosa | Leite integral sem lactose | fndds 11114350 | 61 3.27 4.63 3.2 | glass~258 splash~41 cup=244 | 1.03 | 0 dairy vegetarian dairy
 Chocolate soy milk | Bebida de soja con chocolate | Leite de soja com chocolate | fndds 11321000 | 64 3.35 8.32 2.03 | glass~258 cup=244 | 1.03 | 0 dairy vegan soy
 Nonfat fruit yogurt | Yogur desnatado de frutas | Iogurte desnatado de frutas | fndds 11433000 | 46 3.64 7.64 0.08 | pot~150 cup=245 | 1.04 | 1 dairy vegetarian dairy

@@ -1,5 +1,5 @@
 export const desserts = `
-Ice cream | Helado | Sorvete; gelado | fndds 13110000 | 221 3.57 26.36 11.3 | serving~100 ball=66 bowl~150 cup=135 slice=66 | 0.57 | 2 frozen vegetarian dairy egg nuts peanut soy
+Ice cream; ~cookies and cream ice cream | Helado | Sorvete; gelado | fndds 13110000 | 221 3.57 26.36 11.3 | serving~100 ball=66 bowl~150 cup=135 slice=66 | 0.57 | 2 frozen vegetarian dairy egg nuts peanut soy
 Vanilla ice cream | Helado de vainilla | Sorvete de creme; sorvete de baunilha | fndds 13110100 | 207 3.5 23.6 11 | serving~100 ball~66 bowl~150 cup=135 | 0.57 | 2 frozen vegetarian dairy egg
 Chocolate ice cream | Helado de chocolate | Sorvete de chocolate | fndds 13110110 | 216 3.8 28.2 11 | serving~100 ball~66 bowl~150 cup=135 | 0.57 | 1 frozen vegetarian dairy egg soy
 Light ice cream | Helado light | Sorvete light | fndds 13130100 | 174 4.38 25.44 6.14 | serving~100 ball~66 cup=135 | 0.57 | 0 frozen vegetarian dairy egg
@@ -11,11 +11,11 @@ Sundae | Sundae | Sundae | fndds 13121000 | 243 3.7 31.94 11.16 | piece=180 cup=
 Banana split | Banana split | Banana split | fndds 13121120 | 199 2.42 32.59 6.88 | piece=490 | - | 0 frozen vegetarian dairy egg nuts peanut soy
 Frozen yogurt; froyo | Yogur helado | Frozen de iogurte | fndds 11459990 | 127 3 21.6 3.6 | serving~100 ball~66 cup=175 | 0.74 | 1 frozen vegetarian dairy egg
 Sorbet | Sorbete; nieve | Sorbet | fndds 63430150 | 110 0.79 27.12 0.05 | serving~100 ball~66 cup=200 | 0.85 | 1 frozen vegetarian egg
-Fruit ice pop; popsicle; ice lolly | Paleta helada; polo; paleta | Picolé de fruta; picolé | fndds 63420105 | 106 0.81 25.4 0.06 | piece~70 | 1.01 | 1 frozen vegan
+Fruit ice pop; popsicle; ice lolly | Paleta helada; polo; paleta | Picolé de fruta; picolé | fndds 63420105 | 106 0.81 25.4 0.06 | piece~70 | 1 | 1 frozen vegan
 Dairy-free ice cream | Helado vegano | Sorvete vegano | fndds 41480020 | 159 0.87 18.24 9.27 | serving~100 ball~66 cup=165 | 0.71 | 0 frozen vegan nuts soy
-Flan; crème caramel | Flan; flan de huevo | Pudim de leite; pudim | fndds 13210350 | 178 5.23 28.24 4.94 | piece~110 slice~100 cup=260 | 1.1 | 2 dairy vegetarian dairy egg
+Flan; crème caramel | Flan; flan de huevo | Flã; ~pudim; ~pudim de leite; ~pudim de leite condensado | fndds 13210350 | 178 5.23 28.24 4.94 | piece~110 slice~100 cup=260 | 1.1 | 2 dairy vegetarian dairy egg
 Custard | Natillas | Creme de ovos | fndds 13210300 | 97 5.08 10.97 3.64 | pot~125 cup=260 | 1.1 | 1 dairy vegetarian dairy egg
-Crème brûlée | Crema catalana | Leite-creme | fndds 13210370 | 113 4.06 17.85 2.83 | piece~125 cup=260 | 1.1 | 0 dairy vegetarian dairy egg
+Crème brûlée | Crème brûlée; ~crema catalana | Crème brûlée; ~leite-creme | fndds 13210370 | 113 4.06 17.85 2.83 | piece~125 cup=260 | 1.1 | 0 dairy vegetarian dairy egg
 Rice pudding | Arroz con leche | Arroz-doce | fndds 13210410 | 108 3.23 18.39 2.15 | serving=130 cup=260 | 1.1 | 1 dairy vegetarian dairy egg
 Chocolate pudding; pudding | Natillas de chocolate | Creme de chocolate; danette | fndds 13200110 | 142 2.09 23.01 4.6 | pot~110 cup=260 | 1.1 | 1 dairy vegetarian dairy egg soy
 Vanilla pudding | Pudin de vainilla | Creme de baunilha | fndds 13210280 | 130 1.45 22.6 3.78 | pot~110 cup=260 | 1.1 | 0 dairy vegetarian dairy egg

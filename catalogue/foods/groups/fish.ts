@@ -1,9 +1,9 @@
 export const fish = `
-Cooked salmon | Salmón a la plancha | Salmão grelhado | sr28 15237 | 206 22.1 0 12.35 | fillet~150 | - | 3 fish pescatarian fish
+Cooked salmon; salmon | Salmón a la plancha; salmón | Salmão grelhado; salmão | sr28 15237 | 206 22.1 0 12.35 | fillet~150 | - | 3 fish pescatarian fish
 Raw salmon; salmon sashimi; sashimi | Salmón crudo; sashimi de salmón; sashimi | Salmão cru; sashimi de salmão; sashimi | sr28 15236 | 208 20.42 0 13.42 | fillet~180 slice~15 | - | 1 fish pescatarian fish
 Smoked salmon; lox | Salmón ahumado | Salmão defumado; salmão fumado | sr28 15077 | 117 18.28 0 4.32 | serving~50 slice~20 cup=136 | 0.57 | 2 fish pescatarian fish
-Canned salmon | Salmón en lata | Salmão em lata | sr28 15260 | 138 23.1 0 5.02 | serving~85 can~150 | - | 1 fish pescatarian fish
-Canned tuna in water; tuna; canned tuna; tinned tuna; tuna in water | Atún al natural; atún; atún en agua; atún en lata | Atum em água; atum; atum em lata; atum natural | sr28 15121 | 86 19.44 0 0.96 | can~110 heaped~20 cup=154 | 0.65 | 3 fish pescatarian fish
+Canned salmon; salmon | Salmón en lata; salmón | Salmão em lata; salmão | sr28 15260 | 138 23.1 0 5.02 | serving~85 can~150 | - | 1 fish pescatarian fish
+Canned tuna in water; tuna; canned tuna; tinned tuna; tuna in water | Atún al natural; atún; atún en agua; atún en lata; atún claro; atún claro al natural | Atum em água; atum; atum em lata; atum natural | sr28 15121 | 86 19.44 0 0.96 | can~110 heaped~20 cup=154 | 0.65 | 3 fish pescatarian fish
 Canned tuna in oil; tuna in oil; tuna in olive oil | Atún en aceite; atún en aceite de oliva | Atum em óleo; atum em azeite | sr28 15119 | 198 29.13 0 8.21 | can~110 heaped~20 cup=146 | 0.62 | 2 fish pescatarian fish
 Tuna steak; grilled tuna | Atún a la plancha; filete de atún | Atum grelhado | sr28 15221 | 130 29.15 0 0.59 | steak~140 | - | 2 fish pescatarian fish
 Raw tuna; tuna sashimi | Atún crudo; atún fresco | Atum cru; atum fresco | sr28 15127 | 109 24.4 0 0.49 | serving~120 slice~15 | - | 1 fish pescatarian fish
@@ -56,11 +56,11 @@ Cooked shrimp; prawns; king prawns | Camarones cocidos; gambas; langostinos | Ca
 Raw shrimp; raw prawns | Camarones crudos; gambas crudas | Camarão cru | taco 285 | 47 10 0 0.5 | serving~125 piece~12 | - | 1 fish pescatarian shellfish
 Grilled shrimp; grilled prawns | Camarones a la plancha; gambas a la plancha | Camarão grelhado | fndds 26319123 | 110 17.26 1.16 3.55 | serving~100 piece~8 cup=135 large=15 | 0.57 | 1 fish pescatarian dairy shellfish
 Fried shrimp; breaded shrimp | Camarones empanizados; gambas rebozadas | Camarão empanado; camarão frito | fndds 26319140 | 218 12.26 12.41 12.94 | serving~100 piece=15 cup=135 small=10 large=15 | 0.57 | 1 fish pescatarian gluten dairy egg shellfish
-Mussels | Mejillones; choritos | Mexilhões; marisco | sr28 15165 | 172 23.8 7.39 4.48 | serving~85 piece~6 | - | 1 fish pescatarian shellfish
+Mussels; steamed mussels | Mejillones; choritos; mejillones al vapor | Mexilhões; marisco | sr28 15165 | 172 23.8 7.39 4.48 | serving~85 piece~6 | - | 1 fish pescatarian shellfish
 Clams | Almejas | Amêijoas; vôngole | sr28 15159 | 148 25.55 5.13 1.95 | serving~85 piece~9 | - | 1 fish pescatarian shellfish
 Oysters | Ostras; ostiones | Ostras | sr28 15171 | 81 9.45 4.95 2.3 | serving~100 piece~25 | - | 0 fish pescatarian shellfish
 Scallops | Vieiras; callos de hacha | Vieiras | sr28 90240 | 111 20.54 5.41 0.84 | serving~85 piece~15 | - | 1 fish pescatarian shellfish
-Cooked octopus | Pulpo cocido | Polvo cozido | sr28 15230 | 164 29.82 4.4 2.08 | serving~100 | - | 1 fish pescatarian shellfish
+Cooked octopus | Pulpo cocido; ~pulpo a la gallega | Polvo cozido | sr28 15230 | 164 29.82 4.4 2.08 | serving~100 | - | 1 fish pescatarian shellfish
 Cooked squid | Calamares a la plancha; chipirones | Lula grelhada | fndds 26213120 | 155 19.36 3.83 6.25 | serving~100 cup=135 | 0.57 | 1 fish pescatarian dairy shellfish
 Raw squid | Calamar crudo | Lula crua | sr28 15175 | 92 15.58 3.08 1.38 | serving~125 | - | 0 fish pescatarian shellfish
 Fried calamari; calamari | Calamares a la romana; calamares fritos; rabas | Lula à dorê; lula frita | fndds 26213140 | 234 13.76 14.06 13.22 | serving~120 cup=135 | 0.57 | 1 fish pescatarian gluten dairy egg shellfish
@@ -80,7 +80,8 @@ Mullet | Lisa | Tainha | sr28 15056 | 150 24.81 0 4.86 | fillet=93 | - | 0 fish 
 Carp | Carpa | Carpa | sr28 15009 | 162 22.86 0 7.17 | fillet=170 | - | 0 fish pescatarian fish
 Perch | Perca | Perca | sr28 15061 | 117 24.86 0 1.18 | fillet~100 | - | 0 fish pescatarian fish
 Raw peacock bass | Tucunaré crudo | Tucunaré cru | taco 322 | 88 18 0 1.2 | fillet~150 | - | 0 fish pescatarian fish
-Fried anchovies; whitebait | Boquerones fritos; pescaíto frito | Manjuba frita | taco 299 | 344 23.5 10.2 22.6 | serving~100 | - | 0 fish pescatarian gluten fish
+Fried whitebait; whitebait | Pescaíto frito; ~boquerones fritos | Manjuba frita | taco 299 | 344 23.5 10.2 22.6 | serving~100 | - | 0 fish pescatarian gluten fish
 Fish roe | Huevas | Ovas de peixe | sr28 15207 | 204 28.62 1.92 8.23 | serving~50 | - | 0 fish pescatarian fish
 Dried shrimp | Camarón seco | Camarão seco | fndds 26319170 | 250 51.05 0 3.4 | serving~15 cup=135 | 0.57 | 0 fish pescatarian shellfish
+Sea bream; porgy | Besugo; sargo; ~dorada | Sargo; ~dourada | sr28 15213 | 135 24.21 0 3.5 | fillet~130 | - | 1 fish pescatarian fish
 `;

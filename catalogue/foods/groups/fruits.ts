@@ -1,21 +1,21 @@
 export const fruits = `
 Banana | Plátano; banana; banano; guineo; cambur | Banana | sr28 09040 | 89 1.09 22.84 0.33 | medium=118 cup=150 small=101 large=136 | 0.63 | 3 produce vegan
 Apple; red apple | Manzana; manzana roja | Maçã | sr28 09003 | 52 0.26 13.81 0.17 | medium=182 slice~15 cup=125 small=149 large=223 | 0.53 | 3 produce vegan
-Orange | Naranja | Laranja | sr28 09200 | 47 0.94 11.75 0.12 | medium=131 cup=180 small=96 large=184 | 0.76 | 3 produce vegan
+Orange | Naranja | Laranja | sr28 09200 | 47 0.94 11.75 0.12 | medium=131 slice~13 cup=180 small=96 large=184 | 0.76 | 3 produce vegan
 Strawberries | Fresas; frutillas; fresones | Morango | sr28 09316 | 32 0.67 7.68 0.3 | cup=152 piece=12 small=7 large=18 | 0.7 | 3 produce vegan
 Avocado | Aguacate; palta | Avocado; abacate hass | sr28 09037 | 160 2 8.53 14.66 | serving~70 medium~140 slice~15 heaped~30 cup=150 | 0.63 | 3 produce vegan
 Brazilian avocado | Aguacate brasileño | Abacate | taco 163 | 96 1.2 6 8.4 | serving~100 medium~430 heaped~45 slice~50 | - | 2 produce vegan
 Blueberries | Arándanos; moras azules | Mirtilo; blueberry | sr28 09050 | 57 0.74 14.49 0.33 | serving~75 piece~1.4 handful~40 cup=148 | 0.63 | 2 produce vegan
-Grapes; red grapes; green grapes | Uvas | Uva | sr28 09132 | 69 0.72 18.1 0.16 | cup=151 piece=4.9 | 0.64 | 2 produce vegan
+Grapes; red grapes; green grapes | Uvas | Uva | sr28 09132 | 69 0.72 18.1 0.16 | cup=151 piece=4.9 serving~150 bunch~170 | 0.64 | 2 produce vegan
 Pear | Pera | Pera | sr28 09252 | 57 0.36 15.23 0.14 | medium=178 cup=161 small=148 large=230 | 0.68 | 2 produce vegan
 Peach | Durazno; melocotón | Pêssego | sr28 09236 | 39 0.91 9.54 0.25 | medium=150 cup=154 small=130 large=175 | 0.65 | 2 produce vegan
 Tangerine; mandarin; satsuma | Mandarina | Tangerina; mexerica; bergamota; poncã | sr28 09218 | 53 0.81 13.34 0.31 | medium=88 cup=195 small=76 large=120 | 0.82 | 2 produce vegan
 Kiwi; kiwi fruit | Kiwi | Kiwi | sr28 09148 | 61 1.14 14.66 0.52 | piece=69 cup=180 | 0.76 | 2 produce vegan
 Mango | Mango | Manga | sr28 09176 | 60 0.82 14.98 0.38 | cup=165 medium~200 slice~40 | 0.7 | 2 produce vegan
-Pineapple | Piña; ananá | Abacaxi; ananás | sr28 09266 | 50 0.54 13.12 0.12 | slice=84 cup=165 | 0.7 | 2 produce vegan
+Pineapple | Piña; ananá | Abacaxi; ananás | sr28 09266 | 50 0.54 13.12 0.12 | slice=84 medium=905 cup=165 | 0.7 | 2 produce vegan
 Watermelon | Sandía; patilla | Melancia | sr28 09326 | 30 0.61 7.55 0.15 | slice=286 cup=152 | 0.64 | 2 produce vegan
-Cantaloupe; melon | Melón cantalupo | Melão cantalupo | sr28 09181 | 34 0.84 8.16 0.19 | slice~100 cup=160 | 0.68 | 2 produce vegan
-Honeydew melon; honeydew | Melón | Melão | sr28 09184 | 36 0.54 9.09 0.14 | slice=125 cup=170 | 0.72 | 2 produce vegan
+Cantaloupe; melon | Melón cantalupo | Melão cantalupo | sr28 09181 | 34 0.84 8.16 0.19 | slice~100 medium=552 cup=160 | 0.68 | 2 produce vegan
+Honeydew melon; honeydew | Melón | Melão | sr28 09184 | 36 0.54 9.09 0.14 | slice=125 medium=1000 cup=170 | 0.72 | 2 produce vegan
 Papaya | Papaya; lechosa; fruta bomba | Mamão; mamão papaia; papaia | sr28 09226 | 43 0.47 10.82 0.26 | cup=145 slice~150 medium~300 | 0.61 | 2 produce vegan
 Formosa papaya | Papaya formosa | Mamão formosa | taco 225 | 45 0.8 11.6 0.1 | slice~170 | - | 1 produce vegan
 Raspberries | Frambuesas | Framboesa | sr28 09302 | 52 1.2 11.94 0.65 | serving~62 piece=1.9 handful~40 cup=123 | 0.52 | 2 produce vegan

@@ -1,13 +1,13 @@
 export const grains = `
 Cooked white rice; cooked rice; cooked basmati rice; cooked jasmine rice; plain rice | Arroz blanco cocido; arroz cocido; arroz basmati; arroz jazmín | Arroz branco cozido; arroz cozido; arroz basmati | sr28 20045 | 130 2.69 28.17 0.28 | cup=158 heaped~25 plate~250 bowl~200 | 0.67 | 3 grains vegan
-Dry white rice; raw rice; raw basmati rice; raw jasmine rice | Arroz blanco crudo; arroz crudo; arroz en seco | Arroz branco cru; arroz cru | sr28 20044 | 365 7.13 79.95 0.66 | serving~70 cup=185 | 0.78 | 2 grains vegan
+Dry white rice; raw rice; raw basmati rice; raw jasmine rice | Arroz blanco crudo; arroz crudo | Arroz branco cru; arroz cru | sr28 20044 | 365 7.13 79.95 0.66 | serving~70 cup=185 | 0.78 | 2 grains vegan
 Cooked brown rice; wholegrain rice | Arroz integral cocido | Arroz integral cozido | sr28 20037 | 123 2.74 25.58 0.97 | cup=202 heaped~25 plate~250 bowl~200 | 0.85 | 3 grains vegan
 Dry brown rice | Arroz integral crudo | Arroz integral cru | sr28 20036 | 367 7.54 76.25 3.2 | serving~70 cup=185 | 0.78 | 1 grains vegan
 Cooked parboiled rice | Arroz vaporizado cocido; arroz parboil | Arroz parboilizado cozido | sr28 20047 | 123 2.91 26.05 0.37 | cup=158 heaped~25 | 0.67 | 1 grains vegan
 Cooked wild rice | Arroz salvaje cocido | Arroz selvagem cozido | sr28 20089 | 101 3.99 21.34 0.34 | cup=164 | 0.69 | 0 grains vegan
 Sticky rice; glutinous rice | Arroz glutinoso | Arroz glutinoso | fndds 56205190 | 96 2.01 20.97 0.19 | cup=174 | 0.74 | 0 grains vegan
 Rice cooked with oil | Arroz graneado | Arroz refogado | fndds 56205002 | 151 2.6 27.19 3.12 | cup=163 heaped~25 | 0.69 | 1 grains vegan
-Cooked pasta; cooked spaghetti; cooked penne; cooked macaroni; fusilli; linguine; white pasta | Pasta cocida; espaguetis cocidos; macarrones cocidos; fideos cocidos; tallarines; spaghetti | Macarrão cozido; massa cozida; espaguete cozido; penne; esparguete | sr28 20121 | 158 5.8 30.86 0.93 | cup=124 plate~250 bowl~250 heaped~25 | 0.52 | 3 grains vegan gluten
+Cooked pasta; cooked spaghetti; cooked penne; cooked macaroni; fusilli; linguine; white pasta | Pasta cocida; espaguetis cocidos; macarrones cocidos; fideos cocidos; tallarines; spaghetti | Macarrão cozido; massa cozida; espaguete cozido; penne; esparguete; ~macarrão alho e óleo | sr28 20121 | 158 5.8 30.86 0.93 | cup=124 plate~250 bowl~250 heaped~25 | 0.52 | 3 grains vegan gluten
 Dry pasta; dry spaghetti; dry penne; dry macaroni | Pasta cruda; pasta seca; espaguetis crudos; macarrones crudos; fideos crudos | Macarrão cru; massa crua; espaguete cru | sr28 20120 | 371 13.04 74.67 1.51 | serving~80 cup=91 | 0.38 | 2 grains vegan gluten
 Cooked whole wheat pasta; wholemeal pasta; whole wheat spaghetti | Pasta integral cocida; fideos integrales; espaguetis integrales; macarrones integrales | Macarrão integral cozido; massa integral | sr28 20125 | 149 5.99 30.07 1.71 | cup=117 plate~250 | 0.49 | 2 grains vegan gluten
 Dry whole wheat pasta | Pasta integral cruda | Macarrão integral cru | sr28 20124 | 352 13.87 73.37 2.93 | serving~80 cup=91 | 0.38 | 1 grains vegan gluten
@@ -18,8 +18,8 @@ Cooked soba noodles; soba | Fideos soba cocidos | Macarrão soba cozido | sr28 2
 Glass noodles | Fideos de cristal | Macarrão harusame | fndds 56116990 | 84 0.04 20.66 0.01 | cup=190 | 0.8 | 0 grains vegan
 Potato gnocchi; gnocchi | Ñoquis; ñoquis de papa; gnocchi | Nhoque; nhoque de batata | fndds 58122220 | 135 2.44 17.2 6.33 | cup=188 plate~250 | 0.79 | 1 grains vegetarian gluten dairy egg
 Rolled oats; oats; dry oats; porridge oats; quick oats; dry oatmeal | Avena en hojuelas; avena; copos de avena; avena cruda; avena arrollada | Aveia em flocos; aveia; aveia crua | sr28 08120 | 379 13.15 67.7 6.52 | serving~40 cup=81 tbsp~8 heaped~15 bowl~50 | 0.34 | 3 grains vegan gluten
-Oatmeal; porridge; cooked oats; cooked oatmeal | Avena cocida; gachas de avena; porridge | Aveia cozida; papas de aveia | sr28 08121 | 71 2.54 12 1.52 | cup=234 bowl~240 tbsp=14.6 | 0.99 | 2 grains vegan gluten
-Oatmeal made with milk; porridge with milk; oatmeal with milk | Gachas de avena con leche; avena cocida con leche | Mingau de aveia; mingau | fndds 56203066 | 116 5.56 16.23 3.25 | cup=240 bowl~250 | 1.01 | 2 grains vegetarian gluten dairy
+Cooked oatmeal; porridge; cooked oats; oatmeal | Avena cocida; gachas de avena; porridge | Aveia cozida; papas de aveia | sr28 08121 | 71 2.54 12 1.52 | cup=234 bowl~240 tbsp=14.6 | 0.99 | 2 grains vegan gluten
+Oatmeal made with milk; porridge with milk; oatmeal with milk; ~overnight oats | Gachas de avena con leche; avena cocida con leche; ~overnight oats | Mingau de aveia; mingau; ~overnight oats | fndds 56203066 | 116 5.56 16.23 3.25 | cup=240 bowl~250 | 1.01 | 2 grains vegetarian gluten dairy
 Oatmeal made with plant milk | Gachas de avena con bebida vegetal | Mingau de aveia com leite vegetal | fndds 56203076 | 95 3.35 14.42 2.71 | cup=240 bowl~250 | 1.01 | 1 grains vegan gluten nuts soy
 Flavored instant oatmeal; instant oatmeal | Avena instantánea de sabores preparada | Mingau de aveia instantâneo | fndds 56203130 | 102 2.44 20.23 1.25 | cup=240 packet~160 | 1.01 | 1 grains vegetarian gluten dairy
 Oat bran | Salvado de avena | Farelo de aveia | sr28 20033 | 246 17.3 66.22 7.03 | serving~30 heaped~10 cup=94 | 0.4 | 1 grains vegan gluten

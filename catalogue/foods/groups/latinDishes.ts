@@ -1,7 +1,7 @@
 export const latinDishes = `
 Taco | Taco | Taco | fndds 58102000 | 246 15.31 15.62 13.56 | piece~100 cup=120 large=160 | 0.51 | 2 prepared meat gluten dairy
 Beef taco | Taco de res con queso | Taco de carne | fndds 58102010 | 249 15.47 15.3 13.94 | piece~100 cup=120 large=160 | 0.51 | 1 prepared meat dairy
-Street taco; carne asada taco | Taco de carne; taco de bistec; taco de asada; taco de res; taco al pastor; taco de carnitas; taco de barbacoa; taco de carne asada | Taco de carne sem queijo | fndds 58102220 | 243 15.15 15.94 13.18 | piece~80 cup=120 large=150 | 0.51 | 2 prepared meat gluten
+Street taco; ~carne asada taco; ~al pastor taco | Taco de carne; taco de bistec; taco de asada; taco de res; taco de carne asada; ~taco al pastor; ~taco de carnitas; ~taco de barbacoa; ~taco de suadero | Taco de carne sem queijo | fndds 58102220 | 243 15.15 15.94 13.18 | piece~80 cup=120 large=150 | 0.51 | 2 prepared meat gluten
 Chicken taco | Taco de pollo | Taco de frango | fndds 58102050 | 211 16.23 15.3 9.6 | piece~100 cup=120 large=160 | 0.51 | 1 prepared meat dairy
 Pork taco | Taco de cerdo con queso | Taco de porco | fndds 58102030 | 251 14.82 15.3 14.5 | piece~100 cup=120 large=160 | 0.51 | 1 prepared meat dairy
 Fish taco | Taco de pescado | Taco de peixe | fndds 58102210 | 275 11.62 22.99 15.29 | piece~110 cup=120 small=100 large=150 | 0.51 | 1 prepared pescatarian gluten dairy egg fish
@@ -12,12 +12,12 @@ Chicken burrito | Burrito de pollo | Burrito de frango | fndds 58102540 | 209 11
 Bean and cheese burrito; bean burrito | Burrito de frijoles | Burrito de feijão | fndds 58102610 | 196 8.1 29.49 5.16 | piece=190 cup=120 small=190 large=285 | 0.51 | 1 prepared meat gluten dairy
 Breakfast burrito | Burrito de huevo | Burrito de ovo | fndds 34003100 | 249 10.91 20.06 13.71 | piece=180 | - | 1 prepared meat gluten dairy egg
 Chicken burrito bowl; burrito bowl | Bowl de burrito de pollo | Bowl de burrito de frango | fndds 58102780 | 145 13.03 10.58 5.44 | bowl~400 cup=120 | 0.51 | 1 prepared meat dairy
-Quesadilla; cheese quesadilla | Quesadilla; quesadilla de queso | Quesadilla | fndds 58104710 | 316 13.36 28.62 16.21 | piece~90 cup=95 | 0.4 | 2 prepared meat gluten dairy
-Chicken quesadilla | Quesadilla de pollo | Quesadilla de frango | fndds 58104740 | 287 14.45 27.32 12.99 | piece=70 cup=95 | 0.4 | 1 prepared meat gluten dairy
-Beef quesadilla | Quesadilla de carne; gringa | Quesadilla de carne | fndds 58104730 | 305 14.07 27.32 15.13 | piece=70 cup=95 | 0.4 | 0 prepared meat gluten dairy
+Quesadilla; cheese quesadilla | Quesadilla; quesadilla de queso; ~sincronizada | Quesadilla | fndds 58104710 | 316 13.36 28.62 16.21 | piece~90 cup=95 | 0.4 | 2 prepared meat gluten dairy
+Chicken quesadilla | Quesadilla de pollo | Quesadilla de frango | fndds 58104740 | 287 14.45 27.32 12.99 | piece~150 cup=95 | 0.4 | 1 prepared meat gluten dairy
+Beef quesadilla | Quesadilla de carne; gringa | Quesadilla de carne | fndds 58104730 | 305 14.07 27.32 15.13 | piece~150 cup=95 | 0.4 | 0 prepared meat gluten dairy
 Chicken enchiladas; enchiladas | Enchiladas de pollo; enchiladas; enchiladas verdes; enchiladas rojas | Enchiladas de frango | fndds 58102830 | 178 10.03 14.64 9.02 | serving~300 piece~100 cup=170 | 0.72 | 1 prepared meat gluten dairy
 Beef enchiladas | Enchiladas de res | Enchiladas de carne | fndds 58102810 | 191 9.76 14.64 10.54 | serving~300 piece~100 cup=170 | 0.72 | 0 prepared meat gluten dairy
-Cheese enchiladas | Enchiladas de queso | Enchiladas de queijo | fndds 58102840 | 165 6.37 17.34 8.2 | serving~300 piece~100 cup=170 | 0.72 | 0 prepared meat gluten dairy
+Cheese enchiladas | Enchiladas de queso; ~enfrijoladas; ~entomatadas | Enchiladas de queijo | fndds 58102840 | 165 6.37 17.34 8.2 | serving~300 piece~100 cup=170 | 0.72 | 0 prepared meat gluten dairy
 Chilaquiles | Chilaquiles; chilaquiles verdes; chilaquiles rojos | Chilaquiles | fndds 58100360 | 195 10.63 14.9 10.67 | serving~250 plate~300 cup=170 | 0.72 | 1 prepared meat dairy egg
 Tamale | Tamal | Tamal | fndds 58103100 | 174 7.38 15.8 9.04 | piece~130 cup=170 | 0.72 | 1 prepared meat
 Chicken tamale | Tamal de pollo | Tamal de frango | fndds 58103130 | 174 7.38 15.8 9.04 | piece~130 cup=170 | 0.72 | 1 prepared meat
@@ -40,7 +40,7 @@ Ham and cheese turnover; hot pocket | Empanada de jamón y queso | Enroladinho d
 Seafood turnover | Empanada de pescado; empanada de atún | Empanada de peixe | fndds 58126275 | 207 9.39 24.57 7.91 | piece~89 small=35 | - | 0 prepared meat gluten dairy egg fish shellfish
 Chile relleno | Chile relleno | Pimenta recheada | fndds 75410500 | 228 7.84 10.38 17.2 | piece=143 cup=176 | 0.74 | 1 prepared vegetarian gluten dairy egg
 Chicken mole | Pollo con mole; mole con pollo; mole poblano | Frango com mole | fndds 27146160 | 137 18.97 3.22 5.58 | serving=244 cup=244 | 1.03 | 1 prepared meat gluten nuts peanut sesame
-Mexican stewed chicken; chicken tinga | Tinga de pollo; pollo entomatado; tinga | Frango ao molho mexicano | fndds 27141050 | 120 11.98 2.48 7.06 | serving=244 cup=244 slice=22 | 1.03 | 1 prepared meat
+Mexican stewed chicken; chicken tinga | Tinga de pollo; pollo entomatado; tinga | Frango ao molho mexicano | fndds 27141050 | 120 11.98 2.48 7.06 | serving=244 cup=244 | 1.03 | 1 prepared meat
 Picadillo | Picadillo | Picadinho mexicano | fndds 27116350 | 169 14.27 1.28 11.38 | serving=166 cup=222 | 0.94 | 1 prepared meat
 Picadillo with potatoes | Picadillo con papas | Carne moída com batata | fndds 27211550 | 137 10.42 5.6 7.88 | serving=166 cup=222 | 0.94 | 1 prepared meat
 Pork in chili sauce | Cerdo en salsa de chile | Porco ao molho de pimenta | fndds 27121000 | 95 11.64 2.68 3.99 | serving=177 cup=236 | 1 | 0 prepared meat
@@ -62,15 +62,15 @@ Seafood paella | Paella de marisco; arroz con mariscos | Paella de frutos do mar
 Ham croquettes; croquettes | Croquetas de jamón; croquetas | Croquete de presunto | fndds 27220080 | 273 17.97 2.6 20.74 | serving~120 piece~30 cup=140 | 0.59 | 1 prepared meat gluten dairy egg
 Chicken croquettes | Croquetas de pollo | Croquete de frango | fndds 27246300 | 262 20.83 2.59 18.75 | serving~120 piece~30 cup=140 | 0.59 | 1 prepared meat gluten dairy egg
 Salt cod fritters | Buñuelos de bacalao; bacalaítos | Patanisca de bacalhau | fndds 58117410 | 281 14.43 36.1 8.63 | serving~90 piece~30 | - | 1 prepared pescatarian gluten egg fish
-Biscayan cod | Bacalao a la vizcaína | Bacalhau à biscainha | fndds 27351040 | 190 9.2 11.06 12.24 | serving=88 cup=175 | 0.74 | 0 prepared pescatarian fish
+Biscayan cod | Bacalao a la vizcaína | Bacalhau à biscainha | fndds 27351040 | 190 9.2 11.06 12.24 | serving=175 cup=175 | 0.74 | 0 prepared pescatarian fish
 Octopus salad | Salpicón de pulpo | Salada de polvo | fndds 27451060 | 170 9.67 5.56 11.95 | serving=90 cup=180 | 0.76 | 0 prepared pescatarian shellfish
 Stewed tripe | Callos; guiso de mondongo | Tripas guisadas | fndds 27362000 | 109 8.56 9.49 4.05 | serving=210 cup=280 | 1.18 | 0 prepared meat
 Steak with onions | Bistec encebollado | Bife acebolado | fndds 27418410 | 321 20.92 3.89 24.12 | steak~140 cup=179 | 0.76 | 1 prepared meat
-Liver and onions | Hígado encebollado | Fígado acebolado | fndds 27460750 | 129 16.68 6.97 3.6 | serving~140 cup=202 slice=143 | 0.85 | 0 prepared meat gluten
+Liver and onions | Hígado encebollado | Fígado acebolado | fndds 27460750 | 129 16.68 6.97 3.6 | serving~140 cup=202 | 0.85 | 0 prepared meat gluten
 Mofongo | Mofongo | Mofongo | fndds 77201210 | 358 13.16 26.97 22.82 | serving=100 cup=200 | 0.85 | 0 prepared meat
 Stuffed potato | Papa rellena | Bolinho de batata recheado | fndds 77121010 | 185 4.9 16.18 11.33 | piece=95 | - | 0 prepared meat gluten egg
 Hallaca | Hallaca | Hallaca | fndds 58117510 | 157 5.82 9.37 10.83 | piece=95 | - | 0 prepared meat
-Home fries; fried potatoes | Papas salteadas; patatas a lo pobre | Batata sauté | fndds 71403020 | 197 1.92 18.4 13.03 | serving~150 cup=200 | 0.85 | 1 prepared vegan
+Home fries; fried potatoes; ~patatas bravas | Papas salteadas; patatas a lo pobre; ~patatas bravas; ~bravas | Batata sauté | fndds 71403020 | 197 1.92 18.4 13.03 | serving~150 cup=200 | 0.85 | 1 prepared vegan
 Stewed potatoes | Patatas guisadas; papas guisadas | Batata ensopada | fndds 71703990 | 103 1.99 16.26 3.39 | serving~200 cup=250 | 1.06 | 0 prepared meat
 Ratatouille | Pisto; ratatouille | Ratatouille | fndds 75316050 | 67 1.09 5.77 4.73 | serving=108 cup=215 | 0.91 | 1 prepared vegan
 Russian salad | Ensaladilla rusa; ensalada rusa; ensaladilla | Salada de maionese; maionese de legumes; salada russa | taco 545 | 96 1.1 8.9 7 | serving~150 heaped~35 cup~200 | 0.85 | 2 prepared vegetarian egg

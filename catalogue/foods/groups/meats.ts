@@ -1,6 +1,6 @@
 export const meats = `
-Beef steak; steak; cooked steak | Bistec de res; bistec; filete de ternera; bife; churrasco; carne asada; filete de res; filete; bistec de ternera | Bife grelhado; bife de carne; carne grelhada; churrasco | fndds 21101000 | 229 27 0 12.88 | steak~150 chunk~50 cup=135 slice=30 | 0.57 | 3 meat meat
-Cooked beef; meat; red meat | Carne de res cocida; carne; ternera; res; carne de vaca; carne de ternera | Carne bovina; carne; carne de boi; carne vermelha; carne de vaca | fndds 21000100 | 231 27.13 0 13.04 | serving~120 chunk~40 heaped=30 cup=135 slice=30 | 0.57 | 2 meat meat
+Beef steak; steak; cooked steak | Bistec de res; bistec; filete de ternera; bife; churrasco; carne asada; filete de res; filete; bistec de ternera | Bife grelhado; bife de carne; carne grelhada; churrasco | fndds 21101000 | 229 27 0 12.88 | steak~150 chunk~50 cup=135 | 0.57 | 3 meat meat
+Cooked beef; meat; red meat | Carne de res cocida; carne; ternera; res; carne de vaca; carne de ternera | Carne bovina; carne; carne de boi; carne vermelha; carne de vaca | fndds 21000100 | 231 27.13 0 13.04 | serving~120 chunk~40 heaped=30 steak~120 cup=135 | 0.57 | 2 meat meat
 Cooked ground beef; beef mince; minced beef; mince | Carne molida cocida; carne picada; carne molida de res; carne picada de ternera | Carne moída cozida; carne moída refogada | sr28 23570 | 256 27.73 0 15.3 | serving~100 cup~125 heaped~25 | 0.53 | 3 meat meat
 Raw ground beef; raw beef mince | Carne molida cruda; carne picada cruda | Carne moída crua | sr28 23567 | 215 18.59 0 15 | serving~125 | - | 1 meat meat
 Cooked lean ground beef; lean beef mince; lean mince; 5% beef mince; lean beef | Carne molida magra cocida; carne picada magra | Carne moída magra cozida | sr28 23560 | 193 29.17 0 7.58 | serving~100 cup~125 heaped~25 | 0.53 | 2 meat meat
@@ -8,7 +8,7 @@ Raw lean ground beef | Carne molida magra cruda | Carne moída magra crua | sr28
 Beef patty; burger patty; hamburger patty | Carne de hamburguesa; medallón de carne; hamburguesa sin pan | Carne de hambúrguer; hambúrguer bovino | fndds 21500310 | 272 25.45 0 18.18 | piece=85 cup=125 small=65 large=120 | 0.53 | 2 meat meat
 Grilled sirloin steak; sirloin; rump steak | Cuadril a la plancha; sirloin; aguayón | Alcatra grelhada | taco 370 | 241 31.9 0 11.6 | steak~120 slice~50 | - | 2 meat meat
 Raw sirloin steak; raw steak; raw beef | Cuadril crudo; carne cruda; ternera cruda | Alcatra crua; carne crua | taco 369 | 163 21.6 0 7.8 | steak~160 | - | 1 meat meat
-Ribeye steak; ribeye; rib eye | Ojo de bife; rib eye; chuletón | Bife ancho; ancho; entrecôte | fndds 21101180 | 289 23.5 0 21.64 | steak~220 cup=135 slice=30 | 0.57 | 1 meat meat
+Ribeye steak; ribeye; rib eye | Ojo de bife; rib eye; chuletón | Bife ancho; ancho; entrecôte | fndds 21101180 | 289 23.5 0 21.64 | steak~220 cup=135 | 0.57 | 1 meat meat
 Grilled strip steak; New York strip | Entrecot a la plancha; bife de chorizo; lomo de res | Contrafilé grelhado; contra filé | taco 344 | 278 32.4 0 15.5 | steak~150 slice~50 | - | 2 meat meat
 Raw strip steak | Entrecot crudo | Contrafilé cru | taco 343 | 206 21.2 0 12.8 | steak~200 | - | 0 meat meat
 Grilled beef tenderloin; filet mignon; fillet steak | Solomillo de ternera a la plancha; solomillo; lomo fino; bife de lomo | Filé mignon grelhado; mignon | taco 358 | 220 32.8 0 8.8 | steak~120 | - | 2 meat meat
@@ -19,7 +19,7 @@ Grilled picanha; rump cap | Picaña a la parrilla; tapa de cuadril | Picanha gre
 Trimmed picanha | Picaña sin grasa | Picanha sem gordura | taco 383 | 238 31.9 0 11.3 | serving~150 slice~50 steak~150 | - | 1 meat meat
 Grilled tri-tip | Colita de cuadril | Maminha grelhada | taco 368 | 153 30.7 0 2.4 | serving~120 slice~50 | - | 1 meat meat
 Flank steak | Vacío; falda de res | Fraldinha | fndds 21101160 | 243 29.13 0 14.09 | steak~150 slice~50 cup=135 | 0.57 | 1 meat meat
-T-bone steak; t bone | Chuleta de res; t bone; costeleta | Bisteca bovina; t bone; chuleta | fndds 21103160 | 274 25.2 0 18.42 | steak~280 cup=135 slice=30 | 0.57 | 1 meat meat
+T-bone steak; t bone | Chuleta de res; t bone; costeleta | Bisteca bovina; t bone; chuleta | fndds 21103160 | 274 25.2 0 18.42 | steak~280 cup=135 | 0.57 | 1 meat meat
 Cooked top round | Nalga cocida; tapa de ternera | Coxão mole cozido | taco 351 | 219 32.4 0 8.9 | steak~100 | - | 1 meat meat
 Cooked bottom round | Contra de ternera cocida | Coxão duro cozido | taco 349 | 217 31.9 0 8.9 | steak~100 | - | 0 meat meat
 Cooked eye of round | Redondo de ternera; peceto; cuete | Lagarto cozido | taco 363 | 222 32.9 0 9.1 | serving~100 slice~40 | - | 1 meat meat
@@ -30,7 +30,7 @@ Roast beef ribs; short ribs | Costilla de res asada; asado de tira; tira de asad
 Roast beef | Rosbif; carne al horno | Carne assada; rosbife | fndds 21401000 | 206 29.08 0 9.72 | serving~100 slice~30 cup=135 | 0.57 | 1 meat meat
 Pot roast; braised beef | Carne mechada; carne deshebrada | Carne de panela; carne cozida | fndds 21407000 | 251 28.39 0 15.35 | serving~120 chunk~40 heaped~30 cup=135 | 0.57 | 1 meat meat
 Beef brisket; brisket | Pecho de res | Peito bovino | fndds 21417100 | 231 29.41 0 12.04 | serving~100 cup=135 | 0.57 | 1 meat meat
-Corned beef | Carne en conserva | Carne em conserva | fndds 21416000 | 251 18.17 0.47 18.98 | serving~85 cup=135 slice=30 | 0.57 | 0 meat meat
+Corned beef | Carne en conserva | Carne em conserva | fndds 21416000 | 251 18.17 0.47 18.98 | serving~85 cup=135 | 0.57 | 0 meat meat
 Oxtail | Rabo de toro; cola de res | Rabada | fndds 21301000 | 257 25.9 0 16.46 | serving~120 cup=135 | 0.57 | 0 meat meat
 Beef barbacoa | Barbacoa de res; barbacoa | Barbacoa bovina | fndds 21305000 | 257 25.9 0 16.46 | serving~100 cup=135 | 0.57 | 0 meat meat
 Breaded beef cutlet; milanesa; schnitzel | Milanesa de carne; milanesa; milanesa de res; filete empanado; milanesa de ternera | Bife à milanesa; milanesa | taco 340 | 352 20.6 12.2 24 | piece~130 | - | 2 meat meat gluten egg
@@ -42,11 +42,11 @@ Tripe | Mondongo cocido; pancita | Bucho cozido | taco 332 | 133 21.6 0 4.5 | se
 Sweetbreads | Mollejas | Molejas | fndds 25140110 | 124 22.49 0 3.08 | serving=85 | - | 0 meat meat
 Kidneys | Riñones | Rim | fndds 25130000 | 157 27.05 0 4.61 | serving=85 cup=140 | 0.59 | 0 meat meat
 Veal chop; veal | Chuleta de ternera | Costeleta de vitela; vitela | fndds 23201010 | 158 29.51 0.07 4.4 | piece~130 cup=135 | 0.57 | 0 meat meat
-Cooked pork | Carne de cerdo; cerdo; puerco; chancho | Carne de porco; porco; carne suína | fndds 22000100 | 192 27.14 0 8.67 | serving~120 chunk~40 cup=135 slice=30 | 0.57 | 2 meat meat
-Pork chop | Chuleta de cerdo; chuleta | Bisteca de porco; bisteca; costeleta de porco; bisteca suína | fndds 22101010 | 195 26.97 0.01 9.17 | piece~130 cup=135 slice=30 | 0.57 | 2 meat meat
+Cooked pork | Carne de cerdo; cerdo; puerco; chancho | Carne de porco; porco; carne suína | fndds 22000100 | 192 27.14 0 8.67 | serving~120 chunk~40 steak~120 cup=135 slice=30 | 0.57 | 2 meat meat
+Pork chop; grilled pork chop | Chuleta de cerdo; chuleta; chuleta a la plancha | Bisteca de porco; bisteca; costeleta de porco; bisteca suína; bisteca grelhada | fndds 22101010 | 195 26.97 0.01 9.17 | piece~130 cup=135 slice=30 | 0.57 | 2 meat meat
 Roast pork loin | Lomo de cerdo asado; lomo; cinta de lomo | Lombo de porco assado; lombo; lombo suíno | taco 432 | 210 35.7 0 6.4 | serving~120 slice~50 fillet~80 | - | 2 meat meat
 Raw pork loin; raw pork | Lomo de cerdo crudo | Lombo de porco cru | taco 433 | 176 22.6 0 8.8 | serving~150 | - | 1 meat meat
-Cooked pork tenderloin; pork fillet | Solomillo de cerdo cocido | Filé mignon suíno assado | sr28 10061 | 143 26.17 0 3.51 | serving~120 | - | 2 meat meat
+Cooked pork tenderloin; pork fillet | Solomillo de cerdo cocido | Filé mignon suíno assado | sr28 10061 | 143 26.17 0 3.51 | serving~120 fillet~120 | - | 2 meat meat
 Raw pork tenderloin | Solomillo de cerdo crudo | Filé mignon suíno cru | sr28 10060 | 109 20.95 0 2.17 | serving~150 | - | 0 meat meat
 Roast pork leg | Pierna de cerdo asada; pernil | Pernil assado | taco 435 | 262 32.1 0 13.9 | serving~120 slice~50 | - | 1 meat meat
 Pork ribs; ribs; spare ribs | Costillas de cerdo; costillas | Costelinha de porco; costelinha; costela de porco | taco 430 | 402 30.2 0 30.3 | serving~150 piece~40 | - | 1 meat meat
@@ -59,7 +59,7 @@ Pulled pork | Cerdo desmenuzado con salsa barbacoa | Porco desfiado ao barbecue 
 Fried pork belly; cracklings | Torreznos | Torresmo | taco 445 | 697 27.3 0 64.3 | serving~30 chunk~10 | - | 1 meat meat
 Pig's feet | Manitas de cerdo | Pé de porco | fndds 22707010 | 236 21.77 0 15.92 | piece~87 cup=80 | 0.34 | 0 meat meat
 Ham hock | Codillo; chamorro | Joelho de porco | fndds 22708010 | 268 14.64 1.09 22.79 | serving~100 cup=140 | 0.59 | 0 meat meat
-Lamb; roast lamb; leg of lamb | Cordero; borrego | Cordeiro; carneiro; borrego | fndds 23000100 | 292 24.32 0 20.77 | serving~120 cup=135 slice=30 | 0.57 | 1 meat meat
+Lamb; roast lamb; leg of lamb | Cordero; borrego | Cordeiro; carneiro; borrego | fndds 23000100 | 292 24.32 0 20.77 | serving~120 cup=135 | 0.57 | 1 meat meat
 Lamb chop | Chuleta de cordero | Costeleta de cordeiro | fndds 23101000 | 264 27.36 0 16.27 | piece~70 cup=135 | 0.57 | 1 meat meat
 Ground lamb; lamb mince | Cordero molido | Cordeiro moído | sr28 17225 | 283 24.75 0 19.65 | serving~100 | - | 0 meat meat
 Goat meat | Cabrito; chivo | Cabrito; bode | fndds 23150100 | 142 26.88 0 3.01 | serving~120 cup=135 | 0.57 | 0 meat meat

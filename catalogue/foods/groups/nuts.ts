@@ -31,4 +31,6 @@ Almond butter | Crema de almendras; mantequilla de almendras | Pasta de amêndoa
 Cashew butter | Crema de anacardos | Pasta de castanha-de-caju | sr28 12088 | 587 17.56 27.57 49.41 | tbsp=16 | 1.08 | 0 pantry vegan nuts
 Sunflower seed butter | Crema de semillas de girasol | Pasta de girassol | sr28 12040 | 617 17.28 23.32 55.2 | tbsp=16 | 1.08 | 0 pantry vegan
 Tahini | Tahini; tahina | Tahine | sr28 12166 | 595 17 21.19 53.76 | tbsp=15 | 1.01 | 1 pantry vegan sesame
+Canned coconut milk; coconut milk | Leche de coco | Leite de coco | sr28 12118 | 197 2.02 2.81 21.33 | serving~60 can~400 cup=226 tbsp=15 | 0.96 | 1 pantry vegan nuts
+Ground almonds; almond flour | Almendra molida; harina de almendra | Farinha de amêndoas | sr28 12062 | 590 21.4 18.67 52.52 | serving~30 tbsp~7 cup~112 | 0.61 | 1 pantry vegan nuts
 `;

@@ -5,7 +5,7 @@ Greek salad without dressing | Ensalada griega sin aderezo | Salada grega sem mo
 Cobb salad without dressing | Ensalada Cobb sin aderezo | Salada Cobb sem molho | fndds 75148010 | 93 11.32 2.65 4.33 | serving~250 cup=105 | 0.44 | 0 prepared meat dairy egg
 Grilled chicken garden salad; grilled chicken salad | Ensalada de pollo | Salada de frango | fndds 27446300 | 64 10.1 3.04 1.33 | serving~250 cup=90 | 0.38 | 1 prepared meat egg
 Chicken salad with mayonnaise; chicken salad | Ensalada de pollo con mayonesa | Patê de frango | fndds 27446200 | 235 13.92 2.88 18.76 | serving=113 cup=226 | 0.96 | 2 prepared meat egg soy
-Tuna salad; tuna mayo | Ensalada de atún | Patê de atum; salada de atum | fndds 27450060 | 194 10.07 2.89 15.84 | serving=119 cup=238 | 1.01 | 1 prepared pescatarian egg soy fish
+Tuna salad; tuna mayo | Ensalada de atún | Patê de atum; ~salada de atum | fndds 27450060 | 194 10.07 2.89 15.84 | serving=119 cup=238 | 1.01 | 1 prepared pescatarian egg soy fish
 Seafood salad | Ensalada de mariscos | Salada de frutos do mar | fndds 27450080 | 190 10.12 1.25 15.82 | serving=104 cup=208 | 0.88 | 0 prepared pescatarian egg soy fish shellfish
 Caprese salad; caprese | Ensalada caprese; caprese | Salada caprese | fndds 14670000 | 139 7.17 3.86 10.87 | serving~150 cup=160 | 0.68 | 1 prepared vegetarian dairy
 Tomato and cucumber salad; tomato salad | Ensalada de tomate y pepino; ensalada de tomate | Salada de tomate e pepino; salada de tomate | fndds 74506000 | 122 0.52 6.35 10.18 | serving=80 cup=159 | 0.67 | 1 prepared vegan

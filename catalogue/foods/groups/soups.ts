@@ -1,12 +1,12 @@
 export const soups = `
 Soup | Sopa | Sopa | fndds 58400000 | 49 3.51 6.09 1.3 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 2 prepared meat gluten dairy egg
 Vegetable soup | Sopa de verduras | Sopa de legumes | fndds 75649110 | 27 0.84 5.08 0.45 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 2 prepared meat gluten
-Cream of vegetable soup | Crema de verduras; puré de verduras; crema de calabacín | Creme de legumes | fndds 75611010 | 78 1.41 7.83 4.72 | bowl~377 plate~323 ladle~140 cup=255 | 1.08 | 2 prepared meat gluten dairy
+Cream of vegetable soup | Crema de verduras; puré de verduras; crema de calabacín | Creme de legumes; ~caldo verde | fndds 75611010 | 78 1.41 7.83 4.72 | bowl~377 plate~323 ladle~140 cup=255 | 1.08 | 2 prepared meat gluten dairy
 Chicken soup | Sopa de pollo | Sopa de frango | fndds 28340660 | 40 3.44 4.04 1.14 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 2 prepared meat gluten
 Chicken noodle soup | Sopa de pollo con fideos | Sopa de frango com macarrão | fndds 58403040 | 53 3.84 6.21 1.4 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 1 prepared meat gluten egg
 Rice soup; chicken and rice soup | Sopa de arroz | Canja; canja de galinha | fndds 58400200 | 51 3.54 6.78 1.15 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 1 prepared meat
 Caldo de pollo | Caldo de pollo | Caldo de frango com legumes | fndds 28340670 | 55 6.23 4.04 1.58 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 1 prepared meat
-Caldo de res | Caldo de res; cocido de res; puchero | Caldo de carne com legumes | fndds 28315140 | 71 5.91 4.04 3.4 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 1 prepared meat
+Caldo de res | Caldo de res; cocido de res; ~puchero; ~sancocho; ~cazuela; ~cocido madrileño | Caldo de carne com legumes | fndds 28315140 | 71 5.91 4.04 3.4 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 1 prepared meat
 Broth; chicken broth; stock; bone broth | Caldo; consomé | Caldo; consomê | fndds 28340120 | 6 0.89 0.24 0.22 | cup=240 bowl~355 plate~304 ladle~132 | 1.01 | 1 prepared meat
 Noodle soup | Sopa de fideos; sopa de pasta | Sopa de macarrão | fndds 58421020 | 95 2.54 13.73 3.29 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 1 prepared meat gluten egg
 Tortilla soup | Sopa de tortilla; sopa azteca | Sopa de tortilha | fndds 58421080 | 102 4.22 12.56 4.17 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 1 prepared meat dairy
@@ -19,7 +19,7 @@ Black bean soup | Sopa de frijol negro | Sopa de feijão preto | sr28 36413 | 10
 Split pea soup; pea soup | Sopa de arvejas; crema de guisantes | Sopa de ervilha | fndds 41602050 | 61 3.55 10.59 0.7 | bowl~377 plate~323 ladle~140 cup=255 | 1.08 | 1 prepared meat gluten
 Tomato soup | Sopa de tomate | Sopa de tomate | fndds 74601000 | 19 0.65 3.64 0.41 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 1 prepared meat gluten dairy
 Pumpkin soup; butternut squash soup | Crema de calabaza; sopa de zapallo; sopa de calabaza | Sopa de abóbora; creme de abóbora | fndds 73502000 | 72 1.1 6.86 4.7 | bowl~362 plate~311 ladle~135 cup=245 | 1.04 | 1 prepared meat dairy
-Gazpacho | Gazpacho | Gaspacho | fndds 75604600 | 26 0.81 4.49 0.63 | bowl~311 glass~259 plate~311 ladle~135 cup=245 | 1.04 | 2 prepared vegan gluten
+Gazpacho | Gazpacho; ~salmorejo | Gaspacho | fndds 75604600 | 26 0.81 4.49 0.63 | bowl~311 glass~259 plate~311 ladle~135 cup=245 | 1.04 | 2 prepared vegan gluten
 Cream of mushroom soup; mushroom soup | Crema de champiñones | Creme de cogumelos | fndds 75607060 | 74 2.1 5.7 4.76 | bowl~377 plate~323 ladle~140 cup=255 | 1.08 | 1 prepared meat gluten dairy soy
 Broccoli cheese soup | Crema de brócoli | Creme de brócolis | fndds 72302100 | 82 4.26 6.08 4.54 | bowl~377 plate~323 ladle~140 cup=255 | 1.08 | 0 prepared meat gluten dairy
 Potato soup | Sopa de papa | Sopa de batata | fndds 71801000 | 90 1.51 10.53 4.71 | bowl~377 plate~323 ladle~140 cup=255 | 1.08 | 0 prepared meat gluten dairy

@@ -35,7 +35,7 @@ Twix | Twix | Twix | sr28 19160 | 502 4.91 64.8 24.85 | bar~50 | - | 0 snacks ve
 Candy-coated chocolates; m&ms | Grageas de chocolate; m&ms; lacasitos | Confeitos de chocolate; m&ms | fndds 91746100 | 492 4.33 71.19 21.13 | packet~48 handful~30 cup=160 | 0.68 | 1 snacks vegetarian dairy peanut soy
 Peanut butter cup; reeses | Bombón de crema de cacahuete | Bombom de pasta de amendoim | fndds 91705530 | 487 7.82 64.13 24.72 | piece~21 cup=160 | 0.68 | 0 snacks vegetarian dairy peanut soy
 Chocolate almonds | Almendras cubiertas de chocolate | Amêndoas cobertas de chocolate | fndds 91701010 | 560 12.97 44.04 38.81 | handful~30 cup=160 | 0.68 | 0 snacks vegetarian dairy nuts soy
-Fudge | Fudge | Fudge | fndds 91705440 | 396 1.72 79.42 7.93 | piece~20 cup=160 | 0.68 | 0 snacks vegetarian dairy nuts soy
+Fudge | Fudge | Fudge; ~brigadeiro | fndds 91705440 | 396 1.72 79.42 7.93 | piece~20 cup=160 | 0.68 | 0 snacks vegetarian dairy nuts soy
 Gummy candy; gummy bears; gummies | Gomitas; gominolas; chuches | Bala de goma; jujuba; gomas | fndds 91745010 | 396 0 98.9 0 | handful~30 piece~3 cup=160 | 0.68 | 1 snacks meat gluten
 Hard candy; candy; sweets | Caramelo | Bala; rebuçado | fndds 91745025 | 394 0 98 0.2 | piece~6 cup=160 | 0.68 | 1 snacks vegan
 Lollipop | Piruleta; chupetín | Pirulito | fndds 91745030 | 394 0 98 0.2 | piece~12 | - | 0 snacks vegan
@@ -43,9 +43,9 @@ Marshmallow | Malvavisco; nube | Marshmallow | fndds 91723000 | 318 1.8 81.3 0.2
 Toffee; caramel | Tofe | Bala de caramelo | fndds 91723030 | 384 3.1 82.36 5.7 | piece~10 cup=160 | 0.68 | 0 snacks vegetarian dairy soy
 Licorice | Regaliz | Alcaçuz | fndds 91721000 | 396 0 98.9 0 | piece=10 cup=160 | 0.68 | 0 snacks meat gluten
 Sugar-free gum; gum; chewing gum | Chicle sin azúcar; chicle | Chiclete sem açúcar; chiclete | fndds 91802000 | 268 0 94.8 0.4 | piece~2 | - | 0 snacks vegetarian soy
-Paçoca peanut candy | Dulce de cacahuete; mazapán de cacahuate | Paçoca; paçoquinha | taco 579 | 487 16 52.4 26.1 | piece~20 | - | 2 snacks vegan peanut
+Paçoca peanut candy | Dulce de cacahuete; ~mazapán de cacahuate | Paçoca; paçoquinha | taco 579 | 487 16 52.4 26.1 | piece~20 | - | 2 snacks vegan peanut
 Peanut brittle | Palanqueta | Pé-de-moleque | taco 580 | 503 13.2 54.7 28 | piece~20 | - | 1 snacks vegetarian dairy peanut
-Nut nougat; nougat | Turrón de frutos secos; turrón | Torrone | fndds 91728000 | 444 8.38 72.64 13.34 | chunk~25 cup=160 | 0.68 | 0 snacks vegetarian dairy egg nuts peanut
+Nut nougat; nougat | Nougat con frutos secos; ~turrón | Torrone | fndds 91728000 | 444 8.38 72.64 13.34 | chunk~25 cup=160 | 0.68 | 0 snacks vegetarian dairy egg nuts peanut
 Marzipan | Mazapán | Marzipã | sr28 12071 | 458 9 47.81 27.74 | piece~25 cup=227 | 0.96 | 0 snacks vegetarian egg nuts
 Coconut candy | Cocada | Cocada | taco 499 | 449 1.1 81.4 13.6 | piece~40 | - | 1 snacks vegetarian dairy nuts
 Quindim | Quindim | Quindim | taco 509 | 411 4.7 46.3 24.4 | piece~45 | - | 1 snacks vegetarian dairy egg nuts

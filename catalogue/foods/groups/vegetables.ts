@@ -1,13 +1,13 @@
 export const vegetables = `
 Tomato | Tomate; jitomate | Tomate | sr28 11529 | 18 0.88 3.89 0.2 | medium=123 slice=20 cup=180 small=91 large=182 | 0.76 | 3 produce vegan
 Cherry tomatoes; grape tomatoes | Tomates cherry; tomatitos | Tomate-cereja | fndds 74101000 | 20 0.82 4.04 0.31 | cup~150 piece=17 slice=20 | 0.76 | 2 produce vegan
-Cooked broccoli | Brócoli cocido; brécol | Brócolis cozido; brócolos | sr28 11091 | 35 2.38 7.18 0.41 | cup=156 piece~20 | 0.66 | 3 produce vegan
+Cooked broccoli | Brócoli cocido; brécol | Brócolis cozido; brócolos | sr28 11091 | 35 2.38 7.18 0.41 | cup=156 piece~20 head~350 | 0.66 | 3 produce vegan
 Raw broccoli | Brócoli crudo | Brócolis cru | sr28 11090 | 34 2.82 6.64 0.37 | cup=91 | 0.38 | 1 produce vegan
 Boiled potato; white potato | Papa cocida; patata cocida | Batata cozida; batata inglesa | sr28 11367 | 86 1.71 20.01 0.1 | medium=167 heaped~30 cup=156 small=125 large=300 | 0.66 | 3 produce vegan
 Baked potato; jacket potato | Papa asada; patata asada | Batata assada | sr28 11674 | 93 2.5 21.15 0.13 | medium=173 small=138 large=299 | - | 2 produce vegan
 Raw potato | Papa cruda; patata cruda | Batata crua | sr28 11352 | 77 2.05 17.49 0.09 | medium=213 cup=150 | 0.63 | 1 produce vegan
-Boiled sweet potato | Batata cocida; camote cocido; boniato cocido | Batata-doce cozida | sr28 11510 | 76 1.37 17.72 0.14 | medium=151 heaped~40 slice~40 | - | 3 produce vegan
-Baked sweet potato; roasted sweet potato | Batata asada; camote asado; boniato asado | Batata-doce assada | sr28 11508 | 90 2.01 20.71 0.15 | medium=114 cup=200 small=60 large=180 | 0.85 | 2 produce vegan
+Boiled sweet potato | Batata cocida; camote cocido; boniato cocido | Batata-doce cozida | sr28 11510 | 76 1.37 17.72 0.14 | medium=151 heaped~40 slice~40 cup~200 | 0.85 | 3 produce vegan
+Baked sweet potato; roasted sweet potato | Batata asada; camote asado; boniato asado; camote al horno; batata al horno; boniato al horno | Batata-doce assada | sr28 11508 | 90 2.01 20.71 0.15 | medium=114 cup=200 small=60 large=180 | 0.85 | 2 produce vegan
 Raw sweet potato | Batata cruda; camote crudo; boniato crudo | Batata-doce crua | sr28 11507 | 86 1.57 20.12 0.05 | medium=130 cup=133 | 0.56 | 1 produce vegan
 Cooked cassava; yuca | Yuca cocida; mandioca | Mandioca cozida; aipim; macaxeira | taco 129 | 125 0.6 30.1 0.3 | serving~120 chunk~60 cup~160 heaped~30 | 0.68 | 2 produce vegan
 Raw cassava | Yuca cruda | Mandioca crua | taco 130 | 151 1.1 36.2 0.3 | serving~120 | - | 0 produce vegan
@@ -17,9 +17,9 @@ Cooked taro | Malanga cocida | Taro cozido | sr28 11519 | 142 0.52 34.6 0.11 | s
 Carrot; raw carrot; grated carrot; carrot sticks | Zanahoria; zanahoria cruda; zanahoria rallada | Cenoura; cenoura crua; cenoura ralada | sr28 11124 | 41 0.93 9.58 0.24 | medium=61 heaped~12 cup=128 small=50 large=72 slice=3 | 0.54 | 3 produce vegan
 Cooked carrots | Zanahoria cocida | Cenoura cozida | sr28 11125 | 35 0.76 8.22 0.18 | serving~78 piece=46 cup=156 tbsp=9.7 | 0.66 | 2 produce vegan
 Baby carrots | Zanahorias baby | Minicenoura | sr28 11960 | 35 0.64 8.24 0.13 | serving=85 piece=10 large=15 | - | 1 produce vegan
-Lettuce; green leaf lettuce | Lechuga | Alface; alface crespa | sr28 11253 | 15 1.36 2.87 0.15 | cup=36 leaf~10 plate~70 bowl~70 | 0.15 | 3 produce vegan
+Lettuce; green leaf lettuce | Lechuga | Alface; alface crespa | sr28 11253 | 15 1.36 2.87 0.15 | cup=36 leaf~10 plate~70 bowl~70 head=360 | 0.15 | 3 produce vegan
 Romaine lettuce; romaine | Lechuga romana; cogollo | Alface-romana | sr28 11251 | 17 1.23 3.29 0.3 | cup=47 leaf~10 | 0.2 | 1 produce vegan
-Iceberg lettuce | Lechuga iceberg | Alface-americana | sr28 11252 | 14 0.9 2.97 0.14 | cup=72 leaf=8 | 0.3 | 1 produce vegan
+Iceberg lettuce | Lechuga iceberg | Alface-americana | sr28 11252 | 14 0.9 2.97 0.14 | cup=72 leaf=8 head=539 | 0.3 | 1 produce vegan
 Mixed greens; green salad; salad leaves; greens | Ensalada verde; hojas verdes; mézclum; ensalada de lechuga | Salada verde; salada de folhas; folhas verdes; salada de alface | fndds 75114000 | 21 1.31 3.43 0.21 | serving~60 bowl=70 plate=70 cup=35 | 0.15 | 2 produce vegan
 Garden salad; salad; side salad; mixed salad | Ensalada mixta; ensalada; ensalada de lechuga y tomate | Salada mista; salada; salada de alface e tomate | fndds 75143000 | 24 1.07 4.58 0.2 | serving~110 bowl~150 plate~150 cup=73 | 0.31 | 3 produce vegan
 Spinach; raw spinach; baby spinach | Espinacas; espinacas crudas | Espinafre; espinafre cru | sr28 11457 | 23 2.86 3.63 0.39 | cup=30 handful~25 | 0.13 | 2 produce vegan
@@ -45,18 +45,18 @@ Raw zucchini | Calabacín crudo | Abobrinha crua | sr28 11477 | 17 1.21 3.11 0.3
 Sautéed zucchini | Calabacín salteado | Abobrinha refogada | taco 72 | 24 1.1 4.2 0.8 | serving~90 heaped~30 | - | 1 produce vegan
 Cooked eggplant; aubergine | Berenjena cocida | Berinjela cozida | sr28 11210 | 35 0.83 8.73 0.23 | cup=99 medium~300 | 0.42 | 1 produce vegan
 Raw eggplant | Berenjena cruda | Berinjela crua | sr28 11209 | 25 0.98 5.88 0.18 | cup=82 | 0.35 | 0 produce vegan
-Cooked cauliflower | Coliflor cocida | Couve-flor cozida | sr28 11136 | 23 1.84 4.11 0.45 | cup=124 | 0.52 | 2 produce vegan
+Cooked cauliflower | Coliflor cocida | Couve-flor cozida | sr28 11136 | 23 1.84 4.11 0.45 | cup=124 head~500 | 0.52 | 2 produce vegan
 Raw cauliflower; cauliflower rice | Coliflor cruda; arroz de coliflor | Couve-flor crua; arroz de couve-flor | sr28 11135 | 25 1.92 4.97 0.28 | cup=107 | 0.45 | 1 produce vegan
-Green beans; string beans | Judías verdes; ejotes; chauchas; vainitas | Vagem; feijão-verde | sr28 11053 | 35 1.89 7.88 0.28 | cup=125 | 0.53 | 2 produce vegan
-Asparagus | Espárragos; espárragos trigueros | Aspargos; espargos | sr28 11012 | 22 2.4 4.11 0.22 | serving~90 piece=15 cup=180 | 0.76 | 2 produce vegan
+Green beans; string beans; cooked green beans | Judías verdes; ejotes; chauchas; vainitas; judías verdes cocidas; ejotes cocidos | Vagem; feijão-verde; vagem cozida | sr28 11053 | 35 1.89 7.88 0.28 | cup=125 | 0.53 | 2 produce vegan
+Asparagus; cooked asparagus | Espárragos; espárragos trigueros; espárragos cocidos | Aspargos; espargos; aspargos cozidos | sr28 11012 | 22 2.4 4.11 0.22 | serving~90 piece=15 cup=180 | 0.76 | 2 produce vegan
 Canned asparagus | Espárragos en conserva; espárragos blancos | Aspargos em conserva | sr28 11015 | 19 2.14 2.46 0.65 | serving~90 piece=18 cup=242 | 1.02 | 0 produce vegan
-Green peas; peas; frozen peas | Guisantes; arvejas; chícharos | Ervilha | sr28 11305 | 84 5.36 15.63 0.22 | serving~80 cup=160 | 0.68 | 2 produce vegan
-Canned peas | Guisantes en lata; arvejas en lata | Ervilha em lata | sr28 11308 | 68 4.47 11.36 0.8 | serving~80 can~170 cup=175 | 0.74 | 1 produce vegan
+Green peas; peas; frozen peas; cooked peas | Guisantes; arvejas; chícharos; guisantes cocidos | Ervilha; ervilha cozida | sr28 11305 | 84 5.36 15.63 0.22 | serving~80 cup=160 | 0.68 | 2 produce vegan
+Canned peas; peas | Guisantes en lata; arvejas en lata; guisantes; arvejas | Ervilha em lata; ervilha | sr28 11308 | 68 4.47 11.36 0.8 | serving~80 can~170 cup=175 | 0.74 | 1 produce vegan
 Snow peas; sugar snap peas; mangetout | Tirabeques | Ervilha-torta | sr28 11300 | 42 2.8 7.55 0.2 | serving~60 cup=98 | 0.41 | 1 produce vegan
-Sweet corn; corn; corn on the cob; sweetcorn | Maíz dulce; elote; choclo; maíz; mazorca | Milho verde; milho | sr28 11168 | 96 3.41 20.98 1.5 | serving~80 ear=103 cup=149 | 0.63 | 2 produce vegan
-Canned corn | Maíz en lata | Milho em lata | sr28 11172 | 67 2.29 14.34 1.22 | serving~80 can~170 cup=164 | 0.69 | 1 produce vegan
+Sweet corn; corn; corn on the cob; sweetcorn | Maíz dulce; elote; choclo; maíz; mazorca; ~esquites | Milho verde; milho | sr28 11168 | 96 3.41 20.98 1.5 | serving~80 ear=103 cup=149 | 0.63 | 2 produce vegan
+Canned corn; corn; sweetcorn | Maíz en lata; maíz | Milho em lata; milho; milho verde | sr28 11172 | 67 2.29 14.34 1.22 | serving~80 can~170 cup=164 | 0.69 | 1 produce vegan
 Mushrooms; raw mushrooms | Champiñones; hongos; champiñones crudos | Cogumelo; champignon; cogumelo cru | sr28 11260 | 22 3.09 3.26 0.34 | cup=70 piece=18 small=10 large=23 slice=6 | 0.3 | 2 produce vegan
-Sautéed mushrooms; cooked mushrooms; fried mushrooms | Champiñones salteados | Cogumelo refogado | fndds 75219033 | 70 3.5 5 4.05 | serving=80 cup=160 slice=6 | 0.68 | 1 produce vegan
+Sautéed mushrooms; cooked mushrooms; fried mushrooms | Champiñones salteados; champiñones a la plancha | Cogumelo refogado; cogumelo cozido | fndds 75219033 | 70 3.5 5 4.05 | serving=80 cup=160 | 0.68 | 1 produce vegan
 Portobello mushroom | Portobello | Cogumelo portobello | sr28 11243 | 29 3.28 4.44 0.58 | piece~80 cup=121 | 0.51 | 0 produce vegan
 Shiitake mushrooms | Shiitake | Shiitake | sr28 11269 | 56 1.56 14.39 0.22 | serving~72 cup=145 | 0.61 | 0 produce vegan
 Oyster mushrooms | Setas; gírgolas | Shimeji; cogumelo-ostra | sr28 11987 | 33 3.31 6.09 0.41 | serving=86 cup=86 | 0.36 | 1 produce vegan
@@ -65,7 +65,7 @@ Cooked cabbage | Repollo cocido | Repolho cozido | sr28 11110 | 23 1.27 5.51 0.0
 Red cabbage | Col lombarda; repollo morado | Repolho roxo | sr28 11112 | 31 1.43 7.37 0.16 | cup=89 | 0.38 | 1 produce vegan
 Bok choy; pak choi | Pak choi | Pak choi | sr28 11117 | 12 1.56 1.78 0.16 | serving~85 cup=170 | 0.72 | 0 produce vegan
 Napa cabbage | Col china | Couve-chinesa | sr28 11119 | 16 1.2 3.23 0.2 | cup=76 | 0.32 | 0 produce vegan
-Brussels sprouts | Coles de Bruselas | Couve-de-bruxelas | sr28 11099 | 36 2.55 7.1 0.5 | serving~84 piece=21 cup=156 | 0.66 | 1 produce vegan
+Brussels sprouts; cooked brussels sprouts | Coles de Bruselas | Couve-de-bruxelas | sr28 11099 | 36 2.55 7.1 0.5 | serving~84 piece=21 cup=156 | 0.66 | 1 produce vegan
 Kale; raw kale | Kale; col rizada | Couve kale | sr28 11233 | 49 4.28 8.75 0.93 | serving~50 cup=16 | 0.07 | 2 produce vegan
 Collard greens | Berza | Couve crua; couve-manteiga | taco 115 | 27 2.9 4.3 0.5 | serving~40 leaf~20 cup~36 | 0.15 | 1 produce vegan
 Sautéed collard greens | Berza salteada | Couve refogada; couve | taco 116 | 90 1.7 8.7 6.6 | serving~60 heaped~20 cup~130 | 0.55 | 2 produce vegan
@@ -87,15 +87,15 @@ Turnip | Nabo | Nabo | sr28 11565 | 22 0.71 5.06 0.08 | serving~78 cup=156 | 0.6
 Parsnip | Chirivía | Pastinaca | sr28 11299 | 71 1.32 17.01 0.3 | serving~78 cup=156 | 0.66 | 0 produce vegan
 Rutabaga; swede | Colinabo | Rutabaga | sr28 11436 | 30 0.93 6.84 0.18 | serving~85 cup=170 | 0.72 | 0 produce vegan
 Turnip greens | Grelos | Grelos | sr28 11569 | 20 1.14 4.36 0.23 | serving~72 cup=144 | 0.61 | 0 produce vegan
-Cooked pumpkin | Calabaza cocida; zapallo; auyama | Abóbora cozida; jerimum; moranga | sr28 11423 | 20 0.72 4.9 0.07 | serving~120 chunk~50 | - | 2 produce vegan
+Cooked pumpkin | Calabaza cocida; zapallo; auyama | Abóbora cozida; jerimum; moranga | sr28 11423 | 20 0.72 4.9 0.07 | serving~120 chunk~50 cup=245 | 1.04 | 2 produce vegan
 Raw pumpkin | Calabaza cruda | Abóbora crua | sr28 11422 | 26 1 6.5 0.1 | cup=116 | 0.49 | 0 produce vegan
 Butternut squash; squash | Calabaza cacahuete; zapallo anco | Abóbora-manteiga | sr28 11486 | 40 0.9 10.49 0.09 | serving~120 cup=205 | 0.87 | 1 produce vegan
 Kabocha squash | Calabaza kabocha | Abóbora cabotiá | taco 64 | 48 1.4 10.8 0.7 | serving~100 heaped~35 | - | 1 produce vegan
-Chayote | Chayote | Chuchu | sr28 11150 | 24 0.62 5.09 0.48 | serving~80 heaped~25 cup=160 | 0.68 | 1 produce vegan
-Okra | Okra; quimbombó | Quiabo | sr28 11279 | 22 1.87 4.51 0.21 | serving~80 cup=160 | 0.68 | 1 produce vegan
+Chayote | Chayote | Chuchu; chuchu cozido | sr28 11150 | 24 0.62 5.09 0.48 | serving~80 heaped~25 cup=160 | 0.68 | 1 produce vegan
+Okra | Okra; quimbombó | Quiabo; quiabo cozido | sr28 11279 | 22 1.87 4.51 0.21 | serving~80 cup=160 | 0.68 | 1 produce vegan
 Scarlet eggplant | Jiló | Jiló | taco 127 | 27 1.4 6.2 0.2 | piece~30 | - | 0 produce vegan
 Bur gherkin | Maxixe | Maxixe | taco 134 | 14 1.4 2.7 0.1 | piece~30 | - | 0 produce vegan
-Nopales; cactus | Nopales | Palma; nopal | sr28 11964 | 15 1.35 3.28 0.05 | serving~75 piece=29 cup=149 | 0.63 | 1 produce vegan
+Nopales; cactus | Nopales; nopales cocidos | Palma; nopal | sr28 11964 | 15 1.35 3.28 0.05 | serving~75 piece=29 cup=149 | 0.63 | 1 produce vegan
 Jicama | Jícama | Jacatupé | sr28 11603 | 38 0.72 8.82 0.09 | cup=130 slice=6 | 0.55 | 1 produce vegan
 Tomatillo | Tomate verde; tomatillo | Tomatillo | sr28 11954 | 32 0.96 5.84 1.02 | medium=34 cup=132 | 0.56 | 0 produce vegan
 Squash blossoms | Flor de calabaza | Flor de abóbora | sr28 11416 | 15 1.03 3.28 0.07 | cup=33 | 0.14 | 0 produce vegan
@@ -125,7 +125,7 @@ Dried seaweed; nori | Alga nori; algas | Alga nori | fndds 75232000 | 298 31.84 
 Sautéed broccoli; roasted broccoli | Brócoli salteado | Brócolis refogado | fndds 72201223 | 67 2.59 6.32 3.37 | cup=160 | 0.68 | 1 produce vegan
 Sautéed green beans | Judías verdes salteadas | Vagem refogada | fndds 75205044 | 68 1.99 7.47 3.31 | cup=145 | 0.61 | 0 produce vegan
 Sautéed cabbage | Repollo salteado | Repolho refogado | fndds 75211031 | 58 0.97 6.43 3.26 | serving~75 heaped~20 cup=155 | 0.66 | 0 produce vegan
-Sautéed carrots; roasted carrots | Zanahoria salteada | Cenoura refogada | fndds 73102217 | 76 0.95 10.36 3.38 | serving=80 cup=160 slice=5 | 0.68 | 0 produce vegan
+Sautéed carrots; roasted carrots | Zanahoria salteada | Cenoura refogada | fndds 73102217 | 76 0.95 10.36 3.38 | serving=80 cup=160 | 0.68 | 0 produce vegan
 Sautéed eggplant | Berenjena salteada | Berinjela refogada | fndds 75217020 | 51 1.03 6.13 2.92 | cup=100 slice=55 | 0.42 | 0 produce vegan
 Raw asparagus | Espárragos crudos | Aspargos crus | sr28 11011 | 20 2.2 3.88 0.12 | serving~90 piece=16 cup=134 | 0.57 | 0 produce vegan
 Raw green beans | Judías verdes crudas | Vagem crua | sr28 11052 | 31 1.83 6.97 0.22 | cup=100 | 0.42 | 0 produce vegan
@@ -139,4 +139,5 @@ Kohlrabi | Colirrábano | Couve-rábano | sr28 11241 | 27 1.7 6.2 0.1 | cup=135 
 Cardoon | Cardo | Cardo | sr28 11123 | 22 0.76 5.33 0.11 | serving~100 | - | 0 produce vegan
 Purslane | Verdolagas | Beldroega | sr28 11427 | 20 2.03 3.39 0.36 | cup=43 | 0.18 | 0 produce vegan
 Chicory greens | Achicoria | Almeirão | taco 84 | 18 1.8 3.3 0.2 | serving~30 leaf~10 | - | 0 produce vegan
+Poblano pepper; poblano | Chile poblano; rajas | Pimenta poblano | fndds 75122100 | 23 0.72 4.78 0.11 | piece~64 cup=150 | 0.63 | 0 produce vegan
 `;

@@ -56,6 +56,8 @@ export interface Edible {
 
 /** A food of the table, in one language. */
 export interface Food extends Edible {
+    /** Foods that the sources lack and this one comes closest to. They match with a doubt. */
+    nearNames: string[];
     aisle: Aisle;
     /** The strictest diet that allows it. */
     diet: (typeof DIETS)[number];

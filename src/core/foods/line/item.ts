@@ -68,7 +68,7 @@ export const withFood = (
         kind: 'food',
         amount,
         macros: scaleMacros(food.per100g, amount.grams / 100),
-        isAmountAssumed: isAssumed,
+        isAmountAssumed: isAssumed || quantity.isRange === true,
         doubts: doubt ? [doubt] : [],
     };
 };

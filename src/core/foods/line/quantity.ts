@@ -4,6 +4,8 @@ import { phraseAt, skip, type Read, type Token } from './tokens';
 import type { Vocabulary } from './vocabulary';
 import type { Quantity } from './weigh';
 
+const RANGE = /^(\d+)[-–a-z ]+(\d+)$/;
+
 const numeralAt = (
     tokens: Token[],
     at: number,
@@ -13,6 +15,8 @@ const numeralAt = (
     if (!/[\d¼-¾⅓-⅞]/.test(word)) return phraseAt(tokens, at, numbers);
     // A percentage belongs to the name, as in "2% milk".
     if (tokens[at + 1]?.word === '%') return null;
+    const range = RANGE.exec(word);
+    if (range) return { meaning: (Number(range[1]) + Number(range[2])) / 2, next: at + 1 };
     const [above = '', below] = word.normalize('NFKD').split(/[/⁄]/);
     const value =
         below === undefined ? parseNumber(above, decimalMark) : Number(above) / Number(below);
@@ -23,22 +27,28 @@ const isFraction = (value: number) => value > 0 && value < 1;
 const isSpelled = (token: Token | undefined) => /^[a-z]/.test(token?.word ?? '');
 
 /** "Three quarters", "half a", "metade de uma", "two dozen". */
-const productAt = (tokens: Token[], at: number, vocabulary: Vocabulary): Read<number> | null => {
-    const first = numeralAt(tokens, at, vocabulary);
-    if (!first) return null;
+const multiplied = (first: Read<number>, tokens: Token[], vocabulary: Vocabulary): Read<number> => {
+    const multiple = phraseAt(tokens, first.next, vocabulary.multiples);
+    if (multiple) return { meaning: first.meaning * multiple.meaning, next: multiple.next };
     const secondAt = isFraction(first.meaning)
         ? skip(tokens, first.next, vocabulary.roles, 'of')
         : first.next;
     const second = isSpelled(tokens[secondAt]) ? numeralAt(tokens, secondAt, vocabulary) : null;
     const isProduct =
         second && (isFraction(first.meaning) ? second.meaning === 1 : isFraction(second.meaning));
-    const product = isProduct
-        ? { meaning: first.meaning * second.meaning, next: second.next }
+
+    return isProduct
+        ? multiplied(
+              { meaning: first.meaning * second.meaning, next: second.next },
+              tokens,
+              vocabulary,
+          )
         : first;
-    const multiple = phraseAt(tokens, product.next, vocabulary.multiples);
-    return multiple
-        ? { meaning: product.meaning * multiple.meaning, next: multiple.next }
-        : product;
+};
+
+const productAt = (tokens: Token[], at: number, vocabulary: Vocabulary): Read<number> | null => {
+    const numeral = numeralAt(tokens, at, vocabulary);
+    return numeral && multiplied(numeral, tokens, vocabulary);
 };
 
 /** "1 1/2", "one and a half", "ciento cincuenta". */
@@ -71,6 +81,10 @@ export const addedFractionAt = (
     return fraction && isFraction(fraction.meaning) ? fraction : null;
 };
 
+/** Whether its unit may as well be a food: eggs, steaks, fillets. */
+export const countsPieces = ({ measure }: Quantity): boolean =>
+    measure?.kind === 'serving' && measure.unit !== 'piece' && isPiece(measure.unit);
+
 export const isExact = ({ measure }: Quantity): boolean =>
     measure !== undefined && measure.kind !== 'serving';
 
@@ -93,24 +107,24 @@ export const quantitiesAt = (
     };
 
     const number = numberAt(tokens, skip(tokens, at, roles, 'times'), vocabulary);
-    extend(number && { ...number, next: skip(tokens, number.next, roles, 'times') }, (count) => ({
-        count,
-    }));
+    extend(number && { ...number, next: skip(tokens, number.next, roles, 'times') }, (count) =>
+        RANGE.test(tokens[at]?.word ?? '') ? { count, isRange: true } : { count },
+    );
     extend(phraseAt(tokens, last.next, sizes), (size) => ({ size }));
 
     const measureAt = number ? skip(tokens, last.next, roles, 'of') : last.next;
     const measure = phraseAt(tokens, measureAt, measures);
     if (!measure) return readings;
     // The first word alone as well: "xícara de chá" is a measuring cup, or a cup of tea.
-    if (measure.next > measureAt + 1) {
-        extend(phraseAt(tokens.slice(0, measureAt + 1), measureAt, measures), (short) => ({
-            measure: short,
-        }));
+    if (measure.meaning.kind === 'serving' && measure.meaning.unit === 'cup') {
+        extend({ ...measure, next: measureAt + 1 }, (cup) => ({ measure: cup }));
     }
     extend(measure, (whole) => ({ measure: whole }));
     extend(phraseAt(tokens, last.next, sizes), (size) => ({ size }));
     // "2 steaks and half an avocado" is two foods.
-    if (measure.meaning.kind === 'serving' && isPiece(measure.meaning.unit)) return readings;
+    if (countsPieces(last.meaning)) return readings;
+    // "Tub of yogurt" is one tub.
+    if (!number && phraseAt(tokens, last.next, roles)?.meaning === 'of') last.meaning.count = 1;
     extend(addedFractionAt(tokens, last.next, vocabulary), (fraction) => ({
         count: (number?.meaning ?? 1) + fraction,
     }));

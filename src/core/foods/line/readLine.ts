@@ -3,7 +3,7 @@ import type { Matcher } from '../search/matcher';
 import { createDivider } from './divide';
 import { withFood, type LineItem } from './item';
 import { createMentionReader, type Mention } from './mentions';
-import { tokenise, wordsOf, type Token } from './tokens';
+import { tokenise, withIdiomsSpelledOut, wordsOf, type Token } from './tokens';
 import type { Vocabulary } from './vocabulary';
 
 const LINE_MAX_LENGTH = 2000;
@@ -41,11 +41,20 @@ export const createLineReader = (matcher: Matcher, vocabulary: Vocabulary) => {
             : item;
     };
 
+    /** The comma of "chicken, cooked". */
+    const isCommaInName = (tokens: Token[], at: number) =>
+        tokens[at]?.word === ',' &&
+        matcher.saysOnlyCooking(tokens[at + 1]?.word ?? '') &&
+        /^[,\d]/.test(tokens[at + 2]?.word ?? ',');
+
     return (line: string): LineItem[] => {
         if (line.length > LINE_MAX_LENGTH) {
             const whole = { start: 0, end: line.length, text: line, typedName: '', quantity: {} };
             return [{ ...whole, kind: 'unread', problem: 'tooLong', food: null, alternatives: [] }];
         }
-        return divide(tokenise(line)).map((mention) => toItem(line, mention));
+        const tokens = withIdiomsSpelledOut(tokenise(line), vocabulary.idioms);
+        return divide(tokens.filter((_, at) => !isCommaInName(tokens, at))).map((mention) =>
+            toItem(line, mention),
+        );
     };
 };

@@ -1,13 +1,15 @@
 import type { Edible, Serving } from '../food';
 import { isPiece, type ServingUnit } from '../servingUnits';
-import type { Measure, Size } from './vocabulary';
+import { ML_PER_FL_OZ, type Measure, type Size } from './unitWords';
 
 /** An amount as it was typed, before the food is known. */
 export interface Quantity {
     count?: number;
     measure?: Measure;
     size?: Size;
-    /** It came after "with", like the milk in a tea. */
+    /** The count is the middle of a range, such as 2–3. */
+    isRange?: boolean;
+    /** Only a little is meant, like the milk in a tea or the oil on a salad. */
     isAddition?: boolean;
 }
 
@@ -24,7 +26,6 @@ export interface Weighed {
 }
 
 const GRAMS_PER_OZ = 28.349523125;
-const ML_PER_FL_OZ = 29.5735;
 
 const MEASURING_ML: Partial<Record<ServingUnit, number>> = { cup: 240, tbsp: 15, tsp: 5 };
 
@@ -48,12 +49,13 @@ const DRINK_ML: Partial<Record<ServingUnit, number>> = { can: 350, bottle: 500 }
 
 /** What else people mean by a unit, where the food lacks it. */
 const SAME_AS: Partial<Record<ServingUnit, ServingUnit[]>> = {
-    piece: ['chunk', 'slice', 'square', 'leaf', 'serving'],
+    piece: ['slice', 'leaf', 'serving'],
     chunk: ['slice', 'square', 'piece', 'fillet', 'steak', 'serving'],
     slice: ['chunk'],
-    fillet: ['serving'],
-    steak: ['serving'],
+    fillet: ['steak'],
+    steak: ['fillet'],
     heaped: ['tbsp'],
+    stick: ['piece', 'stalk'],
     scoop: ['ball'],
     ball: ['scoop', 'piece'],
     shot: ['scoop'],
@@ -71,7 +73,13 @@ const servingIn = ({ servings }: Edible, units: ServingUnit[]): Serving | undefi
 
 const pieceOf = ({ servings }: Edible) => servings.find(({ unit }) => isPiece(unit));
 
-const isDrink = (food: Edible) =>
+/** A piece of pizza or chocolate is a part of it, but a piece of fruit is all of it. */
+const typedPieceOf = (food: Edible) =>
+    food.servings[0].unit === 'slice'
+        ? food.servings[0]
+        : (servingIn(food, ['piece', 'square', 'chunk']) ?? pieceOf(food));
+
+export const isDrink = (food: Edible) =>
     servingIn(food, ['glass', 'wineGlass', 'mug', 'shot']) !== undefined;
 
 const servingsOf = (serving: Serving, count: number): Amount => ({
@@ -87,8 +95,7 @@ const byVolume = (ml: number, { gramsPerMl }: Edible): Weighed | null =>
 
 const byUnit = (count: number, unit: ServingUnit, food: Edible): Weighed | null => {
     const serving =
-        servingIn(food, [unit]) ??
-        (isPiece(unit) ? pieceOf(food) : undefined) ??
+        (unit === 'piece' ? typedPieceOf(food) : servingIn(food, [unit])) ??
         servingIn(food, SAME_AS[unit] ?? []);
     if (serving)
         return {
@@ -138,6 +145,8 @@ export const weigh = (quantity: Quantity, food: Edible): Weighed | null => {
     }
     if (measure.kind === 'serving') return resized(byUnit(count, measure.unit, food), size);
     if (!food.isWeighed || measure.kind === 'kcal') return null;
+    const namesake = measure.alsoMeans && servingIn(food, [measure.alsoMeans]);
+    if (namesake) return { amount: servingsOf(namesake, count) };
     const total = count * measure.factor;
     if (measure.kind === 'g') return { amount: inGrams(total) };
     if (measure.kind === 'ml') return byVolume(total, food);
