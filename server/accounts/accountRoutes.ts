@@ -1,0 +1,20 @@
+import { accountApi } from '@src/core/account/endpoints';
+import { accountOf, redeemReceipt } from '../billing/entitlements';
+import type { Routes } from '../http/serve';
+import { spendRate } from '../limits/rates';
+import { eraseUser } from './erase';
+
+export const accountRoutes: Routes = (serve, context) => {
+    serve(accountApi.read, ({ account }) => account);
+
+    serve(accountApi.redeem, async ({ account, input }) => {
+        await spendRate(context, 'receiptsPerHour', account);
+        await redeemReceipt(context, account.id, input);
+        return accountOf(context, account);
+    });
+
+    serve(accountApi.remove, async ({ account }) => {
+        await eraseUser(context.db, account);
+        return {};
+    });
+};

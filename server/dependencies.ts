@@ -1,0 +1,16 @@
+import type { PurchaseVerifier } from './billing/verifier';
+import type { Postgres } from './database/connect';
+import type { Mailer } from './mail/mailer';
+
+/** Everything that the server takes from outside. An entry point hands it in. */
+export interface ServerDependencies {
+    db: Postgres;
+    mailer: Mailer;
+    /** With none, every receipt is refused. */
+    purchaseVerifier: PurchaseVerifier | null;
+    now: () => number;
+    authSecret: string;
+    /** The addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
+    trustedProxies: string[];
+    logLevel: 'info' | 'warn' | 'error' | 'silent';
+}

@@ -1,0 +1,32 @@
+import { index, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { owner } from '../accounts/tables';
+import { schema, wholeNumber } from '../database/schema';
+
+/** One row an account. Uploads lock it, so revisions are committed in order. */
+export const syncHeads = schema.table('sync_heads', {
+    userId: owner().primaryKey(),
+    /** Changed after the database is restored from a backup, which voids every cursor. */
+    epoch: uuid().notNull().defaultRandom(),
+    revision: wholeNumber().default(0),
+    /** Never less than the account holds: what was replaced stays counted until the next recount. */
+    bytes: wholeNumber().default(0),
+});
+
+export const syncRecords = schema.table(
+    'sync_records',
+    {
+        userId: uuid()
+            .notNull()
+            .references(() => syncHeads.userId, { onDelete: 'cascade' }),
+        kind: text().notNull(),
+        id: text().notNull(),
+        updatedAt: wholeNumber(),
+        revision: wholeNumber(),
+        /** JSON, or `null` for a deleted record. It is text because `jsonb` refuses some strings. */
+        data: text(),
+    },
+    (table) => [
+        primaryKey({ columns: [table.userId, table.kind, table.id] }),
+        index('sync_records_by_revision').on(table.userId, table.revision),
+    ],
+);
