@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createAdapters } from '@src/adapters/createAdapters';
 import { createApp } from '@src/root/createApp';
+import { createLocalBilling } from './billing';
 import { launch } from './launch';
 import { createNotifier } from './notifier';
 import { seedIfEmpty } from './seedIfEmpty';
@@ -12,6 +13,7 @@ registerRootComponent(
     createApp({
         ...adapters,
         notifier: createNotifier(),
+        billing: createLocalBilling(adapters),
         openSql: async () => {
             const runSql = await adapters.openSql();
             await seedIfEmpty(runSql, launch);

@@ -4,6 +4,7 @@ CREATE TABLE `stamps` (
 	`updatedAt` integer NOT NULL,
 	`isDeleted` integer NOT NULL,
 	`isDirty` integer NOT NULL,
+	`refusedAt` integer,
 	PRIMARY KEY(`kind`, `id`)
 );
 --> statement-breakpoint
@@ -11,7 +12,17 @@ CREATE INDEX `dirtyStamps` ON `stamps` (`kind`,`id`) WHERE isDirty = 1;--> state
 CREATE TABLE `syncState` (
 	`ownerId` text PRIMARY KEY NOT NULL,
 	`cursor` text,
-	`clockOffsetMs` integer NOT NULL
+	`clockOffsetMs` integer,
+	`isJoining` integer NOT NULL,
+	`syncedAt` integer
+);
+--> statement-breakpoint
+CREATE TABLE `unreadRecords` (
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`data` text,
+	PRIMARY KEY(`kind`, `id`)
 );
 --> statement-breakpoint
 CREATE TABLE `imports` (

@@ -2,15 +2,21 @@ import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { flag } from '../columns';
 
+const version = () => ({
+    kind: text().notNull(),
+    id: text().notNull(),
+    updatedAt: integer().notNull(),
+});
+
 /** When each record last changed, and whether the server has that change. Outlives the record. */
 export const stamps = sqliteTable(
     'stamps',
     {
-        kind: text().notNull(),
-        id: text().notNull(),
-        updatedAt: integer().notNull(),
+        ...version(),
         isDeleted: flag(),
         isDirty: flag(),
+        /** The `updatedAt` of the last version that the server would not take. */
+        refusedAt: integer(),
     },
     (table) => [
         primaryKey({ columns: [table.kind, table.id] }),
@@ -20,10 +26,20 @@ export const stamps = sqliteTable(
     ],
 );
 
+/** Downloaded records that this version of the app cannot read. They wait for one that can. */
+export const unreadRecords = sqliteTable(
+    'unreadRecords',
+    { ...version(), data: text({ mode: 'json' }).$type<object>() },
+    (table) => [primaryKey({ columns: [table.kind, table.id] })],
+);
+
 /** One row: whose data this is, and how far it has been synced. */
 export const syncState = sqliteTable('syncState', {
     ownerId: text().primaryKey(),
     cursor: text(),
-    /** The server's clock less this phone's. */
-    clockOffsetMs: integer().notNull(),
+    /** The server's clock less this phone's; `null` until the server has told the time. */
+    clockOffsetMs: integer(),
+    /** The account's cloud copy has not yet been downloaded to its end. */
+    isJoining: flag(),
+    syncedAt: integer(),
 });

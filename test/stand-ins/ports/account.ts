@@ -1,1 +1,7 @@
-export const accountStandIns = () => ({});
+import { memoryStorage } from '../memoryStorage';
+
+export const accountStandIns = () => ({
+    callBackend: async () => ({ status: 'noServer' }),
+    secrets: memoryStorage(),
+    billing: null,
+});

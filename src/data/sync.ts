@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { createSyncService } from '@src/services/sync/autoSync';
+import { createSyncStore } from '@src/services/sync/activity';
+import { useService } from './context';
+
+export const useSyncActivity = () => useStore(useService(createSyncStore));
+
+export const useSyncNow = () => {
+    const { syncNow } = useService(createSyncService);
+    return () => void syncNow();
+};
+
+export const useSyncSummary = () =>
+    useQuery({
+        queryKey: ['syncSummary'],
+        queryFn: useService(createSyncService).summary,
+        meta: { tables: ['stamps', 'syncState', 'unreadRecords'] },
+    });

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { accountSchema, type Account } from '@src/core/account/account';
+import type { Endpoint, ReplyOf, RequestOf } from '@src/core/backend/endpoint';
+import type { BackendResult } from '@src/core/backend/result';
+import { createAccountStore } from './store';
+import type { ServiceContext } from '../context';
+
+const KEY = 'signIn';
+const savedSchema = z.object({ account: accountSchema, token: z.string().nullable() });
+const SIGNED_OUT = { account: null, token: null, prompt: null };
+
+interface CallOptions {
+    signal?: AbortSignal;
+    /** Nobody is waiting for it, so any screen that it calls for waits for a quiet moment. */
+    isBackground?: boolean;
+}
+
+/** The backend as the signed-in user. A 401 leads to sign-in, and a 402 or 403 to the paywall. */
+export const createBackendService = ({
+    callBackend,
+    secrets,
+    serverUrl,
+    resolve,
+}: ServiceContext) => {
+    const store = resolve(createAccountStore);
+
+    // A keychain that cannot be read means signing in again, and nothing worse.
+    const loaded = secrets
+        .getItem(KEY)
+        .then((text) => savedSchema.parse(JSON.parse(text ?? '')))
+        .catch(() => SIGNED_OUT)
+        .then((saved) => store.setState({ ...saved, isLoaded: true }));
+
+    const keep = async (signIn: { account: Account; token: string | null } | null) => {
+        await loaded;
+        store.setState(signIn ?? SIGNED_OUT);
+        await (signIn ? secrets.setItem(KEY, JSON.stringify(signIn)) : secrets.removeItem(KEY));
+    };
+
+    const call = async <E extends Endpoint>(
+        endpoint: E,
+        input: RequestOf<E>,
+        { signal, isBackground = false }: CallOptions = {},
+    ): Promise<BackendResult<ReplyOf<E>>> => {
+        await loaded;
+        const { account, token } = store.getState();
+        const ask = (screen: 'SignIn' | 'Paywall') =>
+            store.setState({ prompt: { screen, isAwaited: !isBackground } });
+
+        if (!serverUrl) return { status: 'noServer' };
+        if (!account || !token) {
+            if (!isBackground) ask('SignIn');
+            return { status: 'signedOut' };
+        }
+
+        const result = await callBackend(endpoint, input, { token, signal });
+        // The reply is for someone who has since signed out.
+        if (store.getState().token !== token) return { status: 'signedOut' };
+
+        if (result.status === 'signedOut') {
+            await keep({ account, token: null });
+            ask('SignIn');
+        } else if (result.status === 'needsPro') {
+            await keep({ account: { ...account, plan: 'free' }, token });
+            ask('Paywall');
+        }
+        return result;
+    };
+
+    return { loaded, keep, call };
+};
