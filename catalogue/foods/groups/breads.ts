@@ -29,7 +29,7 @@ Hot dog bun | Pan de hot dog; pan de pancho | Pão de cachorro-quente | fndds 51
 Bagel; plain bagel; everything bagel | Bagel | Bagel | fndds 51180010 | 264 10.56 52.38 1.32 | piece=105 small=69 large=131 | - | 2 bakery vegetarian gluten egg sesame
 Whole wheat bagel | Bagel integral | Bagel integral | fndds 51301750 | 250 10.2 48.89 1.53 | piece=105 small=69 large=131 | - | 0 bakery vegetarian gluten egg sesame
 Cinnamon raisin bagel | Bagel de pasas | Bagel de passas | fndds 51180030 | 268 9.83 55.07 1.21 | piece=105 small=69 large=131 | - | 0 bakery vegetarian gluten egg
-English muffin | Muffin inglés | Muffin inglês | fndds 51186010 | 227 8.87 44.17 1.69 | piece=58 | - | 1 bakery vegetarian gluten dairy soy
+English muffin; crumpet | Muffin inglés | Muffin inglês | fndds 51186010 | 227 8.87 44.17 1.69 | piece=58 | - | 1 bakery vegetarian gluten dairy soy
 Pita bread; pita; pitta; flatbread | Pan de pita; pan árabe; pita | Pão sírio; pão pita; pão árabe | fndds 51109100 | 275 9.1 55.7 1.2 | piece=57 small=28 large=85 | - | 2 bakery vegan gluten
 Whole wheat pita | Pan de pita integral | Pão sírio integral | fndds 51301600 | 262 9.8 55.89 1.71 | piece=57 small=28 large=85 | - | 1 bakery vegan gluten
 Naan; naan bread | Pan naan | Pão naan | fndds 51108100 | 311 11.09 50.23 7.28 | piece~90 | - | 1 bakery vegetarian gluten dairy egg
@@ -50,7 +50,7 @@ Bruschetta | Bruschetta | Bruschetta | fndds 51136000 | 171 4.29 21.32 7.61 | pi
 Corn tortilla | Tortilla de maíz; tortilla | Tortilha de milho | fndds 52215100 | 218 5.7 44.64 2.85 | tortilla~26 small=18 large=44 | - | 3 bakery vegan
 Flour tortilla; tortilla; wrap; tortilla wrap | Tortilla de harina; tortilla de trigo; wrap | Tortilha de trigo; tortilha; wrap; rap10 | fndds 52215200 | 306 8.2 49.38 7.99 | tortilla=45 small=33 large=71 | - | 2 bakery meat gluten
 Whole wheat tortilla; whole wheat wrap; wholemeal wrap | Tortilla integral; wrap integral | Tortilha integral; wrap integral; rap10 integral | fndds 52215260 | 310 9.76 45.89 9.76 | tortilla=45 small=33 large=71 | - | 2 bakery vegan gluten
-Tostada shell | Tostada de maíz | Tostada de milho | sr28 18952 | 474 6.15 64.43 23.38 | piece=12.3 | - | 1 bakery vegan
+Tostada shell | Tostada de maíz; tostada | Tostada de milho | sr28 18952 | 474 6.15 64.43 23.38 | piece=12.3 | - | 1 bakery vegan
 Taco shell | Tortilla dura para taco | Casquinha de taco | fndds 52215300 | 476 6.41 63.49 21.79 | piece~13 | - | 0 bakery vegan
 Arepa | Arepa; arepa de maíz | Arepa | sr28 36415 | 219 5.48 37.14 5.38 | piece=98 | - | 2 bakery vegetarian dairy
 Cassava flatbread; casabe | Casabe | Beiju seco | fndds 71930200 | 299 2.54 71.22 0.52 | chunk~30 | - | 0 bakery vegan

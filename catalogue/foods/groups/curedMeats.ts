@@ -1,7 +1,7 @@
 export const curedMeats = `
 Ham; deli ham; cooked ham | Jamón cocido; jamón; jamón york; jamón dulce | Presunto; presunto cozido; fiambre | fndds 25230210 | 101 16.7 0.27 3.73 | slice~20 cup=140 | 0.59 | 3 meat meat
 Dry-cured ham; prosciutto; serrano ham; parma ham | Jamón curado; jamón serrano; jamón crudo; prosciutto; ~jamón ibérico; ~lomo embuchado | Presunto cru; presunto de parma | fndds 22311450 | 195 27.8 0.3 8.32 | serving~30 slice~15 cup=56 | 0.24 | 2 meat meat
-Deli turkey; turkey slices; smoked turkey | Fiambre de pavo; pechuga de pavo; pavo en lonchas | Peito de peru; peito de peru defumado | fndds 25230780 | 106 14.81 2.2 3.77 | slice~20 cup=140 | 0.59 | 2 meat meat
+Deli turkey; turkey slices; smoked turkey | Fiambre de pavo; pechuga de pavo; pavo en lonchas; pavo | Peito de peru; peito de peru defumado | fndds 25230780 | 106 14.81 2.2 3.77 | slice~20 cup=140 | 0.59 | 2 meat meat
 Turkey ham | Jamón de pavo | Presunto de peru; blanquet de peru | fndds 25230800 | 106 14.81 2.2 3.77 | slice~20 cup=140 | 0.59 | 1 meat meat
 Deli chicken | Fiambre de pollo | Peito de frango defumado | fndds 25230320 | 98 17.4 2.92 1.86 | slice~20 cup=140 | 0.59 | 1 meat meat
 Deli roast beef | Fiambre de res | Rosbife de frios | fndds 25231110 | 115 18.62 0.64 3.69 | slice~20 cup=140 | 0.59 | 0 meat meat

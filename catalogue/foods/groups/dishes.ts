@@ -29,7 +29,7 @@ Chicken biryani; biryani | Biryani de pollo | Biryani de frango | fndds 27243100
 Vegetable biryani | Biryani de verduras | Biryani de legumes | fndds 58160000 | 109 1.93 17.91 3.2 | serving=215 cup=172 | 0.73 | 0 prepared vegetarian dairy nuts
 Congee | Congee | Papa de arroz | fndds 56205101 | 39 0.8 8.4 0.08 | serving=255 cup=255 | 1.08 | 0 prepared vegan
 Chicken curry; curry; ~chicken tikka masala; ~butter chicken; ~chicken korma | Pollo al curry; curry de pollo; ~pollo tikka masala | Frango ao curry; caril de frango | fndds 27146150 | 107 6.48 6.54 6.48 | serving=240 cup=240 | 1.01 | 2 prepared meat gluten dairy nuts
-Beef curry | Curry de ternera | Carne ao curry | fndds 27116100 | 113 7.57 6.53 6.57 | serving=240 cup=240 | 1.01 | 1 prepared meat gluten dairy nuts
+Beef curry; ~lamb curry | Curry de ternera | Carne ao curry | fndds 27116100 | 113 7.57 6.53 6.57 | serving=240 cup=240 | 1.01 | 1 prepared meat gluten dairy nuts
 Fish curry | Curry de pescado | Peixe ao curry | fndds 27150320 | 93 4.94 6.65 5.42 | serving=240 cup=240 | 1.01 | 0 prepared pescatarian gluten dairy nuts fish
 Vegetable curry | Curry de verduras | Curry de legumes | fndds 75440600 | 86 1.6 8.81 5.27 | serving=240 cup=240 | 1.01 | 1 prepared vegetarian gluten dairy nuts
 Lentil curry | Curry de lentejas | Curry de lentilha | fndds 41311030 | 111 3.68 12.33 5.65 | serving=240 cup=240 | 1.01 | 1 prepared vegetarian dairy

@@ -23,6 +23,6 @@ Duck egg | Huevo de pato | Ovo de pata | sr28 01138 | 185 12.81 1.45 13.77 | egg
 Cooked egg white | Clara de huevo cocida; clara cocida | Clara de ovo cozida; clara cozida | fndds 31108110 | 52 10.67 2.35 0 | piece=33 cup=135 | 0.57 | 1 dairy vegetarian egg
 Scrambled eggs without fat | Huevos revueltos sin aceite | Ovos mexidos sem óleo | fndds 32130070 | 143 12.36 0.96 9.93 | serving~110 egg~55 cup=135 | 0.57 | 0 dairy vegetarian egg
 Egg fried without fat | Huevo a la plancha | Ovo frito sem óleo | fndds 31105010 | 143 12.36 0.96 9.93 | egg=50 cup=135 | 0.57 | 0 dairy vegetarian egg
-Vegetable omelette; veggie omelette; veggie omelet; mushroom omelette | Tortilla de verduras; omelette de verduras; revuelto de champiñones; tortilla de calabacín | Omelete de legumes | fndds 32130490 | 167 10.55 1.5 13.21 | piece~160 egg~80 cup=135 | 0.57 | 1 dairy vegetarian dairy egg
+Vegetable omelette; veggie omelette; veggie omelet; mushroom omelette | Tortilla de verduras; omelette de verduras; revuelto de champiñones; tortilla de calabacín; revuelto de setas | Omelete de legumes | fndds 32130490 | 167 10.55 1.5 13.21 | piece~160 egg~80 cup=135 | 0.57 | 1 dairy vegetarian dairy egg
 Spinach omelette; spinach omelet | Tortilla de espinacas; omelette de espinacas | Omelete de espinafre | fndds 32130430 | 166 10.52 1.35 13.23 | piece=150 egg=75 cup=135 | 0.57 | 1 dairy vegetarian dairy egg
 `;

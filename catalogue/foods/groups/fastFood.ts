@@ -6,7 +6,7 @@ Big Mac | Big Mac | Big Mac | fndds 27510389 | 261 11.94 21.53 14.1 | piece=205 
 Quarter Pounder with cheese; quarter pounder | Cuarto de libra con queso; cuarto de libra | Quarteirão com queijo; quarteirão | fndds 27510232 | 269 15.21 19.72 14.4 | piece=200 | - | 1 prepared meat gluten dairy egg soy sesame
 Whopper | Whopper | Whopper | fndds 27510615 | 226 11.34 17.33 12.37 | piece=270 | - | 1 prepared meat gluten dairy egg soy sesame
 Turkey burger | Hamburguesa de pavo | Hambúrguer de peru | fndds 27545100 | 234 20.03 20.68 7.69 | piece=145 | - | 1 prepared meat gluten dairy egg soy sesame
-Veggie burger | Hamburguesa vegetariana; hamburguesa vegetal | Hambúrguer vegetariano no pão; hambúrguer vegetariano | fndds 41901010 | 224 12.96 30.82 5.2 | piece=160 | - | 1 prepared vegetarian gluten dairy egg soy sesame
+Veggie burger; ~black bean burger; ~beyond burger | Hamburguesa vegetariana; hamburguesa vegetal | Hambúrguer vegetariano no pão; hambúrguer vegetariano | fndds 41901010 | 224 12.96 30.82 5.2 | piece=160 | - | 1 prepared vegetarian gluten dairy egg soy sesame
 Hot dog; hotdog | Hot dog; perrito caliente; pancho; perro caliente | Cachorro-quente; hot dog | fndds 27564000 | 296 10.85 23.73 17.37 | piece=102 | - | 2 prepared meat gluten dairy egg soy
 Corn dog | Banderilla de salchicha | Salsicha empanada | fndds 27560300 | 250 8.57 26.96 12.02 | piece=88 | - | 0 prepared meat gluten dairy egg soy
 Pig in a blanket | Rollito de salchicha | Enroladinho de salsicha | fndds 27560350 | 310 11.42 19.22 20.85 | piece=85 | - | 0 prepared meat gluten dairy egg
@@ -22,7 +22,7 @@ Mozzarella sticks | Palitos de mozzarella | Palitos de muçarela | fndds 1466020
 Soft pretzel | Pretzel blando | Pretzel macio | fndds 54408400 | 345 8.01 69.38 4 | piece=120 cup=147 small=62 large=143 | 0.62 | 0 prepared vegetarian gluten dairy
 Cheese pizza; pizza; margherita pizza | Pizza de queso; pizza; pizza margarita; pizza de muzzarella | Pizza de muçarela; pizza; pizza de mussarela; pizza marguerita; pizza de queijo | fndds 58106225 | 266 11.39 33.33 9.69 | slice~107 piece~640 | - | 3 prepared vegetarian gluten dairy soy
 Pepperoni pizza | Pizza de pepperoni | Pizza de pepperoni | fndds 58106555 | 282 11.74 31.98 11.91 | slice~107 piece~640 | - | 2 prepared meat gluten dairy soy
-Sausage or ham pizza; sausage pizza; ham pizza; meat pizza; chicken pizza | Pizza de jamón; pizza de jamón y queso; pizza de carne; pizza de pollo | Pizza de calabresa; pizza de presunto; pizza de frango; ~pizza de frango com catupiry | fndds 58106625 | 280 11.5 30.62 12.35 | slice~107 piece~640 | - | 2 prepared meat gluten dairy soy
+Sausage or ham pizza; sausage pizza; ham pizza; meat pizza; chicken pizza | Pizza de jamón; pizza de jamón y queso; pizza de carne; pizza de pollo | Pizza de calabresa ou frango; pizza de presunto; pizza de frango; ~pizza de frango com catupiry; pizza de calabresa | fndds 58106625 | 280 11.5 30.62 12.35 | slice~107 piece~640 | - | 2 prepared meat gluten dairy soy
 Vegetable pizza; veggie pizza; mushroom pizza | Pizza de verduras; pizza vegetariana | Pizza de legumes; pizza vegetariana | fndds 58106325 | 242 10.31 30.71 8.69 | slice~107 piece~640 | - | 1 prepared vegetarian gluten dairy soy
 Supreme pizza | Pizza suprema | Pizza de carne com legumes; ~pizza portuguesa | fndds 58106725 | 248 11.5 28.38 9.83 | slice~107 piece~640 | - | 1 prepared meat gluten dairy soy
 Hawaiian pizza | Pizza hawaiana | Pizza havaiana | fndds 58106755 | 234 10.98 28.21 8.59 | slice~107 piece~640 | - | 1 prepared meat gluten dairy soy

@@ -13,8 +13,8 @@ Palm oil | Aceite de palma | Azeite de dendê | sr28 04055 | 884 0 0 100 | tbsp=
 Flaxseed oil | Aceite de linaza | Óleo de linhaça | sr28 42231 | 884 0.11 0 99.98 | tbsp=13.6 tsp~4.5 splash~9 cup=218 | 0.92 | 0 pantry vegan
 Lard | Manteca de cerdo | Banha | sr28 04002 | 902 0 0 100 | tbsp=12.8 tsp~4.3 splash~9 cup=205 | 0.87 | 0 pantry meat
 Ghee | Ghee | Manteiga ghee; ghee | sr28 01003 | 876 0.28 0 99.48 | tbsp=12.8 tsp~4.3 splash~9 cup=205 | 0.87 | 1 pantry vegetarian dairy
-Butter; salted butter | Mantequilla; manteca | Manteiga | sr28 01001 | 717 0.85 0.06 81.11 | stick=113 pat~7 tbsp=14.2 tsp~4.7 cup=227 | 0.96 | 3 dairy vegetarian dairy
-Unsalted butter | Mantequilla sin sal | Manteiga sem sal | sr28 01145 | 717 0.85 0.06 81.11 | stick=113 pat~7 tbsp=14.2 tsp~4.7 cup=227 | 0.96 | 1 dairy vegetarian dairy
+Butter; salted butter | Mantequilla; manteca | Manteiga | sr28 01001 | 717 0.85 0.06 81.11 | pat~7 stick=113 tbsp=14.2 tsp~4.7 cup=227 | 0.96 | 3 dairy vegetarian dairy
+Unsalted butter | Mantequilla sin sal | Manteiga sem sal | sr28 01145 | 717 0.85 0.06 81.11 | pat~7 stick=113 tbsp=14.2 tsp~4.7 cup=227 | 0.96 | 1 dairy vegetarian dairy
 Light butter | Mantequilla light | Manteiga light | fndds 81101520 | 499 3.3 0 55.1 | pat=7 tbsp=14 tsp~4.7 cup=224 | 0.95 | 0 dairy vegetarian dairy
 Margarine | Margarina | Margarina | fndds 81102000 | 579 0.17 0.82 65.04 | pat=7 tbsp=14 tsp~4.7 cup=224 | 0.95 | 2 dairy vegetarian dairy soy
 Light margarine | Margarina light | Margarina light | fndds 81104010 | 346 0.33 1.22 37.91 | pat=7 tbsp=14 tsp~4.7 cup=224 | 0.95 | 0 dairy vegetarian dairy soy

@@ -27,8 +27,8 @@ Nectarine | Nectarina; pelón | Nectarina | sr28 09191 | 44 1.06 10.55 0.32 | me
 Apricot | Albaricoque; damasco; chabacano | Damasco fresco; alperce | sr28 09021 | 48 1.4 11.12 0.39 | piece=35 cup=165 | 0.7 | 1 produce vegan
 Clementine | Clementina | Clementina | sr28 09433 | 47 0.85 12.02 0.15 | piece=74 | - | 1 produce vegan
 Grapefruit | Pomelo; toronja | Toranja | sr28 09112 | 42 0.77 10.66 0.14 | serving~123 medium=246 cup=230 | 0.97 | 1 produce vegan
-Lemon | Limón; limón amarillo | Limão-siciliano | sr28 09150 | 29 1.1 9.32 0.3 | piece=58 slice=7 cup=212 | 0.9 | 1 produce vegan
-Lime | Lima; limón verde | Limão; limão taiti | sr28 09159 | 30 0.7 10.54 0.2 | piece=67 | - | 1 produce vegan
+Lemon | Limón; limón amarillo | Limão-siciliano | sr28 09150 | 29 1.1 9.32 0.3 | piece=58 slice=7 splash~10 cup=212 | 0.9 | 1 produce vegan
+Lime | Lima; limón verde | Limão; limão taiti | sr28 09159 | 30 0.7 10.54 0.2 | piece=67 splash~10 | - | 1 produce vegan
 Green apple; granny smith | Manzana verde | Maçã verde | sr28 09502 | 58 0.44 13.61 0.19 | medium=167 cup=109 small=144 large=206 | 0.46 | 1 produce vegan
 Prata banana | Banana prata | Banana-prata | taco 182 | 98 1.3 26 0.1 | medium~70 | - | 2 produce vegan
 Nanica banana | Banana nanica | Banana-nanica; banana d'água; banana caturra | taco 179 | 92 1.4 23.8 0.1 | medium~100 | - | 1 produce vegan

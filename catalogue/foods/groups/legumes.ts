@@ -20,7 +20,7 @@ Cooked chickpeas; garbanzo beans | Garbanzos cocidos | Grão-de-bico cozido | sr
 Dry chickpeas | Garbanzos crudos; garbanzos secos | Grão-de-bico cru | sr28 16056 | 378 20.47 62.95 6.04 | serving~60 cup=200 tbsp=12.5 | 0.85 | 0 pantry vegan
 Canned chickpeas | Garbanzos de bote; garbanzos en lata | Grão-de-bico em conserva | sr28 16358 | 139 7.05 22.53 2.77 | serving~130 can=253 cup~160 | 0.68 | 1 pantry vegan
 Split peas | Arvejas partidas | Ervilha partida | sr28 16086 | 118 8.34 21.1 0.39 | serving~130 cup=196 tbsp=12.2 | 0.83 | 0 pantry vegan
-Refried beans | Frijoles refritos | Feijão refrito | fndds 41205010 | 90 4.98 13.55 2.01 | serving~120 cup=260 | 1.1 | 2 pantry meat
+Refried beans | Frijoles refritos | Feijão refrito; ~tutu de feijão; ~tutu | fndds 41205010 | 90 4.98 13.55 2.01 | serving~120 cup=260 | 1.1 | 2 pantry meat
 Baked beans | Alubias en salsa de tomate | Feijão ao molho de tomate | sr28 16006 | 94 4.75 21.14 0.37 | serving~200 can~415 cup=254 | 1.07 | 2 pantry vegan
 Lupini beans | Altramuces; chochos | Tremoço | taco 586 | 121 11.1 12.4 3.8 | serving~50 | - | 0 pantry vegan peanut
 Edamame | Edamame | Edamame | fndds 41420020 | 140 11.54 8.63 7.58 | serving=80 cup=160 | 0.68 | 2 pantry vegan soy

@@ -44,7 +44,7 @@ Kidneys | Riñones | Rim | fndds 25130000 | 157 27.05 0 4.61 | serving=85 cup=14
 Veal chop; veal | Chuleta de ternera | Costeleta de vitela; vitela | fndds 23201010 | 158 29.51 0.07 4.4 | piece~130 cup=135 | 0.57 | 0 meat meat
 Cooked pork | Carne de cerdo; cerdo; puerco; chancho | Carne de porco; porco; carne suína | fndds 22000100 | 192 27.14 0 8.67 | serving~120 chunk~40 steak~120 cup=135 slice=30 | 0.57 | 2 meat meat
 Pork chop; grilled pork chop | Chuleta de cerdo; chuleta; chuleta a la plancha | Bisteca de porco; bisteca; costeleta de porco; bisteca suína; bisteca grelhada | fndds 22101010 | 195 26.97 0.01 9.17 | piece~130 cup=135 slice=30 | 0.57 | 2 meat meat
-Roast pork loin | Lomo de cerdo asado; lomo; cinta de lomo | Lombo de porco assado; lombo; lombo suíno | taco 432 | 210 35.7 0 6.4 | serving~120 slice~50 fillet~80 | - | 2 meat meat
+Roast pork loin | Lomo de cerdo asado; lomo; cinta de lomo; filete de lomo | Lombo de porco assado; lombo; lombo suíno | taco 432 | 210 35.7 0 6.4 | serving~120 slice~50 fillet~80 | - | 2 meat meat
 Raw pork loin; raw pork | Lomo de cerdo crudo | Lombo de porco cru | taco 433 | 176 22.6 0 8.8 | serving~150 | - | 1 meat meat
 Cooked pork tenderloin; pork fillet | Solomillo de cerdo cocido | Filé mignon suíno assado | sr28 10061 | 143 26.17 0 3.51 | serving~120 fillet~120 | - | 2 meat meat
 Raw pork tenderloin | Solomillo de cerdo crudo | Filé mignon suíno cru | sr28 10060 | 109 20.95 0 2.17 | serving~150 | - | 0 meat meat

@@ -13,7 +13,7 @@ Chicken leg; chicken leg quarter | Cuarto trasero de pollo; pata muslo; pierna y
 Chicken wings; wings; baked chicken wings | Alitas de pollo; alitas; alas de pollo; alitas al horno | Asa de frango; asinha de frango; asinha; asinha assada | fndds 24162130 | 252 23.6 0 16.74 | serving~105 piece=35 | - | 2 meat meat
 Buffalo wings; hot wings | Alitas picantes; alitas búfalo | Asinha apimentada | fndds 24168000 | 272 16.78 6.18 20.2 | serving=140 piece=35 | - | 1 meat meat gluten dairy
 Fried chicken | Pollo frito; pollo broaster | Frango frito empanado; frango frito | fndds 24137300 | 260 19.04 5.98 17.2 | serving~150 piece~110 cup=135 large=250 | 0.57 | 2 meat meat gluten dairy egg
-Breaded chicken cutlet; chicken schnitzel; breaded chicken | Milanesa de pollo; pollo empanado; pollo empanizado; suprema | Frango à milanesa; frango empanado | taco 401 | 221 28.5 7.5 7.8 | piece~130 | - | 2 meat meat gluten egg
+Breaded chicken cutlet; chicken schnitzel; breaded chicken | Milanesa de pollo; pollo empanado; pollo empanizado; suprema; pechuga empanizada; pechuga empanada | Frango à milanesa; frango empanado | taco 401 | 221 28.5 7.5 7.8 | piece~130 | - | 2 meat meat gluten egg
 Chicken nuggets; nuggets; mcnuggets | Nuggets de pollo; nuggets | Nuggets de frango; nuggets | fndds 24198729 | 307 15.92 14.93 20.36 | serving~96 piece=16 cup=140 | 0.59 | 2 meat meat gluten dairy egg soy
 Chicken tenders; chicken strips; chicken fingers | Tiras de pollo empanadas | Tiras de frango empanadas | fndds 24198739 | 271 19.22 17.25 13.95 | serving~120 piece~40 cup=140 | 0.59 | 1 meat meat gluten dairy egg soy
 Stewed free-range chicken | Gallina cocida | Frango caipira cozido; galinha caipira; galinha | taco 393 | 196 29.6 0 7.7 | serving~120 chunk~70 | - | 1 meat meat
@@ -24,7 +24,7 @@ Chicken liver | Hígado de pollo | Fígado de frango | fndds 25110450 | 189 20.0
 Chicken hearts | Corazones de pollo | Coração de frango; coraçãozinho; coração de galinha | taco 395 | 207 22.4 0.6 12.1 | serving~60 piece~6 | - | 1 meat meat
 Gizzards | Mollejas de pollo | Moela | fndds 25170420 | 153 30.15 0 2.66 | serving=85 cup=145 | 0.61 | 0 meat meat
 Chicken feet | Patitas de pollo | Pé de galinha | fndds 24198500 | 215 19.4 0.2 14.6 | piece=35 | - | 0 meat meat
-Cooked turkey breast; cooked turkey | Pavo cocido; filete de pavo; pechuga de pavo a la plancha | Peru assado; filé de peru | sr28 05711 | 136 29.51 0 1.97 | serving~120 fillet~120 slice~30 cup~140 | 0.59 | 2 meat meat
+Cooked turkey breast; cooked turkey | Pavo cocido; filete de pavo; pechuga de pavo a la plancha; pavo | Peru assado; filé de peru | sr28 05711 | 136 29.51 0 1.97 | serving~120 fillet~120 slice~30 cup~140 | 0.59 | 2 meat meat
 Raw turkey breast | Pechuga de pavo cruda; pavo crudo | Peito de peru cru | sr28 05710 | 114 23.34 0 2.33 | serving~150 | - | 1 meat meat
 Turkey thigh | Muslo de pavo | Coxa de peru | fndds 24202460 | 182 24.36 0.27 9.26 | serving~120 cup=135 | 0.57 | 0 meat meat
 Cooked ground turkey; turkey mince; lean ground turkey | Pavo molido cocido; carne molida de pavo | Peru moído cozido | fndds 24207000 | 211 26.87 0 11.5 | serving~100 cup=130 | 0.55 | 2 meat meat

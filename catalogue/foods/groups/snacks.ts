@@ -12,7 +12,7 @@ Peanut butter cookie | Galleta de cacahuete | Biscoito de amendoim | fndds 53234
 High-fiber biscuit; ~digestive; ~digestive biscuit | Galleta integral; ~galleta digestive | Biscoito integral; bolacha integral | fndds 53231400 | 464 9.8 66.7 17.6 | cookie~12 | - | 1 snacks vegetarian gluten dairy egg soy
 Ginger biscuit; gingersnap | Galleta de jengibre | Biscoito de gengibre | fndds 53223000 | 416 5.6 76.9 9.8 | cookie~7 | - | 0 snacks vegetarian gluten dairy egg
 Coconut cookie | Galleta de coco | Biscoito de coco; rosquinha de coco | fndds 53215500 | 460 3.02 61.22 22.55 | cookie~12 | - | 0 snacks vegetarian gluten dairy egg nuts
-Wafer | Barquillo; oblea | Wafer; biscoito wafer | fndds 53242000 | 502 3.84 70.64 23.24 | serving~30 cookie=9 small=4 large=9 | - | 1 snacks vegetarian gluten dairy soy
+Wafer | Barquillo; oblea | Wafer; biscoito wafer; ~bis | fndds 53242000 | 502 3.84 70.64 23.24 | serving~30 cookie=9 small=4 large=9 | - | 1 snacks vegetarian gluten dairy soy
 Ladyfinger | Bizcocho de soletilla; vainilla | Biscoito champanhe | fndds 53224000 | 365 10.6 59.7 9.1 | cookie~11 | - | 0 snacks vegetarian gluten egg
 Meringue | Merengue | Suspiro | fndds 53228000 | 350 5.66 81.3 0.26 | piece=5 | - | 0 snacks vegetarian egg
 Biscotti | Biscotti | Biscotti | fndds 53203500 | 373 7.63 66.99 8.38 | cookie~25 | - | 0 snacks vegetarian gluten dairy egg nuts
@@ -46,6 +46,6 @@ Pork rinds | Chicharrón; cortezas de cerdo | Pururuca | fndds 22709010 | 544 61
 Wasabi peas | Guisantes con wasabi | Ervilha com wasabi | fndds 41304000 | 432 14.11 62.2 14.11 | serving=30 packet~40 handful~20 cup=120 | 0.51 | 0 snacks vegan gluten soy
 Popcorn | Palomitas; palomitas de maíz; pochoclo; cotufas; crispetas | Pipoca | fndds 54403045 | 498 8.96 57.87 27.99 | serving~30 bowl~40 packet~85 handful~20 cup=11 | 0.05 | 2 snacks vegan
 Air-popped popcorn | Palomitas sin aceite; palomitas naturales | Pipoca sem óleo | fndds 54403010 | 385 12.89 77.47 4.52 | serving~30 packet~40 handful=20 cup=8 | 0.03 | 1 snacks vegan
-Microwave popcorn | Palomitas de microondas | Pipoca de micro-ondas | fndds 54403051 | 518 9.13 54.99 30.57 | serving=30 packet=85 handful~20 cup=14 | 0.06 | 1 snacks vegetarian dairy
+Microwave popcorn | Palomitas de microondas | Pipoca de micro-ondas; pipoca de microondas | fndds 54403051 | 518 9.13 54.99 30.57 | serving=30 packet=85 handful~20 cup=14 | 0.06 | 1 snacks vegetarian dairy
 Caramel popcorn | Palomitas dulces | Pipoca doce | fndds 54403110 | 428 3.77 78.47 12.7 | serving~30 packet~40 handful~20 cup=35 | 0.15 | 0 snacks vegetarian dairy soy
 `;

@@ -56,7 +56,7 @@ Sports drink; gatorade; powerade | Bebida isotónica; gatorade; powerade | Isot�
 Low-calorie sports drink | Bebida isotónica light | Isotônico light | fndds 95323000 | 8 0.05 1.94 0.01 | bottle~500 glass~250 cup=240 | 1 | 0 drinks vegan
 Electrolyte drink | Suero oral | Soro de reidratação | fndds 95330100 | 10 0 2.45 0 | glass~262 cup~248 | 1.05 | 0 drinks vegan
 Chocolate milkshake; chocolate shake | Malteada de chocolate; batido de chocolate | Milk-shake de chocolate; milkshake de chocolate | fndds 11542100 | 150 3.7 20.36 6.66 | glass~331 cup=224 | 0.95 | 1 drinks vegetarian dairy egg soy
-Milkshake; vanilla milkshake; strawberry milkshake | Malteada; batido de vainilla | Milk-shake; milkshake | fndds 11542200 | 148 3.37 19.59 6.52 | glass~331 cup=224 | 0.95 | 1 drinks vegetarian dairy egg
+Milkshake; vanilla milkshake; strawberry milkshake | Malteada; batido de vainilla; batido de fresa | Milk-shake; milkshake | fndds 11542200 | 148 3.37 19.59 6.52 | glass~331 cup=224 | 0.95 | 1 drinks vegetarian dairy egg
 Alcohol-free beer; non alcoholic beer | Cerveza sin alcohol; cerveza sin | Cerveja sem álcool; cerveja zero | fndds 92803000 | 37 0.21 8.05 0.12 | can~330 bottle~330 glass~250 cup~236.6 | 1 | 1 drinks vegan gluten
 Soursop nectar | Néctar de guanábana; jugo de guanábana | Néctar de graviola; suco de graviola | fndds 64221010 | 59 0.11 14.93 0.17 | glass~262 cup~248 | 1.05 | 0 drinks vegan
 Blackberry juice | Jugo de mora | Suco de amora | fndds 64104600 | 38 0.3 7.8 0.6 | glass~262 cup~248 | 1.05 | 0 drinks vegan

@@ -48,6 +48,7 @@ describe('where one food ends', () => {
         ['en', 'rice 150g chicken 200g', 'Cooked white rice 150 + Cooked chicken breast 200'],
         ['en', '2 steaks and half an avocado', 'Beef steak 300 + Avocado 70'],
         ['en', 'tea with milk', 'Black tea ~240 + Whole milk ~41'],
+        ['en', 'toast with butter', 'Toast ~25 + Butter ~7'],
         ['en', 'cereal with milk', 'Breakfast cereal ~30 + Whole milk ~258'],
         ['en', 'fish and chips', 'Fried fish ~140 + French fries ~117'],
         ['en', 'Breakfast: 2 eggs; 1 toast', 'Egg 100 + Toast 25'],

@@ -64,9 +64,9 @@ test('calories agree with macros, but for alcohol, fibre and sugar alcohols', ()
 });
 
 test('servings and densities are of a size that people eat', () => {
-    const isOdd = ({ servings, gramsPerMl, per100g }) =>
+    const isOdd = ({ servings, gramsPerMl, per100g, aisle }) =>
         servings[0].grams < 1 ||
-        (servings[0].grams * per100g.kcal) / 100 > 1100 ||
+        (servings[0].grams * per100g.kcal) / 100 > (aisle === 'prepared' ? 1100 : 700) ||
         servings.some(({ grams }) => grams <= 0 || grams > 1000) ||
         repeated(servings.map(({ unit }) => unit)).length > 0 ||
         gramsPerMl > 1.4;
