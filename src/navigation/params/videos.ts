@@ -1,1 +1,5 @@
-export type VideosParams = object;
+export interface VideosParams {
+    /** The full-screen player, with the user's own video and the exercise's steps. */
+    ExerciseVideo: { exerciseId: string };
+    RecordReference: { exerciseId: string };
+}
