@@ -23,6 +23,7 @@ export const chromiumWith = (...args: string[]) => ({
 /** Drives a fresh export of the dev entry, or an app that is already served at APP_URL. */
 export const browserConfig = defineConfig({
     outputDir: path.join(root, 'test-results'),
+    globalSetup: path.join(__dirname, 'globalSetup.ts'),
     timeout: 90_000,
     expect: { timeout: 15_000 },
     fullyParallel: true,
