@@ -1,23 +1,35 @@
 import { createHash } from 'node:crypto';
-import { partsOf, sampleMoves, type Scene } from './scene';
+import { outlineOf } from './props/measure';
+import type { Shape } from './props/shapes';
+import { SIDES } from './rig/pose';
+import { partsOf, sampleMoves, type Scene, type Snapshot } from './scene';
+import { scale, type Vec } from './space/vector';
 
-const toMillimetres = (_: string, value: unknown) =>
-    typeof value === 'number' ? Math.round(value * 10) : value;
+/** The offset keeps floating-point noise at an exact half from changing the result. */
+const roundToMillimetres = (lengthCm: number) => Math.round(lengthCm * 10 + 0.01);
 
-/** The same for two scenes just when they show the same equipment and movement. */
-export const fingerprintOf = (scene: Scene, moves = sampleMoves(scene)) => {
-    const moments = moves
-        .flatMap((move) => move.slice(0, 2))
-        .map(({ body, shapes }) => [
-            partsOf(body).map(({ centre }) => centre),
-            body.left.grip.x,
-            body.right.grip.x,
-            body.left.fist,
-            body.right.fist,
-            body.head.x,
-            shapes,
-        ]);
+const serializePoints = (points: readonly Vec[]) =>
+    points.map((point) => point.map(roundToMillimetres).join()).join(';');
+
+const serializeShape = (shape: Shape) => {
+    const outline = outlineOf(shape);
+    const centres = serializePoints(outline.map(({ centre }) => centre));
+    return `${shape.material} ${outline[0]?.radius ?? 0} ${centres}`;
+};
+
+/** Equal for two snapshots only if they render the same image. */
+export const serializeSnapshot = ({ body, shapes }: Snapshot) =>
+    serializePoints([
+        ...partsOf(body).map(({ centre }) => centre),
+        ...SIDES.map((side) => scale(body[side].grip.x, 5 + body[side].fist)),
+        scale(body.head.x, 10),
+    ]) + shapes.map(serializeShape).join();
+
+/** Equal for two scenes only if they have the same equipment and key poses, at any tempo. */
+export const fingerprintScene = (scene: Scene, moves = sampleMoves(scene)) => {
+    const keySnapshots = moves.flatMap((move) => move.slice(0, 1));
     return createHash('sha256')
-        .update(JSON.stringify([scene.furniture, moments], toMillimetres))
+        .update(scene.furniture.map(serializeShape).join())
+        .update(keySnapshots.map(serializeSnapshot).join())
         .digest('hex');
 };

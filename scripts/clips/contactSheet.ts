@@ -1,7 +1,8 @@
 import type { Demonstration } from '@catalogue/demonstrations';
+import { copyToCanvas } from '@catalogue/figure/encode/poster';
 import { createPainter } from '@catalogue/figure/render/painter';
 import { buildScene, type Scene } from '@catalogue/figure/scene';
-import { createCanvas, GlobalFonts, ImageData } from '@napi-rs/canvas';
+import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { range, sumBy } from 'es-toolkit';
 
 const FONT = '@expo-google-fonts/bricolage-grotesque/500Medium/BricolageGrotesque_500Medium.ttf';
@@ -17,22 +18,32 @@ const keyTimes = ({ timeline: { spans } }: Scene, most: number) => {
     return range(count).map((step) => times[Math.floor((step * times.length) / count)] ?? 0);
 };
 
-const drawStrip = (demonstration: Demonstration, sizePx: number, mostFrames: number) => {
+const drawStrip = (demonstration: Demonstration, sizePx: number, maxFrameCount: number) => {
     const scene = buildScene(demonstration.motion);
     const { paint, usedWidth } = createPainter(scene, demonstration, sizePx);
-    const times = keyTimes(scene, mostFrames);
+    const times = keyTimes(scene, maxFrameCount);
     const framePx = Math.round(sizePx * Math.max(0.45, usedWidth));
     const cropPx = Math.floor((sizePx - framePx) / 2);
     const strip = createCanvas(framePx * times.length, sizePx + LABEL_PX);
-    const pen = strip.getContext('2d');
-    pen.fillRect(0, 0, strip.width, LABEL_PX);
+    const context = strip.getContext('2d');
+    context.fillRect(0, 0, strip.width, LABEL_PX);
     times.forEach((timeS, index) => {
-        const frame = new ImageData(paint(timeS).slice(), sizePx, sizePx);
-        pen.putImageData(frame, index * framePx - cropPx, LABEL_PX, cropPx, 0, framePx, sizePx);
+        const frame = copyToCanvas(paint(timeS), sizePx);
+        context.drawImage(
+            frame,
+            cropPx,
+            0,
+            framePx,
+            sizePx,
+            index * framePx,
+            LABEL_PX,
+            framePx,
+            sizePx,
+        );
     });
-    pen.font = '17px Label';
-    pen.fillStyle = 'white';
-    pen.fillText(
+    context.font = '17px Label';
+    context.fillStyle = 'white';
+    context.fillText(
         `${demonstration.id}  ${scene.timeline.durationS.toFixed(1)} s`,
         4,
         17,
@@ -44,9 +55,9 @@ const drawStrip = (demonstration: Demonstration, sizePx: number, mostFrames: num
 /** A PNG with a labelled strip of key frames for each exercise. Fewer exercises are drawn larger. */
 export const drawContactSheet = (shown: readonly Demonstration[]) => {
     GlobalFonts.registerFromPath(require.resolve(FONT), 'Label');
-    const [sizePx, mostFrames] =
+    const [sizePx, maxFrameCount] =
         shown.length <= 4 ? [400, 12] : shown.length <= 12 ? [264, 8] : [200, 6];
-    const strips = shown.map((demonstration) => drawStrip(demonstration, sizePx, mostFrames));
+    const strips = shown.map((demonstration) => drawStrip(demonstration, sizePx, maxFrameCount));
     const rowPx = sizePx + LABEL_PX + GAP_PX;
     const area = sumBy(strips, ({ width }) => width * rowPx);
     const widthPx = Math.max(Math.sqrt(1.5 * area), ...strips.map(({ width }) => width));
@@ -60,9 +71,9 @@ export const drawContactSheet = (shown: readonly Demonstration[]) => {
         return { strip, x, y: row * rowPx };
     });
     const sheet = createCanvas(Math.max(...rowEnds), rowEnds.length * rowPx);
-    const pen = sheet.getContext('2d');
-    pen.fillStyle = '#3a3a40';
-    pen.fillRect(0, 0, sheet.width, sheet.height);
-    for (const place of places) pen.drawImage(place.strip, place.x, place.y);
+    const context = sheet.getContext('2d');
+    context.fillStyle = '#3a3a40';
+    context.fillRect(0, 0, sheet.width, sheet.height);
+    for (const place of places) context.drawImage(place.strip, place.x, place.y);
     return sheet.encode('png');
 };

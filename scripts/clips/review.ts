@@ -1,7 +1,7 @@
 import { demonstrations, type Demonstration } from '@catalogue/demonstrations';
 import { catalogueEntries } from '@catalogue/exercises/entries';
 import { findFaults } from '@catalogue/figure/checks/faults';
-import { fingerprintOf } from '@catalogue/figure/fingerprint';
+import { fingerprintScene } from '@catalogue/figure/fingerprint';
 import { buildScene, sampleMoves } from '@catalogue/figure/scene';
 import { uniq } from 'es-toolkit';
 
@@ -28,7 +28,7 @@ export const faultsById = (chosen: readonly Demonstration[]) => {
     const faults = chosen.map(({ id, motion }) => {
         const scene = buildScene(motion);
         const moves = sampleMoves(scene);
-        const fingerprint = fingerprintOf(scene, moves);
+        const fingerprint = fingerprintScene(scene, moves);
         const twin = firstWith.get(fingerprint);
         firstWith.set(fingerprint, twin ?? id);
         return [

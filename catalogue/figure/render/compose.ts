@@ -1,6 +1,6 @@
 import { lerp } from '../space/vector';
 import { FLOOR_CELL_PX } from './floor';
-import { FLOOR, GROUND } from './palette';
+import { FLOOR_GREY, BACKGROUND_GREY } from './palette';
 import { COVER_BITS, TILE_BITS, type Layer } from './raster';
 
 /** Each pixel averages this many samples along each side. */
@@ -15,9 +15,11 @@ const OPAQUE = 0xff << 24;
 /** The floor's colour from a light of -1 to one of 3. */
 const STEPS_PER_LIGHT = 64;
 const FLOOR_RAMP = Int32Array.from({ length: 4 * STEPS_PER_LIGHT }, (_, step) => {
-    const channel = (index: 0 | 1 | 2) =>
-        Math.max(0, Math.round(lerp(GROUND[index], FLOOR[index], step / STEPS_PER_LIGHT - 1)));
-    return OPAQUE | channel(0) | (channel(1) << 8) | (channel(2) << 16);
+    const grey = Math.max(
+        0,
+        Math.round(lerp(BACKGROUND_GREY, FLOOR_GREY, step / STEPS_PER_LIGHT - 1)),
+    );
+    return OPAQUE | (grey * 0x010101);
 });
 
 export const paintFloor = (pixels: Int32Array, sizePx: number, light: Float32Array) => {
@@ -43,6 +45,9 @@ export const paintFloor = (pixels: Int32Array, sizePx: number, light: Float32Arr
         }
 };
 
+const averageSamples = (redBlue: number, green: number) =>
+    OPAQUE | ((redBlue >> 2) & RED_BLUE) | ((green >> 2) & GREEN);
+
 const veiled = (figure: number, prop: number) => {
     const cover = prop >> 24;
     const clear = (1 << COVER_BITS) - cover;
@@ -58,7 +63,31 @@ interface Layers {
     furniture: Layer;
 }
 
-const paintTile = (
+/** Most tiles contain one layer, and need no depth test. */
+const paintSingleLayerTile = (
+    pixels: Int32Array,
+    { size, colours }: Layer,
+    left: number,
+    top: number,
+) => {
+    for (let y = top; y < top + TILE_PX; y++) {
+        let pixel = ((y * size) >> 1) + left;
+        let sample = SAMPLES * (y * size + left);
+        for (const end = pixel + TILE_PX; pixel < end; pixel++, sample += SAMPLES) {
+            const floor = pixels[pixel] ?? 0;
+            const a = (colours[sample] ?? 0) || floor;
+            const b = (colours[sample + 1] ?? 0) || floor;
+            const c = (colours[sample + size] ?? 0) || floor;
+            const d = (colours[sample + size + 1] ?? 0) || floor;
+            pixels[pixel] = averageSamples(
+                (a & RED_BLUE) + (b & RED_BLUE) + (c & RED_BLUE) + (d & RED_BLUE),
+                (a & GREEN) + (b & GREEN) + (c & GREEN) + (d & GREEN),
+            );
+        }
+    }
+};
+
+const paintMultiLayerTile = (
     pixels: Int32Array,
     { figure, held, furniture }: Layers,
     left: number,
@@ -67,8 +96,7 @@ const paintTile = (
     const { size } = figure;
     for (let y = top; y < top + TILE_PX; y++)
         for (let x = left; x < left + TILE_PX; x++) {
-            const pixel = y * (size / SAMPLES) + x;
-            const floor = pixels[pixel] ?? 0;
+            const pixel = ((y * size) >> 1) + x;
             let redBlue = 0;
             let green = 0;
             for (let part = 0; part < 4; part++) {
@@ -76,32 +104,33 @@ const paintTile = (
                 const bodyNear = figure.nearness[sample] ?? 0;
                 const heldNear = held.nearness[sample] ?? 0;
                 const fixedNear = furniture.nearness[sample] ?? 0;
-                let colour = bodyNear > 0 ? (figure.colours[sample] ?? 0) : floor;
+                let colour = (bodyNear > 0 ? figure.colours[sample] : pixels[pixel]) ?? 0;
                 if (heldNear > bodyNear || fixedNear > bodyNear) {
                     const prop = (heldNear > fixedNear ? held : furniture).colours[sample] ?? 0;
                     colour = bodyNear > 0 ? veiled(colour, prop) : prop;
                 }
-                figure.nearness[sample] = 0;
-                held.nearness[sample] = 0;
                 redBlue += colour & RED_BLUE;
                 green += colour & GREEN;
             }
-            pixels[pixel] = OPAQUE | ((redBlue >> 2) & RED_BLUE) | ((green >> 2) & GREEN);
+            pixels[pixel] = averageSamples(redBlue, green);
         }
 };
 
-/** Averages the layers' samples over the floor, and empties the two that move. */
+/** Averages the layers' samples over the floor. */
 export const paintLayers = (pixels: Int32Array, layers: Layers) => {
-    const { figure, held, furniture } = layers;
-    const across = figure.size / TILE;
-    for (let tile = 0; tile < across * across; tile++)
-        if (figure.touched[tile] || held.touched[tile] || furniture.touched[tile])
-            paintTile(
-                pixels,
-                layers,
-                (tile % across) * TILE_PX,
-                Math.floor(tile / across) * TILE_PX,
-            );
-    figure.touched.fill(0);
-    held.touched.fill(0);
+    const allLayers = [layers.figure, layers.held, layers.furniture];
+    const tilesPerRow = layers.figure.size / TILE;
+    for (let tile = 0; tile < tilesPerRow * tilesPerRow; tile++) {
+        let lastLayer: Layer | undefined;
+        let layerCount = 0;
+        for (const layer of allLayers)
+            if (layer.touched[tile]) {
+                lastLayer = layer;
+                layerCount++;
+            }
+        const left = (tile % tilesPerRow) * TILE_PX;
+        const top = ((tile / tilesPerRow) | 0) * TILE_PX;
+        if (layerCount > 1) paintMultiLayerTile(pixels, layers, left, top);
+        else if (lastLayer) paintSingleLayerTile(pixels, lastLayer, left, top);
+    }
 };

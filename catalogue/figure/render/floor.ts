@@ -11,8 +11,7 @@ import {
     type Vec,
 } from '../space/vector';
 import type { Camera } from './camera';
-import { VERTEX_SIZE } from './light';
-import { createLayer, rasterise } from './raster';
+import { createLayer, rasterise, getVertexBuffer } from './raster';
 
 /** The floor has nothing sharp on it, so its light is worked out once in this many pixels. */
 export const FLOOR_CELL_PX = 4;
@@ -62,19 +61,18 @@ export const createFloor = (camera: Camera, sizePx: number, middle: Vec, travel?
         localHeading(frame, slant),
         localHeading(frame, WORLD.z),
     ];
-    let buffer = new Float32Array(0);
 
     const flatten = ({ positions }: Surface) => {
-        if (buffer.length < 2 * positions.length) buffer = new Float32Array(2 * positions.length);
-        const flat = buffer;
-        for (let slot = 0, at = 0; slot < positions.length; slot += 3, at += VERTEX_SIZE) {
+        const flat = getVertexBuffer(positions);
+        for (let slot = 0; slot < positions.length; slot += 3) {
+            const offset = 2 * slot;
             const x = positions[slot] ?? 0;
             const y = max(0, positions[slot + 1] ?? 0);
             const z = positions[slot + 2] ?? 0;
             const spread = zoom / max(1, -(oz + x * az + y * bz + z * cz));
-            flat[at] = 0.5 + cells * (centreX + (ox + x * ax + y * bx + z * cx) * spread);
-            flat[at + 1] = 0.5 + cells * (centreY - (oy + x * ay + y * by + z * cy) * spread);
-            flat[at + 2] = 0.35 + SHADOW_FADE_CM / (SHADOW_FADE_CM + 3 * y);
+            flat[offset] = 0.5 + cells * (centreX + (ox + x * ax + y * bx + z * cx) * spread);
+            flat[offset + 1] = 0.5 + cells * (centreY - (oy + x * ay + y * by + z * cy) * spread);
+            flat[offset + 2] = 0.35 + SHADOW_FADE_CM / (SHADOW_FADE_CM + 3 * y);
         }
         return flat;
     };
@@ -85,11 +83,12 @@ export const createFloor = (camera: Camera, sizePx: number, middle: Vec, travel?
         /** For a mesh finer than the floor's cells, whose vertices alone cover its shadow. */
         castPoints: (surface: Surface) => {
             const flat = flatten(surface);
-            for (let at = 0; at < 2 * surface.positions.length; at += VERTEX_SIZE) {
-                const column = (flat[at] ?? 0) | 0;
-                const cell = ((flat[at + 1] ?? 0) | 0) * size + column;
+            for (let slot = 0; slot < surface.positions.length; slot += 3) {
+                const offset = 2 * slot;
+                const column = (flat[offset] ?? 0) | 0;
+                const cell = ((flat[offset + 1] ?? 0) | 0) * size + column;
                 if (column < 0 || column >= size || cell < 0 || cell >= pool.length) continue;
-                shade.nearness[cell] = max(shade.nearness[cell] ?? 0, flat[at + 2] ?? 0);
+                shade.nearness[cell] = max(shade.nearness[cell] ?? 0, flat[offset + 2] ?? 0);
             }
         },
 

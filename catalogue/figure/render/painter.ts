@@ -11,7 +11,7 @@ import { paintFloor, paintLayers, SAMPLES } from './compose';
 import { createFloor } from './floor';
 import { createLighting } from './light';
 import { ACCENT, FINISHES, HAIR, SHOE, SKIN, type Colour } from './palette';
-import { createLayer, rasterise, type Layer } from './raster';
+import { clearLayer, createLayer, rasterise, type Layer } from './raster';
 import { tessellate } from './tessellate';
 
 export type Worked = Pick<ExerciseFacts, 'mainMuscles' | 'secondaryMuscles'>;
@@ -90,7 +90,9 @@ export const createPainter = (scene: Scene, worked: Worked, sizePx: number) => {
 
         paintFloor(pixels, sizePx, floor.takeLight(body.phase));
         paintLayers(pixels, layers);
-        return new Uint8ClampedArray(pixels.buffer);
+        clearLayer(layers.figure);
+        clearLayer(layers.held);
+        return pixels;
     };
     return { paint, usedWidth: camera.usedWidth };
 };

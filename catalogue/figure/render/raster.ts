@@ -1,4 +1,14 @@
-import { VERTEX_SIZE } from './light';
+/** Floats per vertex: image x and y, nearness (inverse depth), red, green and blue. */
+const VERTEX_SIZE = 6;
+
+let sharedBuffer = new Float32Array(0);
+
+/** A buffer with one vertex at twice the offset of each position. All calls share it. */
+export const getVertexBuffer = (positions: Float32Array) => {
+    if (sharedBuffer.length < 2 * positions.length)
+        sharedBuffer = new Float32Array(2 * positions.length);
+    return sharedBuffer;
+};
 
 /** A square of samples. One with no nearness is empty. */
 export interface Layer {
@@ -21,7 +31,31 @@ export const createLayer = (size: number): Layer => ({
     touched: new Uint8Array((size >> TILE_BITS) ** 2),
 });
 
+export const clearLayer = ({ size, nearness, colours, touched }: Layer) => {
+    const tilesPerRow = size >> TILE_BITS;
+    for (let tileRow = 0; tileRow < tilesPerRow; tileRow++) {
+        const tiles = touched.subarray(tileRow * tilesPerRow, (tileRow + 1) * tilesPerRow);
+        const start = tiles.indexOf(1) << TILE_BITS;
+        const end = (tiles.lastIndexOf(1) + 1) << TILE_BITS;
+        for (let row = tileRow << TILE_BITS; end > 0 && row < (tileRow + 1) << TILE_BITS; row++) {
+            nearness.fill(0, row * size + start, row * size + end);
+            colours.fill(0, row * size + start, row * size + end);
+        }
+    }
+    touched.fill(0);
+};
+
 const { ceil, max, min } = Math;
+
+/** Twice the area of the triangle at offsets `a`, `b` and `c`; negative if it is front-facing. */
+const calculateSignedArea = (lit: Float32Array, a: number, b: number, c: number) => {
+    const x = lit[a] ?? 0;
+    const y = lit[a + 1] ?? 0;
+    return (
+        ((lit[b] ?? 0) - x) * ((lit[c + 1] ?? 0) - y) -
+        ((lit[c] ?? 0) - x) * ((lit[b + 1] ?? 0) - y)
+    );
+};
 
 /** Fills the triangles that face the camera, row by row, blending their corners' colours. */
 export const rasterise = (
@@ -36,6 +70,7 @@ export const rasterise = (
         let a = VERTEX_SIZE * (triangles[corner] ?? 0);
         let b = VERTEX_SIZE * (triangles[corner + 1] ?? 0);
         let c = VERTEX_SIZE * (triangles[corner + 2] ?? 0);
+        if (!(calculateSignedArea(lit, a, b, c) < 0)) continue;
         // With the highest corner first, b is on the left of a facing triangle and c on its right.
         while ((lit[b + 1] ?? 0) < (lit[a + 1] ?? 0) || (lit[c + 1] ?? 0) < (lit[a + 1] ?? 0)) {
             const first = a;
@@ -49,8 +84,6 @@ export const rasterise = (
         const by = (lit[b + 1] ?? 0) - 0.5 - ay;
         const cx = (lit[c] ?? 0) - 0.5 - ax;
         const cy = (lit[c + 1] ?? 0) - 0.5 - ay;
-        const area = bx * cy - cx * by;
-        if (!(area < 0)) continue;
 
         const near = lit[a + 2] ?? 0,
             nearB = (lit[b + 2] ?? 0) - near,
@@ -64,7 +97,7 @@ export const rasterise = (
         const blue = lit[a + 5] ?? 0,
             blueB = (lit[b + 5] ?? 0) - blue,
             blueC = (lit[c + 5] ?? 0) - blue;
-        const perArea = 1 / area;
+        const perArea = 1 / (bx * cy - cx * by);
         const leftSlope = bx / by;
         const rightSlope = cx / cy;
         const baseSlope = (cx - bx) / (cy - by);

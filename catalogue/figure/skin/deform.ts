@@ -2,7 +2,7 @@ import type { Body } from '../rig/body';
 import { headingIn, localHeading, WORLD, type Frame } from '../space/frame';
 import { along, cross, dot, scale, subtract, type Vec } from '../space/vector';
 import { boneFrame, boneIndex, BONES, MODELLING_POSE } from './bones';
-import { BONES_PER_VERTEX, type Skin } from './skin';
+import type { Skin } from './skin';
 import type { Surface } from './surface';
 
 const { hypot } = Math;
@@ -58,7 +58,8 @@ const boneMovements = (body: Body) => {
 export const deformSkin = (skin: Skin, body: Body, posed: Surface) => {
     const moves = boneMovements(body);
     const { bones, weights, positions, normals } = skin;
-    for (let slot = 0, first = 0; slot < positions.length; slot += 3, first += BONES_PER_VERTEX) {
+    const bonesPerVertex = (3 * weights.length) / positions.length;
+    for (let slot = 0, first = 0; slot < positions.length; slot += 3, first += bonesPerVertex) {
         let x = 0,
             y = 0,
             z = 0,
@@ -67,7 +68,7 @@ export const deformSkin = (skin: Skin, body: Body, posed: Surface) => {
             dy = 0,
             dz = 0,
             dw = 0;
-        for (let link = first; link < first + BONES_PER_VERTEX; link++) {
+        for (let link = first; link < first + bonesPerVertex; link++) {
             const weight = weights[link] ?? 0;
             if (weight === 0) break;
             const at = 8 * (bones[link] ?? 0);

@@ -4,7 +4,7 @@ import { BONES } from './bones';
 import { placeSolids, type Solid } from './solids';
 import { meshSolids, type Surface } from './surface';
 
-export const BONES_PER_VERTEX = 4;
+const BONES_PER_VERTEX = 4;
 
 /** A bone moves skin that is up to this much farther from it than from the nearest bone. */
 const BONE_FALLOFF_CM = 5;

@@ -1,12 +1,12 @@
 export const CLIPS_ROUTE = '/clips';
 
-/** Clips and posters are square, and their edges are this colour in light and dark themes alike. */
-export const CLIP_GROUND = '#131316';
+/** Clips and posters are square, and their edges have this colour in both themes. */
+export const CLIP_BACKGROUND = '#141414';
 
-/** Where the server has a catalogue exercise's demonstration, a silent H.264 loop. */
-export const clipPath = (exerciseId: string) =>
+/** The server path of a catalogue exercise's demonstration, a silent H.264 loop. */
+export const getClipPath = (exerciseId: string) =>
     `${CLIPS_ROUTE}/${encodeURIComponent(exerciseId)}.mp4`;
 
-/** Where the server has a still of that demonstration. */
-export const posterPath = (exerciseId: string) =>
+/** The server path of one frame of that demonstration, a JPEG. */
+export const getPosterPath = (exerciseId: string) =>
     `${CLIPS_ROUTE}/${encodeURIComponent(exerciseId)}.jpg`;
