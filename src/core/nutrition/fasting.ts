@@ -44,6 +44,13 @@ export const fastingWindowAt = (plan: FastingPlan, now: number): FastingWindow |
     };
 };
 
+export const getFastingStatus = (
+    window: FastingWindow | null,
+): FastingPlan['state'] | 'reached' => {
+    if (!window) return 'idle';
+    return window.remainingMs === 0 ? 'reached' : window.state;
+};
+
 export const withSchedule = (plan: FastingPlan, fastH: number): FastingPlan => ({
     ...plan,
     fastH,

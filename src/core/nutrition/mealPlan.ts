@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { mapMacros } from './macros';
+import { mapMacros, scaleMacros } from './macros';
 import { scalePortion, sizeRatio } from './portions';
 import {
     MOMENTS,
@@ -8,7 +8,20 @@ import {
     type Moment,
     type PlannedMeal,
     type Portion,
+    type Recipe,
 } from './records';
+
+export const createEmptyPlan = (id: string, name: string): Omit<MealPlan, 'chosenAt'> => ({
+    id,
+    name,
+    days: Array.from({ length: 7 }, () => []),
+    locked: false,
+});
+
+export const getPlannedMeals = (
+    plan: MealPlan | null | undefined,
+    weekday: number,
+): PlannedMeal[] => plan?.days[weekday] ?? [];
 
 export const withDay = (plan: MealPlan, weekday: number, meals: PlannedMeal[]): MealPlan => ({
     ...plan,
@@ -67,4 +80,35 @@ export const mealsLeft = (
             (meal) => !settle(({ name, moment }) => name === meal.text && moment === meal.moment),
         )
         .filter((meal) => !settle(({ name, source }) => name === meal.text && source === 'recipe'));
+};
+
+/** Replaces the meals of each of `targetWeekdays`: all of them, or only those at `moment`. */
+export const copyPlannedMeals = (
+    plan: MealPlan,
+    sourceWeekday: number,
+    targetWeekdays: readonly number[],
+    moment?: Moment,
+): MealPlan => {
+    const isCopied = (meal: PlannedMeal) => moment === undefined || meal.moment === moment;
+    const copiedMeals = getPlannedMeals(plan, sourceWeekday).filter(isCopied);
+    let updatedPlan = plan;
+    for (const weekday of targetWeekdays) {
+        const keptMeals = getPlannedMeals(plan, weekday).filter((meal) => !isCopied(meal));
+        updatedPlan = withDay(updatedPlan, weekday, [...keptMeals, ...copiedMeals]);
+    }
+    return updatedPlan;
+};
+
+/** Updates the name and macros of the meals that reference `recipe`, keeping their serving counts. */
+export const applyRecipeUpdate = (
+    plan: MealPlan,
+    previousRecipe: Recipe,
+    recipe: Recipe,
+): MealPlan => {
+    const updateMeal = (meal: PlannedMeal): PlannedMeal => {
+        if (meal.recipeId !== recipe.id) return meal;
+        const servingCount = previousRecipe.kcal > 0 ? meal.kcal / previousRecipe.kcal : 1;
+        return { ...meal, text: recipe.title, ...scaleMacros(recipe, servingCount) };
+    };
+    return { ...plan, days: plan.days.map((meals) => meals.map(updateMeal)) };
 };

@@ -1,5 +1,12 @@
 import { minBy } from 'es-toolkit';
+import type { LocalDate } from '../time/localDate';
 import { MOMENTS, type Moment, type Reminder } from './records';
+
+/** One meal of one day. */
+export interface MealSlot {
+    date: LocalDate;
+    moment: Moment;
+}
 
 const USUAL_TIMES: Record<Moment, string> = {
     breakfast: '08:00',

@@ -1,7 +1,8 @@
 import { uniqBy } from 'es-toolkit';
-import { clamp } from '../fields';
+import { clamp, type Range } from '../fields';
 import type { Edible } from '../foods/food';
 import type { Amount } from '../foods/line/weigh';
+import { toKg, type WeightUnit } from '../units';
 import { mapMacros, scaleMacros } from './macros';
 import { FOOD_LIMITS, type Portion } from './records';
 
@@ -13,7 +14,8 @@ export interface Measure {
     grams: number;
 }
 
-const GRAM: Measure = { unit: 'g', grams: 1 };
+export const GRAM: Measure = { unit: 'g', grams: 1 };
+const OUNCE: Measure = { unit: 'oz', grams: (toKg(1, 'lb') * 1000) / 16 };
 
 /** The portion alone, without whatever else its record holds. */
 export const toPortion = (record: Portion): Portion => ({
@@ -54,11 +56,31 @@ export const amountOf = ({ grams, serving }: Portion): { count: number; measure:
     return { count, measure: { unit, grams: grams === null ? 1 : grams / count } };
 };
 
-/** All that a portion can be counted in. Its food, where it is still known, adds its servings. */
-export const measuresOf = (portion: Portion, food?: Edible): Measure[] => {
+/** The units other than grams that `portion` can be entered in. `food` adds its servings. */
+export const listHouseholdMeasures = (
+    portion: Portion,
+    food?: Edible,
+    weightUnit?: WeightUnit,
+): Measure[] => {
     const { measure } = amountOf(portion);
     if (portion.grams === null) return [measure];
-    return uniqBy([GRAM, measure, ...(food?.isWeighed ? food.servings : [])], ({ unit }) => unit);
+    const servings = food?.isWeighed ? food.servings : [];
+    const measures = [measure, ...servings, ...(weightUnit === 'lb' ? [OUNCE] : [])];
+    return uniqBy(measures, ({ unit }) => unit).filter(({ unit }) => unit !== 'g');
+};
+
+/** The range of counts of `measure` that keeps `portion` within `FOOD_LIMITS`. */
+export const getCountRange = (portion: Portion, measure: Measure): Range => {
+    const { grams, kcal, macroG, servingCount, servings } = FOOD_LIMITS;
+    const unitPortion = withAmount(portion, 1, measure);
+    const maxCount = Math.min(
+        unitPortion.grams === null ? servings.max : grams.max / unitPortion.grams,
+        servingCount.max,
+        kcal.max / unitPortion.kcal,
+        macroG.max / Math.max(unitPortion.proteinG, unitPortion.carbsG, unitPortion.fatG),
+    );
+    const minCount = unitPortion.grams === null ? servingCount.min : grams.min / unitPortion.grams;
+    return { min: Math.ceil(minCount * 100) / 100, max: Math.floor(maxCount) };
 };
 
 /** Scales the portion's own figures, so correcting a food later never rewrites what was eaten. */

@@ -1,6 +1,6 @@
 import { clamp } from '../fields';
 import type { LocalDate } from '../time/localDate';
-import { KCAL_PER_GRAM, kcalOfNutrients } from './macros';
+import { KCAL_PER_GRAM, kcalOfNutrients, mapMacros } from './macros';
 import { KCAL_PER_KG, maintenanceKcal, type Body } from './maintenance';
 import { FOOD_LIMITS, type Macros, type Targets } from './records';
 
@@ -90,4 +90,17 @@ export const proposeTargets = (
         targets: { kcalTarget, proteinG, carbsG, fatG, waterMl, paceKgPerWeek },
         raisedBy: wantedKcal < floorKcal ? reason : null,
     };
+};
+
+/** Uses the lower floor if `sex` is unknown. */
+export const isBelowSafeFloor = (kcalTarget: number, sex: Body['sex'] | null): boolean =>
+    kcalTarget < FLOOR_KCAL[sex ?? 'female'];
+
+/** Scales protein, carbs and fat by one factor, so that their energy equals `macros.kcal`. */
+export const fitMacrosToKcal = (macros: Macros): Macros => {
+    const proportions = kcalOfNutrients(macros) > 0 ? macros : DEFAULT_TARGETS;
+    const factor = macros.kcal / kcalOfNutrients(proportions);
+    return mapMacros((key) =>
+        key === 'kcal' ? macros.kcal : Math.round(proportions[key] * factor),
+    );
 };

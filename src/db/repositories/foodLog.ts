@@ -1,6 +1,6 @@
-import { asc, between, desc, eq, lte, sum } from 'drizzle-orm';
+import { and, asc, between, desc, eq, lte, sum } from 'drizzle-orm';
 import { mapMacros } from '@src/core/nutrition/macros';
-import type { FoodEntry, Macros, Targets, WaterLog } from '@src/core/nutrition/records';
+import type { FoodEntry, Macros, Moment, Targets, WaterLog } from '@src/core/nutrition/records';
 import type { LocalDate } from '@src/core/time/localDate';
 import type { Db } from '../database';
 import { foodEntries, targets, waterLogs } from '../schema/nutrition';
@@ -24,6 +24,19 @@ export const latestEntries = (db: Db, until: LocalDate): Promise<FoodEntry[]> =>
         .orderBy(desc(foodEntries.date), desc(foodEntries.createdAt))
         .limit(LATEST_ENTRIES);
 
+/** Newest first. `from` and `to` are inclusive. */
+export const listMomentEntries = (
+    db: Db,
+    moment: Moment,
+    from: LocalDate,
+    to: LocalDate,
+): Promise<FoodEntry[]> =>
+    db
+        .select()
+        .from(foodEntries)
+        .where(and(between(foodEntries.date, from, to), eq(foodEntries.moment, moment)))
+        .orderBy(desc(foodEntries.date), desc(foodEntries.createdAt));
+
 /** The days with something logged, oldest first. Both ends count. */
 export const dailyTotals = (
     db: Db,
@@ -46,3 +59,14 @@ export const drinksOn = (db: Db, date: LocalDate): Promise<WaterLog[]> =>
 /** Oldest first, as `targetsOn` takes them. */
 export const targetsHistory = (db: Db): Promise<Targets[]> =>
     db.select().from(targets).orderBy(asc(targets.id));
+
+/** The latest targets dated on or before `date`. */
+export const findEffectiveTargets = async (db: Db, date: LocalDate): Promise<Targets | null> =>
+    (
+        await db
+            .select()
+            .from(targets)
+            .where(lte(targets.id, date))
+            .orderBy(desc(targets.id))
+            .limit(1)
+    )[0] ?? null;

@@ -21,3 +21,7 @@ export const favouriteFoodIds = async (db: Db): Promise<string[]> =>
 /** The one in use comes first. */
 export const allMealPlans = (db: Db): Promise<MealPlan[]> =>
     db.select().from(mealPlans).orderBy(desc(mealPlans.chosenAt), desc(mealPlans.id));
+
+/** Sorted by `chosenAt`, descending, so the active plan is first. */
+export const listMealPlans = (db: Db): Promise<MealPlan[]> =>
+    db.select().from(mealPlans).orderBy(desc(mealPlans.chosenAt), desc(mealPlans.id));

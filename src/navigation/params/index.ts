@@ -20,7 +20,7 @@ export type DrawerParams = {
     Exercises: undefined;
     History: undefined;
     Coach: undefined;
-    Nutrition: { date: LocalDate } | undefined;
+    Nutrition: { date?: LocalDate } | undefined;
     MealPlan: undefined;
     Fasting: undefined;
     Calendar: undefined;

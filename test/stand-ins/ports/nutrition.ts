@@ -1,1 +1,4 @@
-export const nutritionStandIns = () => ({});
+export const nutritionStandIns = () => ({
+    products: { findProduct: async () => ({ kind: 'unavailable' as const }) },
+    prepareBarcodeDecoder: () => undefined,
+});

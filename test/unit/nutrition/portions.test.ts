@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { servingOfOwnFood } from '@src/core/nutrition/pantry';
+import { getDefaultPortion } from '@src/core/nutrition/foodLibrary';
 import {
     amountOf,
-    measuresOf,
+    listHouseholdMeasures,
     quickPortion,
     scalePortion,
     withAmount,
@@ -22,7 +22,7 @@ const eggs = {
 const GRAM = { unit: 'g', grams: 1 };
 
 test('a 30 g serving of 372 kcal per 100 g is 112 kcal, and 50 g are 186', () => {
-    const serving = servingOfOwnFood({
+    const serving = getDefaultPortion({
         id: 'm',
         name: 'Muesli',
         basis: '100g',
@@ -39,20 +39,22 @@ test('a 30 g serving of 372 kcal per 100 g is 112 kcal, and 50 g are 186', () =>
 
 test('a 500 kcal plate at 2×, reopened and saved, stays 1,000 kcal', () => {
     const plate = quickPortion('Plate', 500);
-    const doubled = withAmount(plate, 2, measuresOf(plate)[0]);
+    const doubled = withAmount(plate, 2, listHouseholdMeasures(plate)[0]);
     const { count, measure } = amountOf(doubled);
     expect(withAmount(doubled, count, measure)).toMatchObject({ kcal: 1000, grams: null });
 });
 
-test('only a portion with a weight can be counted in grams', () => {
-    expect(measuresOf(eggs)).toEqual([GRAM, { unit: 'egg', grams: 50 }]);
-    expect(measuresOf(quickPortion('Plate', 500)).map(({ unit }) => unit)).toEqual(['serving']);
+test('a portion is counted in its own unit, or in servings if it has no weight', () => {
+    expect(listHouseholdMeasures(eggs)).toEqual([{ unit: 'egg', grams: 50 }]);
+    expect(listHouseholdMeasures(quickPortion('Plate', 500)).map(({ unit }) => unit)).toEqual([
+        'serving',
+    ]);
 });
 
 test('however an amount is reached, the calories depend on the grams alone', () => {
     const steps = fc.tuple(
         fc.integer({ min: 1, max: 40 }),
-        fc.constantFrom(...measuresOf(eggs), { unit: 'cup', grams: 122 }),
+        fc.constantFrom(GRAM, ...listHouseholdMeasures(eggs), { unit: 'cup', grams: 122 }),
     );
     fc.assert(
         fc.property(fc.array(steps), (amounts) => {
