@@ -6,6 +6,7 @@ import { accountRoutes } from './accounts/accountRoutes';
 import { createAuth } from './accounts/auth';
 import { authRoutes } from './accounts/authRoutes';
 import { eraseExpired } from './accounts/erase';
+import { clipRoutes } from './clips/routes';
 import type { ServerDependencies } from './dependencies';
 import { answerFailures } from './http/failures';
 import { createServe } from './http/serve';
@@ -42,6 +43,8 @@ export const buildServer = async (dependencies: ServerDependencies) => {
             () => ({ status: 'degraded', database: 'down' }),
         ),
     );
+
+    await app.register(clipRoutes, dependencies.clips);
 
     const context = { ...dependencies, auth: createAuth(db, dependencies.authSecret) };
     const serve = createServe(app, context);

@@ -1,4 +1,5 @@
 import type { PurchaseVerifier } from './billing/verifier';
+import type { ClipOptions } from './clips/routes';
 import type { Postgres } from './database/connect';
 import type { Mailer } from './mail/mailer';
 
@@ -12,5 +13,6 @@ export interface ServerDependencies {
     authSecret: string;
     /** The addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
     trustedProxies: string[];
+    clips: ClipOptions;
     logLevel: 'info' | 'warn' | 'error' | 'silent';
 }

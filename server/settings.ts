@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
@@ -26,6 +27,12 @@ export const settingsSchema = z.object({
         .pipe(z.array(proxy))
         .default([])
         .describe('IP addresses or CIDR ranges, separated by commas'),
+    CLIPS_DIR: z.string().default('.cache/clips').describe('a directory for rendered clips'),
+    FOOTAGE_DIR: z
+        .string()
+        .refine(existsSync)
+        .optional()
+        .describe('an existing directory of filmed clips'),
     LOG_LEVEL: z
         .enum(['info', 'warn', 'error', 'silent'])
         .default('info')

@@ -14,6 +14,7 @@ export const dependenciesFrom = (settings: Settings): ServerDependencies => ({
     now: Date.now,
     authSecret: settings.AUTH_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,
+    clips: { directory: settings.CLIPS_DIR, footageDirectory: settings.FOOTAGE_DIR },
     logLevel: settings.LOG_LEVEL,
 });
 

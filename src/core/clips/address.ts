@@ -1,4 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 export const CLIPS_ROUTE = '/clips';
+
+/** How long HTTP caches and the app use a clip or poster before they request it again. */
+export const CLIP_MAX_AGE_MS = 30 * millisecondsInDay;
 
 /** Clips and posters are square, and their edges have this colour in both themes. */
 export const CLIP_BACKGROUND = '#141414';

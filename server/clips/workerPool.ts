@@ -1,0 +1,42 @@
+import path from 'node:path';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import type * as worker from './worker';
+
+type Tasks = typeof worker;
+
+export class QueueFullError extends Error {}
+
+/** Render threads have a lower scheduling priority than the thread that answers requests. */
+const NICE_INCREMENT = 5;
+const IDLE_TIMEOUT_MS = 60_000;
+
+/** At most `maxQueueLength` renders wait for a thread. Hashing and listing bypass that queue. */
+export const createWorkerPool = (threadCount: number, maxQueueLength: number) => {
+    const pool = new Piscina({
+        filename: path.join(__dirname, 'worker.ts'),
+        execArgv: ['--require', require.resolve('tsx/cjs')],
+        minThreads: 1,
+        maxThreads: threadCount,
+        idleTimeout: IDLE_TIMEOUT_MS,
+        niceIncrement: NICE_INCREMENT,
+    });
+    const renderQueue = pLimit(threadCount);
+    const runTask = <Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) =>
+        pool.run(input, { name }) as Promise<Awaited<ReturnType<Tasks[Name]>>>;
+
+    return {
+        listExerciseIds: () => runTask('listExerciseIds', undefined),
+        hashContent: (exerciseId: string) => runTask('hashContent', exerciseId),
+        renderFile: async (request: worker.ClipRequest, filePath: string) => {
+            if (renderQueue.activeCount + renderQueue.pendingCount >= threadCount + maxQueueLength)
+                throw new QueueFullError(
+                    `The render queue is at maxQueueLength ${maxQueueLength}.`,
+                );
+            await renderQueue(() => runTask('renderFile', { ...request, filePath }));
+        },
+        close: () => pool.destroy(),
+    };
+};
+
+export type WorkerPool = ReturnType<typeof createWorkerPool>;
