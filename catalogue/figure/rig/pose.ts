@@ -35,6 +35,8 @@ export interface HandShape {
     palmTo?: Heading;
     /** Flexion toward the palm; negative extends. */
     wrist?: number;
+    /** Radial deviation, toward the thumb; negative is ulnar. Needs a numeric `grip` or none. */
+    deviation?: number;
     /** Closes an empty hand. A hand closes by itself around a handle. */
     isFist?: boolean;
 }

@@ -54,7 +54,7 @@ export const readArm = (arm: Arm): LimbGoal => {
     const girdle = girdleOf(arm);
     if ('palm' in arm) return { ...surfaceOf(arm), girdle, digits: 0, target: arm.palm, heel: 0 };
     const pronation = typeof arm.grip === 'number' ? arm.grip : 0;
-    const endAngles: Vec = [-pronation, 0, arm.wrist ?? 0];
+    const endAngles: Vec = [-pronation, arm.deviation ?? 0, arm.wrist ?? 0];
     const common = { girdle, digits: arm.isFist ? 1 : 0, endAngles };
     if ('hand' in arm) {
         const { hand: target, from: anchor = 'world', isFixed = false } = arm;
