@@ -1,6 +1,6 @@
 import type { Language } from '@src/core/language';
 
-export type PackName = `${'exercises' | 'foods'}-${Language}` | 'exercise-names';
+export type PackName = `${'exercises' | 'exercise-index' | 'foods'}-${Language}` | 'exercise-names';
 
 /** Large data that ships with the app, outside its code, and is read on first use. */
 export interface Packs {

@@ -1,24 +1,54 @@
+import type { CustomExercise, CustomExerciseDraft } from '@src/core/exercises/customExercise';
 import type { Exercise } from '@src/core/exercises/exercise';
 import { libraryOf } from '@src/core/exercises/library';
+import { createExerciseSearch } from '@src/core/exercises/search/exerciseSearch';
+import {
+    loadSearchIndex,
+    type SerializedSearchIndex,
+} from '@src/core/exercises/search/searchIndex';
 import type { Language } from '@src/core/language';
-import { listCustomExercises } from '@src/db/repositories/exercises';
+import { saveRecords } from '@src/db/records/changes';
+import { listCustomExercises, listUsedExerciseIds } from '@src/db/repositories/exercises';
 import type { ServiceContext } from './context';
 
-export const createExerciseService = ({ packs, database }: ServiceContext) => {
-    let loaded: { language: Language; exercises: Exercise[] } | undefined;
+/** Caches the result of `load` for the most recent language only. Failures are not cached. */
+const cacheLatestLanguage = <Value>(load: (language: Language) => Promise<Value>) => {
+    let cache: { language: Language; value: Value } | undefined;
+    return async (language: Language) => {
+        if (cache?.language !== language) cache = { language, value: await load(language) };
+        return cache.value;
+    };
+};
 
-    const catalogue = async (language: Language) => {
-        if (loaded?.language !== language) {
-            loaded = {
-                language,
-                exercises: (await packs.read(`exercises-${language}`)) as Exercise[],
-            };
-        }
-        return loaded.exercises;
+export const createExerciseService = ({ packs, database, change, newId }: ServiceContext) => {
+    const loadCatalogue = cacheLatestLanguage(
+        async (language) => (await packs.read(`exercises-${language}`)) as Exercise[],
+    );
+    const loadCatalogueIndex = cacheLatestLanguage(async (language) =>
+        loadSearchIndex((await packs.read(`exercise-index-${language}`)) as SerializedSearchIndex),
+    );
+    const listCustom = () => database.read(listCustomExercises);
+    const loadLibrary = async (language: Language) =>
+        libraryOf(await loadCatalogue(language), await listCustom());
+    const saveCustom = async (exercise: CustomExercise) => {
+        await change((tx) => saveRecords(tx, 'customExercise', [exercise]));
+        return exercise;
     };
 
     return {
-        library: async (language: Language) =>
-            libraryOf(await catalogue(language), await database.read(listCustomExercises)),
+        library: loadLibrary,
+        loadSearch: async (language: Language) => {
+            const [library, catalogueIndex, usedIds] = await Promise.all([
+                loadLibrary(language),
+                loadCatalogueIndex(language),
+                database.read(listUsedExerciseIds),
+            ]);
+            return createExerciseSearch({ library, catalogueIndex, language, usedIds });
+        },
+        listCustom,
+        createCustom: (draft: CustomExerciseDraft) =>
+            saveCustom({ ...draft, id: newId(), isArchived: false, locked: false }),
+        /** Deleting is an update of `isArchived`, because routines and history keep the id. */
+        updateCustom: saveCustom,
     };
 };

@@ -30,6 +30,8 @@ const SCHEMES = {
         carbs: '#8A5D00',
         fat: '#6847C9',
         water: '#0B68B5',
+        mainMuscle: '#D9480F',
+        secondaryMuscle: '#F5B25E',
     },
     dark: {
         page: '#000000',
@@ -47,6 +49,8 @@ const SCHEMES = {
         carbs: '#EBC24F',
         fat: '#B49CF7',
         water: '#62B6F7',
+        mainMuscle: '#FF7A33',
+        secondaryMuscle: '#B08A52',
     },
 };
 

@@ -18,6 +18,9 @@ export const customExerciseSchema = z.object({
 
 export type CustomExercise = z.infer<typeof customExerciseSchema>;
 
+/** The fields that the user edits. */
+export type CustomExerciseDraft = Omit<CustomExercise, 'id' | 'isArchived' | 'locked'>;
+
 const DEFAULTS: Record<Measure, ExerciseDefaults> = {
     reps: { sets: 3, reps: 10, workS: 40, restS: 60 },
     time: { sets: 3, workS: 30, restS: 30 },

@@ -19,3 +19,12 @@ export const libraryOf = (
         byId: new Map([...own, ...catalogue].map((exercise) => [exercise.id, exercise])),
     };
 };
+
+/** Finds the selectable exercise whose display name is `name`, ignoring case and outer whitespace. */
+export const findExerciseByName = (
+    { all }: ExerciseLibrary,
+    name: string,
+): Exercise | undefined => {
+    const lowerCaseName = name.trim().toLowerCase();
+    return all.find((exercise) => exercise.name.toLowerCase() === lowerCaseName);
+};

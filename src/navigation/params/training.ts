@@ -1,8 +1,12 @@
+import type { Programme } from '@src/core/routines/routine';
+
 export interface TrainingParams {
-    /** Without a routine, it creates one, on the given weekday if there is one. */
-    RoutineEditor: { routineId?: string; weekday?: number };
-    Starters: undefined;
+    /** Without `routineId` it creates a routine, prefilled with `weekday` and `exerciseId`. */
+    RoutineEditor: { routineId?: string; weekday?: number; exerciseId?: string };
+    /** The chosen starter is assigned to `weekday`, if given. */
+    Starters: { weekday?: number };
     QuickTimer: undefined;
     Timer: undefined;
-    Summary: { sessionId: string; isEdited: boolean };
+    WorkoutPlan: undefined;
+    Summary: { sessionId: string; changedProgramme: Programme | null };
 }

@@ -19,6 +19,7 @@ export const Background = () => {
     useEffect(() => {
         const timer = setTimeout(() => {
             packs.prefetch(`exercises-${language}`).catch(noop);
+            packs.prefetch(`exercise-index-${language}`).catch(noop);
             packs.prefetch(`foods-${language}`).catch(noop);
         }, PREFETCH_DELAY_MS);
         return () => clearTimeout(timer);

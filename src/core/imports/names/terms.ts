@@ -26,18 +26,32 @@ const vocabulary = once(
         ]),
 );
 
-/** What a name says, whatever its word order: "Curl (Dumbbell)" and "DB curls" say the same. */
-export const termsIn = (name: string): string[] => {
-    const stems = stemsIn(name);
-    const terms: string[] = [];
-    while (stems.length > 0) {
-        let length = Math.min(LONGEST_PHRASE, stems.length);
-        while (length > 1 && !vocabulary().has(stems.slice(0, length).join(' '))) length--;
-        const phrase = stems.splice(0, length).join(' ');
-        terms.push(vocabulary().get(phrase) ?? phrase);
+/** One word of a name, or several that the vocabulary lists together ("pull up"). */
+export interface Phrase {
+    /** The canonical form that all spellings share; empty for a stop word. */
+    term: string;
+    stems: string[];
+}
+
+export const parsePhrases = (name: string): Phrase[] => {
+    const remaining = stemsIn(name);
+    const phrases: Phrase[] = [];
+    while (remaining.length > 0) {
+        let length = Math.min(LONGEST_PHRASE, remaining.length);
+        while (length > 1 && !vocabulary().has(remaining.slice(0, length).join(' '))) length--;
+        const stems = remaining.splice(0, length);
+        phrases.push({ term: vocabulary().get(stems.join(' ')) ?? stems.join(' '), stems });
     }
-    return uniq(terms.filter(Boolean)).sort();
+    return phrases;
 };
+
+/** Returns the sorted canonical terms of `name`: "Curl (Dumbbell)" and "DB curls" give the same. */
+export const termsIn = (name: string): string[] =>
+    uniq(
+        parsePhrases(name)
+            .map(({ term }) => term)
+            .filter(Boolean),
+    ).sort();
 
 export const isImplement = (term: string): term is keyof typeof IMPLEMENTS =>
     Object.hasOwn(IMPLEMENTS, term);

@@ -37,7 +37,7 @@ export const exercises = defineStrings({
     picker: {
         addTitle: ['Add exercises', 'Añadir ejercicios', 'Adicionar exercícios'],
         replaceTitle: ['Replace exercise', 'Cambiar ejercicio', 'Trocar exercício'],
-        add_zero: ['Select exercises', 'Elige ejercicios', 'Escolha os exercícios'],
+        selection: ['Selected exercises', 'Ejercicios elegidos', 'Exercícios selecionados'],
         add_one: [
             'Add {{count}} exercise',
             'Añadir {{count}} ejercicio',
@@ -104,7 +104,7 @@ export const exercises = defineStrings({
             'Opcional. Un paso por línea.',
             'Opcional. Um passo por linha.',
         ],
-        addInstructions: ['Add instructions', 'Añadir instrucciones', 'Adicionar instruções'],
+
         delete: ['Delete exercise', 'Eliminar ejercicio', 'Excluir exercício'],
         deleteTitle: ['Delete {{name}}?', '¿Eliminar {{name}}?', 'Excluir {{name}}?'],
         deleteMessage: [

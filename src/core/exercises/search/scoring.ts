@@ -1,0 +1,57 @@
+import type { Commonness } from '../exercise';
+import type { Token } from './parseQuery';
+import type { SearchDocument } from './searchIndex';
+
+const WEIGHTS = {
+    /** The query is the whole display name. Outweighs `own`, so that any exercise can be reached. */
+    exactName: 9,
+    /** The user created, planned or performed the exercise. Outweighs `exactSynonym`. */
+    own: 8,
+    exactSynonym: 3,
+    /** Multiplies the fraction of the query that a name and the keywords match. */
+    queryCoverage: 6,
+    /** Multiplies the fraction of a name that the query matches. */
+    nameCoverage: 2.5,
+    /** The query only names attributes ("chest", "cable back"), and the exercise has them all. */
+    allKeywords: 2,
+};
+
+const COMMONNESS_SCORES: Record<Commonness, number> = { 1: 2.4, 2: 1.3, 3: 0.4, 4: 0 };
+
+// These functions run for every exercise at every keystroke, so they use loops without closures.
+const getMatchWeight = (token: Token, terms: readonly string[]) => {
+    let weight = 0;
+    for (const term of terms) weight = Math.max(weight, token.get(term) ?? 0);
+    return weight;
+};
+
+const scoreName = (tokens: Token[], name: string[], keywords: string[], exactScore: number) => {
+    let nameWeight = 0;
+    let queryWeight = 0;
+    for (const token of tokens) {
+        const weight = getMatchWeight(token, name);
+        nameWeight += weight;
+        queryWeight += weight === 1 ? 1 : Math.max(weight, getMatchWeight(token, keywords));
+    }
+    const nameCoverage = nameWeight / Math.max(name.length, tokens.length);
+    return (
+        (WEIGHTS.queryCoverage * queryWeight) / tokens.length +
+        WEIGHTS.nameCoverage * nameCoverage +
+        (nameCoverage === 1 ? exactScore : 0)
+    );
+};
+
+/** Scores how well `tokens` match the best name of a document. */
+export const scoreMatch = (tokens: Token[], { names, keywords }: SearchDocument): number => {
+    let bestScore = 0;
+    for (const name of names) {
+        const exactScore = name === names[0] ? WEIGHTS.exactName : WEIGHTS.exactSynonym;
+        bestScore = Math.max(bestScore, scoreName(tokens, name, keywords, exactScore));
+    }
+    const hasAllKeywords = tokens.every((token) => getMatchWeight(token, keywords) === 1);
+    return bestScore + (hasAllKeywords ? WEIGHTS.allKeywords : 0);
+};
+
+/** Scores how likely an exercise is to be the target of any query. */
+export const scorePrior = (commonness: Commonness, isOwn: boolean): number =>
+    COMMONNESS_SCORES[commonness] + (isOwn ? WEIGHTS.own : 0);
