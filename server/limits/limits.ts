@@ -1,12 +1,9 @@
+import { DEFAULT_PLAN_QUOTAS } from '@src/core/account/planQuotas';
 import type { Queries } from '../database/connect';
 import { limitOverrides } from './tables';
 
 export const DEFAULT_LIMITS = {
-    freePhotosPerWeek: 3,
-    freeRecipesPerWeek: 3,
-    proPhotosPerDay: 30,
-    proRecipesPerDay: 30,
-    proCoachPlansPerMonth: 4,
+    ...DEFAULT_PLAN_QUOTAS,
     usesPerAd: 1,
     adsPerDay: 10,
 

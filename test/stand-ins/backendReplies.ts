@@ -1,4 +1,5 @@
 import { accountApi } from '@src/core/account/endpoints';
+import { DEFAULT_PLAN_QUOTAS } from '@src/core/account/planQuotas';
 import type { Endpoint } from '@src/core/backend/endpoint';
 import { syncApi } from '@src/core/sync/endpoints';
 
@@ -18,6 +19,7 @@ export const FIXED_REPLIES = new Map<Endpoint, (input) => object>([
     [accountApi.signIn, () => signIn],
     [accountApi.signOut, () => ({})],
     [accountApi.read, () => account],
+    [accountApi.readPlanQuotas, () => DEFAULT_PLAN_QUOTAS],
     [accountApi.redeem, () => account],
     [accountApi.remove, () => ({})],
     [syncApi.upload, ({ records }) => ({ results: records.map(() => 'stored'), echo: null })],

@@ -1,11 +1,16 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { addYears } from 'date-fns/addYears';
-import { once } from 'es-toolkit';
+import { chunk, once } from 'es-toolkit';
 import { grantPro } from '@server/billing/entitlements';
 import { connectPostgres } from '@server/database/connect';
 import type { Account } from '@src/core/account/account';
+import type { Language } from '@src/core/language';
+import { SYNC_LIMITS, syncApi } from '@src/core/sync/endpoints';
+import type { RecordSet } from '@src/db/records/kinds';
+import { translatorFor } from '@src/i18n/translator';
 import { callAt } from '../server/support/http';
 import { seedUser } from '../server/support/users';
+import { button, field } from './browser';
 
 /** The database of the server that `globalSetup.ts` started. */
 export const getServerDatabase = once(() => connectPostgres(process.env.TEST_DATABASE_URL!));
@@ -45,4 +50,25 @@ export const readMailedCode = async (email: string): Promise<string> => {
     const { code } = await response.json();
     if (!code) throw new Error(`The last mail to ${email} contains no code.`);
     return code;
+};
+
+/** Fills and submits the SignIn screen, which must be open. */
+export const submitSignInForm = async (
+    page: Page,
+    { email, password }: { email: string; password: string },
+    language: Language = 'en',
+) => {
+    const { t } = translatorFor(language);
+    await field(page, t('account.signIn.email')).fill(email);
+    await field(page, t('transfer.password.label')).fill(password);
+    await button(page, t('account.signIn.submit.signIn')).click();
+};
+
+/** Adds `recordSet` to a Pro user's cloud copy, as another phone would. */
+export const uploadRecords = async (user: TestUser, recordSet: RecordSet) => {
+    const records = Object.entries(recordSet).flatMap(([kind, list]) =>
+        list.map((data) => ({ kind, id: data.id, updatedAt: 1, data })),
+    );
+    for (const batch of chunk(records, SYNC_LIMITS.pageRecords))
+        expect((await user.call(syncApi.upload, { records: batch })).status).toBe(200);
 };

@@ -79,3 +79,6 @@ export const aSession = ({
     locked: false,
     ...fields,
 });
+
+export const createWaterLogs = (count: number, date = '2026-05-02') =>
+    Array.from({ length: count }, () => ({ id: nextId(), date, ml: 250, createdAt: 0 }));

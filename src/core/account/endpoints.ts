@@ -10,6 +10,7 @@ import {
     receiptSchema,
     signInSchema,
 } from './account';
+import { planQuotasSchema } from './planQuotas';
 
 const nothing = z.object({});
 
@@ -67,6 +68,13 @@ export const accountApi = {
         access: 'account',
         request: nothing,
         reply: nothing,
+    },
+    readPlanQuotas: {
+        method: 'GET',
+        path: '/plans',
+        access: 'public',
+        request: nothing,
+        reply: planQuotasSchema,
     },
     redeem: {
         method: 'POST',

@@ -23,8 +23,10 @@ export interface ClockReading {
 export const offsetAfter = (offsetMs: number, { serverTime, askedAt, answeredAt }: ClockReading) =>
     clamp(offsetMs, { min: serverTime - answeredAt, max: serverTime - askedAt });
 
-/** A phone's own profile may be minutes old, from onboarding. It only fills the account's blanks. */
+/** `phone` may come from onboarding minutes ago, so it only fills the null fields of `account`. */
 export const joinProfiles = (account: Profile, phone: Profile): Profile => ({
     ...phone,
     ...omitBy(account, isNull),
+    // `account` may have been uploaded in the middle of another phone's onboarding.
+    disclaimerAccepted: account.disclaimerAccepted || phone.disclaimerAccepted,
 });

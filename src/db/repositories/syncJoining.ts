@@ -5,7 +5,8 @@ import { stamps, syncState, unreadRecords } from '../schema/bookkeeping';
 import { targets } from '../schema/nutrition';
 import { markAllDirty, PROVISIONAL_AT, readSyncState } from './syncState';
 
-export const handRecordsTo = async (db: Db, ownerId: string) => {
+/** Assigns all local records to `ownerId`, to be merged with that account's cloud copy. */
+export const joinAccount = async (db: Db, ownerId: string) => {
     const clockOffsetMs = (await readSyncState(db))?.clockOffsetMs;
     await db.delete(syncState);
     await db.insert(syncState).values({ ownerId, clockOffsetMs, isJoining: true });

@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { accountSchema, type Account } from '@src/core/account/account';
 import type { Endpoint, ReplyOf, RequestOf } from '@src/core/backend/endpoint';
 import type { BackendResult } from '@src/core/backend/result';
-import { createAccountStore } from './store';
+import { joinAccount } from '@src/db/repositories/syncJoining';
+import { readSyncState } from '@src/db/repositories/syncState';
 import type { ServiceContext } from '../context';
+import { createAccountStore } from './store';
 
 const KEY = 'signIn';
 const savedSchema = z.object({ account: accountSchema, token: z.string().nullable() });
@@ -18,16 +20,24 @@ interface CallOptions {
 /** The backend as the signed-in user. A 401 leads to sign-in, and a 402 or 403 to the paywall. */
 export const createBackendService = ({
     callBackend,
+    database,
     secrets,
     serverUrl,
     resolve,
 }: ServiceContext) => {
     const store = resolve(createAccountStore);
 
-    // A keychain that cannot be read means signing in again, and nothing worse.
-    const loaded = secrets
-        .getItem(KEY)
-        .then((text) => savedSchema.parse(JSON.parse(text ?? '')))
+    const loadSession = async () => {
+        const session = savedSchema.parse(JSON.parse((await secrets.getItem(KEY)) ?? ''));
+        // The iOS keychain survives a reinstall, so the database may have no owner yet.
+        await database.write(async (db) => {
+            if (!(await readSyncState(db))) await joinAccount(db, session.account.id);
+        });
+        return session;
+    };
+
+    // A missing or unreadable keychain entry means that nobody is signed in.
+    const loaded = loadSession()
         .catch(() => SIGNED_OUT)
         .then((saved) => store.setState({ ...saved, isLoaded: true }));
 

@@ -1,18 +1,27 @@
 import { isEqual } from 'es-toolkit';
 import type { Account, Receipt } from '@src/core/account/account';
 import { accountApi } from '@src/core/account/endpoints';
+import type { PurchaseResult } from '@src/core/account/offers';
 import type { BackendResult } from '@src/core/backend/result';
-import { createAccountStore } from './store';
 import type { ServiceContext } from '../context';
 import { createBackendService } from './backend';
+import { createAccountStore } from './store';
 
 const IN_BACKGROUND = { isBackground: true };
 
-export const createPlanService = ({ billing, resolve }: ServiceContext) => {
+/** The server's final verdicts on a receipt. After any other status, redeeming can be retried. */
+const FINAL_STATUSES = ['ok', 'invalidPurchase', 'purchaseTaken'];
+
+interface Order {
+    offerId: string;
+    accountId: string;
+}
+
+export const createPlanService = ({ billing, callBackend, serverUrl, resolve }: ServiceContext) => {
     const store = resolve(createAccountStore);
     const { call, keep } = resolve(createBackendService);
 
-    const remember = async (result: BackendResult<Account>) => {
+    const saveAccount = async (result: BackendResult<Account>) => {
         const { account, token } = store.getState();
         if (
             result.status === 'ok' &&
@@ -23,25 +32,33 @@ export const createPlanService = ({ billing, resolve }: ServiceContext) => {
         return result;
     };
 
-    const redeem = async (receipt: Receipt | null | undefined, options = {}) =>
-        receipt
-            ? remember(await call(accountApi.redeem, receipt, options))
-            : ({ status: 'noReceipt' } as const);
+    const redeemReceipt = async (receipt: Receipt, options = {}) =>
+        saveAccount(await call(accountApi.redeem, receipt, options));
 
     return {
-        offers: async () => (await billing?.getPlans()) ?? [],
-        buy: async ({ offerId, accountId }: { offerId: string; accountId: string }) =>
-            redeem(await billing?.purchase(offerId, accountId)),
-        restore: async () => redeem(await billing?.restore()),
+        /** Empty in a build without `billing`, or without a server to verify the receipt. */
+        getOffers: async () => (billing && serverUrl ? billing.getPlans() : []),
 
-        /** Also hands in a purchase that was paid for but never reached the server. */
-        refresh: async () => {
-            const result = await remember(await call(accountApi.read, {}, IN_BACKGROUND));
-            if (result.status === 'ok' && result.value.plan === 'free')
-                await redeem(
-                    await billing?.entitlement(result.value.id).catch(() => null),
-                    IN_BACKGROUND,
-                );
+        fetchQuotas: () => callBackend(accountApi.readPlanQuotas, {}),
+
+        buyPro: async ({ offerId, accountId }: Order): Promise<PurchaseResult> => {
+            const receipt = await billing?.purchase(offerId, accountId);
+            if (!receipt) return { status: 'cancelled' };
+            const result = await redeemReceipt(receipt);
+            return FINAL_STATUSES.includes(result.status) ? result : { status: 'pending' };
+        },
+
+        restorePurchase: async (): Promise<PurchaseResult> => {
+            const receipt = await billing?.restore();
+            return receipt ? redeemReceipt(receipt) : { status: 'nothingToRestore' };
+        },
+
+        /** Also redeems a purchase whose receipt never reached the server. */
+        refreshPlan: async () => {
+            const result = await saveAccount(await call(accountApi.read, {}, IN_BACKGROUND));
+            if (result.status !== 'ok' || result.value.plan === 'pro') return;
+            const receipt = await billing?.entitlement(result.value.id).catch(() => null);
+            if (receipt) await redeemReceipt(receipt, IN_BACKGROUND);
         },
     };
 };

@@ -1,16 +1,13 @@
-import type { SignIn } from '@src/core/account/account';
+import type { SignIn, SignInResult } from '@src/core/account/account';
 import { accountApi } from '@src/core/account/endpoints';
 import type { RequestOf } from '@src/core/backend/endpoint';
-import type { BackendFailure, BackendResult } from '@src/core/backend/result';
+import type { BackendResult } from '@src/core/backend/result';
+import { joinAccount } from '@src/db/repositories/syncJoining';
 import { readSyncState } from '@src/db/repositories/syncState';
 import { createAccountStore } from './store';
 import type { ServiceContext } from '../context';
-import { joinAccount } from '../sync/joining';
 import { createBackendService } from './backend';
 import { createWipeService } from './wipe';
-
-/** With `otherOwner` nobody is signed in yet: the user must say what becomes of the phone's data. */
-type Admission = { status: 'ok' } | { status: 'otherOwner'; signIn: SignIn } | BackendFailure;
 
 export const createSignInService = ({ callBackend, database, resolve }: ServiceContext) => {
     const store = resolve(createAccountStore);
@@ -21,7 +18,7 @@ export const createSignInService = ({ callBackend, database, resolve }: ServiceC
         await keep(signIn);
     };
 
-    const admit = async (result: BackendResult<SignIn>): Promise<Admission> => {
+    const completeSignIn = async (result: BackendResult<SignIn>): Promise<SignInResult> => {
         if (result.status !== 'ok') return result;
         const signIn = result.value;
         const ownerId = (await database.read(readSyncState))?.ownerId;
@@ -54,9 +51,9 @@ export const createSignInService = ({ callBackend, database, resolve }: ServiceC
                       language: input.language,
                   }),
         confirm: (input: RequestOf<typeof accountApi.confirm>) =>
-            callBackend(accountApi.confirm, input).then(admit),
+            callBackend(accountApi.confirm, input).then(completeSignIn),
         signIn: (input: RequestOf<typeof accountApi.signIn>) =>
-            callBackend(accountApi.signIn, input).then(admit),
+            callBackend(accountApi.signIn, input).then(completeSignIn),
         switchAccount: async ({ signIn, data }: { signIn: SignIn; data: 'erase' | 'merge' }) => {
             await (data === 'erase' ? erasePhone() : signOut());
             await takeOver(signIn);

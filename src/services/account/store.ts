@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Account } from '@src/core/account/account';
+import type { AccountPrompt } from '@src/core/account/prompt';
 
 export interface AccountState {
     /** Secure storage has been read. */
@@ -9,7 +10,7 @@ export interface AccountState {
     /** `null` beside an account means that the server ended the sign-in. */
     token: string | null;
     /** A screen that the server's answer calls for, until it can be shown. */
-    prompt: { screen: 'SignIn' | 'Paywall'; isAwaited: boolean } | null;
+    prompt: AccountPrompt | null;
 }
 
 export const createAccountStore = () =>

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
-import type { BackendFailure } from '@src/core/backend/result';
 import type { SyncProgress } from '@src/core/sync/rules';
+import type { SyncFailureCause } from '@src/core/sync/status';
 
 interface SyncActivity {
     isRunning: boolean;
     progress: SyncProgress | null;
-    /** Why the last sync stopped short. `storage` is the phone's own, usually full. */
-    failure: BackendFailure['status'] | 'storage' | null;
+    /** The outcome of the last sync; `null` after a success. */
+    failure: SyncFailureCause | null;
     /** The first download of a cloud copy, until the user has seen it end. */
     restore: { share: number; records: number; isDone: boolean } | null;
 }

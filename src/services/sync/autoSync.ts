@@ -9,7 +9,6 @@ import { createSyncStore } from './activity';
 import { createBackendService } from '../account/backend';
 import { createPlanService } from '../account/plan';
 import type { ServiceContext } from '../context';
-import { joinAccount } from './joining';
 import { syncOnce } from './syncOnce';
 
 const AFTER_CHANGE_MS = 1500;
@@ -30,11 +29,8 @@ export const createSyncService = ({ database, device, now, resolve }: ServiceCon
 
     const exchangeAs = async (ownerId: string) => {
         const isJoining = await database.write(async (db) => {
-            // iOS keeps a sign-in through a reinstall, so the database may not know its owner.
-            const state = await readSyncState(db);
-            if (!state) await joinAccount(db, ownerId);
             if (!hasRetriedUnread) await storeUnread(db);
-            return state?.isJoining ?? true;
+            return (await readSyncState(db))?.isJoining;
         });
         hasRetriedUnread = true;
 
@@ -74,7 +70,8 @@ export const createSyncService = ({ database, device, now, resolve }: ServiceCon
 
     // Sync goes first, so that the end of Pro is met as a 402 and explained on the paywall.
     const catchUp = () => {
-        if (device.isOnline.get()) syncNow().then(resolve(createPlanService).refresh).catch(noop);
+        if (device.isOnline.get())
+            syncNow().then(resolve(createPlanService).refreshPlan).catch(noop);
     };
 
     /** Syncs after changes, on foreground and on reconnect. Returns a function that stops it. */

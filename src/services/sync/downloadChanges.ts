@@ -10,7 +10,7 @@ import {
     type SyncState,
 } from '@src/db/repositories/syncState';
 import { asOwner, DISOWNED, type Exchange, type SyncFailure } from './exchange';
-import { storeWhileJoining } from './joining';
+import { markProposedTargets, storeWhileJoining } from './joining';
 
 const setClock = async ({ db, now }: Change, state: SyncState, reading: ClockReading) => {
     const clockOffsetMs = offsetAfter(state.clockOffsetMs ?? 0, reading);
@@ -21,9 +21,10 @@ const setClock = async ({ db, now }: Change, state: SyncState, reading: ClockRea
 };
 
 /** A page and its cursor are saved together, so a sync may stop anywhere. */
-const storePage = async (change: Change, { isJoining }: SyncState, page: SyncPage) => {
+const storePage = async (change: Change, { isJoining, cursor }: SyncState, page: SyncPage) => {
     const { db } = change;
     if (page.isRestart) await markAllDirty(db);
+    if (cursor === null) await markProposedTargets(db);
     await (isJoining ? storeWhileJoining(change, page) : storeDownloaded(db, page.records));
     await updateSyncState(db, { cursor: page.next, isJoining: isJoining && page.hasMore });
 };

@@ -11,7 +11,6 @@ import { readProfile } from '@src/db/repositories/profile';
 import { storeDownloaded } from '@src/db/repositories/syncInbox';
 import {
     dropProvisionalTargetsAfter,
-    handRecordsTo,
     markProvisional,
     readFirstTargetsDate,
 } from '@src/db/repositories/syncJoining';
@@ -27,9 +26,8 @@ const areProposedTargets = async (db: Db, date: string) => {
     );
 };
 
-/** Makes all that is on the phone this account's, to be merged with its cloud copy. */
-export const joinAccount = async (db: Db, ownerId: string) => {
-    await handRecordsTo(db, ownerId);
+/** Call before the first download: onboarding can finish after sign-in, and propose targets then. */
+export const markProposedTargets = async (db: Db) => {
     const date = await readFirstTargetsDate(db);
     if (date && (await areProposedTargets(db, date))) await markProvisional(db, 'targets', date);
 };

@@ -2,9 +2,9 @@ import { noop, sortBy } from 'es-toolkit';
 import { createHttpBackend } from '@src/adapters/account/httpBackend';
 import { deleteRecords } from '@src/db/records/changes';
 import { recordStores, type RecordKind } from '@src/db/records/kinds';
+import { joinAccount } from '@src/db/repositories/syncJoining';
 import { countUnsynced } from '@src/db/repositories/syncState';
 import type { CallBackend } from '@src/ports/account';
-import { joinAccount } from '@src/services/sync/joining';
 import { syncOnce } from '@src/services/sync/syncOnce';
 import { testPhone } from '@test/support/testPhone';
 

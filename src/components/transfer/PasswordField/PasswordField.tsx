@@ -7,7 +7,7 @@ import { IconButton } from '../../ui/IconButton/IconButton';
 export const PasswordField = ({
     startsShown = false,
     ...field
-}: Omit<TextFieldProps, 'label'> & { startsShown?: boolean }) => {
+}: Omit<TextFieldProps, 'label'> & { label?: string; startsShown?: boolean }) => {
     const { t } = useTranslation();
     const [isShown, setIsShown] = useState(startsShown);
     return (
