@@ -22,6 +22,7 @@ export const common = defineStrings({
     openMenu: ['Open menu', 'Abrir menú', 'Abrir menu'],
     closeMenu: ['Close menu', 'Cerrar menú', 'Fechar menu'],
     openSettings: ['Open settings', 'Abrir ajustes', 'Abrir ajustes'],
+    allowCamera: ['Allow the camera', 'Permitir la cámara', 'Permitir a câmera'],
     moreOptions: ['More options', 'Más opciones', 'Mais opções'],
     optionsFor: ['Options for {{name}}', 'Opciones de {{name}}', 'Opções de {{name}}'],
     loading: ['Loading', 'Cargando', 'Carregando'],
