@@ -5,7 +5,6 @@ import { CustomExerciseSheet } from '@src/components/exercises/CustomExerciseShe
 import { SearchField } from '@src/components/fields/SearchField/SearchField';
 import { EmptyState } from '@src/components/layout/EmptyState/EmptyState';
 import { Page } from '@src/components/layout/Page/Page';
-import { Row } from '@src/components/layout/Stack/Stack';
 import { Button } from '@src/components/ui/Button/Button';
 import type { CustomExerciseDraft } from '@src/core/exercises/customExercise';
 import type { Exercise } from '@src/core/exercises/exercise';
@@ -13,9 +12,8 @@ import { EMPTY_FILTER, type ExerciseFilter } from '@src/core/exercises/filter';
 import { findExerciseByName } from '@src/core/exercises/library';
 import type { ExerciseSearch } from '@src/core/exercises/search/exerciseSearch';
 import { listSections } from '@src/core/exercises/search/sections';
-import { EQUIPMENT, MUSCLE_GROUPS } from '@src/core/exercises/taxonomy';
 import { ExerciseList, type ExerciseListRef } from './ExerciseList';
-import { FilterChip } from './FilterChip';
+import { FilterBar } from './FilterBar';
 
 interface ExerciseBrowserProps {
     title: string;
@@ -62,7 +60,7 @@ export const ExerciseBrowser = ({
         exerciseSearch && !findExerciseByName(exerciseSearch.library, query)
             ? upperFirst(query.trim())
             : '';
-    const hasPartialMatches = sections[0]?.kind === 'partialMatches';
+    const hasClosestMatches = sections[0]?.kind === 'closestMatches';
     const createButton =
         newName === '' ? null : (
             <Button
@@ -88,7 +86,7 @@ export const ExerciseBrowser = ({
             {createButton}
         </EmptyState>
     );
-    const resultsFooter = hasPartialMatches ? null : createButton;
+    const resultsFooter = hasClosestMatches ? null : createButton;
 
     return (
         <Page
@@ -106,32 +104,14 @@ export const ExerciseBrowser = ({
                 <>
                     <SearchField
                         label={t('exercises.search')}
-                        selectTextOnFocus
+
                         value={query}
                         onChange={(text) => updateCriteria(text, filter)}
                     />
-                    <Row wraps>
-                        <FilterChip
-                            label={t('exercises.filter.muscleGroup')}
-                            icon="body-outline"
-                            options={MUSCLE_GROUPS}
-                            getLabel={(muscleGroup) => t(`exercises.muscleGroup.${muscleGroup}`)}
-                            value={filter.muscleGroup}
-                            onChange={(muscleGroup) =>
-                                updateCriteria(query, { ...filter, muscleGroup })
-                            }
-                        />
-                        <FilterChip
-                            label={t('exercises.filter.equipment')}
-                            icon="barbell-outline"
-                            options={EQUIPMENT}
-                            getLabel={(equipment) => t(`exercises.equipment.${equipment}`)}
-                            value={filter.equipment}
-                            onChange={(equipment) =>
-                                updateCriteria(query, { ...filter, equipment })
-                            }
-                        />
-                    </Row>
+                    <FilterBar
+                        filter={filter}
+                        onChange={(nextFilter) => updateCriteria(query, nextFilter)}
+                    />
                 </>
             }
         >
@@ -140,7 +120,7 @@ export const ExerciseBrowser = ({
                     ref={listRef}
                     sections={sections}
                     renderExercise={renderExercise}
-                    header={hasPartialMatches ? createButton : null}
+                    header={hasClosestMatches ? createButton : null}
                     footer={sections.length === 0 ? emptyState : resultsFooter}
                 />
             ) : (

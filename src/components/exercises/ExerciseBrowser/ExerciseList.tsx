@@ -40,7 +40,8 @@ export const ExerciseList = ({
         <FlashList
             ref={ref}
             data={sections.flatMap((section) => [section, ...section.exercises])}
-            keyExtractor={(item) => (isSection(item) ? `section:${item.kind}` : item.id)}
+            // Index keys update rows in place, so the screen reader order follows a new ranking.
+            keyExtractor={(_, index) => String(index)}
             getItemType={(item) => (isSection(item) ? 'section' : 'exercise')}
             renderItem={({ item }) =>
                 isSection(item) ? (

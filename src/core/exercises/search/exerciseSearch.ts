@@ -1,12 +1,12 @@
 import type { Language } from '../../language';
 import type { Exercise } from '../exercise';
 import type { ExerciseLibrary } from '../library';
-import { parseQuery, parseQueryLeniently, type Token } from './parseQuery';
+import { correctAllWords, correctUnknownWords, parseQuery, type Token } from './parseQuery';
 import { scoreMatch, scorePrior } from './scoring';
 import { buildSearchIndex, findDocuments, type SearchIndex } from './searchIndex';
 
 export interface ExerciseSection {
-    kind: 'alternatives' | 'own' | 'catalogue' | 'matches' | 'partialMatches';
+    kind: 'alternatives' | 'own' | 'catalogue' | 'matches' | 'closestMatches';
     exercises: readonly Exercise[];
 }
 
@@ -65,21 +65,27 @@ export const createExerciseSearch = ({
         },
     ];
 
+    /** Corrects typos first, then ignores up to half of the words. */
+    const findClosestMatches = (query: string) => {
+        const tokens = correctUnknownWords(vocabularies, query);
+        let exercises = findMatches(tokens);
+        if (exercises.length === 0) exercises = findMatches(correctAllWords(vocabularies, query));
+        for (
+            let ignoredCount = 1;
+            exercises.length === 0 && ignoredCount <= tokens.length / 2;
+            ignoredCount++
+        ) {
+            exercises = findMatches(tokens, tokens.length - ignoredCount);
+        }
+        return exercises;
+    };
+
     const search = (query: string): ExerciseSection[] => {
         if (query.trim() === '') return listAll();
-        const tokens = parseQuery(vocabularies, query);
-        let exercises = findMatches(tokens);
-        if (exercises.length === 0)
-            exercises = findMatches(parseQueryLeniently(vocabularies, query));
-        if (exercises.length > 0) return [{ kind: 'matches', exercises }];
-        for (
-            let tokenCount = tokens.length - 1;
-            exercises.length === 0 && tokenCount >= tokens.length / 2;
-            tokenCount--
-        ) {
-            exercises = findMatches(tokens, tokenCount);
-        }
-        return [{ kind: 'partialMatches', exercises }];
+        const exercises = findMatches(parseQuery(vocabularies, query));
+        return exercises.length > 0
+            ? [{ kind: 'matches', exercises }]
+            : [{ kind: 'closestMatches', exercises: findClosestMatches(query) }];
     };
 
     return { library, search };

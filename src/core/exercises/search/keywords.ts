@@ -50,14 +50,19 @@ const KEYWORDS: Partial<Record<MuscleGroup | Muscle | Pattern | Equipment, Trans
     machine: ['machine', 'máquina', 'máquina, aparelho'],
     smith: ['smith', 'multipower', 'smith'],
     band: ['resistance band', 'banda elástica, liga', 'elástico, faixa'],
-    ezBar: ['EZ bar', 'barra Z', 'barra W'],
+    ezBar: ['EZ bar, barbell', 'barra Z', 'barra W'],
     trapBar: ['trap bar', 'barra hexagonal', 'barra hexagonal'],
     plate: ['plate', 'disco', 'anilha'],
     suspension: ['TRX', 'TRX', 'TRX'],
     rings: ['rings', 'anillas', 'argolas'],
+    pullUpBar: ['bodyweight, calisthenics', 'calistenia', 'calistenia'],
+    dipBars: ['bodyweight, calisthenics', 'calistenia', 'calistenia'],
+    foamRoller: ['foam roller', 'rodillo', 'rolo'],
     medicineBall: ['medicine ball', 'balón medicinal', 'bola medicinal'],
     stabilityBall: ['stability ball', 'fitball, pelota', 'bola suíça'],
 };
+
+const YOGA_FAMILY_IDS: readonly (string | null)[] = ['backbend', 'floor-pose', 'standing-pose'];
 
 /** Returns the keywords of `exercise`, in English and in `language`. */
 export const listKeywords = (exercise: ExerciseFacts, language: Language): string[] =>
@@ -65,4 +70,5 @@ export const listKeywords = (exercise: ExerciseFacts, language: Language): strin
         .map((attribute) => attribute && KEYWORDS[attribute])
         .filter((keywords) => !!keywords)
         .flatMap((keywords) => [inLanguage(keywords, 'en'), inLanguage(keywords, language)])
-        .flatMap((list) => list.split(', '));
+        .flatMap((list) => list.split(', '))
+        .concat(YOGA_FAMILY_IDS.includes(exercise.familyId) ? ['yoga', 'ioga'] : []);

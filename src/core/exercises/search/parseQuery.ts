@@ -2,13 +2,16 @@ import { range, uniqBy } from 'es-toolkit';
 import type MiniSearch from 'minisearch';
 import type { SearchOptions } from 'minisearch';
 import { parsePhrases, type Phrase } from '../../imports/names/terms';
+import { expandAbbreviations } from './abbreviations';
 
 /** The canonical terms that one query word can stand for, each with a weight from 0 to 1. */
 export type Token = ReadonlyMap<string, number>;
 
 const MAX_PHRASE_COUNT = 16;
-/** The weight of a term that a word only starts or is only part of. */
-const PARTIAL_WEIGHT = 0.7;
+/** The weight of "pullup" for "pull", one whole word of its spelling. */
+const WORD_WEIGHT = 0.9;
+/** The weight of "pullup" for "pul". */
+const PREFIX_WEIGHT = 0.75;
 const MIN_TYPO_LENGTH = 3;
 const MIN_TWO_TYPOS_LENGTH = 6;
 const MIN_COMPOUND_PART_LENGTH = 3;
@@ -22,10 +25,9 @@ const createToken = (terms: string[], weight: number) =>
     new Map(terms.map((term) => [term, weight]));
 
 const matchPhrase = (vocabularies: MiniSearch[], { term, stems }: Phrase): Token => {
-    const token = createToken(
-        findTerms(vocabularies, stems.join(' '), { prefix: true }),
-        PARTIAL_WEIGHT,
-    );
+    const text = stems.join(' ');
+    const token = createToken(findTerms(vocabularies, text, { prefix: true }), PREFIX_WEIGHT);
+    for (const wordTerm of findTerms(vocabularies, text)) token.set(wordTerm, WORD_WEIGHT);
     if (vocabularies.some((vocabulary) => vocabulary.has(term))) token.set(term, 1);
     return token;
 };
@@ -70,13 +72,17 @@ const matchCompound = (vocabularies: MiniSearch[], word: string): Token[] | unde
 
 /** Drops stop words, unless nothing else remains: "de" is also the start of "deadlift". */
 const selectPhrases = (query: string) => {
-    const phrases = parsePhrases(query).slice(0, MAX_PHRASE_COUNT);
+    const phrases = parsePhrases(expandAbbreviations(query)).slice(0, MAX_PHRASE_COUNT);
     const significant = phrases.filter(({ term }) => term !== '');
     return significant.length > 0 ? uniqBy(significant, ({ term }) => term) : phrases;
 };
 
-/** Returns one token per word of `query`. Only unknown words are corrected. */
+/** Returns one token per word of `query`. The token of an unknown word is empty. */
 export const parseQuery = (vocabularies: MiniSearch[], query: string): Token[] =>
+    selectPhrases(query).map((phrase) => matchPhrase(vocabularies, phrase));
+
+/** Like `parseQuery`, but reads each unknown word as a compound or a typo. */
+export const correctUnknownWords = (vocabularies: MiniSearch[], query: string): Token[] =>
     selectPhrases(query).flatMap((phrase) => {
         const token = matchPhrase(vocabularies, phrase);
         if (token.size > 0) return [token];
@@ -84,8 +90,8 @@ export const parseQuery = (vocabularies: MiniSearch[], query: string): Token[] =
         return matchCompound(vocabularies, word) ?? [matchTypo(vocabularies, word)];
     });
 
-/** Treats known words as possible typos too, as in "hip trust". */
-export const parseQueryLeniently = (vocabularies: MiniSearch[], query: string): Token[] =>
+/** Like `parseQuery`, but reads known words as possible typos too, as in "calf rise". */
+export const correctAllWords = (vocabularies: MiniSearch[], query: string): Token[] =>
     selectPhrases(query).map(
         (phrase) =>
             new Map([

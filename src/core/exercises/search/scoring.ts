@@ -12,6 +12,8 @@ const WEIGHTS = {
     queryCoverage: 6,
     /** Multiplies the fraction of a name that the query matches. */
     nameCoverage: 2.5,
+    /** Multiplies the fraction of the query that is visible in the display name. */
+    displayName: 0.5,
     /** The query only names attributes ("chest", "cable back"), and the exercise has them all. */
     allKeywords: 2,
 };
@@ -25,7 +27,7 @@ const getMatchWeight = (token: Token, terms: readonly string[]) => {
     return weight;
 };
 
-const scoreName = (tokens: Token[], name: string[], keywords: string[], exactScore: number) => {
+const scoreName = (tokens: Token[], name: string[], keywords: string[], isDisplayName: boolean) => {
     let nameWeight = 0;
     let queryWeight = 0;
     for (const token of tokens) {
@@ -34,8 +36,10 @@ const scoreName = (tokens: Token[], name: string[], keywords: string[], exactSco
         queryWeight += weight === 1 ? 1 : Math.max(weight, getMatchWeight(token, keywords));
     }
     const nameCoverage = nameWeight / Math.max(name.length, tokens.length);
+    const exactScore = isDisplayName ? WEIGHTS.exactName : WEIGHTS.exactSynonym;
     return (
         (WEIGHTS.queryCoverage * queryWeight) / tokens.length +
+        (isDisplayName ? (WEIGHTS.displayName * nameWeight) / tokens.length : 0) +
         WEIGHTS.nameCoverage * nameCoverage +
         (nameCoverage === 1 ? exactScore : 0)
     );
@@ -45,8 +49,7 @@ const scoreName = (tokens: Token[], name: string[], keywords: string[], exactSco
 export const scoreMatch = (tokens: Token[], { names, keywords }: SearchDocument): number => {
     let bestScore = 0;
     for (const name of names) {
-        const exactScore = name === names[0] ? WEIGHTS.exactName : WEIGHTS.exactSynonym;
-        bestScore = Math.max(bestScore, scoreName(tokens, name, keywords, exactScore));
+        bestScore = Math.max(bestScore, scoreName(tokens, name, keywords, name === names[0]));
     }
     const hasAllKeywords = tokens.every((token) => getMatchWeight(token, keywords) === 1);
     return bestScore + (hasAllKeywords ? WEIGHTS.allKeywords : 0);

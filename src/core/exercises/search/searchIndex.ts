@@ -3,6 +3,7 @@ import MiniSearch, { type AsPlainObject, type Options } from 'minisearch';
 import { parsePhrases } from '../../imports/names/terms';
 import type { Language } from '../../language';
 import type { Exercise } from '../exercise';
+import { expandAbbreviations } from './abbreviations';
 import { listKeywords } from './keywords';
 import type { Token } from './parseQuery';
 
@@ -46,7 +47,7 @@ export const buildSearchIndex = (
         return {
             id: exercise.id,
             names: uniqBy(
-                names.map((name) => indexText(name)),
+                [...names, ...names.map(expandAbbreviations)].map((name) => indexText(name)),
                 String,
             ),
             keywords: uniq(

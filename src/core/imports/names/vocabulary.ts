@@ -38,6 +38,7 @@ export const SAME_MEANING = [
     'facepull, face pull',
     'crossover, cross over',
     'kickback, kick back',
+    'rollout, roll out',
     'deadlift, dead lift',
     'deadbug, dead bug',
     'skullcrusher, skull crusher',
@@ -48,7 +49,7 @@ export const SAME_MEANING = [
     'lowtohigh, low to high, down to up, de abajo hacia arriba, de baixo para cima',
     'hightolow, high to low, up to down, de arriba hacia abajo, de cima para baixo',
     'barrafixa, barra fixa',
-    'onearm, one arm, single arm, 1 arm, one hand, single hand, un brazo, una mano, um braco, uma mao',
+    'onearm, one arm, single arm, 1 arm, one armed, one handed, one hand, single hand, un brazo, una mano, um braco, uma mao',
     'oneleg, one leg, single leg, 1 leg, one legged, single legged, una pierna, uma perna',
     'stiffleg, stiff leg, stiff legged',
     'fly, flye, flie',
@@ -77,4 +78,4 @@ export const SAME_MEANING = [
 
 /** Words that tell no exercise from another. */
 export const FILLER =
-    'a, the, with, on, in, of, and, grip, exercise, degree, de, del, al, el, la, los, las, en, con, y, agarre, da, do, na, no, em, com, ao, o, e, pegada';
+    'a, the, with, using, on, in, of, and, grip, exercise, degree, de, del, al, el, la, los, las, en, con, y, agarre, da, do, na, no, em, com, ao, o, e, pegada';

@@ -5,7 +5,7 @@ export const exercises = defineStrings({
     ...taxonomy,
     search: ['Search exercises', 'Buscar ejercicios', 'Buscar exercícios'],
     filter: {
-        muscleGroup: ['Muscle group', 'Grupo muscular', 'Grupo muscular'],
+        muscleGroup: ['Muscle group', 'Músculos', 'Músculos'],
         equipment: ['Equipment', 'Equipo', 'Equipamento'],
         all: ['All', 'Todos', 'Todos'],
         clear: ['Clear filters', 'Quitar filtros', 'Limpar filtros'],
@@ -15,7 +15,7 @@ export const exercises = defineStrings({
         own: ['Your exercises', 'Tus ejercicios', 'Seus exercícios'],
         catalogue: ['Catalogue', 'Catálogo', 'Catálogo'],
         matches: ['Results', 'Resultados', 'Resultados'],
-        partialMatches: ['Closest matches', 'Los más parecidos', 'Os mais parecidos'],
+        closestMatches: ['Closest matches', 'Los más parecidos', 'Os mais parecidos'],
     },
     empty: {
         title: [
@@ -108,7 +108,7 @@ export const exercises = defineStrings({
         delete: ['Delete exercise', 'Eliminar ejercicio', 'Excluir exercício'],
         deleteTitle: ['Delete {{name}}?', '¿Eliminar {{name}}?', 'Excluir {{name}}?'],
         deleteMessage: [
-            'It leaves your exercise list. Routines and past workouts that have it keep it.',
+            'It leaves your exercise list, but stays in your routines and past workouts.',
             'Desaparece de tu lista de ejercicios. Las rutinas y los entrenamientos que lo incluyen lo conservan.',
             'Ele sai da sua lista de exercícios, mas continua nas rotinas e nos treinos que já o incluem.',
         ],
