@@ -2,6 +2,7 @@ import { millisecondsInDay as DAY } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { commandFrom } from '@server/admin/commands';
 import { accountApi } from '@src/core/account/endpoints';
+import { DEFAULT_PLAN_QUOTAS } from '@src/core/account/planQuotas';
 import { syncApi } from '@src/core/sync/endpoints';
 import { startCloud, type Cloud } from './support/cloud';
 import { callAt } from './support/http';
@@ -134,6 +135,12 @@ describe('an operator', () => {
         expect((await user.call(accountApi.redeem, receipt)).status).toBe(429);
         await admin('set', 'receiptsPerHour', '20');
         expect((await user.call(accountApi.redeem, receipt)).status).toBe(200);
+    });
+
+    it('changes the quotas that the paywall shows', async () => {
+        await admin('set', 'proPhotosPerDay', '50');
+        const { body } = await cloud.call(accountApi.readPlanQuotas);
+        expect(body).toEqual({ ...DEFAULT_PLAN_QUOTAS, proPhotosPerDay: 50 });
     });
 
     it('is told what was wrong with a command', async () => {

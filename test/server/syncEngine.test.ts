@@ -83,6 +83,17 @@ describe('a new phone', () => {
         expect(await a.all('targets')).toEqual([real, chosen]);
     });
 
+    it('keeps the account’s targets when onboarding finishes after sign-in', async () => {
+        const body = { sex: 'male', heightCm: 180, birthYear: 1990, weightKg: 80 };
+        await b.resolve(createProfileService).update({ ...body, disclaimerAccepted: true });
+        const [proposed] = await b.all('targets');
+        const expected = { ...proposed, id: '2020-01-01', kcalTarget: 1900 };
+        await a.save('targets', expected);
+
+        await inTurn(a, b);
+        expect(await b.all('targets')).toEqual([expected]);
+    });
+
     it('does not delete the account’s weigh-in for a day it had tried out', async () => {
         const weight = { id: date, date, kg: 80 };
         await a.save('weightLog', weight);

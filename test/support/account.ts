@@ -11,6 +11,7 @@ import { translatorFor } from '@src/i18n/translator';
 import { callAt } from '../server/support/http';
 import { seedUser } from '../server/support/users';
 import { button, field } from './browser';
+import { convertToSyncRecords } from './records';
 
 /** The database of the server that `globalSetup.ts` started. */
 export const getServerDatabase = once(() => connectPostgres(process.env.TEST_DATABASE_URL!));
@@ -66,9 +67,6 @@ export const submitSignInForm = async (
 
 /** Adds `recordSet` to a Pro user's cloud copy, as another phone would. */
 export const uploadRecords = async (user: TestUser, recordSet: RecordSet) => {
-    const records = Object.entries(recordSet).flatMap(([kind, list]) =>
-        list.map((data) => ({ kind, id: data.id, updatedAt: 1, data })),
-    );
-    for (const batch of chunk(records, SYNC_LIMITS.pageRecords))
+    for (const batch of chunk(convertToSyncRecords(recordSet), SYNC_LIMITS.pageRecords))
         expect((await user.call(syncApi.upload, { records: batch })).status).toBe(200);
 };

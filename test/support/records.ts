@@ -3,7 +3,9 @@ import { itemFor } from '@src/core/routines/defaults';
 import type { Routine, RoutineItem } from '@src/core/routines/routine';
 import { volumeOf } from '@src/core/sessions/figures';
 import type { LoggedSet, Session } from '@src/core/sessions/session';
+import type { SyncRecord } from '@src/core/sync/endpoints';
 import { noonOf } from '@src/core/time/localDate';
+import type { RecordSet } from '@src/db/records/kinds';
 
 let lastId = 0;
 const nextId = () => `id-${++lastId}`;
@@ -82,3 +84,8 @@ export const aSession = ({
 
 export const createWaterLogs = (count: number, date = '2026-05-02') =>
     Array.from({ length: count }, () => ({ id: nextId(), date, ml: 250, createdAt: 0 }));
+
+export const convertToSyncRecords = (recordSet: RecordSet): SyncRecord[] =>
+    Object.entries(recordSet).flatMap(([kind, records]) =>
+        records.map((data) => ({ kind, id: data.id, updatedAt: 1, data })),
+    );

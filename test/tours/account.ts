@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { grantPro } from '@server/billing/entitlements';
 import { accountApi } from '@src/core/account/endpoints';
 import { newEmail } from '../server/support/users';
@@ -83,9 +82,11 @@ export const tours: Tours = {
         await button(page, t('common.retry')).waitFor();
         await stop('restore-interrupted');
 
-        // Sync retries by itself.
+        // A reconnect resumes the restore without waiting for the retry timer.
+        await page.context().setOffline(true);
         await page.unroute(laterPages);
-        await expect(shown(page, t('account.restore.done'))).toBeVisible({ timeout: 30_000 });
+        await page.context().setOffline(false);
+        await shown(page, t('account.restore.done')).waitFor();
         await stop('restore-done');
     },
 };

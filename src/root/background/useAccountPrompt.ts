@@ -12,7 +12,7 @@ export const useAccountPrompt = () => {
     const navigation = use(NavigationContainerRefContext);
     const store = useService(createAccountStore);
     const prompt = useStore(store, (state) => state.prompt);
-    const { isSignedIn, isPro } = useAccount();
+    const { isSignedIn, isSessionExpired, isPro } = useAccount();
     // A deferred prompt is obsolete if the user has signed in or renewed in the meantime.
     const isResolved = prompt?.screen === 'SignIn' ? isSignedIn : isPro;
     const hasWorkout = useWorkoutState(({ workout }) => workout !== null);
@@ -24,9 +24,11 @@ export const useAccountPrompt = () => {
             const isPending = store.getState().prompt === prompt;
             if (!isPending || !canShowPrompt(prompt, { routeName, hasWorkout })) return;
             store.setState({ prompt: null });
-            if (!isResolved) navigation.navigate(prompt.screen);
+            if (isResolved) return;
+            if (prompt.screen === 'Paywall') navigation.navigate('Paywall');
+            else navigation.navigate('SignIn', { mode: isSessionExpired ? 'signIn' : 'signUp' });
         };
         showPrompt();
         return navigation.addListener('state', showPrompt);
-    }, [prompt, isResolved, hasWorkout, navigation, store]);
+    }, [prompt, isResolved, isSessionExpired, hasWorkout, navigation, store]);
 };

@@ -57,9 +57,9 @@ export const paywall = defineStrings({
         'Criar conta para assinar',
     ],
     terms: [
-        'Renews until you cancel it in your app store. Your data stays if Pro ends.',
-        'Se renueva hasta que la canceles en tu tienda de apps. Tus datos se conservan si Pro termina.',
-        'Renova até você cancelar na loja de apps. Seus dados ficam se o Pro terminar.',
+        'Renews until you cancel it in your app store.',
+        'Se renueva hasta que la canceles en tu tienda de apps.',
+        'Renova até você cancelar na loja de apps.',
     ],
     restore: ['Restore purchase', 'Restaurar compra', 'Restaurar compra'],
     nothingToRestore: [

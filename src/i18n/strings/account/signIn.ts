@@ -55,8 +55,8 @@ export const signIn = defineStrings({
     ],
     checkEmail: ['Check your email', 'Revisa tu correo', 'Confira seu e-mail'],
     codeSent: [
-        'We wrote to {{email}}. Enter the {{digits}}-digit code from that email.',
-        'Escribimos a {{email}}. Escribe el código de {{digits}} dígitos de ese correo.',
+        'We wrote to {{email}}. Enter the {{digits}} digits from that email.',
+        'Enviamos un correo a {{email}}. Escribe su código de {{digits}} dígitos.',
         'Escrevemos para {{email}}. Digite o código de {{digits}} dígitos desse e-mail.',
     ],
     code: ['Code', 'Código', 'Código'],
@@ -101,6 +101,11 @@ export const switching = defineStrings({
         "The other account's cloud copy stays. Own videos and anything not synced are lost.",
         'La copia en la nube de la otra cuenta se conserva. Se pierden los videos propios y lo que no se sincronizó.',
         'A cópia na nuvem da outra conta continua lá. Vídeos próprios e o que não foi sincronizado se perdem.',
+    ],
+    eraseUnsyncedHint: [
+        'It has no cloud copy, so all of it is lost for good.',
+        'No tienen copia en la nube, así que se pierden para siempre.',
+        'Eles não têm cópia na nuvem, então se perdem para sempre.',
     ],
     merge: ['Add it to this account', 'Añadirlos a esta cuenta', 'Adicionar a esta conta'],
     mergeHint: [

@@ -16,6 +16,7 @@ export const AccountPasswordField = ({ flow, ...field }: AccountPasswordFieldPro
         <PasswordField
             value={flow.password}
             onChange={flow.setPassword}
+            onKeyPress={flow.clearFailure}
             maxLength={PASSWORD_LENGTH.max}
             autoComplete={isNew ? 'new-password' : 'current-password'}
             hint={isNew ? rule : undefined}

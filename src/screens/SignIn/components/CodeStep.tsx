@@ -29,6 +29,7 @@ export const CodeStep = ({ flow }: { flow: SignInFlow }) => {
         const nextCode = text.replace(/\D/g, '').slice(0, digits);
         if (nextCode === code) return;
         setCode(nextCode);
+        flow.clearFailure();
         if (mode !== 'reset' && isComplete(nextCode) && !flow.isBusy) flow.submitCode(nextCode);
     };
 

@@ -23,6 +23,7 @@ export const CredentialFields = ({ flow }: { flow: SignInFlow }) => {
                 label={t('account.signIn.email')}
                 value={flow.email}
                 onChange={flow.setEmail}
+                onKeyPress={flow.clearFailure}
                 isRequired
                 problem={isEmailValid ? null : t('account.signIn.invalidEmail')}
                 maxLength={EMAIL_MAX_LENGTH}

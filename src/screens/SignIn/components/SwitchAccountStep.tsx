@@ -6,6 +6,7 @@ import { Stack } from '@src/components/layout/Stack/Stack';
 import { Button } from '@src/components/ui/Button/Button';
 import type { SignIn } from '@src/core/account/account';
 import { useSwitchAccount } from '@src/data/account';
+import { useSyncSummary } from '@src/data/sync';
 import { StepHeading } from './StepHeading';
 
 const CHOICES = ['erase', 'merge'] as const;
@@ -15,6 +16,14 @@ export const SwitchAccountStep = ({ signIn, onDone }: { signIn: SignIn; onDone: 
     const { t } = useTranslation();
     const switchAccount = useSwitchAccount();
     const [choice, setChoice] = useState<(typeof CHOICES)[number] | null>(null);
+
+    const hasCloudCopy = !!useSyncSummary().data?.syncedAt;
+    const details = {
+        erase: t(
+            hasCloudCopy ? 'account.switching.eraseHint' : 'account.switching.eraseUnsyncedHint',
+        ),
+        merge: t('account.switching.mergeHint'),
+    };
 
     const submitChoice = () => {
         if (choice) switchAccount.mutate({ signIn, data: choice }, { onSuccess: onDone });
@@ -45,7 +54,7 @@ export const SwitchAccountStep = ({ signIn, onDone }: { signIn: SignIn; onDone: 
                     <OptionTile
                         key={option}
                         title={t(`account.switching.${option}`)}
-                        detail={t(`account.switching.${option}Hint`)}
+                        detail={details[option]}
                         isSelected={option === choice}
                         onPress={() => setChoice(option)}
                     />

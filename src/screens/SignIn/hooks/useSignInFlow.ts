@@ -81,6 +81,7 @@ export const useSignInFlow = (initialMode: Mode) => {
         isBusy: signIn.isPending || requestCode.isPending || confirmCode.isPending,
         setEmail,
         setPassword,
+        clearFailure: () => setFailure(null),
         showCredentials,
         submitCredentials,
         sendCode,
