@@ -1,0 +1,149 @@
+import type { Motions } from '@catalogue/figure/motion';
+import { landmine } from '@catalogue/figure/props/stations';
+import { kettlebells } from '@catalogue/figure/props/weights';
+import type { ArmAngles } from '@catalogue/figure/rig/pose';
+import { WORLD } from '@catalogue/figure/space/frame';
+import { add } from '@catalogue/figure/space/vector';
+import { KETTLEBELL_RACK } from '../../shared/arms';
+import { buildMotion, type ArmKey, type Rep, type Sequence, type Setup } from '../kit/buildMotion';
+import {
+    ALTERNATING,
+    DUMBBELLS,
+    ONE_RACKED_KETTLEBELL,
+    RACKED_KETTLEBELLS,
+} from '../kit/freeWeights';
+import { createLandmine, createOneArmLandmine } from '../kit/machines';
+import { FLOOR_SEATED, HALF_KNEELING, KNEELING, STANDING, UPRIGHT_BENCH } from '../kit/positions';
+import { createJointRep, getLockout, reachFromChest, reachFromShoulders } from '../kit/reps';
+import { reachOverhead } from './overheadPress';
+
+const ARNOLD_PRESS: Rep<ArmAngles> = {
+    start: { raise: 42, plane: 0, rotate: 0, elbow: 132, grip: -85 },
+    via: { raise: 88, plane: 62, rotate: 62, elbow: 92, grip: 5 },
+    end: { raise: 172, plane: 72, rotate: 72, elbow: 8, grip: 18 },
+    tempo: { outS: 1.5, backS: 1.7 },
+    view: [28, 10],
+};
+
+const KETTLEBELL_PRESS: Rep = {
+    start: KETTLEBELL_RACK,
+    via: reachFromChest([15, 28, 31], [0.7, -0.7, 0.6], 10),
+    end: reachOverhead(21),
+    view: [32, 10],
+};
+
+const BOTTOMS_UP_PRESS = createJointRep(
+    { raise: 50, elbow: 128, plane: 14, rotate: 14 },
+    { raise: 174, elbow: 5 },
+    [48, 10],
+);
+const BOTTOMS_UP_KETTLEBELL: Setup = { prop: kettlebells('right', 'inLine'), side: 'one' };
+
+const SEESAW_PRESS: Sequence = {
+    keys: [
+        {
+            arm: KETTLEBELL_PRESS.end,
+            leftArm: KETTLEBELL_RACK,
+            sideBend: -6,
+            moveS: 1.2,
+            holdS: 0.15,
+        },
+        {
+            arm: KETTLEBELL_RACK,
+            leftArm: KETTLEBELL_PRESS.end,
+            sideBend: 6,
+            moveS: 1.2,
+            holdS: 0.15,
+        },
+    ],
+    view: [24, 10],
+};
+
+/** A lower body needs a steeper `raise` to follow the arc of the same bar. */
+const createLandminePress = (handOut: number, raise: number): Rep => ({
+    start: reachFromChest([20, -2, handOut], [0.1, -1, 0.25], 'neutral'),
+    end: reachFromShoulders(add(getLockout(raise, handOut), [0, 3, 0]), [0.5, -1, 0.4], 'neutral'),
+    startPose: { lean: 2 },
+    endPose: { lean: 9 },
+    view: [72, 10],
+});
+
+const STANDING_LANDMINE_PRESS = createLandminePress(3.5, 118);
+const TWO_HAND_LANDMINE = createLandmine(WORLD.x, (body) => body.hands);
+
+const NEAR_HAND = reachFromChest([20, 0, 18], [0.1, -1, 0.25], 'neutral');
+const FAR_HAND = reachFromChest([21, 0, -11], [0.5, -1, 0.2], 'neutral');
+const LANDMINE_LOCKOUT: ArmKey = {
+    arm: STANDING_LANDMINE_PRESS.end,
+    lean: 9,
+    moveS: 0.9,
+    holdS: 0.15,
+};
+const SHOULDER_TO_SHOULDER_PRESS: Sequence = {
+    keys: [
+        { arm: NEAR_HAND, leftArm: FAR_HAND, lean: 2, moveS: 1.1, holdS: 0.2 },
+        LANDMINE_LOCKOUT,
+        { arm: FAR_HAND, leftArm: NEAR_HAND, lean: 2, moveS: 1.1, holdS: 0.2 },
+        LANDMINE_LOCKOUT,
+    ],
+    view: [48, 12],
+};
+
+export const rotatingPressMotions: Motions = {
+    'arnold-press': buildMotion(UPRIGHT_BENCH, ARNOLD_PRESS, DUMBBELLS),
+    'standing-arnold-press': buildMotion(STANDING, ARNOLD_PRESS, DUMBBELLS),
+    'alternating-arnold-press': buildMotion(UPRIGHT_BENCH, ARNOLD_PRESS, DUMBBELLS, ALTERNATING),
+    'kneeling-arnold-press': buildMotion(KNEELING, ARNOLD_PRESS, DUMBBELLS, { view: [42, 10] }),
+    'kettlebell-arnold-press': buildMotion(STANDING, ARNOLD_PRESS, ONE_RACKED_KETTLEBELL),
+
+    'one-arm-kettlebell-press': buildMotion(STANDING, KETTLEBELL_PRESS, ONE_RACKED_KETTLEBELL),
+    'double-kettlebell-press': buildMotion(STANDING, KETTLEBELL_PRESS, RACKED_KETTLEBELLS),
+    'alternating-kettlebell-press': buildMotion(
+        STANDING,
+        KETTLEBELL_PRESS,
+        RACKED_KETTLEBELLS,
+        ALTERNATING,
+    ),
+    'kettlebell-seesaw-press': buildMotion(STANDING, SEESAW_PRESS, RACKED_KETTLEBELLS),
+    'bottoms-up-kettlebell-press': buildMotion(STANDING, BOTTOMS_UP_PRESS, BOTTOMS_UP_KETTLEBELL),
+    'half-kneeling-kettlebell-press': buildMotion(
+        HALF_KNEELING,
+        KETTLEBELL_PRESS,
+        ONE_RACKED_KETTLEBELL,
+        { view: [46, 10] },
+    ),
+    'half-kneeling-bottoms-up-kettlebell-press': buildMotion(
+        HALF_KNEELING,
+        BOTTOMS_UP_PRESS,
+        BOTTOMS_UP_KETTLEBELL,
+    ),
+    'one-arm-kettlebell-z-press': buildMotion(
+        FLOOR_SEATED,
+        KETTLEBELL_PRESS,
+        ONE_RACKED_KETTLEBELL,
+        { view: [44, 12] },
+    ),
+    'double-kettlebell-z-press': buildMotion(FLOOR_SEATED, KETTLEBELL_PRESS, RACKED_KETTLEBELLS, {
+        view: [44, 12],
+    }),
+
+    'landmine-press': buildMotion(STANDING, STANDING_LANDMINE_PRESS, TWO_HAND_LANDMINE),
+    'one-arm-landmine-press': buildMotion(
+        STANDING,
+        createLandminePress(19, 118),
+        createOneArmLandmine(WORLD.x),
+    ),
+    'half-kneeling-landmine-press': buildMotion(
+        HALF_KNEELING,
+        createLandminePress(19, 133),
+        createOneArmLandmine(WORLD.x),
+    ),
+    'kneeling-landmine-press': buildMotion(
+        KNEELING,
+        createLandminePress(3.5, 133),
+        TWO_HAND_LANDMINE,
+    ),
+    'shoulder-to-shoulder-landmine-press': buildMotion(STANDING, SHOULDER_TO_SHOULDER_PRESS, {
+        prop: landmine([160, 0, 0]),
+    }),
+};
