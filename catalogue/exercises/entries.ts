@@ -4,6 +4,17 @@ import { conditioningFamilies } from './conditioning';
 import type { Family, Variant } from './family';
 import { lowerFamilies } from './lower';
 import { upperFamilies } from './upper';
+import { switchSides } from './upper/phrases/sides';
+
+const SIDE_CHANGE_PATTERN = /(other side|change sides)\.$/;
+
+/** Merges the steps of `family` and `variant`. A one-sided exercise always ends with a side change. */
+const resolveSteps = (family: Pick<Family, 'steps' | 'side'>, variant: Variant) => {
+    const steps = Object.values({ ...family.steps, ...variant.steps }).filter((step) => !!step);
+    const isOneSided = (variant.side ?? family.side) === 'one';
+    const endsWithSideChange = SIDE_CHANGE_PATTERN.test(steps.at(-1)?.[0] ?? '');
+    return isOneSided && !endsWithSideChange ? [...steps, switchSides] : steps;
+};
 
 const resolveVariant = ({ id, variants, steps, ...traits }: Family, variant: Variant) => ({
     side: 'both' as const,
@@ -11,7 +22,7 @@ const resolveVariant = ({ id, variants, steps, ...traits }: Family, variant: Var
     ...traits,
     ...variant,
     familyId: id,
-    steps: Object.values({ ...steps, ...variant.steps }).filter((step) => !!step),
+    steps: resolveSteps({ steps, side: traits.side }, variant),
 });
 
 /** A variant with everything it inherits from its family, in all languages. */

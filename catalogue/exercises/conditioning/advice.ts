@@ -69,7 +69,7 @@ export const STEADY_PACE: Translated = [
 export const LIGHT_FEET: Translated = [
     'Stay light on the balls of your feet.',
     'Apoya con suavidad la parte delantera del pie.',
-    'Pise leve, na parte da frente dos pés.',
+    'Pise de leve, na parte da frente dos pés.',
 ];
 
 export const HEAVY_LANDING: Translated = [

@@ -45,7 +45,7 @@ export const ergometer = defineFamily({
             id: 'rowing-machine',
             name: ['Rowing machine', 'Remo ergómetro', 'Remo ergômetro'],
             aka: [
-                'Rower; Indoor rowing; Erg; Row erg; Rowing (machine)',
+                'Rower; Indoor rowing; Erg; Row erg; Rowing (machine); Hyrox rowing',
                 'Máquina de remo; Remoergómetro; Remo indoor; Remadora',
                 'Remo indoor; Remo seco; Simulador de remo; Ergómetro de remo',
             ],
@@ -56,7 +56,7 @@ export const ergometer = defineFamily({
             id: 'ski-erg',
             name: ['SkiErg', 'SkiErg', 'SkiErg'],
             aka: [
-                'Ski erg; Ski machine; Ski ergometer',
+                'Ski erg; Ski machine; Ski ergometer; Hyrox SkiErg',
                 'Máquina de esquí; Ergómetro de esquí',
                 'Simulador de esqui; Esqui ergômetro',
             ],

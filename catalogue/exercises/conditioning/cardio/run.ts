@@ -45,7 +45,7 @@ export const run = defineFamily({
             id: 'run',
             name: ['Run', 'Correr', 'Corrida'],
             aka: [
-                'Running; Jog; Jogging; Outdoor run',
+                'Running; Jog; Jogging; Outdoor run; Hyrox run',
                 'Carrera; Trote; Trotar; Running',
                 'Correr; Corrida de rua; Trote; Cooper',
             ],

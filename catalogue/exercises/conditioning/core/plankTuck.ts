@@ -52,7 +52,7 @@ export const plankTuck = defineFamily({
         },
         {
             id: 'stability-ball-pike',
-            name: ['Stability ball pike', 'Pica en fitball', 'Pike na bola suíça'],
+            name: ['Stability ball pike', 'Pike en fitball', 'Pike na bola suíça'],
             aka: ['Swiss ball pike', 'Carpa en fitball', 'Abdominal carpado na bola'],
             equipment: ['stabilityBall'],
             level: 'advanced',
@@ -72,7 +72,7 @@ export const plankTuck = defineFamily({
         },
         {
             id: 'suspension-pike',
-            name: ['Suspension pike', 'Pica en TRX', 'Pike no TRX'],
+            name: ['Suspension pike', 'Pike en TRX', 'Pike no TRX'],
             aka: ['TRX pike', 'Carpa en suspensión', 'Abdominal carpado no TRX'],
             equipment: ['suspension'],
             level: 'advanced',
@@ -111,7 +111,7 @@ export const plankTuck = defineFamily({
         },
         {
             id: 'slider-pike',
-            name: ['Slider pike', 'Pica con deslizadores', 'Pike com discos deslizantes'],
+            name: ['Slider pike', 'Pike con deslizadores', 'Pike com discos deslizantes'],
             equipment: ['sliders'],
             commonness: 4,
             defaults: { sets: 3, reps: 8, workS: 30, restS: 60 },

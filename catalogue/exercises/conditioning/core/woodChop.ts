@@ -6,7 +6,7 @@ import { ARMS_ONLY, BESIDE_CHEST_BAND, BESIDE_CHEST_PULLEY, CHEST_FOLLOWS_HANDS 
 const LIFT_DIAGONALLY: Translated = [
     'Rise and turn, sweeping your hands up past the opposite shoulder.',
     'Sube y gira, llevando las manos en diagonal por encima del hombro contrario.',
-    'Suba e gire, levando as mãos na diagonal para cima do ombro oposto.',
+    'Suba e gire, levando as mãos na diagonal até passar do ombro oposto.',
 ];
 
 const TURN_AWAY: Translated = [
@@ -124,7 +124,7 @@ export const woodChop = defineFamily({
                 chop: [
                     'Turn your torso and sweep your hands up past your far shoulder.',
                     'Gira el torso y sube las manos en diagonal por encima del hombro contrario.',
-                    'Gire o tronco e suba as mãos na diagonal para cima do ombro oposto.',
+                    'Gire o tronco e suba as mãos na diagonal até passar do ombro oposto.',
                 ],
             },
         },

@@ -152,7 +152,19 @@ export const chinUp = defineFamily({
             level: 'advanced',
             defaults: { sets: 3, reps: 1, workS: 10, restS: 180 },
             side: 'one',
-            steps: { setup: HANG_BY_ONE_HAND },
+            steps: {
+                pull: [
+                    'Pull that elbow down until your chin clears the bar.',
+                    'Lleva ese codo hacia abajo hasta pasar la barbilla por encima de la barra.',
+                    'Puxe esse cotovelo para baixo até o queixo passar da barra.',
+                ],
+                lower: [
+                    'Lower under control until your arm is straight.',
+                    'Baja con control hasta estirar el brazo.',
+                    'Desça com controle até estender o braço.',
+                ],
+                setup: HANG_BY_ONE_HAND,
+            },
             cue: [
                 'Pull your elbow tight to your side.',
                 'Lleva el codo bien pegado al costado.',

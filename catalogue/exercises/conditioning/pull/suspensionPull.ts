@@ -41,7 +41,7 @@ export const suspensionPull = defineFamily({
             id: 'suspension-row',
             name: ['Suspension row', 'Remo en TRX', 'Remada no TRX'],
             aka: [
-                'TRX row; Suspended row; Low row (suspension)',
+                'TRX row; Suspended row; Low row (suspension); TRX rowing',
                 'Remo en suspensión',
                 'Remada na fita de suspensão',
             ],

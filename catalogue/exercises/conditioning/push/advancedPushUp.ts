@@ -124,6 +124,16 @@ export const advancedPushUp = defineFamily({
             defaults: { sets: 3, reps: 4, workS: 20, restS: 120 },
             side: 'one',
             steps: {
+                lower: [
+                    'Bend the supporting elbow until your chest almost touches the floor.',
+                    'Flexiona el codo de apoyo hasta que el pecho casi toque el suelo.',
+                    'Flexione o cotovelo de apoio até o peito quase tocar o chão.',
+                ],
+                press: [
+                    'Press back up until that arm is straight.',
+                    'Empuja hasta volver a estirar ese brazo.',
+                    'Empurre até estender esse braço de novo.',
+                ],
                 setup: [
                     'Start in a high plank with your feet wide and one hand behind your back.',
                     'Colócate en plancha alta con los pies bien separados y una mano en la espalda.',

@@ -41,7 +41,7 @@ export const bodyweightTricepsExtension = defineFamily({
                 'Tríceps testa com peso do corpo',
             ],
             aka: [
-                'Bodyweight skull crusher; Body triceps press',
+                'Bodyweight skull crusher; Body triceps press; Bodyweight overhead triceps extension',
                 'Rompecráneos en barra fija',
                 'Extensão de tríceps na barra',
             ],

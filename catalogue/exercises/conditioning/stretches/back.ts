@@ -97,7 +97,11 @@ export const backStretch = defineFamily({
         {
             id: 'seated-spinal-twist',
             name: ['Seated spinal twist', 'Torsión de columna sentado', 'Torção de coluna sentado'],
-            aka: ['Seated pretzel stretch; Ardha matsyendrasana', 'Media torsión', 'Meia torção'],
+            aka: [
+                'Seated pretzel stretch; Ardha matsyendrasana; One-leg seated pretzel stretch',
+                'Media torsión',
+                'Meia torção',
+            ],
             equipment: ['bodyweight'],
             mainMuscles: ['obliques', 'glutes'],
             secondaryMuscles: ['lowerBack'],

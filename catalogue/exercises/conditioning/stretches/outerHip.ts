@@ -22,7 +22,7 @@ export const outerHipStretch = defineFamily({
             'Deite-se de costas e cruze um tornozelo sobre o joelho oposto.',
         ],
         enter: [
-            'Hold the lower thigh and draw it towards your chest.',
+            'Hold the bottom thigh and draw it towards your chest.',
             'Sujeta el muslo de abajo y acércalo al pecho.',
             'Segure a coxa de baixo e traga-a em direção ao peito.',
         ],

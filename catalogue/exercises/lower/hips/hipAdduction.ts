@@ -129,12 +129,12 @@ export const hipAdduction = defineFamily({
             position: 'sideLying',
             steps: {
                 setup: [
-                    'Lie on your side and plant your top foot in front of the lower thigh.',
+                    'Lie on your side and plant your top foot in front of the bottom thigh.',
                     'Acuéstate de lado y apoya el pie de arriba por delante del muslo de abajo.',
                     'Deite-se de lado e apoie o pé de cima à frente da coxa de baixo.',
                 ],
                 close: [
-                    'Lift the lower leg, keeping it straight.',
+                    'Lift the bottom leg, keeping it straight.',
                     'Eleva la pierna de abajo sin flexionarla.',
                     'Eleve a perna de baixo sem flexioná-la.',
                 ],
@@ -199,7 +199,7 @@ export const hipAdduction = defineFamily({
                     'Fique de lado sobre um antebraço, com o tornozelo de cima em um banco.',
                 ],
                 close: [
-                    'Press into the bench to lift your hips and bring the lower leg up to it.',
+                    'Press into the bench to lift your hips and bring the bottom leg up to it.',
                     'Presiona el banco para subir la cadera y acerca a él la pierna de abajo.',
                     'Pressione o banco para elevar o quadril e aproxime dele a perna de baixo.',
                 ],

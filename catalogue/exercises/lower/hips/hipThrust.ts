@@ -1,7 +1,7 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
 import { ACCESSORY, HIGH_REPS, MODERATE, PER_SIDE } from '../doses';
-import { HIPS_FORWARD } from '../phrases/hinges';
+import { HIPS_FORWARD_KNEELING } from '../phrases/hinges';
 import {
     ARCHING_FOR_HEIGHT,
     BAR_OVER_HIPS,
@@ -272,7 +272,7 @@ export const hipThrust = defineFamily({
                     'Deja que te lleve la cadera hacia los talones.',
                     'Deixe que ele leve o quadril em direção aos calcanhares.',
                 ],
-                lift: HIPS_FORWARD,
+                lift: HIPS_FORWARD_KNEELING,
             },
             cue: SQUEEZE_GLUTES,
             mistake: LEANING_BACK_AT_TOP,

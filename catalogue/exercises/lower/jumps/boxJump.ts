@@ -45,8 +45,8 @@ export const boxJump = defineFamily({
         load: DIP_ARMS_BACK,
         jump: [
             'Jump and land softly with both feet fully on the box.',
-            'Salta y aterriza suave con los dos pies enteros sobre el cajón.',
-            'Salte e aterrisse leve, com os dois pés inteiros na caixa.',
+            'Salta y aterriza con suavidad, con los dos pies enteros sobre el cajón.',
+            'Salte e aterrisse suavemente, com os dois pés inteiros na caixa.',
         ],
         finish: [
             'Stand tall, then step down.',

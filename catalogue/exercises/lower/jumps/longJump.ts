@@ -119,8 +119,8 @@ export const longJump = defineFamily({
                 ],
                 land: [
                     'Land softly and sink straight back into the squat.',
-                    'Aterriza suave y vuelve directo a la sentadilla.',
-                    'Aterrisse leve e já volte ao agachamento.',
+                    'Aterriza con suavidad y vuelve directamente a la sentadilla.',
+                    'Aterrisse suavemente e já volte ao agachamento.',
                 ],
             },
         },
@@ -149,8 +149,8 @@ export const longJump = defineFamily({
                 ],
                 land: [
                     'Land softly, sweep the free leg behind you and spring back.',
-                    'Aterriza suave, cruza la pierna libre por detrás y salta de vuelta.',
-                    'Aterrisse leve, cruze a perna livre por trás e salte de volta.',
+                    'Aterriza con suavidad, cruza la pierna libre por detrás y salta de vuelta.',
+                    'Aterrisse suavemente, cruze a perna livre por trás e salte de volta.',
                 ],
             },
             mistake: KNEE_CAVES_ON_LANDING,

@@ -44,8 +44,8 @@ export const kettlebellClean = defineFamily({
         setup: HIKE_ONE_BELL,
         drive: [
             'Snap your hips, keep it close and punch your hand through to lock out overhead.',
-            'Extiende la cadera de golpe, llévala cerca del cuerpo y mete la mano hasta bloquear arriba.',
-            'Estenda o quadril com explosão, mantenha-o perto do corpo e encaixe a mão até travar no alto.',
+            'Extiende la cadera de golpe, lleva la pesa cerca del cuerpo y mete la mano hasta bloquear arriba.',
+            'Estenda o quadril com explosão, mantenha o peso perto do corpo e encaixe a mão até travar no alto.',
         ],
         finish: BELL_FALLS,
     },
@@ -138,7 +138,7 @@ export const kettlebellClean = defineFamily({
             steps: {
                 drive: [
                     'Snap your hips and catch it upside down in front of your shoulder, forearm vertical.',
-                    'Extiende la cadera de golpe y frénala con la base hacia arriba frente al hombro, con el antebrazo vertical.',
+                    'Extiende la cadera de golpe y frena la pesa con la base hacia arriba frente al hombro, con el antebrazo vertical.',
                     'Estenda o quadril com explosão e pare-o de base para cima à frente do ombro, com o antebraço na vertical.',
                 ],
             },

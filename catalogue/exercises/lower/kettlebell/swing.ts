@@ -34,8 +34,8 @@ export const swing = defineFamily({
         ],
         drive: [
             'Snap your hips forward and let it float to chest height.',
-            'Extiende la cadera de golpe y deja que suba a la altura del pecho.',
-            'Estenda o quadril com explosão e deixe-o subir até a altura do peito.',
+            'Extiende la cadera de golpe y deja que la pesa suba a la altura del pecho.',
+            'Estenda o quadril com explosão e deixe o peso subir até a altura do peito.',
         ],
         finish: [
             'Let it fall, and hinge again just before it reaches you.',
@@ -111,7 +111,7 @@ export const swing = defineFamily({
                 setup: BOTH_HANDS_ON_BELL,
                 drive: [
                     'Snap your hips forward and guide it all the way overhead.',
-                    'Extiende la cadera de golpe y guíala hasta encima de la cabeza.',
+                    'Extiende la cadera de golpe y guía la pesa hasta encima de la cabeza.',
                     'Estenda o quadril com explosão e guie-o até acima da cabeça.',
                 ],
             },
@@ -133,7 +133,7 @@ export const swing = defineFamily({
                 hike: null,
                 drive: [
                     'Snap your hips forward and let them float to chest height.',
-                    'Extiende la cadera de golpe y deja que suban a la altura del pecho.',
+                    'Extiende la cadera de golpe y deja que las pesas suban a la altura del pecho.',
                     'Estenda o quadril com explosão e deixe-os subir até a altura do peito.',
                 ],
                 finish: BELLS_FALL,
@@ -166,7 +166,7 @@ export const swing = defineFamily({
             steps: {
                 drive: [
                     'Snap your hips and, as it rises, draw your elbow back at shoulder height.',
-                    'Extiende la cadera de golpe y, mientras sube, lleva el codo atrás a la altura del hombro.',
+                    'Extiende la cadera de golpe y, mientras sube la pesa, lleva el codo atrás a la altura del hombro.',
                     'Estenda o quadril com explosão e, enquanto ele sobe, puxe o cotovelo para trás na altura do ombro.',
                 ],
                 finish: BELL_FALLS,

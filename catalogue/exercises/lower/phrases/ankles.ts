@@ -25,9 +25,9 @@ export const SHORT_BOUNCES: Translated = [
 ];
 
 export const BALLS_ON_EDGE: Translated = [
-    'Set the balls of your feet on the edge of the step, heels hanging off.',
-    'Apoya la parte delantera de los pies en el borde del escalón, con los talones por fuera.',
-    'Apoie a parte da frente dos pés na beirada do degrau, com os calcanhares para fora.',
+    'Set the balls of your feet on the edge of a step or footplate, heels hanging off.',
+    'Apoya la parte delantera de los pies en el borde de un escalón o plataforma, con los talones por fuera.',
+    'Apoie a parte da frente dos pés na beirada de um degrau ou plataforma, com os calcanhares para fora.',
 ];
 
 export const HEEL_UP: Translated = [

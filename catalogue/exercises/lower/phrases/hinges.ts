@@ -42,6 +42,12 @@ export const HINGE_TO_STRETCH: Translated = [
     'Leve o quadril para trás com a coluna reta até alongar bem os posteriores de coxa.',
 ];
 
+export const HIPS_FORWARD_KNEELING: Translated = [
+    'Drive your hips forward until you are kneeling tall.',
+    'Lleva la cadera hacia delante hasta erguirte sobre las rodillas.',
+    'Leve o quadril para a frente até erguer o corpo sobre os joelhos.',
+];
+
 export const HIPS_FORWARD: Translated = [
     'Drive your hips forward to stand tall.',
     'Lleva la cadera hacia delante hasta enderezarte.',

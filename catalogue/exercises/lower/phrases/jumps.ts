@@ -38,8 +38,8 @@ export const STIFF_LANDING: Translated = [
 
 export const LAND_ON_SAME_LEG: Translated = [
     'Land softly on the same leg and steady yourself.',
-    'Aterriza suave sobre la misma pierna y estabilízate.',
-    'Aterrisse leve na mesma perna e estabilize-se.',
+    'Aterriza con suavidad sobre la misma pierna y estabilízate.',
+    'Aterrisse suavemente na mesma perna e estabilize-se.',
 ];
 
 export const KNEE_CAVES_ON_LANDING: Translated = [

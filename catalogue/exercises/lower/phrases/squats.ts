@@ -140,7 +140,7 @@ export const RELAXING_AT_BOTTOM: Translated = [
 
 export const SIT_TO_BOX: Translated = [
     'Reach your hips back and sit lightly on the box without relaxing.',
-    'Lleva la cadera atrás y siéntate suave en el cajón sin relajarte.',
+    'Lleva la cadera atrás y siéntate con suavidad en el cajón sin relajarte.',
     'Leve o quadril para trás e sente de leve na caixa sem relaxar.',
 ];
 

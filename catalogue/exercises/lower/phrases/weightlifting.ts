@@ -200,7 +200,7 @@ export const HIKE_ONE_BELL: Translated = [
 
 export const CLEAN_ONE_BELL: Translated = [
     'Snap your hips and guide it, elbow close, onto your forearm at the shoulder.',
-    'Extiende la cadera de golpe y guíala, con el codo pegado, hasta apoyarla en el antebrazo junto al hombro.',
+    'Extiende la cadera de golpe y guía la pesa, con el codo pegado, hasta apoyarla en el antebrazo junto al hombro.',
     'Estenda o quadril com explosão e guie-o, com o cotovelo junto ao corpo, até o antebraço, perto do ombro.',
 ];
 
@@ -212,6 +212,6 @@ export const HIKE_TWO_BELLS: Translated = [
 
 export const CLEAN_TWO_BELLS: Translated = [
     'Snap your hips and guide them, elbows close, onto your forearms at the shoulders.',
-    'Extiende la cadera de golpe y guíalas, con los codos pegados, hasta apoyarlas en los antebrazos.',
-    'Estenda o quadril com explosão e guie-os, com os cotovelos junto ao corpo, até os antebraços.',
+    'Extiende la cadera de golpe y guía las pesas, con los codos pegados, hasta apoyarlas en los antebrazos.',
+    'Estenda o quadril com explosão e guie os pesos, com os cotovelos junto ao corpo, até os antebraços.',
 ];

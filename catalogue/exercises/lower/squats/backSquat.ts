@@ -1,6 +1,6 @@
 import { defineFamily } from '../../family';
 import { COMPOUND, MODERATE, STRENGTH } from '../doses';
-import { HIPS_FORWARD } from '../phrases/hinges';
+import { HIPS_FORWARD_KNEELING } from '../phrases/hinges';
 import { BAR_ON_BACK, SAFETY_BAR } from '../phrases/holds';
 import {
     BOUNCING_AT_BOTTOM,
@@ -271,7 +271,7 @@ export const backSquat = defineFamily({
                     'Lleva la cadera atrás hasta que los glúteos toquen las pantorrillas.',
                     'Leve o quadril para trás até os glúteos tocarem as panturrilhas.',
                 ],
-                rise: HIPS_FORWARD,
+                rise: HIPS_FORWARD_KNEELING,
             },
             cue: SQUEEZE_GLUTES,
             mistake: LEANING_BACK_AT_TOP,

@@ -46,7 +46,7 @@ export const carry = defineFamily({
             id: 'farmers-carry',
             name: ["Farmer's carry", 'Paseo del granjero', 'Caminhada do fazendeiro'],
             aka: [
-                "Farmer's walk; Farmers walk; Farmer carry; Kettlebell farmer's carry",
+                "Farmer's walk; Farmers walk; Farmer carry; Kettlebell farmer's carry; Hyrox farmer's carry",
                 'Caminata del granjero; Paseo del granjero con pesas rusas',
                 'Farmer walk; Passeio do fazendeiro; Caminhada do agricultor',
             ],

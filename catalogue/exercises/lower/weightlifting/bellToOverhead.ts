@@ -71,7 +71,7 @@ export const bellToOverhead = defineFamily({
                 setup: DUMBBELL_BETWEEN_KNEES,
                 clean: [
                     'Snap your hips open and catch it on your shoulder.',
-                    'Extiende la cadera de golpe y recíbela sobre el hombro.',
+                    'Extiende la cadera de golpe y recibe la mancuerna sobre el hombro.',
                     'Estenda o quadril com explosão e receba-o no ombro.',
                 ],
                 overhead: DIP_DRIVE_DIP,

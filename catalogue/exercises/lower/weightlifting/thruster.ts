@@ -83,7 +83,7 @@ export const thruster = defineFamily({
             id: 'wall-ball',
             name: ['Wall ball', 'Wall ball', 'Wall ball'],
             aka: [
-                'Wall balls; Wall ball shot',
+                'Wall balls; Wall ball shot; Hyrox wall balls',
                 'Lanzamiento de balón a la pared; Balón a la pared',
                 'Arremesso de bola na parede; Bola na parede',
             ],
@@ -109,7 +109,7 @@ export const thruster = defineFamily({
                 ],
                 finish: [
                     'Catch it high and sink straight into the next squat.',
-                    'Recíbelo arriba y baja directo a la siguiente sentadilla.',
+                    'Recíbelo arriba y baja directamente a la siguiente sentadilla.',
                     'Receba-a no alto e já desça para o próximo agachamento.',
                 ],
             },

@@ -27,9 +27,9 @@ export const smithBenchPress = defineFamily({
     ],
     steps: {
         rig: [
-            'Place the bench so that the bar comes down over your mid-chest, and set the safety stops.',
-            'Coloca el banco de modo que la barra baje al centro del pecho y ajusta los topes de seguridad.',
-            'Posicione o banco de modo que a barra desça no meio do peito e ajuste as travas de segurança.',
+            'Set the safety stops, and line up so that the bar will come down over your mid-chest.',
+            'Ajusta los topes de seguridad y sitúate de modo que la barra baje al centro del pecho.',
+            'Ajuste as travas de segurança e posicione-se para a barra descer no meio do peito.',
         ],
         setup: lieFlat,
         hold: smithBenchGrip,
@@ -74,9 +74,9 @@ export const smithBenchPress = defineFamily({
             steps: {
                 setup: lieIncline,
                 rig: [
-                    'Place the bench so that the bar comes down over your upper chest, and set the safety stops.',
-                    'Coloca el banco de modo que la barra baje a la parte alta del pecho y ajusta los topes de seguridad.',
-                    'Posicione o banco de modo que a barra desça na parte alta do peito e ajuste as travas de segurança.',
+                    'Set the safety stops, and line up so that the bar will come down over your upper chest.',
+                    'Ajusta los topes de seguridad y sitúate de modo que la barra baje a la parte alta del pecho.',
+                    'Ajuste as travas de segurança e posicione-se para a barra descer na parte alta do peito.',
                 ],
             },
         },
@@ -98,9 +98,9 @@ export const smithBenchPress = defineFamily({
             steps: {
                 setup: lieDecline,
                 rig: [
-                    'Place the bench so that the bar comes down over your lower chest, and set the safety stops.',
-                    'Coloca el banco de modo que la barra baje a la parte baja del pecho y ajusta los topes de seguridad.',
-                    'Posicione o banco de modo que a barra desça na parte baixa do peito e ajuste as travas de segurança.',
+                    'Set the safety stops, and line up so that the bar will come down over your lower chest.',
+                    'Ajusta los topes de seguridad y sitúate de modo que la barra baje a la parte baja del pecho.',
+                    'Ajuste as travas de segurança e posicione-se para a barra descer na parte baixa do peito.',
                 ],
             },
         },

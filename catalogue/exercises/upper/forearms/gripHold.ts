@@ -46,7 +46,7 @@ export const gripHold = defineFamily({
         ],
         finish: [
             'Keep squeezing until the time is up, then set it down with a flat back.',
-            'Sigue apretando hasta que termine el tiempo y déjalo con la espalda recta.',
+            'Sigue apretando hasta que termine el tiempo y deja el peso con la espalda recta.',
             'Continue apertando até o tempo acabar e apoie o peso com as costas retas.',
         ],
         sides: null,
@@ -88,6 +88,16 @@ export const gripHold = defineFamily({
             grip: 'overhand',
             strains: ['wrist', 'lowerBack'],
             steps: {
+                finish: [
+                    'Keep squeezing until the time is up, then return the bar to the rack.',
+                    'Sigue apretando hasta que termine el tiempo y devuelve la barra al soporte.',
+                    'Continue apertando até o tempo acabar e devolva a barra ao suporte.',
+                ],
+                work: [
+                    'Stand tall with your arms straight and your shoulders back.',
+                    'Enderézate con los brazos extendidos y los hombros atrás.',
+                    'Endireite o corpo com os braços estendidos e os ombros para trás.',
+                ],
                 hold: [
                     'Take a heavy bar from a thigh-high rack with both palms facing you.',
                     'Saca una barra pesada de un soporte a la altura de los muslos, con ambas palmas hacia ti.',

@@ -43,9 +43,9 @@ export const betweenLowPulleys: Translated = [
 ];
 
 export const benchBetweenLowPulleys: Translated = [
-    'Put a bench between two low pulleys and take a handle in each hand.',
-    'Coloca un banco entre dos poleas bajas y toma un agarre en cada mano.',
-    'Coloque um banco entre duas polias baixas e segure um puxador em cada mão.',
+    'Set up midway between two low pulleys and take a handle in each hand.',
+    'Sitúate en medio de dos poleas bajas y toma un agarre en cada mano.',
+    'Posicione-se no meio de duas polias baixas e segure um puxador em cada mão.',
 ];
 
 export const sitBetweenPulleys: Translated = [

@@ -7,9 +7,9 @@ export const lieFlat: Translated = [
 ];
 
 export const lieIncline: Translated = [
-    'Set a bench to 30–45° and lie back with your feet planted.',
-    'Ajusta el banco a 30–45° y recuéstate con los pies firmes en el suelo.',
-    'Ajuste o banco a 30–45° e recoste-se com os pés firmes no chão.',
+    'Lie back on a bench set to 30–45°, with your feet planted.',
+    'Recuéstate en un banco inclinado a 30–45°, con los pies firmes en el suelo.',
+    'Recoste-se em um banco inclinado a 30–45°, com os pés firmes no chão.',
 ];
 
 export const standTall: Translated = [
@@ -79,7 +79,7 @@ export const lieProneHigh: Translated = [
 ];
 
 export const lieOnSide: Translated = [
-    'Lie on your side with your knees bent and your head resting on your lower arm.',
+    'Lie on your side with your knees bent and your head resting on your bottom arm.',
     'Acuéstate de lado con las rodillas flexionadas y la cabeza apoyada en el brazo de abajo.',
     'Deite-se de lado com os joelhos flexionados e a cabeça apoiada no braço de baixo.',
 ];

@@ -99,7 +99,7 @@ export const internalRotation = defineFamily({
             position: 'sideLying',
             steps: {
                 setup: [
-                    'Lie on your side with your lower arm just in front of your ribs.',
+                    'Lie on your side with your bottom arm just in front of your ribs.',
                     'Acuéstate de lado con el brazo de abajo justo delante de las costillas.',
                     'Deite-se de lado com o braço de baixo logo à frente das costelas.',
                 ],

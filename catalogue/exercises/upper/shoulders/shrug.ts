@@ -228,7 +228,7 @@ export const shrug = defineFamily({
                 ],
                 lift: [
                     'Shrug your shoulders up and in towards your ears, arms straight.',
-                    'Sube los hombros hacia arriba y hacia dentro, con los brazos extendidos.',
+                    'Encoge los hombros hacia arriba y hacia dentro, con los brazos extendidos.',
                     'Eleve os ombros para cima e para dentro, com os braços estendidos.',
                 ],
             },

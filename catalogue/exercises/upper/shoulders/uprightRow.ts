@@ -17,8 +17,8 @@ const oneArm = {
     lower: lowerToStraightArm,
     pull: [
         'Lift your elbow up and out until the weight reaches your chest.',
-        'Sube el codo hacia arriba y afuera hasta que el peso llegue al pecho.',
-        'Suba o cotovelo para cima e para fora até o peso chegar ao peito.',
+        'Eleva el codo hacia fuera hasta que el peso llegue al pecho.',
+        'Leve o cotovelo para cima e para fora até o peso chegar ao peito.',
     ],
 } as const;
 
@@ -49,8 +49,8 @@ export const uprightRow = defineFamily({
         hold: barAtThighs,
         pull: [
             'Lift your elbows up and out, drawing your hands close along your body to chest height.',
-            'Sube los codos hacia arriba y afuera, con las manos cerca del cuerpo, hasta la altura del pecho.',
-            'Suba os cotovelos para cima e para fora, com as mãos rentes ao corpo, até a altura do peito.',
+            'Eleva los codos hacia fuera, con las manos cerca del cuerpo, hasta la altura del pecho.',
+            'Leve os cotovelos para cima e para fora, com as mãos rentes ao corpo, até a altura do peito.',
         ],
         lower: lowerToStraightArms,
         sides: null,

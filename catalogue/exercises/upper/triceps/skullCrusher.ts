@@ -168,12 +168,22 @@ export const skullCrusher = defineFamily({
             commonness: 4,
             grip: 'close',
             steps: {
+                extend: [
+                    'Press the bar back above your shoulders until your elbows are straight.',
+                    'Empuja la barra hasta dejarla sobre los hombros con los codos extendidos.',
+                    'Empurre a barra até deixá-la acima dos ombros com os cotovelos estendidos.',
+                ],
                 lower: [
                     'Let your elbows drift towards your feet as you bend them, lowering the bar to your chin.',
                     'Flexiona los codos dejando que avancen hacia los pies y baja la barra hasta el mentón.',
                     'Flexione os cotovelos, deixando-os avançar em direção aos pés, e desça a barra até o queixo.',
                 ],
             },
+            cue: [
+                'Go light and slow the bar down as it nears your chin.',
+                'Usa poco peso y frena la barra al acercarla al mentón.',
+                'Use pouca carga e freie a barra ao aproximá-la do queixo.',
+            ],
         },
         {
             id: 'decline-close-grip-press-to-skull-crusher',

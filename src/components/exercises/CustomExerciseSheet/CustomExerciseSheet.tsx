@@ -5,7 +5,7 @@ import { Choice } from '@src/components/fields/Choice/Choice';
 import { Segments } from '@src/components/fields/Segments/Segments';
 import { TextField } from '@src/components/fields/TextField/TextField';
 import { Toggle } from '@src/components/fields/Toggle/Toggle';
-import { useConfirm } from '@src/components/modals/Confirm/useConfirm';
+import { useConfirmedClose } from '@src/components/modals/Confirm/useConfirmedClose';
 import { Sheet } from '@src/components/modals/Sheet/Sheet';
 import { Button } from '@src/components/ui/Button/Button';
 import type { CustomExerciseDraft } from '@src/core/exercises/customExercise';
@@ -31,26 +31,14 @@ export const CustomExerciseSheet = ({
     onClose,
 }: CustomExerciseSheetProps) => {
     const { t } = useTranslation();
-    const [dialog, confirm] = useConfirm();
     const [draft, setDraft] = useState(initialDraft);
+    const [dialog, requestClose] = useConfirmedClose(!isEqual(draft, initialDraft), onClose);
     const updateDraft = (changes: Partial<CustomExerciseDraft>) =>
         setDraft({ ...draft, ...changes });
 
     // An imported exercise may already share a name, which must not block its other edits.
     const isRenamed = draft.name.trim().toLowerCase() !== initialDraft.name.toLowerCase();
     const isDuplicate = isRenamed && findExerciseByName(library, draft.name) !== undefined;
-
-    const requestClose = () => {
-        if (isEqual(draft, initialDraft)) return onClose();
-        confirm({
-            title: t('common.discard.title'),
-            message: t('common.discard.message'),
-            confirmLabel: t('common.discard.confirm'),
-            cancelLabel: t('common.discard.cancel'),
-            isDestructive: true,
-            onConfirm: onClose,
-        });
-    };
 
     return (
         <Sheet
