@@ -18,10 +18,19 @@ export const allRecipes = (db: Db): Promise<Recipe[]> =>
 export const favouriteFoodIds = async (db: Db): Promise<string[]> =>
     (await db.select().from(favouriteFoods)).map(({ id }) => id);
 
-/** The one in use comes first. */
-export const allMealPlans = (db: Db): Promise<MealPlan[]> =>
-    db.select().from(mealPlans).orderBy(desc(mealPlans.chosenAt), desc(mealPlans.id));
+const ACTIVE_PLAN_FIRST = [desc(mealPlans.chosenAt), desc(mealPlans.id)];
 
-/** Sorted by `chosenAt`, descending, so the active plan is first. */
-export const listMealPlans = (db: Db): Promise<MealPlan[]> =>
-    db.select().from(mealPlans).orderBy(desc(mealPlans.chosenAt), desc(mealPlans.id));
+export const allMealPlans = (db: Db): Promise<MealPlan[]> =>
+    db
+        .select()
+        .from(mealPlans)
+        .orderBy(...ACTIVE_PLAN_FIRST);
+
+export const findActiveMealPlan = async (db: Db): Promise<MealPlan | null> => {
+    const [plan] = await db
+        .select()
+        .from(mealPlans)
+        .orderBy(...ACTIVE_PLAN_FIRST)
+        .limit(1);
+    return plan ?? null;
+};

@@ -1,6 +1,6 @@
 import type { MealPlan } from '@src/core/nutrition/records';
 import type { Change } from '@src/db/records/changes';
-import { listMealPlans, mealPlanInUse } from '@src/db/repositories/kitchen';
+import { allMealPlans, findActiveMealPlan } from '@src/db/repositories/kitchen';
 import type { ServiceContext } from '../context';
 import { editRecords, type RecordEdit, type Revert } from './editRecords';
 
@@ -9,21 +9,21 @@ export const activateMealPlan = async (
     tx: Change,
     plan: Omit<MealPlan, 'chosenAt'>,
 ): Promise<Revert> => {
-    const activePlan = await mealPlanInUse(tx.db);
+    const activePlan = await findActiveMealPlan(tx.db);
     const chosenAt = Math.max(tx.now, (activePlan?.chosenAt ?? 0) + 1);
     return editRecords(tx, 'mealPlan', { save: [{ ...plan, chosenAt }] });
 };
 
 export const createMealPlanService = ({ database, change }: ServiceContext) => ({
-    getActivePlan: () => database.read(mealPlanInUse),
-    listPlans: () => database.read(listMealPlans),
+    getActivePlan: () => database.read(findActiveMealPlan),
+    listPlans: () => database.read(allMealPlans),
     activatePlan: (plan: Omit<MealPlan, 'chosenAt'>) => change((tx) => activateMealPlan(tx, plan)),
     editPlans: (edit: RecordEdit<MealPlan>) => change((tx) => editRecords(tx, 'mealPlan', edit)),
 
     /** Reads and writes in one transaction, so rapid updates do not overwrite each other. */
     updateActivePlan: (update: (plan: MealPlan) => MealPlan) =>
         change(async (tx) => {
-            const plan = await mealPlanInUse(tx.db);
+            const plan = await findActiveMealPlan(tx.db);
             return editRecords(tx, 'mealPlan', { save: plan ? [update(plan)] : [] });
         }),
 });
