@@ -8,7 +8,16 @@ import tseslint from 'typescript-eslint';
 /** What each folder of `src` may import besides itself and `core`. */
 const layers = {
     navigation: ['screens', 'components', 'data', 'state', 'theme', 'i18n'],
-    screens: ['components', 'hooks', 'data', 'state', 'theme', 'i18n', 'navigation/params'],
+    screens: [
+        'components',
+        'hooks',
+        'data',
+        'state',
+        'theme',
+        'i18n',
+        'navigation/params',
+        'navigation/hooks',
+    ],
     components: ['hooks', 'theme', 'i18n'],
     hooks: ['theme', 'i18n'],
     data: ['services', 'state', 'ports'],

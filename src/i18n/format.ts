@@ -64,6 +64,12 @@ export const formatFor = (language: Language, unit: WeightUnit, region: Region) 
             const hours = amount(Math.floor(minutes / 60), 'h');
             return minutes % 60 ? `${hours} ${amount(minutes % 60, 'min')}` : hours;
         },
+        /** 45 s, 90 s, 2 min, 2 min 30 s */
+        exactDuration: (seconds: number) => {
+            if (seconds < 120) return amount(seconds, 's');
+            const minutes = amount(Math.floor(seconds / 60), 'min');
+            return seconds % 60 ? `${minutes} ${amount(seconds % 60, 's')}` : minutes;
+        },
         /** 0:45, 12:00, 1:05:00 */
         clock: (seconds: number) => {
             const two = (value: number) => String(Math.floor(value) % 60).padStart(2, '0');

@@ -9,6 +9,7 @@ import { openDatabase } from '@src/db/database';
 import { translatorFor } from '@src/i18n/translator';
 import type { Dependencies } from '@src/ports/dependencies';
 import { createServiceContext } from '@src/services/context';
+import { createWorkoutRunner } from '@src/services/workout/runner';
 import { createSettingsStore } from '@src/state/settings';
 import { WORDMARK_FONT } from '@src/theme/metrics';
 
@@ -35,6 +36,7 @@ export const startUp = async (dependencies: Dependencies) => {
         fonts,
         queryClient.query(profile),
         context.resolve(createSettingsStore).persist.rehydrate(),
+        context.resolve(createWorkoutRunner).restore(),
     ]);
     return { context, queryClient };
 };

@@ -1,6 +1,6 @@
 import { PROFILE_ID, type Profile } from '@src/core/profile/profile';
-import { itemFor } from '@src/core/routines/defaults';
-import type { Routine, RoutineItem } from '@src/core/routines/routine';
+import { blockOf, itemFor } from '@src/core/routines/defaults';
+import type { Block, Routine, RoutineItem } from '@src/core/routines/routine';
 import { volumeOf } from '@src/core/sessions/figures';
 import type { LoggedSet, Session } from '@src/core/sessions/session';
 import type { SyncRecord } from '@src/core/sync/endpoints';
@@ -33,6 +33,11 @@ export const anItem = (fields: Partial<RoutineItem> = {}): RoutineItem => ({
         nextId(),
     ),
     weightKg: 60,
+    ...fields,
+});
+
+export const buildBlock = (fields: Pick<Block, 'id' | 'kind'> & Partial<Block>): Block => ({
+    ...blockOf(fields.kind, fields.id),
     ...fields,
 });
 

@@ -129,6 +129,12 @@ export const setBlockKind = (itemId: string, kind: BlockKind, newBlockId: string
         group.items = group.items.map((item) => asStation(item, kind));
     });
 
+/** Appends `items` to the block that contains `itemId`. */
+export const addStations = (itemId: string, items: RoutineItem[]): Edit =>
+    at(itemId, ({ group: { block, items: stations } }) => {
+        if (block) stations.push(...items.map((item) => asStation(item, block.kind)));
+    });
+
 export const replaceBlock =
     (block: Block): Edit =>
     ({ items, blocks }) => ({

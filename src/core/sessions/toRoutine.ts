@@ -2,12 +2,24 @@ import { clamp } from '../fields';
 import { blockOf, itemFor, STATION_DEFAULTS } from '../routines/defaults';
 import { withTargets } from '../routines/edits';
 import { programmeOf, type Group } from '../routines/groups';
-import { PLAN_LIMITS, type Programme, type Routine, type RoutineItem } from '../routines/routine';
-import type { LoggedExercise, Session } from './session';
+import {
+    PLAN_LIMITS,
+    type Programme,
+    type Routine,
+    type RoutineItem,
+    type SetTarget,
+} from '../routines/routine';
+import type { LoggedExercise, LoggedSet, Session } from './session';
 
 const USUAL = { sets: 3, workS: 40, restS: 90 };
 
-/** History may hold more than can be planned, so figures are brought within the limits. */
+/** `LOG_LIMITS` are wider than `PLAN_LIMITS`, so a logged set is clamped to become a target. */
+export const clampToTarget = ({ kind, reps, weightKg }: LoggedSet): SetTarget => ({
+    kind,
+    reps: reps === null ? null : clamp(reps, PLAN_LIMITS.reps),
+    weightKg: weightKg === null ? null : clamp(weightKg, PLAN_LIMITS.weightKg),
+});
+
 const itemFromLog = ({ exerciseId, sets }: LoggedExercise, id: string): RoutineItem => {
     const { reps, durationS, distanceM } = sets.at(-1) ?? {};
     const isHold = !reps && !distanceM && !!durationS;
@@ -20,11 +32,7 @@ const itemFromLog = ({ exerciseId, sets }: LoggedExercise, id: string): RoutineI
         { id: exerciseId, measure: distanceM ? 'distance' : 'time', oneSided: false, defaults },
         id,
     );
-    const targets = sets.map((set) => ({
-        kind: set.kind,
-        reps: set.reps === null ? null : clamp(set.reps, PLAN_LIMITS.reps),
-        weightKg: set.weightKg === null ? null : clamp(set.weightKg, PLAN_LIMITS.weightKg),
-    }));
+    const targets = sets.map(clampToTarget);
     // Nobody timed these sets, so the user keeps setting the pace.
     return withTargets({ ...item, pace: isHold || distanceM ? item.pace : 'selfPaced' }, targets);
 };

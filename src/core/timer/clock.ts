@@ -1,7 +1,16 @@
 import { HOUR_MS, SECOND_MS } from '../time/localDate';
 import { logAsPlanned } from './log';
 import { isEffort, type Phase, type Plan } from './plan';
-import { elapsedMs, lengthMs, passedSets, phaseOf, remainingMs, setOf, type Run } from './run';
+import {
+    elapsedMs,
+    lengthMs,
+    passedSets,
+    phaseOf,
+    remainingMs,
+    setOf,
+    type LogEntry,
+    type Run,
+} from './run';
 
 /** Each of these is pure: the run after something happened at a given time. */
 export type Command = (plan: Plan, run: Run, now: number) => Run;
@@ -107,4 +116,15 @@ export const adjust =
         if (!phase || phase.isOpen) return run;
         const spareMs = Math.max(0, remainingMs(phase, run, now) - SECOND_MS);
         return { ...run, extraMs: run.extraMs + Math.max(byMs, -spareMs) };
+    };
+
+/**
+ * Replaces the log without moving the clock. A new entry, such as an AMRAP round, counts as an
+ * effort, so the session is saved even if it is ended before the phase completes.
+ */
+export const updateLog =
+    (update: (log: LogEntry[]) => LogEntry[]): Command =>
+    (_plan, run, now) => {
+        const updatedRun = { ...run, log: update(run.log) };
+        return updatedRun.log.length > run.log.length ? markEffort(updatedRun, now) : updatedRun;
     };

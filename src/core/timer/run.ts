@@ -1,4 +1,5 @@
 import type { LoggedSet } from '../sessions/session';
+import { SECOND_MS } from '../time/localDate';
 import { isInSet, type Phase, type Plan, type PlannedSet } from './plan';
 
 export interface LogEntry {
@@ -60,3 +61,9 @@ export const lengthMs = (phase: Phase, run: Run): number => phase.lengthMs + run
 
 export const remainingMs = (phase: Phase, run: Run, now: number): number =>
     Math.max(0, lengthMs(phase, run) - elapsedMs(run, now));
+
+/** An open phase counts up; any other counts down. */
+export const getDisplayedSeconds = (phase: Phase, run: Run, now: number): number =>
+    phase.isOpen
+        ? Math.floor(elapsedMs(run, now) / SECOND_MS)
+        : Math.ceil(remainingMs(phase, run, now) / SECOND_MS);

@@ -8,6 +8,7 @@ import { onboarding } from './onboarding';
 import { progress } from './progress';
 import { routines } from './routines';
 import { settings } from './settings';
+import { starters } from './starters';
 import { timer } from './timer';
 import { today } from './today';
 import { transfer } from './transfer';
@@ -24,6 +25,7 @@ export const strings = {
     progress,
     routines,
     settings,
+    starters,
     timer,
     today,
     transfer,

@@ -6,6 +6,7 @@ import { generalScreens } from './general';
 import { historyScreens } from './history';
 import { nutritionScreens } from './nutrition';
 import { progressScreens } from './progress';
+import { trainingScreens } from './training';
 import { transferScreens } from './transfer';
 import { videosScreens } from './videos';
 
@@ -17,6 +18,7 @@ const features = [
     historyScreens,
     nutritionScreens,
     progressScreens,
+    trainingScreens,
     transferScreens,
     videosScreens,
 ];

@@ -7,6 +7,7 @@ import { AiBackground } from './AiBackground';
 import { NutritionBackground } from './NutritionBackground';
 import { ProgressBackground } from './ProgressBackground';
 import { TransferBackground } from './TransferBackground';
+import { WorkoutBackground } from './WorkoutBackground';
 
 /** Long enough for Today to be on screen first. */
 const PREFETCH_DELAY_MS = 500;
@@ -32,6 +33,7 @@ export const Background = () => {
             <NutritionBackground />
             <ProgressBackground />
             <TransferBackground />
+            <WorkoutBackground />
         </>
     );
 };

@@ -12,6 +12,7 @@ import { DefaultsCard } from './components/DefaultsCard';
 import { ExerciseHeading } from './components/ExerciseHeading';
 import { Instructions } from './components/Instructions';
 import { MusclesCard } from './components/MusclesCard';
+import { ProgressLink } from './components/ProgressLink';
 
 /** These hold an unsaved draft, which would overwrite an exercise added from this screen. */
 const EDITING_ROUTES = ['RoutineEditor', 'PickExercises'];
@@ -55,6 +56,7 @@ export const ExerciseScreen = ({ route: { params } }: ScreenProps<'Exercise'>) =
             <ExerciseHeading exercise={exercise} />
             {custom && <CustomExerciseActions exercise={custom} library={library.data} />}
             <Instructions exercise={exercise} />
+            <ProgressLink exerciseId={exercise.id} />
             <MusclesCard exercise={exercise} />
             {!custom && <DefaultsCard exercise={exercise} />}
             <Alternatives exercise={exercise} library={library.data} />

@@ -22,7 +22,7 @@ export const createGuide = (
     let isBeating = false;
 
     const armAlerts = () => {
-        if (workout && voice) alerts.arm(workout, voice, isBeating, now());
+        if (workout && voice) alerts.syncAlerts(workout, voice, isBeating, now());
     };
 
     /** Until the heartbeat has proved itself, as many notifications as fit are scheduled. */
@@ -76,7 +76,7 @@ export const createGuide = (
         const due = dueCue(workout.plan, cursor, cued, now());
         cued = due.cued;
         if (due.cue) signal(due.cue, workout, voice);
-        if (!device.isForeground.get()) alerts.takeOver(cursor.visit, now());
+        if (!device.isForeground.get()) alerts.preemptDueAlert(cursor.visit, now());
     };
 
     const stop = () => {
@@ -84,7 +84,7 @@ export const createGuide = (
         cued = NOTHING_CUED;
         stopTicking();
         signals.stopHeartbeat();
-        alerts.clear();
+        alerts.cancelAllAlerts();
     };
 
     /** Call after every change to the workout. */

@@ -1,105 +1,113 @@
 import { isEqual, noop } from 'es-toolkit';
 import pLimit from 'p-limit';
-
 import { comingStarts } from '@src/core/timer/cues';
 import type { Workout } from '@src/core/timer/liveSession';
 import type { Voice } from '@src/core/timer/narrator';
 import type { LocalNotification, Notifier } from '@src/ports/notifier';
 
-const PREFIX = 'phase-';
-/** A short window limits stray alerts after a force quit. iOS keeps 64, and reminders need 16. */
-const WINDOW = { refilled: 12, unattended: 48 };
-/** iOS refuses a trigger that is about to pass. */
-const TOO_SOON_MS = 2000;
-const TAKE_OVER_MS = 600;
+const ID_PREFIX = 'phase-';
+const IMMEDIATE_ID = `${ID_PREFIX}now`;
+/** While the heartbeat refills it, a short window limits stray alerts after a force quit. */
+const REFILLED_WINDOW_SIZE = 12;
+/** iOS keeps 64 pending notifications, and 16 are reserved for reminders. */
+const MAX_WINDOW_SIZE = 48;
+/** iOS rejects a trigger that is about to pass. */
+const MIN_LEAD_MS = 2000;
+const PREEMPT_LEAD_MS = 600;
 
-/** Notifications at the end of each phase, for when the app itself cannot make a sound. */
+interface PhaseAlert extends LocalNotification {
+    when: { at: number };
+}
+
+const buildAlerts = (workout: Workout, { narrator, settings }: Voice, windowSize: number) =>
+    comingStarts(workout.plan, workout.session.cursor, windowSize).map(
+        ({ at, phaseIdx, visit }, index): PhaseAlert => {
+            const { title, body } = narrator.notification(workout, phaseIdx);
+            const isWindowExhausted =
+                index === MAX_WINDOW_SIZE - 1 && phaseIdx < workout.plan.phases.length;
+            return {
+                id: `${ID_PREFIX}${visit}`,
+                title,
+                body: isWindowExhausted ? `${body}\n${narrator.reopenHint}` : body,
+                topic: 'phase',
+                topicName: narrator.notificationTopic,
+                when: { at },
+                hasSound: settings.hasBeeps,
+                hasVibration: settings.hasVibration,
+            };
+        },
+    );
+
+/** Notifications at the end of each phase: the fallback for when the app is suspended. */
 export const createPhaseAlerts = (notifier: Notifier) => {
-    const inOrder = pLimit(1);
-    const armed = new Map<string, LocalNotification & { when: { at: number } }>();
-    let takenOver: LocalNotification | undefined;
+    const requestQueue = pLimit(1);
+    const scheduledAlerts = new Map<string, PhaseAlert>();
+    let preemptedAlert: PhaseAlert | undefined;
 
-    // One refused request must not stop the others.
-    const send = (request: () => Promise<unknown>) => void inOrder(request).catch(noop);
+    // One rejected request must not block the others.
+    const enqueueRequest = (request: () => Promise<unknown>) =>
+        void requestQueue(request).catch(noop);
 
-    const disarm = (id: string) => {
-        armed.delete(id);
-        send(() => notifier.cancel(id));
+    /** A rejected alert is forgotten, so that the next `syncAlerts` retries it. */
+    const scheduleAlert = (alert: PhaseAlert) => {
+        scheduledAlerts.set(alert.id, alert);
+        enqueueRequest(() =>
+            notifier.schedule(alert).catch(() => {
+                if (scheduledAlerts.get(alert.id) === alert) scheduledAlerts.delete(alert.id);
+            }),
+        );
+    };
+
+    const cancelAlert = (id: string) => {
+        scheduledAlerts.delete(id);
+        enqueueRequest(() => notifier.cancel(id));
     };
 
     return {
-        /** Makes the pending notifications match the workout, touching only those that differ. */
-        arm: (
-            workout: Workout,
-            { narrator, settings }: Voice,
-            isRefilled: boolean,
-            now: number,
-        ) => {
-            const starts = comingStarts(
-                workout.plan,
-                workout.session.cursor,
-                WINDOW[isRefilled ? 'refilled' : 'unattended'],
-            );
-            const wanted = starts.map(({ at, phaseIdx, visit }, position) => {
-                const { title, body } = narrator.notification(workout, phaseIdx);
-                const isLastOfMore =
-                    position === WINDOW.unattended - 1 && phaseIdx < workout.plan.phases.length;
-                return {
-                    id: `${PREFIX}${visit}`,
-                    title,
-                    body: isLastOfMore ? `${body}\n${narrator.reopenHint}` : body,
-                    topic: 'phase' as const,
-                    topicName: narrator.notificationTopic,
-                    when: { at },
-                    hasSound: settings.hasBeeps,
-                    hasVibration: settings.hasVibration,
-                };
-            });
-            for (const [id, alert] of armed) {
-                if (alert.when.at <= now) armed.delete(id);
-                else if (!wanted.some((other) => isEqual(other, alert))) disarm(id);
+        /** Makes the pending notifications match `workout`, changing only those that differ. */
+        syncAlerts: (workout: Workout, voice: Voice, hasHeartbeat: boolean, now: number) => {
+            const windowSize = hasHeartbeat ? REFILLED_WINDOW_SIZE : MAX_WINDOW_SIZE;
+            const expectedAlerts = buildAlerts(workout, voice, windowSize);
+            for (const [id, alert] of scheduledAlerts) {
+                if (alert.when.at <= now) scheduledAlerts.delete(id);
+                else if (!expectedAlerts.some((expected) => isEqual(expected, alert)))
+                    cancelAlert(id);
             }
-            for (const alert of wanted) {
-                if (armed.has(alert.id) || alert.when.at - now < TOO_SOON_MS) continue;
-                armed.set(alert.id, alert);
-                send(() => notifier.schedule(alert));
+            for (const alert of expectedAlerts) {
+                if (!scheduledAlerts.has(alert.id) && alert.when.at - now >= MIN_LEAD_MS)
+                    scheduleAlert(alert);
             }
         },
 
         /**
-         * Called on each tick in the background. The app is awake and rings its own bell, so it posts
-         * the notification itself, silently: that avoids a double sound, and Android's late alarms.
+         * Called on each background tick. The app plays its own sound, so it cancels the next alarm
+         * and posts that notification silently: this avoids a double sound and Android's late alarms.
          */
-        takeOver: (visit: number, now: number) => {
-            const due = takenOver;
-            if (due?.id === `${PREFIX}${visit}`) {
-                takenOver = undefined;
-                send(() =>
-                    notifier.schedule({
-                        ...due,
-                        id: `${PREFIX}now`,
-                        when: 'now',
-                        hasSound: false,
-                        hasVibration: false,
-                    }),
+        preemptDueAlert: (visit: number, now: number) => {
+            if (preemptedAlert?.id === `${ID_PREFIX}${visit}`) {
+                const silentAlert = { ...preemptedAlert, hasSound: false, hasVibration: false };
+                preemptedAlert = undefined;
+                enqueueRequest(() =>
+                    notifier.schedule({ ...silentAlert, id: IMMEDIATE_ID, when: 'now' }),
                 );
             }
-            const next = armed.get(`${PREFIX}${visit + 1}`);
-            if (next && next.when.at - now <= TAKE_OVER_MS) {
-                takenOver = next;
-                disarm(next.id);
+            const nextAlert = scheduledAlerts.get(`${ID_PREFIX}${visit + 1}`);
+            if (nextAlert && nextAlert.when.at - now <= PREEMPT_LEAD_MS) {
+                preemptedAlert = nextAlert;
+                cancelAlert(nextAlert.id);
             }
         },
 
-        /** Also cancels what an earlier run of the app left behind. Reminders stay. */
-        clear: () => {
-            armed.clear();
-            takenOver = undefined;
-            send(async () => {
-                const ids = (await notifier.pendingIds()).filter(
-                    (id) => id.startsWith(PREFIX) && id !== `${PREFIX}now`,
+        /** Includes alerts left by an earlier process. Meal reminders are not affected. */
+        cancelAllAlerts: () => {
+            scheduledAlerts.clear();
+            preemptedAlert = undefined;
+            enqueueRequest(async () => {
+                const pendingIds = await notifier.pendingIds();
+                const alertIds = pendingIds.filter(
+                    (id) => id.startsWith(ID_PREFIX) && id !== IMMEDIATE_ID,
                 );
-                await Promise.all(ids.map((id) => notifier.cancel(id)));
+                await Promise.all(alertIds.map((id) => notifier.cancel(id)));
             });
         },
     };

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Edit } from '@src/core/routines/edits';
+import type { Programme } from '@src/core/routines/routine';
+import { getChangedProgramme } from '@src/core/timer/changes';
 import type { Session } from '@src/core/sessions/session';
 import { localDateOf } from '@src/core/time/localDate';
 import { catchUp, pause, resume, type Command } from '@src/core/timer/clock';
@@ -22,7 +24,7 @@ export interface WorkoutState {
     /** The workout is over but could not be written. It is kept until it can be. */
     isUnsaved: boolean;
     /** The last workout that was finished; its `session` is `null` if no set was done. */
-    finished: { session: Session | null; isEdited: boolean } | null;
+    finished: { session: Session | null; changedProgramme: Programme | null } | null;
 }
 
 export type WorkoutStart = Pick<
@@ -52,7 +54,9 @@ export const createWorkoutRunner = (context: ServiceContext) => {
         const session = endedSession(live, state);
         if (session) await change((tx) => saveRecords(tx, 'session', [session]));
         if (store.getState().workout?.session.id !== live.id) return;
-        await discard(state === 'completed' ? { session, isEdited: live.isEdited } : null);
+        await discard(
+            state === 'completed' ? { session, changedProgramme: getChangedProgramme(live) } : null,
+        );
     };
 
     const isOver = ({ plan, session }: Workout) => !phaseOf(plan, session.cursor);

@@ -43,9 +43,9 @@ export const useMenu = (): [ReactNode, (menu: Menu) => void] => {
             <Stack gap="tight">
                 {menu.items
                     .filter((item) => !!item)
-                    .map((item) => (
+                    .map((item, index) => (
                         <ListRow
-                            key={item.label}
+                            key={index}
                             title={item.label}
                             detail={item.detail}
                             icon={item.icon}

@@ -10,13 +10,20 @@ interface TagProps {
     icon?: IconName;
     color?: ColorName;
     fill?: ColorName;
+    maxScale?: number;
 }
 
 /** A small label that cannot be tapped. */
-export const Tag = ({ label, icon, color = 'accentText', fill = 'accentSoft' }: TagProps) => (
+export const Tag = ({
+    label,
+    icon,
+    color = 'accentText',
+    fill = 'accentSoft',
+    maxScale,
+}: TagProps) => (
     <Row gap="tight" style={[useStyles().tag, { backgroundColor: useTheme().colors[fill] }]}>
         {icon && <Icon name={icon} size={14} color={color} />}
-        <Text variant="label" color={color}>
+        <Text variant="label" color={color} maxScale={maxScale}>
             {label}
         </Text>
     </Row>

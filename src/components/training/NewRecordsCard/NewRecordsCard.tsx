@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import type { ExerciseLibrary } from '@src/core/exercises/library';
+import type { NewRecord } from '@src/core/sessions/records';
+import { joinDetails, useTrainingText } from '@src/i18n/trainingText';
+import { Card } from '../../ui/Card/Card';
+import { Icon } from '../../ui/Icon/Icon';
+import { ListRow } from '../../ui/ListRow/ListRow';
+
+export const NewRecordsCard = ({
+    records,
+    library,
+}: {
+    records: NewRecord[];
+    library: ExerciseLibrary;
+}) => {
+    const { t } = useTranslation();
+    const { formatMetric, getExerciseName } = useTrainingText();
+    if (records.length === 0) return null;
+    return (
+        <Card label={t('history.newRecords', { count: records.length })}>
+            {records.map(({ exerciseId, metric, value, previousValue }) => (
+                <ListRow
+                    key={exerciseId}
+                    leading={<Icon name="trophy" color="accentText" />}
+                    title={getExerciseName(exerciseId, library.byId.get(exerciseId)?.name)}
+                    detail={joinDetails([
+                        `${t(`history.metric.${metric}`)}: ${formatMetric(metric, value)}`,
+                        t('history.previousRecord', { value: formatMetric(metric, previousValue) }),
+                    ])}
+                />
+            ))}
+        </Card>
+    );
+};

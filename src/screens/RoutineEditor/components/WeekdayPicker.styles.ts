@@ -1,0 +1,16 @@
+import { TARGET_SIZE } from '@src/theme/metrics';
+import { themed } from '@src/theme/theme';
+
+export const useStyles = themed(({ colors, space, radius }) => ({
+    // Seven 44-point targets need 308 points, which is more than the content width at 320.
+    row: { width: '100%', minWidth: 7 * TARGET_SIZE, alignSelf: 'center' },
+    target: { flex: 1, paddingHorizontal: space.hair },
+    circle: {
+        height: TARGET_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.round,
+        backgroundColor: colors.border,
+    },
+    selected: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { Pending } from '@src/components/layout/Loaded/Loaded';
+import { Page } from '@src/components/layout/Page/Page';
+import { SessionReport } from '@src/components/training/SessionReport/SessionReport';
+import { Button } from '@src/components/ui/Button/Button';
+import { useExerciseLibrary } from '@src/data/exercises';
+import { useSessionDetails } from '@src/data/history';
+import { useRoutines } from '@src/data/routines';
+import { useNavigator, type ScreenProps } from '@src/navigation/params';
+import { RoutineUpdates } from './components/RoutineUpdates';
+import { SaveAsRoutineButton } from './components/SaveAsRoutineButton';
+
+export const SummaryScreen = ({ route }: ScreenProps<'Summary'>) => {
+    const { sessionId, changedProgramme } = route.params;
+    const { t } = useTranslation();
+    const navigator = useNavigator();
+    const detailsQuery = useSessionDetails(sessionId);
+    const libraryQuery = useExerciseLibrary();
+    const routinesQuery = useRoutines();
+    const details = detailsQuery.data;
+    const routine = routinesQuery.data?.find(({ id }) => id === details?.session.routineId);
+
+    return (
+        <Page
+            title={t('timer.summary.title')}
+            leading={null}
+            actions={[
+                {
+                    icon: 'create-outline',
+                    label: t('history.editor.editTitle'),
+                    onPress: () => navigator.navigate('WorkoutEditor', { sessionId }),
+                },
+            ]}
+            footer={
+                <Button
+                    grows
+                    label={t('common.done')}
+                    onPress={() => navigator.popTo('Home', { screen: 'Today' })}
+                />
+            }
+        >
+            {details === undefined || !libraryQuery.data || !routinesQuery.data ? (
+                <Pending queries={[detailsQuery, libraryQuery, routinesQuery]} />
+            ) : (
+                <SessionReport
+                    details={details}
+                    library={libraryQuery.data}
+                    caption={t('timer.summary.headline')}
+                    onOpenExercise={(exerciseId) =>
+                        navigator.navigate('ExerciseProgress', { exerciseId })
+                    }
+                >
+                    {routine && (
+                        <RoutineUpdates routine={routine} changedProgramme={changedProgramme} />
+                    )}
+                    {!routine && details && changedProgramme && (
+                        <SaveAsRoutineButton session={details.session} />
+                    )}
+                </SessionReport>
+            )}
+        </Page>
+    );
+};

@@ -1,0 +1,27 @@
+import { compact } from 'es-toolkit';
+import { Stack } from '@src/components/layout/Stack/Stack';
+import { Text } from '@src/components/ui/Text/Text';
+import type { LiveSession } from '@src/core/timer/liveSession';
+import type { PlannedSet } from '@src/core/timer/plan';
+import { useTrainingText } from '@src/i18n/trainingText';
+import { useLastTimeText } from '../hooks/useLastTimeText';
+
+export const CurrentSetPanel = ({ set, session }: { set: PlannedSet; session: LiveSession }) => {
+    const { getSetTitle, describePlannedSet } = useTrainingText();
+    const lastTimeText = useLastTimeText(session.programme, set);
+    return (
+        <Stack gap="hair" testID="current-set">
+            <Text variant="title" align="center" maxScale={1.4}>
+                {getSetTitle(set, session.names)}
+            </Text>
+            <Text variant="subheading" color="accentText" align="center" maxScale={1.5}>
+                {describePlannedSet(set)}
+            </Text>
+            {compact([lastTimeText, set.item.note]).map((line) => (
+                <Text key={line} variant="small" color="muted" align="center" numberOfLines={3}>
+                    {line}
+                </Text>
+            ))}
+        </Stack>
+    );
+};

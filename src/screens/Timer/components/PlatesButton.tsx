@@ -1,0 +1,32 @@
+import { Row } from '@src/components/layout/Stack/Stack';
+import { Chip } from '@src/components/ui/Chip/Chip';
+import { BARS } from '@src/core/lifting/plates';
+import type { PlannedSet } from '@src/core/timer/plan';
+import { fromKg } from '@src/core/units';
+import { useExerciseLibrary } from '@src/data/exercises';
+import { useFormat } from '@src/i18n/format';
+import { usePlatesText } from '../hooks/usePlatesText';
+
+interface PlatesButtonProps {
+    set: PlannedSet;
+    onOpen: (weightKg: number) => void;
+}
+
+/** Rendered only for a barbell set that has a weight. */
+export const PlatesButton = ({ set, onOpen }: PlatesButtonProps) => {
+    const { unit } = useFormat();
+    const describePlates = usePlatesText();
+    const exercise = useExerciseLibrary().data?.byId.get(set.item.exerciseId);
+    const { weightKg } = set.target;
+    if (!weightKg || exercise?.equipment[0] !== 'barbell') return null;
+
+    return (
+        <Row justify="center">
+            <Chip
+                icon="barbell-outline"
+                label={describePlates(fromKg(weightKg, unit), BARS[unit][0])}
+                onPress={() => onOpen(weightKg)}
+            />
+        </Row>
+    );
+};

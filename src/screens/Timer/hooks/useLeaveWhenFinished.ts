@@ -1,0 +1,34 @@
+import { CommonActions } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@src/components/modals/Toasts/Toasts';
+import { useWorkoutState } from '@src/data/workout';
+import { useNavigator } from '@src/navigation/params';
+
+/** Resets the stack, because the video player or the workout plan may be open above the timer. */
+export const useLeaveWhenFinished = (): void => {
+    const { t } = useTranslation();
+    const navigator = useNavigator();
+    const hasWorkout = useWorkoutState(({ workout }) => workout !== null);
+    const finished = useWorkoutState((state) => state.finished);
+
+    useEffect(() => {
+        if (hasWorkout) return;
+        if (!finished?.session) {
+            if (finished) showToast(t('timer.nothingSaved'));
+            navigator.popToTop();
+            return;
+        }
+        const params = {
+            sessionId: finished.session.id,
+            changedProgramme: finished.changedProgramme,
+        };
+        navigator.dispatch((state) =>
+            CommonActions.reset({
+                ...state,
+                index: 1,
+                routes: [...state.routes.slice(0, 1), { name: 'Summary', params }],
+            }),
+        );
+    }, [hasWorkout, finished, navigator, t]);
+};
