@@ -24,5 +24,5 @@ export const createAdapters = (config: AppConfig): Omit<Dependencies, 'notifier'
     ...createAiAdapters(config),
     ...createNutritionAdapters(config),
     ...createTransferAdapters(config),
-    ...createVideosAdapters(config),
+    ...createVideosAdapters(),
 });

@@ -11,6 +11,7 @@ import { Background } from './background/Background';
 import { Preferences } from './Preferences';
 import { startUp, type Started } from './startUp';
 import { StartUpFailure } from './StartUpFailure';
+import { ThumbnailProvider } from './ThumbnailProvider';
 
 export const createApp = (dependencies: Dependencies) => {
     void SplashScreen.preventAutoHideAsync();
@@ -40,9 +41,11 @@ export const createApp = (dependencies: Dependencies) => {
                     <Services value={outcome.context}>
                         <QueryClientProvider client={outcome.queryClient}>
                             <Preferences>
-                                <Navigation>
-                                    <Background />
-                                </Navigation>
+                                <ThumbnailProvider>
+                                    <Navigation>
+                                        <Background />
+                                    </Navigation>
+                                </ThumbnailProvider>
                                 <Toasts />
                             </Preferences>
                         </QueryClientProvider>

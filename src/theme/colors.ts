@@ -1,3 +1,4 @@
+import { CLIP_BACKGROUND } from '@src/core/clips/address';
 import type { Accent } from '@src/core/settings';
 
 /** The ink on every bright fill. */
@@ -72,8 +73,9 @@ export const colorsFor = (scheme: Scheme, accent: Accent) => {
         scrim: 'rgba(0, 0, 0, 0.6)',
         wash: 'rgba(128, 128, 128, 0.35)',
         /** Behind and over camera and video pictures, in either scheme. */
-        media: '#131316',
+        media: CLIP_BACKGROUND,
         onMedia: '#FFFFFF',
+        recording: '#DC2626',
     };
 };
 

@@ -9,7 +9,7 @@ import { accountStandIns } from '../stand-ins/ports/account';
 import { aiStandIns } from '../stand-ins/ports/ai';
 import { nutritionStandIns } from '../stand-ins/ports/nutrition';
 import { transferStandIns } from '../stand-ins/ports/transfer';
-import { videosStandIns } from '../stand-ins/ports/videos';
+import { createVideosStandIns } from '../stand-ins/ports/videos';
 import { recordingNotifier } from '../stand-ins/recordingNotifier';
 import { recordingSignals } from '../stand-ins/recordingSignals';
 import { sqliteAt } from './sqlite';
@@ -58,7 +58,7 @@ export const testDependencies = (overrides = {}) => {
         ...aiStandIns(),
         ...nutritionStandIns(),
         ...transferStandIns(),
-        ...videosStandIns(),
+        ...createVideosStandIns(),
         ...overrides,
     };
 };

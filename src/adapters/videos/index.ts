@@ -1,4 +1,9 @@
-import type { AppConfig } from '@src/ports/dependencies';
+import { Image } from 'expo-image';
 import type { VideosPorts } from '@src/ports/videos';
 
-export const createVideosAdapters: (config: AppConfig) => VideosPorts = () => ({});
+export const createVideosAdapters = (): VideosPorts => ({
+    posterCache: {
+        prefetch: (url) => Image.prefetch(url, 'disk'),
+        clear: () => Image.clearDiskCache(),
+    },
+});

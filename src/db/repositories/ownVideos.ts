@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { putRows } from '../bulk';
 import type { Db } from '../database';
 import { ownVideos } from '../schema/videos';
@@ -10,3 +11,7 @@ export const allOwnVideos = (db: Db): Promise<OwnVideo[]> => db.select().from(ow
 export const putOwnVideos = (db: Db, videos: readonly OwnVideo[]) => putRows(db, ownVideos, videos);
 
 export const takeAllOwnVideos = (db: Db): Promise<OwnVideo[]> => db.delete(ownVideos).returning();
+
+/** Returns the deleted row, if there was one. */
+export const deleteOwnVideo = (db: Db, exerciseId: string): Promise<OwnVideo[]> =>
+    db.delete(ownVideos).where(eq(ownVideos.exerciseId, exerciseId)).returning();

@@ -7,6 +7,7 @@ import { AiBackground } from './AiBackground';
 import { NutritionBackground } from './NutritionBackground';
 import { ProgressBackground } from './ProgressBackground';
 import { TransferBackground } from './TransferBackground';
+import { VideosBackground } from './VideosBackground';
 import { WorkoutBackground } from './WorkoutBackground';
 
 /** Long enough for Today to be on screen first. */
@@ -33,6 +34,7 @@ export const Background = () => {
             <NutritionBackground />
             <ProgressBackground />
             <TransferBackground />
+            <VideosBackground />
             <WorkoutBackground />
         </>
     );

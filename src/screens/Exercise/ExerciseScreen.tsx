@@ -1,5 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Instructions } from '@src/components/exercises/Instructions/Instructions';
 import { EmptyState } from '@src/components/layout/EmptyState/EmptyState';
 import { Pending } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
@@ -10,7 +11,7 @@ import { Alternatives } from './components/Alternatives';
 import { CustomExerciseActions } from './components/CustomExerciseActions';
 import { DefaultsCard } from './components/DefaultsCard';
 import { ExerciseHeading } from './components/ExerciseHeading';
-import { Instructions } from './components/Instructions';
+import { ExerciseVideos } from './components/ExerciseVideos';
 import { MusclesCard } from './components/MusclesCard';
 import { ProgressLink } from './components/ProgressLink';
 
@@ -55,6 +56,7 @@ export const ExerciseScreen = ({ route: { params } }: ScreenProps<'Exercise'>) =
         >
             <ExerciseHeading exercise={exercise} />
             {custom && <CustomExerciseActions exercise={custom} library={library.data} />}
+            <ExerciseVideos key={exercise.id} exercise={exercise} />
             <Instructions exercise={exercise} />
             <ProgressLink exerciseId={exercise.id} />
             <MusclesCard exercise={exercise} />

@@ -6,6 +6,7 @@ import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
 import { Chip } from '@src/components/ui/Chip/Chip';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
+import { ExerciseThumbnail } from '@src/components/videos/ExerciseThumbnail/ExerciseThumbnail';
 import type { RoutineItem } from '@src/core/routines/routine';
 import { listGroupStatuses, type GroupStatus } from '@src/core/timer/groupStatus';
 import type { Workout } from '@src/core/timer/liveSession';
@@ -35,6 +36,7 @@ const PlanPage = ({ workout, phase }: { workout: Workout; phase: Phase }) => {
             <Stack key={item.id} gap="tight">
                 <ListRow
                     title={name}
+                    leading={<ExerciseThumbnail exerciseId={item.exerciseId} />}
                     detail={describeItem(item, group.block)}
                     actions={[
                         {

@@ -1,1 +1,10 @@
-export const videosStandIns = () => ({});
+const createMemoryPosterCache = () => {
+    const urls = new Set<string>();
+    return {
+        urls,
+        prefetch: async (url: string) => urls.add(url),
+        clear: async () => urls.clear(),
+    };
+};
+
+export const createVideosStandIns = () => ({ posterCache: createMemoryPosterCache() });

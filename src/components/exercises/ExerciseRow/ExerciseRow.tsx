@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
+import { ExerciseThumbnail } from '@src/components/videos/ExerciseThumbnail/ExerciseThumbnail';
 import type { Exercise } from '@src/core/exercises/exercise';
 
 interface ExerciseRowProps extends Partial<ComponentProps<typeof ListRow>> {
@@ -15,5 +16,12 @@ export const ExerciseRow = ({ exercise, ...row }: ExerciseRowProps) => {
         implement && t(`exercises.equipment.${implement}`),
         exercise.isCustom && t('exercises.custom.tag'),
     ];
-    return <ListRow title={exercise.name} detail={details.filter(Boolean).join(' · ')} {...row} />;
+    return (
+        <ListRow
+            title={exercise.name}
+            detail={details.filter(Boolean).join(' · ')}
+            leading={<ExerciseThumbnail exerciseId={exercise.id} />}
+            {...row}
+        />
+    );
 };

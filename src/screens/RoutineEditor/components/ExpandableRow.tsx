@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Stack } from '@src/components/layout/Stack/Stack';
+import { Row, Stack } from '@src/components/layout/Stack/Stack';
 import { Icon } from '@src/components/ui/Icon/Icon';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import type { ColorName } from '@src/theme/colors';
@@ -9,6 +9,8 @@ interface ExpandableRowProps {
     title: string;
     detail: string;
     color?: ColorName;
+    /** A button of its own, at the left of the row. */
+    thumbnail?: ReactNode;
     isExpanded: boolean;
     onToggle: () => void;
     onOpenMenu: () => void;
@@ -16,6 +18,7 @@ interface ExpandableRowProps {
 }
 
 export const ExpandableRow = ({
+    thumbnail,
     isExpanded,
     onToggle,
     onOpenMenu,
@@ -25,24 +28,29 @@ export const ExpandableRow = ({
     const { t } = useTranslation();
     return (
         <Stack>
-            <ListRow
-                {...rowProps}
-                onPress={onToggle}
-                trailing={
-                    <Icon
-                        name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                        size={18}
-                        color="muted"
+            <Row gap="row">
+                {thumbnail}
+                <Stack grows>
+                    <ListRow
+                        {...rowProps}
+                        onPress={onToggle}
+                        trailing={
+                            <Icon
+                                name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                                size={18}
+                                color="muted"
+                            />
+                        }
+                        actions={[
+                            {
+                                icon: 'ellipsis-horizontal',
+                                label: t('common.optionsFor', { name: rowProps.title }),
+                                onPress: onOpenMenu,
+                            },
+                        ]}
                     />
-                }
-                actions={[
-                    {
-                        icon: 'ellipsis-horizontal',
-                        label: t('common.optionsFor', { name: rowProps.title }),
-                        onPress: onOpenMenu,
-                    },
-                ]}
-            />
+                </Stack>
+            </Row>
             {isExpanded && children}
         </Stack>
     );

@@ -5,11 +5,13 @@ import { EmptyState } from '@src/components/layout/EmptyState/EmptyState';
 import { Section } from '@src/components/layout/Section/Section';
 import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
+import { ThumbnailButton } from '@src/components/videos/ThumbnailButton/ThumbnailButton';
 import type { ExerciseLibrary } from '@src/core/exercises/library';
 import { replaceItem, type Edit } from '@src/core/routines/edits';
 import { groupsOf, type Group } from '@src/core/routines/groups';
 import type { Programme, RoutineItem } from '@src/core/routines/routine';
 import { useTrainingText } from '@src/i18n/trainingText';
+import { useNavigator } from '@src/navigation/params';
 import { useProgrammeActions } from '../hooks/useProgrammeActions';
 import { BlockFields } from './BlockFields';
 import { ExpandableRow } from './ExpandableRow';
@@ -24,6 +26,7 @@ interface ProgrammeEditorProps {
 export const ProgrammeEditor = ({ programme, library, onEdit }: ProgrammeEditorProps) => {
     const { t } = useTranslation();
     const { describeItem, describeBlock, getExerciseName } = useTrainingText();
+    const navigator = useNavigator();
     const { handleSubmit } = useFormContext();
     const [expandedId, setExpandedId] = useState<string | null>(null);
     const { menu, addExercises, openItemMenu, openBlockMenu } = useProgrammeActions(
@@ -43,6 +46,17 @@ export const ProgrammeEditor = ({ programme, library, onEdit }: ProgrammeEditorP
             <ExpandableRow
                 key={item.id}
                 title={name}
+                thumbnail={
+                    exercise && (
+                        <ThumbnailButton
+                            exerciseId={exercise.id}
+                            label={t('videos.watch', { name })}
+                            onPress={() =>
+                                navigator.navigate('ExerciseVideo', { exerciseId: exercise.id })
+                            }
+                        />
+                    )
+                }
                 detail={describeItem(item, group.block)}
                 isExpanded={expandedId === item.id}
                 onToggle={() => toggleExpanded(item.id)}

@@ -49,6 +49,12 @@ export const useRoutineMenu = (): [ReactNode, (routine: Routine) => void] => {
                     onPress: () => navigator.navigate('Share', { routineId: routine.id }),
                 },
                 {
+                    icon: 'cloud-download-outline',
+                    label: t('videos.routine.open'),
+                    detail: t('videos.routine.openHint'),
+                    onPress: () => navigator.navigate('RoutineVideos', { routineId: routine.id }),
+                },
+                {
                     icon: 'trash-outline',
                     label: t('common.delete'),
                     isDestructive: true,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Stack } from '@src/components/layout/Stack/Stack';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
+import { ExerciseThumbnail } from '@src/components/videos/ExerciseThumbnail/ExerciseThumbnail';
 import { INTERVAL_EXERCISE_ID } from '@src/core/routines/quickTimer';
 import { getPlannedAmount } from '@src/core/routines/setAmount';
 import { updateLog } from '@src/core/timer/clock';
@@ -35,6 +36,7 @@ export const AmrapPanel = ({ set, session }: { set: PlannedSet; session: LiveSes
             {stations.map((station) => (
                 <ListRow
                     key={station.id}
+                    leading={<ExerciseThumbnail exerciseId={station.exerciseId} />}
                     title={getExerciseName(station.exerciseId, session.names[station.exerciseId])}
                     value={describeAmount(getPlannedAmount(station, 0))}
                     onPress={() =>

@@ -14,9 +14,9 @@ import { lengthMs, type Run } from '@src/core/timer/run';
 import { getDisplayedSeconds } from '@src/core/timer/run';
 import { useClockValue } from '@src/data/device';
 import { useFormat } from '@src/i18n/format';
+import { PHASE_COLORS } from '@src/theme/phaseColors';
 import { Arc } from './Arc';
 import { useStyles } from './Countdown.styles';
-import { PHASE_COLORS } from './phaseProps';
 
 const POLL_INTERVAL_MS = 100;
 const PULSE_FROM_S = 3;

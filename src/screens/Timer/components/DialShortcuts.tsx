@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@src/components/ui/IconButton/IconButton';
+import { ThumbnailButton } from '@src/components/videos/ThumbnailButton/ThumbnailButton';
 import { INTERVAL_EXERCISE_ID } from '@src/core/routines/quickTimer';
 import type { PlannedSet } from '@src/core/timer/plan';
 import { useSettings } from '@src/data/settings';
@@ -32,9 +33,8 @@ export const DialShortcuts = ({ set, onOpenSounds }: DialShortcutsProps) => {
             </View>
             {exerciseId !== INTERVAL_EXERCISE_ID && (
                 <View style={styles.topRight}>
-                    <IconButton
-                        icon="videocam-outline"
-                        fill="card"
+                    <ThumbnailButton
+                        exerciseId={exerciseId}
                         label={t('timer.showExercise')}
                         onPress={() => navigator.navigate('ExerciseVideo', { exerciseId })}
                     />

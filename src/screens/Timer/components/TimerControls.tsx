@@ -5,7 +5,8 @@ import { addRound } from '@src/core/timer/log';
 import { isEffort } from '@src/core/timer/plan';
 import { setOf } from '@src/core/timer/run';
 import { useWorkoutControls } from '@src/data/workout';
-import { PHASE_COLORS, type PhaseProps } from './phaseProps';
+import { PHASE_COLORS } from '@src/theme/phaseColors';
+import type { PhaseProps } from './phaseProps';
 import { RoundControl, type Control } from './RoundControl';
 
 export const TimerControls = ({ workout, phase, onEnd }: PhaseProps & { onEnd: () => void }) => {

@@ -1,0 +1,24 @@
+import { themed } from '@src/theme/theme';
+
+const THUMBNAIL_SIZE = 52;
+
+export const useStyles = themed(({ colors, radius, space }) => ({
+    thumbnail: {
+        width: THUMBNAIL_SIZE,
+        height: THUMBNAIL_SIZE,
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+        borderRadius: radius.small,
+        backgroundColor: colors.border,
+    },
+    badge: {
+        position: 'absolute',
+        right: 0,
+        bottom: 0,
+        paddingHorizontal: space.tight,
+        paddingVertical: space.hair,
+        borderTopLeftRadius: radius.small,
+        backgroundColor: colors.accent,
+    },
+}));
