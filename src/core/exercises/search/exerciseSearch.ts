@@ -1,9 +1,20 @@
+import { partition, uniq } from 'es-toolkit';
 import type { Language } from '../../language';
+import { foldText } from '../../text/foldText';
 import type { Exercise } from '../exercise';
 import type { ExerciseLibrary } from '../library';
-import { correctAllWords, correctUnknownWords, parseQuery, type Token } from './parseQuery';
-import { scoreMatch, scorePrior } from './scoring';
-import { buildSearchIndex, findDocuments, type SearchIndex } from './searchIndex';
+import { createQueryParser, type Token } from './queryParser';
+import { scoreMatch } from './scoring';
+import {
+    buildSearchIndex,
+    findDocuments,
+    type SearchDocument,
+    type SearchIndex,
+} from './searchIndex';
+
+/** Bounds the cost of a one-letter query. Further matches follow in order of commonness. */
+const MAX_SCORED_COUNT = 150;
+const MAX_IGNORED_WORD_COUNT = 3;
 
 export interface ExerciseSection {
     kind: 'alternatives' | 'own' | 'catalogue' | 'matches' | 'closestMatches';
@@ -37,55 +48,70 @@ export const createExerciseSearch = ({
         .filter((exercise) => available.has(exercise));
     const own = new Set([...used, ...custom]);
     const indexes = [buildSearchIndex(custom, language), catalogueIndex];
-    const vocabularies = indexes.map(({ vocabulary }) => vocabulary);
+    const parser = createQueryParser(indexes.map(({ vocabulary }) => vocabulary));
+    const ownIds = new Set([...own].map(({ id }) => id));
+    const documentsByName = new Map(
+        indexes
+            .flatMap(({ documents }) => documents)
+            .reverse()
+            .map((document) => [document.foldedName, document]),
+    );
 
     const findMatches = (tokens: Token[], minTokenCount = tokens.length) =>
-        indexes
-            .flatMap((index) => findDocuments(index, tokens, minTokenCount))
-            .flatMap((document) => {
-                const exercise = library.byId.get(document.id);
-                if (!exercise) return [];
-                return {
-                    exercise,
-                    score:
-                        scoreMatch(tokens, document) +
-                        scorePrior(exercise.commonness, own.has(exercise)),
-                };
-            })
+        indexes.flatMap((index) => findDocuments(index, tokens, minTokenCount));
+
+    const rankMatches = (tokens: Token[], matches: SearchDocument[]) => {
+        const [scored, unscored] = partition(
+            matches,
+            ({ id }, index) => index < MAX_SCORED_COUNT || ownIds.has(id),
+        );
+        return scored
+            .map((document) => ({
+                document,
+                score: scoreMatch(tokens, document, ownIds.has(document.id)),
+            }))
             .sort((a, b) => b.score - a.score)
-            .map(({ exercise }) => exercise);
+            .map(({ document }) => document)
+            .concat(unscored);
+    };
+
+    /** Corrects typos first, then ignores up to half of the words. */
+    const findClosestMatches = (query: string) => {
+        const tokens = parser.correctUnknownWords(query);
+        let matches = findMatches(tokens);
+        if (matches.length > 0) return rankMatches(tokens, matches);
+
+        const lenientTokens = parser.correctAllWords(query);
+        matches = findMatches(lenientTokens);
+        if (matches.length > 0) return rankMatches(lenientTokens, matches);
+
+        const maxIgnoredCount = Math.min(MAX_IGNORED_WORD_COUNT, tokens.length / 2);
+        for (let count = 1; count <= maxIgnoredCount && matches.length === 0; count++) {
+            matches = findMatches(tokens, tokens.length - count);
+        }
+        return rankMatches(tokens, matches);
+    };
+
+    const getExercises = (documents: SearchDocument[]) =>
+        documents.map(({ id }) => library.byId.get(id)).filter((exercise) => !!exercise);
 
     const listAll = (): ExerciseSection[] => [
         { kind: 'own', exercises: [...own] },
         {
             kind: 'catalogue',
-            exercises: library.all
-                .filter((exercise) => !own.has(exercise))
-                .sort((a, b) => a.commonness - b.commonness),
+            exercises: getExercises(catalogueIndex.documents.filter(({ id }) => !ownIds.has(id))),
         },
     ];
 
-    /** Corrects typos first, then ignores up to half of the words. */
-    const findClosestMatches = (query: string) => {
-        const tokens = correctUnknownWords(vocabularies, query);
-        let exercises = findMatches(tokens);
-        if (exercises.length === 0) exercises = findMatches(correctAllWords(vocabularies, query));
-        for (
-            let ignoredCount = 1;
-            exercises.length === 0 && ignoredCount <= tokens.length / 2;
-            ignoredCount++
-        ) {
-            exercises = findMatches(tokens, tokens.length - ignoredCount);
-        }
-        return exercises;
-    };
-
     const search = (query: string): ExerciseSection[] => {
         if (query.trim() === '') return listAll();
-        const exercises = findMatches(parseQuery(vocabularies, query));
-        return exercises.length > 0
-            ? [{ kind: 'matches', exercises }]
-            : [{ kind: 'closestMatches', exercises: findClosestMatches(query) }];
+        const { tokens, requiredTokens } = parser.parse(query);
+        const ranked = rankMatches(tokens, findMatches(requiredTokens));
+        const exactMatch = documentsByName.get(foldText(query.trim()));
+        const matches = exactMatch ? uniq([exactMatch, ...ranked]) : ranked;
+        return matches.length > 0
+            ? [{ kind: 'matches', exercises: getExercises(matches) }]
+            : [{ kind: 'closestMatches', exercises: getExercises(findClosestMatches(query)) }];
     };
 
     return { library, search };

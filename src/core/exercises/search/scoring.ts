@@ -1,5 +1,5 @@
 import type { Commonness } from '../exercise';
-import type { Token } from './parseQuery';
+import type { Token } from './queryParser';
 import type { SearchDocument } from './searchIndex';
 
 const WEIGHTS = {
@@ -20,7 +20,7 @@ const WEIGHTS = {
 
 const COMMONNESS_SCORES: Record<Commonness, number> = { 1: 2.4, 2: 1.3, 3: 0.4, 4: 0 };
 
-// These functions run for every exercise at every keystroke, so they use loops without closures.
+// These functions run for many exercises at every keystroke, so they use loops without closures.
 const getMatchWeight = (token: Token, terms: readonly string[]) => {
     let weight = 0;
     for (const term of terms) weight = Math.max(weight, token.get(term) ?? 0);
@@ -45,16 +45,21 @@ const scoreName = (tokens: Token[], name: string[], keywords: string[], isDispla
     );
 };
 
-/** Scores how well `tokens` match the best name of a document. */
-export const scoreMatch = (tokens: Token[], { names, keywords }: SearchDocument): number => {
+/** Scores a document by its best name for `tokens`, and by how likely it is to be searched for. */
+export const scoreMatch = (
+    tokens: Token[],
+    { names, keywords, commonness }: SearchDocument,
+    isOwn: boolean,
+): number => {
     let bestScore = 0;
     for (const name of names) {
         bestScore = Math.max(bestScore, scoreName(tokens, name, keywords, name === names[0]));
     }
     const hasAllKeywords = tokens.every((token) => getMatchWeight(token, keywords) === 1);
-    return bestScore + (hasAllKeywords ? WEIGHTS.allKeywords : 0);
+    return (
+        bestScore +
+        (hasAllKeywords ? WEIGHTS.allKeywords : 0) +
+        (isOwn ? WEIGHTS.own : 0) +
+        COMMONNESS_SCORES[commonness]
+    );
 };
-
-/** Scores how likely an exercise is to be the target of any query. */
-export const scorePrior = (commonness: Commonness, isOwn: boolean): number =>
-    COMMONNESS_SCORES[commonness] + (isOwn ? WEIGHTS.own : 0);

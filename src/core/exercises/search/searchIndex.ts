@@ -1,15 +1,19 @@
-import { memoize, uniq, uniqBy } from 'es-toolkit';
+import { memoize, sortBy, uniq, uniqBy } from 'es-toolkit';
 import MiniSearch, { type AsPlainObject, type Options } from 'minisearch';
 import { parsePhrases } from '../../imports/names/terms';
 import type { Language } from '../../language';
-import type { Exercise } from '../exercise';
+import { foldText } from '../../text/foldText';
+import type { Commonness, Exercise } from '../exercise';
 import { expandAbbreviations } from './abbreviations';
 import { listKeywords } from './keywords';
-import type { Token } from './parseQuery';
+import type { Token } from './queryParser';
 
 /** An exercise as canonical terms. */
 export interface SearchDocument {
     id: string;
+    /** The display name after `foldText`. */
+    foldedName: string;
+    commonness: Commonness;
     /** The display name first, then synonyms and English names. */
     names: string[][];
     keywords: string[];
@@ -42,10 +46,12 @@ export const buildSearchIndex = (
         }
         return uniq(phrases.map(({ term }) => term));
     });
-    const documents = exercises.map((exercise) => {
+    const documents = sortBy(exercises, ['commonness']).map((exercise) => {
         const names = [exercise.name, ...exercise.synonyms, ...exercise.englishNames];
         return {
             id: exercise.id,
+            foldedName: foldText(exercise.name),
+            commonness: exercise.commonness,
             names: uniqBy(
                 [...names, ...names.map(expandAbbreviations)].map((name) => indexText(name)),
                 String,
@@ -86,16 +92,18 @@ export const loadSearchIndex = ({
     postings: new Map(postings),
 });
 
-/** Returns the documents that match at least `minTokenCount` of `tokens`, in catalogue order. */
+/** Returns the documents that match at least `minTokenCount` of `tokens`, most common first. */
 export const findDocuments = (
     { documents, postings }: SearchIndex,
     tokens: Token[],
     minTokenCount: number,
 ): SearchDocument[] => {
-    const tokenCounts = new Map<number, number>();
+    if (tokens.filter(({ size }) => size > 0).length < Math.max(1, minTokenCount)) return [];
+    const tokenCounts = new Uint8Array(documents.length);
     for (const token of tokens) {
-        const indexes = new Set([...token.keys()].flatMap((term) => postings.get(term) ?? []));
-        for (const index of indexes) tokenCounts.set(index, (tokenCounts.get(index) ?? 0) + 1);
+        const postingLists = [...token.keys()].map((term) => postings.get(term) ?? []);
+        for (const index of new Set(postingLists.flat()))
+            tokenCounts[index] = (tokenCounts[index] ?? 0) + 1;
     }
-    return documents.filter((_, index) => (tokenCounts.get(index) ?? -1) >= minTokenCount);
+    return documents.filter((_, index) => (tokenCounts[index] ?? 0) >= minTokenCount);
 };
