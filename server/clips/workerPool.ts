@@ -15,12 +15,16 @@ const IDLE_TIMEOUT_MS = 60_000;
 export const createWorkerPool = (threadCount: number, maxQueueLength: number) => {
     const pool = new Piscina({
         filename: path.join(__dirname, 'worker.ts'),
+        // A new thread loads this export, and the module has no default one.
+        name: 'renderFile',
         execArgv: ['--require', require.resolve('tsx/cjs')],
         minThreads: 1,
         maxThreads: threadCount,
         idleTimeout: IDLE_TIMEOUT_MS,
         niceIncrement: NICE_INCREMENT,
     });
+    // Without a listener, the failure of an idle thread would end the whole server.
+    pool.on('error', (error) => console.error('A clip worker failed.', error));
     const renderQueue = pLimit(threadCount);
     const runTask = <Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) =>
         pool.run(input, { name }) as Promise<Awaited<ReturnType<Tasks[Name]>>>;
