@@ -101,7 +101,7 @@ const FOODS = {
 
 type Menu = [Moment, keyof typeof FOODS, grams: number, Portion['serving']?][];
 
-const EVEN_DAYS: Menu = [
+const EVEN_DAY_MENU: Menu = [
     ['breakfast', 'oats', 70],
     ['breakfast', 'milk', 250],
     ['breakfast', 'banana', 118, { count: 1, unit: 'medium' }],
@@ -114,7 +114,7 @@ const EVEN_DAYS: Menu = [
     ['dinner', 'oil', 13.5, { count: 1, unit: 'tbsp' }],
 ];
 
-const ODD_DAYS: Menu = [
+const ODD_DAY_MENU: Menu = [
     ['breakfast', 'egg', 150, { count: 3, unit: 'egg' }],
     ['breakfast', 'bread', 84, { count: 3, unit: 'slice' }],
     ['midMorning', 'apple', 182, { count: 1, unit: 'medium' }],
@@ -126,66 +126,66 @@ const ODD_DAYS: Menu = [
     ['dinner', 'broccoli', 150],
 ];
 
-const menuOf = (weekday: number, language: Language, appetite = 1) =>
-    (weekday % 2 === 0 ? EVEN_DAYS : ODD_DAYS).map(([moment, food, usualGrams, serving = null]) => {
-        const [foodId, name, kcal, proteinG, carbsG, fatG] = FOODS[food];
-        const grams = serving ? usualGrams : Math.round((usualGrams * appetite) / 10) * 10;
-        const macros = scaleMacros({ kcal, proteinG, carbsG, fatG }, grams / 100);
-        return {
-            moment,
-            portion: { name: inLanguage(name, language), foodId, grams, serving, ...macros },
-        };
-    });
+const createMenu = (weekday: number, language: Language, gramsFactor = 1) =>
+    (weekday % 2 === 0 ? EVEN_DAY_MENU : ODD_DAY_MENU).map(
+        ([moment, food, baseGrams, serving = null]) => {
+            const [foodId, name, kcal, proteinG, carbsG, fatG] = FOODS[food];
+            const grams = serving ? baseGrams : Math.round((baseGrams * gramsFactor) / 10) * 10;
+            const macros = scaleMacros({ kcal, proteinG, carbsG, fatG }, grams / 100);
+            return {
+                moment,
+                portion: { name: inLanguage(name, language), foodId, grams, serving, ...macros },
+            };
+        },
+    );
 
 /** Every day is logged, and the last one up to lunch. */
-export const sampleNutrition = (dates: LocalDate[], language: Language): RecordSet => {
-    const days = dates.map((date, position) => {
-        const daysAgo = dates.length - 1 - position;
-        return { date, daysAgo, noon: noonOf(date).getTime(), luck: wobble(daysAgo) };
+export const createSampleNutrition = (dates: LocalDate[], language: Language): RecordSet => {
+    const days = dates.map((date, index) => {
+        const daysAgo = dates.length - 1 - index;
+        return { date, daysAgo, noon: noonOf(date).getTime(), noise: wobble(daysAgo) };
     });
     return {
-        targets: dates
-            .slice(0, 1)
-            .map((id) => ({
-                id,
-                kcalTarget: 2200,
-                proteinG: 150,
-                carbsG: 240,
-                fatG: 70,
-                waterMl: 2750,
-                paceKgPerWeek: -0.25,
-            })),
-        foodEntry: days.flatMap(({ date, daysAgo, noon, luck }) =>
-            menuOf(weekdayOf(date), language, 1 + 0.18 * luck)
+        targets: dates.slice(0, 1).map((id) => ({
+            id,
+            kcalTarget: 2200,
+            proteinG: 150,
+            carbsG: 240,
+            fatG: 70,
+            waterMl: 2750,
+            paceKgPerWeek: -0.25,
+        })),
+        foodEntry: days.flatMap(({ date, daysAgo, noon, noise }) =>
+            createMenu(weekdayOf(date), language, 1 + 0.18 * noise)
                 .filter(
                     ({ moment }) =>
                         daysAgo > 0 || ['breakfast', 'midMorning', 'lunch'].includes(moment),
                 )
-                .map(({ moment, portion }, position) => ({
+                .map(({ moment, portion }, index) => ({
                     ...portion,
-                    id: `food-${date}-${position}`,
+                    id: `food-${date}-${index}`,
                     date,
                     moment,
                     source: 'manual' as const,
                     barcode: null,
-                    createdAt: noon - 12 * HOUR_MS + position,
+                    createdAt: noon - 12 * HOUR_MS + index,
                 })),
         ),
-        waterLog: days.flatMap(({ date, daysAgo, noon, luck }) =>
-            Array.from({ length: daysAgo > 0 ? Math.round(5 + luck) : 2 }, (_, position) => ({
-                id: `water-${date}-${position}`,
+        waterLog: days.flatMap(({ date, daysAgo, noon, noise }) =>
+            Array.from({ length: daysAgo > 0 ? Math.round(5 + noise) : 2 }, (_, index) => ({
+                id: `water-${date}-${index}`,
                 date,
                 ml: 500,
-                createdAt: noon + (2 * position - 4) * HOUR_MS,
+                createdAt: noon + (2 * index - 4) * HOUR_MS,
             })),
         ),
         fastingPlan: [DEFAULT_FASTING_PLAN],
         fast: days
             .filter(({ daysAgo }) => daysAgo % 3 === 1)
-            .map(({ date, noon, luck }) => ({
+            .map(({ date, noon, noise }) => ({
                 id: `fast-${date}`,
                 date,
-                startedAt: noon - Math.round((16.5 + luck) * HOUR_MS),
+                startedAt: noon - Math.round((16.5 + noise) * HOUR_MS),
                 endedAt: noon,
                 goalH: 16,
             })),
@@ -194,7 +194,7 @@ export const sampleNutrition = (dates: LocalDate[], language: Language): RecordS
                 id: 'sample-meal-plan',
                 name: inLanguage(['Lean week', 'Semana ligera', 'Semana leve'], language),
                 days: Array.from({ length: 7 }, (_, weekday) =>
-                    menuOf(weekday, language).map(({ moment, portion }) =>
+                    createMenu(weekday, language).map(({ moment, portion }) =>
                         plannedMealOf(portion, moment, false),
                     ),
                 ),

@@ -3,7 +3,7 @@ import { PROFILE_ID } from '@src/core/profile/profile';
 import { localDateOf, shiftDate } from '@src/core/time/localDate';
 import { roundTo } from '@src/core/units';
 import type { RecordSet } from '@src/db/records/kinds';
-import { sampleNutrition } from './nutrition';
+import { createSampleNutrition } from './nutrition';
 import { sampleTraining } from './training';
 import { wobble } from './wobble';
 
@@ -30,6 +30,6 @@ export const sampleRecords = (days: number, language: Language, now: number): Re
             kg: roundTo(82 + 6 * Math.sin((days - day) / 120) + 0.4 * wobble(days - day), 1),
         })),
         ...sampleTraining(dates, language),
-        ...sampleNutrition(dates, language),
+        ...createSampleNutrition(dates, language),
     };
 };

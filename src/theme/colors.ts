@@ -13,6 +13,15 @@ export const ACCENT_SHADES = {
     lilac: { fill: '#BBA3FA', light: ['#5F3DC4', '#F1EDFE'], dark: ['#C5B1FB', '#221D2D'] },
 } as const satisfies Record<Accent, unknown>;
 
+/** Backgrounds for `onAccent` text, from green to red. */
+export const NUTRI_GRADE_FILLS = {
+    a: '#3ECF72',
+    b: '#A5D647',
+    c: '#F5C531',
+    d: '#FB8B3C',
+    e: '#F8705F',
+};
+
 const SCHEMES = {
     light: {
         page: '#FFFFFF',

@@ -84,3 +84,13 @@ export const endFast = (plan: FastingPlan, endedAt: number): { plan: FastingPlan
 
 export const hasReachedGoal = ({ startedAt, endedAt, goalH }: Fast): boolean =>
     endedAt - startedAt >= goalH * HOUR_MS;
+
+/** `endedAt` is undefined for a running fast. */
+export const findFastTimesError = (
+    startedAt: number,
+    endedAt: number | undefined,
+    now: number,
+): 'inFuture' | 'endBeforeStart' | null => {
+    if (Math.max(startedAt, endedAt ?? 0) > now) return 'inFuture';
+    return endedAt !== undefined && endedAt <= startedAt ? 'endBeforeStart' : null;
+};

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { NAME_MAX_LENGTH } from '../fields';
 import type { Edible } from '../foods/food';
 import { withFood, type LineItem } from '../foods/line/item';
@@ -68,10 +68,16 @@ export const resolveFoodLine = (
 /** Up to `limit` candidate foods for `item`, each with a portion of the typed quantity. */
 export const findFoodMatches = (library: FoodLibrary, item: NamedLineItem, limit: number) => {
     const searchResults = item.typedName ? library.search(item.typedName, limit) : [];
-    return uniq([...searchResults, ...item.alternatives])
+    // The parser's own choice stays first, so that an override does not reorder the results.
+    const parsedFoods = library
+        .readLine(item.text)
+        .flatMap((parsedItem) => (parsedItem.kind === 'quickAdd' ? [] : (parsedItem.food ?? [])));
+    const foods = uniqBy([...parsedFoods, ...searchResults, ...item.alternatives], ({ id }) => id);
+    return foods
         .slice(0, limit)
         .map((food) => ({
             food,
+            isSelected: food.id === item.food?.id,
             portion:
                 resolveItem(library, withFood(item, food)).portion ?? library.createPortion(food),
         }));

@@ -112,3 +112,18 @@ export const applyRecipeUpdate = (
     };
     return { ...plan, days: plan.days.map((meals) => meals.map(updateMeal)) };
 };
+
+/** The uneaten meals at `moment`. Empty if an unplanned food was logged there instead. */
+export const listPendingMeals = (
+    dayMeals: readonly PlannedMeal[],
+    entries: readonly FoodEntry[],
+    moment: Moment,
+): PlannedMeal[] => {
+    const plannedNames = new Set(dayMeals.map(({ text }) => text));
+    const hasUnplannedEntry = entries.some(
+        (entry) => entry.moment === moment && !plannedNames.has(entry.name),
+    );
+    return hasUnplannedEntry
+        ? []
+        : mealsLeft(dayMeals, entries).filter((meal) => meal.moment === moment);
+};

@@ -1,4 +1,4 @@
-import { mapMacros, sumMacros } from './macros';
+import { mapMacros, scaleMacros, sumMacros } from './macros';
 import type { Portion, Recipe } from './records';
 
 /** It has no weight, because cooking changes what the ingredients weighed. */
@@ -21,3 +21,20 @@ export const reviseRecipe = (recipe: Recipe, portions: Portion[], servings: numb
         ...mapMacros((key) => (ofText[key] + after[key]) / servings),
     };
 };
+
+/** Completes `initialValues` with defaults. If it has no macros, they are summed from `portions`. */
+export const createRecipeDraft = (
+    initialValues: Partial<Recipe>,
+    createId: () => string,
+): Recipe => ({
+    id: createId(),
+    title: '',
+    ingredients: [],
+    portions: [],
+    steps: [],
+    servings: 1,
+    mealType: 'lunch',
+    locked: false,
+    ...scaleMacros(sumMacros(initialValues.portions ?? []), 1 / (initialValues.servings ?? 1)),
+    ...initialValues,
+});

@@ -9,6 +9,7 @@ export const useBarcodeLookup = () => {
     const { lookUpBarcode } = useService(createBarcodeService);
     return useMutation({
         mutationFn: (codes: [string, ...string[]]) => lookUpBarcode(codes, language),
+        meta: { showsOwnError: true },
     });
 };
 

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { createFoodLibrary } from '@src/core/nutrition/foodLibrary';
-import type { Moment } from '@src/core/nutrition/records';
+import type { Moment, Portion } from '@src/core/nutrition/records';
 import { createFoodLogService } from '@src/services/nutrition/foodLog';
 import { createFoodService } from '@src/services/nutrition/foods';
 import { useService } from '../context';
@@ -26,6 +26,12 @@ export const useUserFoods = () =>
         queryFn: useService(createFoodService).getUserFoods,
         meta: { tables: ['ownFoods', 'recipes', 'favouriteFoods'] },
     });
+
+/** Returns a predicate that is true if a portion references one of the user's recipes. */
+export const useIsRecipe = () => {
+    const recipes = useUserFoods().data?.recipes ?? [];
+    return ({ foodId }: Portion) => recipes.some(({ id }) => id === foodId);
+};
 
 export const useFoodLibrary = (moment: Moment) => {
     const today = useToday();

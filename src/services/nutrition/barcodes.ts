@@ -10,7 +10,8 @@ import type { ServiceContext } from '../context';
 type BarcodeLookup =
     | { kind: 'found'; food: OwnFood }
     /** `incomplete` means that the name or a macro is missing. `draft` prefills the manual form. */
-    | { kind: 'incomplete' | 'notFound' | 'unavailable'; draft: FoodDraft };
+    | { kind: 'incomplete' | 'notFound'; draft: FoodDraft }
+    | { kind: 'unavailable' };
 
 export const createBarcodeService = ({ database, change, products, device }: ServiceContext) => ({
     /**
@@ -26,19 +27,18 @@ export const createBarcodeService = ({ database, change, products, device }: Ser
         );
         if (savedFood) return { kind: 'found', food: savedFood };
 
-        const emptyDraft = createFoodDraft({ barcode: codes[0] });
-        if (!device.isOnline.get()) return { kind: 'unavailable', draft: emptyDraft };
+        if (!device.isOnline.get()) return { kind: 'unavailable' };
 
         for (const code of codes) {
             const reply = await products.findProduct(code, language);
             if (reply.kind === 'notFound') continue;
-            if (reply.kind === 'unavailable') return { kind: 'unavailable', draft: emptyDraft };
+            if (reply.kind === 'unavailable') return reply;
             const food = ownFoodOfProduct(reply.product, code);
             if (!food)
                 return { kind: 'incomplete', draft: createProductDraft(reply.product, code) };
             await change((tx) => saveRecords(tx, 'ownFood', [food]));
             return { kind: 'found', food };
         }
-        return { kind: 'notFound', draft: emptyDraft };
+        return { kind: 'notFound', draft: createFoodDraft({ barcode: codes[0] }) };
     },
 });

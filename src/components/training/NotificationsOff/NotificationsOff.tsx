@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/Notice/Notice';
 
-export const NotificationsOff = ({ openSettings }: { openSettings?: () => Promise<void> }) => {
+interface NotificationsOffProps {
+    /** Defaults to the message about workout cues. */
+    message?: string;
+    openSettings?: () => Promise<void>;
+}
+
+export const NotificationsOff = ({ message, openSettings }: NotificationsOffProps) => {
     const { t } = useTranslation();
     return (
         <Notice
             icon="notifications-off"
-            message={t('settings.notificationsDenied')}
+            message={message ?? t('settings.notificationsDenied')}
             action={
                 openSettings && {
                     label: t('common.openSettings'),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Circle } from 'react-native-progress';
+// The unanimated variant: the default export creates Animated nodes that a static ring does not use.
+import { ProgressCircle } from 'react-native-progress/Circle';
 import { clamp } from '@src/core/fields';
 import type { ColorName } from '@src/theme/colors';
 import { useTheme } from '@src/theme/theme';
@@ -21,8 +22,7 @@ export const Ring = ({ share, label, size, color = 'accent', children }: RingPro
     const styles = useStyles();
     return (
         <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
-            <Circle
-                animated={false}
+            <ProgressCircle
                 progress={clamp(share, { min: 0, max: 1 })}
                 size={size}
                 thickness={Math.round(size / 11)}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { TextField } from '@src/components/fields/TextField/TextField';
+import { WeekdayPicker } from '@src/components/fields/WeekdayPicker/WeekdayPicker';
 import { Page } from '@src/components/layout/Page/Page';
 import { Stack } from '@src/components/layout/Stack/Stack';
 import { useDiscardGuard } from '@src/components/modals/Confirm/useDiscardGuard';
@@ -19,7 +20,6 @@ import { useFormat } from '@src/i18n/format';
 import { useNavigator } from '@src/navigation/params';
 import { createRoutineDraftStore, type RoutineDraft } from '@src/state/routineDraft';
 import { ProgrammeEditor } from './ProgrammeEditor';
-import { WeekdayPicker } from './WeekdayPicker';
 
 interface RoutineFormProps {
     title: string;
@@ -92,7 +92,11 @@ export const RoutineForm = ({
                 value={draft.name}
                 onChange={setName}
             />
-            <WeekdayPicker weekdays={draft.weekdays} onToggle={toggleWeekday} />
+            <WeekdayPicker
+                label={t('routines.editor.weekdays')}
+                weekdays={draft.weekdays}
+                onToggle={toggleWeekday}
+            />
             <ProgrammeEditor programme={draft} library={library} onEdit={applyEdit} />
             <ProposalsCard proposals={proposals} onAccept={applyEdit} />
             {discardDialog}

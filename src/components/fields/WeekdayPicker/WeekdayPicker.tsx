@@ -1,26 +1,29 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Field } from '@src/components/fields/Field/Field';
-import { Row } from '@src/components/layout/Stack/Stack';
-import { Text } from '@src/components/ui/Text/Text';
-import { Touchable } from '@src/components/ui/Touchable/Touchable';
+import { Field, type FieldProps } from '../Field/Field';
+import { Row } from '../../layout/Stack/Stack';
+import { Text } from '../../ui/Text/Text';
+import { Touchable } from '../../ui/Touchable/Touchable';
 import { weekdaysFrom } from '@src/core/time/localDate';
 import { useFormat } from '@src/i18n/format';
 import { useStyles } from './WeekdayPicker.styles';
 
-interface WeekdayPickerProps {
+interface WeekdayPickerProps extends FieldProps {
     weekdays: readonly number[];
     onToggle: (weekday: number) => void;
+    disabledWeekday?: number;
 }
 
-export const WeekdayPicker = ({ weekdays, onToggle }: WeekdayPickerProps) => {
-    const { t } = useTranslation();
+export const WeekdayPicker = ({
+    weekdays,
+    onToggle,
+    disabledWeekday,
+    ...fieldProps
+}: WeekdayPickerProps) => {
     const format = useFormat();
     const styles = useStyles();
-    const label = t('routines.editor.weekdays');
     return (
-        <Field label={label}>
-            <Row gap="none" role="group" aria-label={label} style={styles.row}>
+        <Field {...fieldProps}>
+            <Row gap="none" role="group" aria-label={fieldProps.label} style={styles.row}>
                 {weekdaysFrom(format.firstWeekday).map((weekday) => {
                     const isSelected = weekdays.includes(weekday);
                     return (
@@ -29,6 +32,7 @@ export const WeekdayPicker = ({ weekdays, onToggle }: WeekdayPickerProps) => {
                             role="checkbox"
                             aria-checked={isSelected}
                             aria-label={format.weekday(weekday, 'long')}
+                            disabled={weekday === disabledWeekday}
                             onPress={() => onToggle(weekday)}
                             style={styles.target}
                         >

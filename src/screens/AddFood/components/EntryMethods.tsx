@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { Row } from '@src/components/layout/Stack/Stack';
+import { Icon } from '@src/components/ui/Icon/Icon';
+import type { IconButtonProps } from '@src/components/ui/IconButton/IconButton';
+import { Text } from '@src/components/ui/Text/Text';
+import { Touchable } from '@src/components/ui/Touchable/Touchable';
+import type { MealSlot } from '@src/core/nutrition/moments';
+import { useNavigator } from '@src/navigation/params';
+import { useStyles } from './EntryMethods.styles';
+
+/** Links to the entry methods other than the food field. */
+export const EntryMethods = ({ slot }: { slot: MealSlot }) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const navigator = useNavigator();
+    const methods: IconButtonProps[] = [
+        {
+            icon: 'barcode-outline',
+            label: t('nutrition.day.scan'),
+            onPress: () => navigator.navigate('Barcode', slot),
+        },
+        {
+            icon: 'create-outline',
+            label: t('nutrition.add.manual'),
+            onPress: () => navigator.navigate('FoodForm', { slot }),
+        },
+        {
+            icon: 'book-outline',
+            label: t('nutrition.myFoods.title'),
+            onPress: () => navigator.navigate('MyFoods', { slot }),
+        },
+    ];
+    return (
+        <Row wraps align="stretch">
+            {methods.map(({ icon, label, onPress }) => (
+                <Touchable key={icon} aria-label={label} onPress={onPress} style={styles.tile}>
+                    <Icon name={icon} color="accentText" />
+                    <Text variant="label" align="center">
+                        {label}
+                    </Text>
+                </Touchable>
+            ))}
+        </Row>
+    );
+};

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@src/components/fields/DateField/DateField';
+import { Toggle } from '@src/components/fields/Toggle/Toggle';
+import { Loaded } from '@src/components/layout/Loaded/Loaded';
+import { Page } from '@src/components/layout/Page/Page';
+import { Stack } from '@src/components/layout/Stack/Stack';
+import { useFoodFormat } from '@src/components/nutrition/useFoodFormat';
+import { NotificationsOff } from '@src/components/training/NotificationsOff/NotificationsOff';
+import { Card } from '@src/components/ui/Card/Card';
+import { Text } from '@src/components/ui/Text/Text';
+import type { Reminder } from '@src/core/nutrition/records';
+import { useDevice, useNotificationPermission } from '@src/data/device';
+import { useReminders, useSaveReminder } from '@src/data/nutrition/reminders';
+
+export const RemindersScreen = () => {
+    const { t } = useTranslation();
+    const { formatMoment } = useFoodFormat();
+    const { openSettings } = useDevice();
+    const { permission, request: requestPermission } = useNotificationPermission();
+    const remindersQuery = useReminders();
+    const { mutate: saveReminder } = useSaveReminder();
+
+    const setEnabled = (reminder: Reminder, enabled: boolean) => {
+        saveReminder({ ...reminder, enabled });
+        if (enabled) requestPermission();
+    };
+
+    const renderReminder = (reminder: Reminder) => {
+        const name = formatMoment(reminder.moment);
+        return (
+            <Stack key={reminder.id} gap="tight">
+                <Toggle
+                    label={name}
+                    isOn={reminder.enabled}
+                    onChange={(enabled) => setEnabled(reminder, enabled)}
+                />
+                {reminder.enabled && (
+                    <DateField
+                        isLabelHidden
+                        mode="time"
+                        label={t('nutrition.reminders.time', { name })}
+                        value={reminder.time}
+                        onChange={(time) => saveReminder({ ...reminder, time })}
+                    />
+                )}
+            </Stack>
+        );
+    };
+
+    return (
+        <Page title={t('nutrition.reminders.title')}>
+            {permission === 'denied' && (
+                <NotificationsOff
+                    message={t('nutrition.reminders.denied')}
+                    openSettings={openSettings}
+                />
+            )}
+            <Text variant="small" color="muted">
+                {t('nutrition.reminders.hint')}
+            </Text>
+            <Loaded query={remindersQuery}>
+                {(reminders) => <Card gap="small">{reminders.map(renderReminder)}</Card>}
+            </Loaded>
+        </Page>
+    );
+};

@@ -1,0 +1,121 @@
+import { BARCODES } from '../stand-ins/openFoodFacts';
+import { button, field, shown } from '../support/browser';
+import { routeOpenFoodFacts } from '../support/openFoodFacts';
+import type { Tours } from '../support/tour';
+
+const SEARCH_TEXTS = { en: 'chick', es: 'poll', pt: 'fran' };
+const AMBIGUOUS_LINES = {
+    en: '2 eggs, brocoli, a flurble and 150g rice',
+    es: '2 huevos, brocli, un flurble y 150 g de arroz',
+    pt: '2 ovos, brocols, um flurble e 150 g de arroz',
+};
+
+export const tours: Tours = {
+    nutritionDay: async ({ page, t, open, go, stop }) => {
+        await open();
+        await page.getByTestId('today-nutrition').scrollIntoViewIfNeeded();
+        await stop('today-nutrition');
+        await go('Nutrition');
+        await stop('nutrition');
+        await page
+            .getByTestId('meal-breakfast')
+            .getByRole('button', { name: /kcal/ })
+            .first()
+            .click();
+        await shown(page, t('nutrition.portion.favourite')).waitFor();
+        await stop('nutrition-entry');
+        await button(page, t('common.close')).click();
+        await button(page, t('common.optionsFor', { name: t('nutrition.moments.lunch') })).click();
+        await stop('nutrition-meal-menu');
+        await button(page, t('nutrition.day.copyTo')).click();
+        await stop('nutrition-copy');
+        await button(page, t('common.close')).click();
+        await button(page, t('nutrition.water.other')).scrollIntoViewIfNeeded();
+        await stop('nutrition-end');
+        await button(page, t('nutrition.water.other')).click();
+        await stop('water');
+        await page.getByRole('button', { name: t('nutrition.water.goal') }).click();
+        await stop('targets');
+        await button(page, t('common.back')).click();
+        await button(page, t('common.moreOptions')).click();
+        await button(page, t('nutrition.reminders.title')).click();
+        await page.getByRole('switch').first().click();
+        await stop('reminders');
+    },
+
+    addFood: async ({ page, t, language, open, stop }) => {
+        await open();
+        await button(page, t('nutrition.addFood')).click();
+        await stop('add-food');
+        await field(page, t('nutrition.add.field')).fill(SEARCH_TEXTS[language]);
+        await stop('add-food-search');
+        await field(page, t('nutrition.add.field')).fill(AMBIGUOUS_LINES[language]);
+        await stop('add-food-line');
+        await field(page, t('nutrition.add.field')).clear();
+        await button(page, t('nutrition.myFoods.title')).click();
+        await page.getByRole('radio', { name: t('nutrition.myFoods.recipes') }).click();
+        await stop('my-foods');
+        await button(page, t('nutrition.myFoods.create.recipes')).click();
+        await button(page, t('nutrition.recipe.addIngredients')).click();
+        await field(page, t('nutrition.add.field')).fill(t('nutrition.add.example'));
+        await stop('recipe-ingredients');
+        await page.keyboard.press('Enter');
+        await stop('recipe');
+    },
+
+    barcode: async ({ page, t, open, stop }) => {
+        const openFoodFacts = await routeOpenFoodFacts(page);
+        const lookUpBarcode = async (digits: string) => {
+            await field(page, t('nutrition.barcode.digits')).fill(digits);
+            await button(page, t('nutrition.barcode.lookUp')).click();
+        };
+        await open({ sampleDays: 0 });
+        await button(page, t('nutrition.day.scan')).click();
+        await stop('barcode');
+        openFoodFacts.failWith = 503;
+        await lookUpBarcode(BARCODES.muesli);
+        await button(page, t('common.retry')).waitFor();
+        await stop('barcode-unavailable');
+        openFoodFacts.failWith = null;
+        await button(page, t('common.retry')).click();
+        await page.getByTestId('product-macros').waitFor();
+        await stop('barcode-product');
+        await button(page, t('nutrition.barcode.scanAnother')).click();
+        await lookUpBarcode(BARCODES.unknown);
+        await field(page, t('common.name')).waitFor();
+        await stop('food-form');
+    },
+
+    mealPlan: async ({ page, t, open, go, stop }) => {
+        await open();
+        await go('MealPlan');
+        await stop('meal-plan');
+        await button(page, t('nutrition.shopping.button')).click();
+        await stop('shopping-list');
+        await button(page, t('common.back')).click();
+        await page.getByTestId('meal-dinner').getByRole('button', { name: /kcal/ }).first().click();
+        await stop('meal-plan-meal');
+        await button(page, t('common.close')).click();
+        await button(page, t('common.optionsFor', { name: t('nutrition.moments.lunch') })).click();
+        await button(page, t('nutrition.day.copyTo')).click();
+        await stop('meal-plan-copy');
+        await button(page, t('common.close')).click();
+        await button(page, t('common.moreOptions')).click();
+        await stop('meal-plan-menu');
+        await button(page, t('nutrition.plan.rename')).click();
+        await stop('meal-plan-rename');
+    },
+
+    fasting: async ({ page, t, open, go, stop }) => {
+        await page.clock.setFixedTime(new Date(2027, 0, 7, 11, 20));
+        await open();
+        await go('Fasting');
+        await stop('fasting-idle');
+        await button(page, t('nutrition.fasting.startEarlier')).click();
+        await page.getByLabel(t('nutrition.fasting.startTime')).fill('00:30');
+        await stop('fasting-start');
+        await button(page, t('common.save')).click();
+        await button(page, t('nutrition.fasting.end')).waitFor();
+        await stop('fasting');
+    },
+};
