@@ -14,16 +14,18 @@ export interface ServerContext extends ServerDependencies {
 export const bearerHeaders = ({ headers }: FastifyRequest) =>
     new Headers({ authorization: headers.authorization ?? '' });
 
-export const admit = async (
+export const authorizeRequest = async (
     context: ServerContext,
     request: FastifyRequest,
     access: 'account' | 'pro',
 ): Promise<Account> => {
-    const signIn = await context.auth.getSession({ headers: bearerHeaders(request) });
-    if (!signIn) throw new Refused({ code: 'signedOut' });
-    await spendRate(context, 'callsPerMinute', signIn.user);
+    const session = await context.auth.getSession({ headers: bearerHeaders(request) });
+    if (!session) throw new Refused({ code: 'signedOut' });
 
-    const account = await accountOf(context, signIn.user);
+    const [account] = await Promise.all([
+        accountOf(context, session.user),
+        spendRate(context, 'callsPerMinute', session.user),
+    ]);
     if (access === 'pro' && account.plan !== 'pro') throw new Refused({ code: 'needsPro' });
     return account;
 };

@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Account } from '@src/core/account/account';
 import { hasBody, type Endpoint, type ReplyOf, type RequestOf } from '@src/core/backend/endpoint';
-import { admit, type ServerContext } from './guard';
+import { authorizeRequest, type ServerContext } from './guard';
 import { Refused } from './refused';
 
 interface Call<E extends Endpoint> {
@@ -34,7 +34,10 @@ export const createServe = (app: FastifyInstance, context: ServerContext): Serve
             // Runs before the body is read, so a stranger's upload is never parsed.
             onRequest: async (request) => {
                 if (endpoint.access !== 'public')
-                    accounts.set(request, await admit(context, request, endpoint.access));
+                    accounts.set(
+                        request,
+                        await authorizeRequest(context, request, endpoint.access),
+                    );
             },
             handler: async (request, reply) => {
                 const { data: input, error } = endpoint.request.safeParse(

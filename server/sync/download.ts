@@ -4,19 +4,20 @@ import type { Queries } from '../database/connect';
 import { cursorAt, readHead, revisionAt } from './head';
 import { syncRecords } from './tables';
 
-const readPage = async (db: Queries, userId: string, after: number) => {
+/** `kind` needs no JSON escaping, because uploads accept only letters in it. */
+const readPage = async (db: Queries, userId: string, afterRevision: number) => {
     const { rows } = await db.execute<{ json: string | null; last: string | null }>(sql`
         select max(revision) as last, string_agg(
-            concat('{"kind":', to_json(kind), ',"id":', to_json(id), ',"updatedAt":', updated_at,
-                ',"data":', coalesce(data, 'null'), '}'), ',') as json
+            '{"kind":"' || kind || '","id":' || to_json(id) || ',"updatedAt":' || updated_at
+                || ',"data":' || coalesce(data, 'null') || '}', ',') as json
         from (
             select *, sum(octet_length(data)) over (
                 order by revision rows between unbounded preceding and 1 preceding) as size_before
             from ${syncRecords}
-            where user_id = ${userId} and revision > ${after}
-            order by revision limit ${SYNC_LIMITS.pageRecords}
+            where user_id = ${userId} and revision > ${afterRevision}
+            order by revision limit ${SYNC_LIMITS.downloadRecords}
         ) page
-        where coalesce(size_before, 0) < ${SYNC_LIMITS.pageCharacters}`);
+        where coalesce(size_before, 0) < ${SYNC_LIMITS.downloadCharacters}`);
     return { json: rows[0]?.json ?? '', last: rows[0]?.last };
 };
 

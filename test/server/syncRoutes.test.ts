@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { DEFAULT_LIMITS, setLimit } from '@server/limits/limits';
 import { voidCursors } from '@server/sync/head';
 import { SYNC_LIMITS, syncApi } from '@src/core/sync/endpoints';
@@ -91,19 +91,14 @@ describe('the cursor', () => {
     });
 
     it('pages by count and by size, skipping and repeating nothing', async () => {
-        const small = range(1500).map((n) => record(`small${n}`));
+        const small = range(2500).map((n) => record(`small${n}`));
         const large = range(6).map((n) => record(`large${n}`, 1, { text: 'x'.repeat(300_000) }));
-        for (const batch of [small.slice(0, 1000), small.slice(1000), large]) await put(...batch);
+        for (const batch of [...chunk(small, 1000), large]) await put(...batch);
 
         const pages = await pagesSince();
-        expect(pages.map(({ records }) => records.length)).toEqual([1000, 502, 2, 2]);
+        expect(pages.map(({ records }) => records.length)).toEqual([2000, 504, 2]);
         expect(pages.flatMap(({ records }) => records)).toEqual([...small, ...large]);
-        expect(pages.map(({ progress }) => progress)).toEqual([
-            1000 / 1506,
-            1502 / 1506,
-            1504 / 1506,
-            1,
-        ]);
+        expect(pages.map(({ progress }) => progress)).toEqual([2000 / 2506, 2504 / 2506, 1]);
     });
 
     it('misses nothing while two copies write at once', async () => {

@@ -83,3 +83,12 @@ export const openDrawerScreen = async (
     await page.getByRole('link', { name: t(`common.drawer.${route}`), exact: true }).click();
     await expect(page.locator('nav')).not.toBeInViewport();
 };
+
+/** Matches by substring, because the accessible name of a `ListRow` includes its detail. */
+export const clickRow = (page: Page, title: string) =>
+    page.getByRole('button', { name: title }).click();
+
+export const completeOnboarding = async (page: Page) => {
+    for (const label of ['Continue', 'I understand and accept', 'Get started'])
+        await button(page, label).click();
+};

@@ -71,7 +71,7 @@ export const tours: Tours = {
         const user = await createUser('pro');
         await uploadRecords(user, {
             profile: [aProfile({ language })],
-            waterLog: createWaterLogs(1500),
+            waterLog: createWaterLogs(3000),
         });
         const laterPages = /\/sync\?since=./;
         await page.route(laterPages, (route) => route.abort());

@@ -3,10 +3,13 @@ import type { Endpoint, ReplyOf } from '../backend/endpoint';
 import { idSchema, instantSchema } from '../fields';
 
 export const SYNC_LIMITS = {
-    /** In one upload or one downloaded page. */
+    /** The maximum in one upload. */
     pageRecords: 1000,
-    /** A page is closed once its content passes this. */
+    /** An upload takes no more records once its content exceeds this. */
     pageCharacters: 500_000,
+    /** The same two limits for one downloaded page. */
+    downloadRecords: 2000,
+    downloadCharacters: 1_000_000,
     recordCharacters: 500_000,
     recordDepth: 16,
     /** How far ahead of the server's clock a stamp may be. */

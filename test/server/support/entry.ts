@@ -1,9 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+/** As in the `server` script of package.json. */
+const NODE_FLAGS = ['--max-old-space-size=1024', '--import=tsx'];
+
 /** Runs an entry point as a process of its own, with only the settings given. */
 export const runEntry = (file: string, settings: Record<string, string>, args: string[] = []) => {
-    const child = spawn(process.execPath, ['--import=tsx', file, ...args], {
+    const child = spawn(process.execPath, [...NODE_FLAGS, file, ...args], {
         env: { PATH: process.env.PATH, ...settings },
     });
     let output = '';
