@@ -1,0 +1,174 @@
+import type { Key, Motion, Motions, Posture } from '@catalogue/figure/motion';
+import { box } from '@catalogue/figure/props/furniture';
+import type { LegPlant } from '@catalogue/figure/rig/pose';
+import type { Vec } from '@catalogue/figure/space/vector';
+import { movePose } from '@catalogue/figure/timeline/movePose';
+import { STANCES, standing } from '../../shared/standing';
+import { createMotion, type Load } from '../common/load';
+import {
+    BAR_ON_BACK,
+    DUMBBELL_OVERHEAD,
+    DUMBBELLS,
+    HANDS_AT_HIPS,
+    KETTLEBELL_GOBLET,
+} from '../common/loads';
+import {
+    createRoundTrip,
+    createTurnKeys,
+    liftFoot,
+    rotateKey,
+    translateKeys,
+} from '../common/poses';
+
+export const BOX_CM = 44;
+
+/** From the middle of a box to where the figure stands before it. */
+export const RUN_UP_CM = 52;
+
+export const plantFoot = (x: number, y: number): LegPlant => ({ ...STANCES.hip, foot: [x, y, 12] });
+
+const ON_BOX = plantFoot(-8, BOX_CM);
+export const BOX = box([0, BOX_CM, 0], 46);
+
+export const CLIMB: Posture[] = [
+    { at: [-46, 91, 0], lean: 14, rightLeg: ON_BOX, leftLeg: plantFoot(-RUN_UP_CM, 0) },
+    { at: [-30, 106, 0], lean: 24, rightLeg: ON_BOX, leftLeg: liftFoot([-48, 14, 12]) },
+    { at: [-15, 130, 0], lean: 10, rightLeg: ON_BOX, leftLeg: liftFoot([-38, 48, 12]) },
+];
+const ON_TOP: Posture = { at: [-10, 93 + BOX_CM, 0], legs: ON_BOX };
+
+const createStepUp = (load: Load, top = ON_TOP) =>
+    createMotion(load, createRoundTrip([...CLIMB, top], 1.2, 1.6), {
+        props: [BOX],
+        view: [70, 10],
+        posterKey: 1,
+    });
+
+/** Off the far side of the box, round, and over it again the other way. */
+export const createBoxCrossing = (ontoBox: readonly Key[], trailing: LegPlant): Key[] => {
+    const crossing: Key[] = [
+        { ...movePose(standing(), [-RUN_UP_CM, 0, 0]), moveS: 0.3 },
+        ...ontoBox,
+        {
+            at: [8, 116, 0],
+            lean: 20,
+            leftLeg: trailing,
+            rightLeg: liftFoot([38, 42, 12], 10),
+            moveS: 0.45,
+            flows: true,
+        },
+        {
+            at: [36, 91, 0],
+            lean: 10,
+            leftLeg: { ...trailing, heel: 55 },
+            rightLeg: plantFoot(RUN_UP_CM, 0),
+            moveS: 0.45,
+        },
+        {
+            at: [48, 92, 0],
+            lean: 5,
+            leftLeg: liftFoot([28, 44, 12], 70),
+            rightLeg: plantFoot(RUN_UP_CM, 0),
+            moveS: 0.25,
+            flows: true,
+        },
+        { ...movePose(standing(), [RUN_UP_CM, 0, 0]), moveS: 0.3 },
+    ];
+    return [
+        ...crossing,
+        ...translateKeys(createTurnKeys(false), [RUN_UP_CM, 0, 0]),
+        ...crossing.map((key) => rotateKey(key, 180)),
+        ...translateKeys(createTurnKeys(true), [-RUN_UP_CM, 0, 0]),
+    ];
+};
+
+const createSideStepUp = (load: Load, heightCm: number, poses: Posture[]): Motion => ({
+    ...createMotion(load, createRoundTrip(poses, 1.3, 1.6), {
+        props: [box([4, heightCm, 42], 50, 54)],
+        posterKey: 0,
+    }),
+    view: 'front',
+});
+
+const createLateralStepUp = (load: Load) => {
+    const rightLeg: LegPlant = { foot: [2, 38, 46], turn: 12 };
+    return createSideStepUp(load, 38, [
+        { at: [-8, 90, 12], lean: 14, rightLeg, leftLeg: { foot: [0, 0, 4] } },
+        { at: [-12, 104, 30], lean: 24, rightLeg, leftLeg: liftFoot([0, 14, 0], 20) },
+        { at: [-5, 126, 38], lean: 10, rightLeg, leftLeg: liftFoot([0, 42, -10], 10) },
+        { at: [0, 131, 36], rightLeg, leftLeg: { foot: [2, 38, -25] } },
+    ]);
+};
+
+const createCrossoverStepUp = () => {
+    const leftLeg: LegPlant = { foot: [18, 28, -26] };
+    return createSideStepUp(HANDS_AT_HIPS, 28, [
+        { at: [-8, 90, 4], lean: 14, leftLeg, rightLeg: { foot: [-10, 0, 4] } },
+        { at: [4, 112, 24], lean: 18, leftLeg, rightLeg: liftFoot([-14, 31, 14]) },
+        { at: [15, 121, 36], leftLeg, rightLeg: { foot: [16, 28, 48] } },
+    ]);
+};
+
+const createStepDown = (hanging: Vec, tapping: Vec, bottom: Posture, view: Motion['view']) => {
+    const rightLeg: LegPlant = { foot: [0, 20, 9] };
+    return createMotion(
+        HANDS_AT_HIPS,
+        createRoundTrip(
+            [
+                { at: [-3, 113, 3], rightLeg, leftLeg: liftFoot(hanging, -5) },
+                { ...bottom, rightLeg, leftLeg: liftFoot(tapping, -15) },
+            ],
+            1.7,
+            1,
+        ),
+        { props: [box([-6, 20, hanging[0] > 10 ? 0 : 24], 40, 50)], view },
+    );
+};
+
+export const stepUpMotions: Motions = {
+    'step-up': createStepUp(HANDS_AT_HIPS),
+    'dumbbell-step-up': createStepUp(DUMBBELLS),
+    'barbell-step-up': createStepUp(BAR_ON_BACK),
+    'goblet-step-up': createStepUp(KETTLEBELL_GOBLET),
+    'one-arm-overhead-step-up': createStepUp(DUMBBELL_OVERHEAD),
+    'step-up-with-knee-raise': createStepUp(HANDS_AT_HIPS, {
+        ...ON_TOP,
+        leftLeg: liftFoot([26, BOX_CM + 40, 11]),
+    }),
+    'lateral-step-up': createLateralStepUp(HANDS_AT_HIPS),
+    'dumbbell-lateral-step-up': createLateralStepUp(DUMBBELLS),
+    'crossover-step-up': createCrossoverStepUp(),
+    'dumbbell-box-step-over': createMotion(
+        DUMBBELLS,
+        createBoxCrossing(
+            [
+                ...CLIMB.map((pose, index) => ({
+                    ...pose,
+                    moveS: index === 0 ? 0.6 : 0.35,
+                    flows: index > 0,
+                })),
+                {
+                    at: [-4, 132, 0],
+                    lean: 10,
+                    rightLeg: ON_BOX,
+                    leftLeg: plantFoot(6, BOX_CM),
+                    moveS: 0.35,
+                },
+            ],
+            plantFoot(6, BOX_CM),
+        ),
+        { props: [BOX], view: 'side', posterKey: 2 },
+    ),
+    'forward-step-down': createStepDown(
+        [26, 25, 9],
+        [32, 0, 9],
+        { at: [-12, 84, 3], lean: 18 },
+        'side',
+    ),
+    'lateral-step-down': createStepDown(
+        [4, 21, 14],
+        [8, 0, 15],
+        { at: [-20, 89, 3], lean: 28 },
+        [28, 10],
+    ),
+};
