@@ -75,6 +75,7 @@ export default defineConfig(
         },
         rules: {
             eqeqeq: 'error',
+            'import-x/no-duplicates': 'error',
             'import-x/no-cycle': ['error', { ignoreExternal: true }],
             'import-x/no-restricted-paths': ['error', { zones }],
             '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],

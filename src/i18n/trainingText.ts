@@ -32,7 +32,8 @@ export const createTrainingText = (t: TFunction, format: Format) => {
 
     /** "60 kg × 8", "8 reps", "1 km" or "45 s". */
     const describeAmount = ({ reps, weightKg, durationS, distanceM }: SetAmount) => {
-        if (reps !== null && weightKg && !distanceM) return `${format.weight(weightKg)} × ${reps}`;
+        if (reps !== null && weightKg && !distanceM)
+            return `${format.weight(weightKg)}\u00a0×\u00a0${reps}`;
         const isHold = reps === null && !distanceM && durationS !== null;
         return joinDetails([
             reps !== null && t('routines.repCount', { count: reps }),

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { PROFILE_ID, type Profile } from '@src/core/profile/profile';
 import { blockOf, itemFor } from '@src/core/routines/defaults';
 import type { Block, Routine, RoutineItem } from '@src/core/routines/routine';
@@ -94,3 +95,10 @@ export const convertToSyncRecords = (recordSet: RecordSet): SyncRecord[] =>
     Object.entries(recordSet).flatMap(([kind, records]) =>
         records.map((data) => ({ kind, id: data.id, updatedAt: 1, data })),
     );
+
+/** Five rounds of 40 seconds of work and 20 of rest. */
+export const buildEightStationCircuit = (): Routine =>
+    aRoutine({
+        blocks: [buildBlock({ id: 'circuit', kind: 'circuit', rounds: 5, roundRestS: 20 })],
+        items: range(8).map(() => anItem({ blockId: 'circuit', workS: 40, shortRestS: 20 })),
+    });

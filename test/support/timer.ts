@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import type { Routine } from '@src/core/routines/routine';
 import { translatorFor } from '@src/i18n/translator';
-import { button } from './browser';
+import { button, openApp } from './browser';
 
 /** Thursday, 10:00 local time. */
 const START_TIME = new Date(2027, 0, 7, 10).getTime();
@@ -24,4 +25,13 @@ export const holdToEnd = async (page: Page, t = translatorFor('en').t) => {
     await page.mouse.down();
     await holdButton.waitFor({ state: 'detached' });
     await page.mouse.up();
+};
+
+/** Opens the app with `routine` assigned to today and taps Start. Returns the clock's advance function. */
+export const startRoutine = async (page: Page, routine: Routine) => {
+    const advanceClock = await installManualClock(page);
+    await openApp(page, { records: { routine: [routine] } });
+    await button(page, `Start ${routine.name}`).click();
+    await page.getByRole('timer').waitFor();
+    return advanceClock;
 };

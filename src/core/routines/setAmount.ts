@@ -1,6 +1,6 @@
 import type { LoggedSet } from '../sessions/session';
 import { targetOf } from './groups';
-import type { Block, RoutineItem } from './routine';
+import type { Block, RoutineItem, SetKind } from './routine';
 
 /** The quantities of one set, planned or logged. */
 export type SetAmount = Pick<LoggedSet, 'reps' | 'weightKg' | 'durationS' | 'distanceM'>;
@@ -20,3 +20,7 @@ export const getPlannedAmount = (item: RoutineItem, setIndex: number): SetAmount
 /** False for the block kinds whose own clock replaces each item's work and rest times. */
 export const usesItemTiming = (block: Block | null): boolean =>
     block?.kind !== 'emom' && block?.kind !== 'amrap' && block?.kind !== 'forTime';
+
+/** The 1-based number of the set at `index`. Warm-ups are not counted. */
+export const getSetNumber = (sets: readonly { kind: SetKind }[], index: number): number =>
+    sets.slice(0, index + 1).filter(({ kind }) => kind !== 'warmup').length;

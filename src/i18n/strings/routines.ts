@@ -76,7 +76,7 @@ export const routines = defineStrings({
         rounds: ['Rounds', 'Rondas', 'Rodadas'],
         interval: ['Every (s)', 'Cada (s)', 'A cada (s)'],
         cap: ['Length (min)', 'Duración (min)', 'Duração (min)'],
-        pace: ['A set ends', 'La serie termina', 'A série termina'],
+        pace: ['Pace', 'Ritmo', 'Ritmo'],
         oneSided: ['One side at a time', 'Un lado a la vez', 'Um lado de cada vez'],
         perSet: ['Plan each set', 'Planificar cada serie', 'Planejar cada série'],
         perSetHint: [
@@ -100,9 +100,26 @@ export const routines = defineStrings({
         ],
     },
     pace: {
-        timed: ['On time', 'Por tiempo', 'Por tempo'],
-        selfPaced: ['When I tap', 'Al tocar', 'Ao tocar'],
-        distance: ['At a distance', 'Por distancia', 'Por distância'],
+        timed: ['Timed', 'Tiempo', 'Tempo'],
+        selfPaced: ['Self-paced', 'Libre', 'Livre'],
+        distance: ['Distance', 'Distancia', 'Distância'],
+    },
+    paceHint: {
+        timed: [
+            'The clock ends each set.',
+            'El reloj termina cada serie.',
+            'O relógio encerra cada série.',
+        ],
+        selfPaced: [
+            'Tap Done, and the rest starts.',
+            'Toca Hecho y empieza el descanso.',
+            'Toque em Feito e o descanso começa.',
+        ],
+        distance: [
+            'The clock runs until you tap Done.',
+            'El reloj corre hasta que tocas Hecho.',
+            'O relógio corre até você tocar em Feito.',
+        ],
     },
     setKind: {
         work: ['Normal', 'Normal', 'Normal'],

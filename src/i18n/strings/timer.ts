@@ -31,11 +31,7 @@ export const timer = defineStrings({
     ],
     next: ['Next', 'Sigue', 'A seguir'],
     nothingNext: ['End of the workout', 'Fin del entrenamiento', 'Fim do treino'],
-    openEndedNext: [
-        'Add an exercise, or finish',
-        'Añade un ejercicio o termina',
-        'Inclua um exercício ou encerre',
-    ],
+    openEndedNext: ['Add more, or finish', 'Añade más o termina', 'Inclua mais ou encerre'],
     lastTime: ['Last time: {{set}}', 'Última vez: {{set}}', 'Última vez: {{set}}'],
     totalTime: ['Total {{time}}', 'Total {{time}}', 'Total {{time}}'],
     pause: ['Pause', 'Pausar', 'Pausar'],

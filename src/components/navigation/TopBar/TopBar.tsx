@@ -9,7 +9,7 @@ import { SHOULDER_WIDTH, TAB_HEIGHT, useStyles } from './TopBar.styles';
 
 /** A browser has no status bar, and the tab still needs something to hang from. */
 const MIN_BAND = 8;
-const LONG_TITLE = 14;
+const LONG_TITLE = 13;
 
 const SHOULDERS = {
     left: 'M0 0 C6 0 4 10 10 10 H11 V-1 H0 Z',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { BlockKind } from '@src/core/routines/routine';
+import { getSetNumber } from '@src/core/routines/setAmount';
 import type { LoggedSet } from '@src/core/sessions/session';
 import { useFormat } from '@src/i18n/format';
 import { joinDetails, useTrainingText } from '@src/i18n/trainingText';
@@ -22,7 +23,7 @@ export const LoggedSetLine = ({ sets, index, blockKind }: LoggedSetLineProps) =>
     const set = sets[index];
     if (!set) return null;
 
-    const setNumber = sets.slice(0, index + 1).filter(({ kind }) => kind !== 'warmup').length;
+    const setNumber = getSetNumber(sets, index);
     const annotations = joinDetails([
         set.kind !== 'work' && t(`routines.setKind.${set.kind}`),
         set.effort !== null && t('history.effort', { effort: format.number(set.effort, 1) }),

@@ -31,7 +31,7 @@ export const Chip = ({
             style={[styles.chip, isSelected && styles.selected]}
         >
             {icon && <Icon name={icon} size={16} color={ink} />}
-            <Text variant="button" color={ink}>
+            <Text variant="button" color={ink} align="center">
                 {label}
             </Text>
         </Touchable>

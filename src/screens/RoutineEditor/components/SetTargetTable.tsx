@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { NumberField } from '@src/components/fields/NumberField/NumberField';
 import { WeightField } from '@src/components/fields/WeightField/WeightField';
 import { Row, Stack } from '@src/components/layout/Stack/Stack';
-import { SetKindButton } from '@src/components/training/SetKindButton/SetKindButton';
 import { Text } from '@src/components/ui/Text/Text';
 import { PLAN_LIMITS, type SetTarget } from '@src/core/routines/routine';
+import { getSetNumber } from '@src/core/routines/setAmount';
 import { useFormat } from '@src/i18n/format';
 import { TARGET_SIZE } from '@src/theme/metrics';
+import { SetKindButton } from './SetKindButton';
 
 interface SetTargetTableProps {
     targets: SetTarget[];
@@ -31,7 +32,8 @@ export const SetTargetTable = ({ targets, onChange }: SetTargetTableProps) => {
         return (
             <Row key={index} align="flex-start">
                 <SetKindButton
-                    setNumber={number}
+                    rowNumber={number}
+                    setNumber={getSetNumber(targets, index)}
                     kind={target.kind}
                     onChange={(kind) => updateTarget({ kind })}
                 />

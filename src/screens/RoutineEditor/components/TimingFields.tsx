@@ -33,6 +33,7 @@ export const TimingFields = ({ item, group: { block, items }, onChange }: Timing
         <>
             <Segments
                 label={t('routines.fields.pace')}
+                hint={t(`routines.paceHint.${item.pace}`)}
                 options={PACES}
                 labelOf={(pace) => t(`routines.pace.${pace}`)}
                 value={item.pace}

@@ -66,16 +66,7 @@ export const Countdown = ({ phase, cursor, label, diameter }: CountdownProps) =>
                 fraction={Math.min(1, remainingFraction)}
                 color={isPaused ? 'outline' : color}
             />
-            <View style={styles.content}>
-                <View testID="phase">
-                    <Tag
-                        icon={isPaused ? 'pause' : undefined}
-                        label={label.toUpperCase()}
-                        color="onAccent"
-                        fill={color}
-                        maxScale={1.1}
-                    />
-                </View>
+            <View style={[styles.content, { top: diameter * 0.23 }]}>
                 <Animated.View style={pulseStyle}>
                     <Text
                         role="timer"
@@ -89,6 +80,15 @@ export const Countdown = ({ phase, cursor, label, diameter }: CountdownProps) =>
                         {digits}
                     </Text>
                 </Animated.View>
+            </View>
+            <View testID="phase" style={styles.phase}>
+                <Tag
+                    icon={isPaused ? 'pause' : undefined}
+                    label={label.toUpperCase()}
+                    color="onAccent"
+                    fill={color}
+                    maxScale={1.1}
+                />
             </View>
         </View>
     );

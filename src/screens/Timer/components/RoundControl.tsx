@@ -1,13 +1,13 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '@src/components/ui/Icon/Icon';
 import { Text } from '@src/components/ui/Text/Text';
 import { Touchable } from '@src/components/ui/Touchable/Touchable';
 import type { ColorName } from '@src/theme/colors';
 import { TARGET_SIZE } from '@src/theme/metrics';
 import { useTheme } from '@src/theme/theme';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useStyles } from './RoundControl.styles';
 
-const SHORT_SCREEN_HEIGHT = 640;
 const DIAMETERS = { regular: { main: 76, side: 52 }, short: { main: 56, side: TARGET_SIZE } };
 
 export interface Control {
@@ -31,8 +31,7 @@ export const RoundControl = ({
 }: RoundControlProps) => {
     const { colors } = useTheme();
     const styles = useStyles();
-    const diameters =
-        useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? DIAMETERS.short : DIAMETERS.regular;
+    const diameters = useIsShortScreen() ? DIAMETERS.short : DIAMETERS.regular;
     const diameter = mainColor ? diameters.main : diameters.side;
     return (
         <Touchable

@@ -12,6 +12,7 @@ import { useDevice, useNotificationPermission } from '@src/data/device';
 import { useSettings } from '@src/data/settings';
 import { useSetCorrection } from '@src/navigation/hooks/useSetCorrection';
 import { useNavigator } from '@src/navigation/params';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { AmrapPanel } from './AmrapPanel';
 import { CurrentSetPanel } from './CurrentSetPanel';
 import { Dial } from './Dial';
@@ -29,6 +30,7 @@ import { WorkoutProgress } from './WorkoutProgress';
 export const RunningWorkout = ({ workout, phase }: PhaseProps) => {
     const { t } = useTranslation();
     const navigator = useNavigator();
+    const isShortScreen = useIsShortScreen();
     const [settings, changeSettings] = useSettings();
     const { openSettings } = useDevice();
     const { permission } = useNotificationPermission();
@@ -65,7 +67,7 @@ export const RunningWorkout = ({ workout, phase }: PhaseProps) => {
                 </Stack>
             }
         >
-            <Stack gap="small" justify="space-evenly" style={{ flexGrow: 1 }}>
+            <Stack gap={isShortScreen ? 'tight' : 'block'}>
                 <View>
                     <Dial workout={workout} phase={phase} />
                     <DialShortcuts set={upcomingSet} onOpenSounds={() => setOpenSheet('sounds')} />

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { SET_KINDS, type SetKind } from '@src/core/routines/routine';
-import { Text } from '../../ui/Text/Text';
-import { Touchable } from '../../ui/Touchable/Touchable';
+import { Text } from '@src/components/ui/Text/Text';
+import { Touchable } from '@src/components/ui/Touchable/Touchable';
 import { useStyles } from './SetKindButton.styles';
 
 interface SetKindButtonProps {
+    /** The 1-based row, which also counts warm-ups. */
+    rowNumber: number;
     setNumber: number;
     kind: SetKind;
     onChange: (kind: SetKind) => void;
 }
 
 /** Shows the set's number, or its kind's initial. Each press selects the next kind. */
-export const SetKindButton = ({ setNumber, kind, onChange }: SetKindButtonProps) => {
+export const SetKindButton = ({ rowNumber, setNumber, kind, onChange }: SetKindButtonProps) => {
     const { t } = useTranslation();
     const styles = useStyles();
     const isWorkSet = kind === 'work';
@@ -21,7 +23,7 @@ export const SetKindButton = ({ setNumber, kind, onChange }: SetKindButtonProps)
             repeats
             aria-label={t('routines.fields.inSet', {
                 label: t(`routines.setKind.${kind}`),
-                number: setNumber,
+                number: rowNumber,
             })}
             onPress={() => onChange(nextKind)}
             style={[styles.button, !isWorkSet && styles.highlighted]}
