@@ -6,13 +6,14 @@ import { accountRoutes } from './accounts/accountRoutes';
 import { createAuth } from './accounts/auth';
 import { authRoutes } from './accounts/authRoutes';
 import { eraseExpired } from './accounts/erase';
+import { registerAiRoutes } from './ai/routes';
 import { clipRoutes } from './clips/routes';
 import type { ServerDependencies } from './dependencies';
 import { answerFailures } from './http/failures';
 import { createServe } from './http/serve';
 import { syncRoutes } from './sync/routes';
 
-const ROUTES = [authRoutes, accountRoutes, syncRoutes];
+const ROUTES = [authRoutes, accountRoutes, syncRoutes, registerAiRoutes];
 
 /** Names the route and not the address, which can tell what someone trains. */
 const logRequests = (app: FastifyInstance) =>

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
+import { modelSettingsSchema } from './ai/model/settings';
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
@@ -33,6 +34,7 @@ export const settingsSchema = z.object({
         .refine(existsSync)
         .optional()
         .describe('an existing directory of filmed clips'),
+    ...modelSettingsSchema.shape,
     LOG_LEVEL: z
         .enum(['info', 'warn', 'error', 'silent'])
         .default('info')

@@ -1,3 +1,5 @@
+import { createHttpModel } from './ai/model/httpModel';
+import { AI_TIMEOUTS } from './ai/runModelJob';
 import { buildServer } from './app';
 import { connectPostgres } from './database/connect';
 import type { ServerDependencies } from './dependencies';
@@ -11,6 +13,9 @@ export const dependenciesFrom = (settings: Settings): ServerDependencies => ({
     db: connectPostgres(settings.DATABASE_URL),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     purchaseVerifier: null,
+    model: createHttpModel(settings),
+    aiTimeouts: AI_TIMEOUTS,
+    adVerifier: null,
     now: Date.now,
     authSecret: settings.AUTH_SECRET,
     trustedProxies: settings.TRUSTED_PROXIES,

@@ -2,9 +2,11 @@ import { runCommand } from '@server/command';
 import { applyMigrations } from '@server/database/connect';
 import { readSettings, settingsSchema } from '@server/settings';
 import { dependenciesFrom, serveUntilStopped } from '@server/start';
+import { grantingAdVerifier } from './grantingAdVerifier';
 import { grantingVerifier } from './grantingVerifier';
 import { LOCAL_DATABASE_URL } from './localDatabase';
 import { startMailCatcher } from './mailCatcher';
+import { sampleModel } from './sampleModel';
 
 runCommand(async () => {
     const catcher = await startMailCatcher(({ to, subject, text }) =>
@@ -17,7 +19,13 @@ runCommand(async () => {
         MAIL_FROM: 'Repique <hello@repique.test>',
         LOG_LEVEL: 'warn',
     });
-    const dependencies = { ...dependenciesFrom(settings), purchaseVerifier: grantingVerifier };
+    const releaseDependencies = dependenciesFrom(settings);
+    const dependencies = {
+        ...releaseDependencies,
+        purchaseVerifier: grantingVerifier,
+        adVerifier: grantingAdVerifier,
+        model: releaseDependencies.model ?? sampleModel,
+    };
 
     await applyMigrations(dependencies.db).catch((error: unknown) =>
         console.warn(

@@ -46,6 +46,29 @@ CREATE TABLE "repique"."users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "repique"."ad_tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"feature" text NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"credit_count" integer
+);
+--> statement-breakpoint
+CREATE TABLE "repique"."ai_uses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"feature" text NOT NULL,
+	"request_id" uuid,
+	"funded_by" text NOT NULL,
+	"state" text NOT NULL,
+	"created_at" bigint NOT NULL,
+	"lease_expires_at" bigint NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"result" json,
+	"failure_code" text,
+	CONSTRAINT "ai_uses_by_request" UNIQUE("user_id","feature","request_id")
+);
+--> statement-breakpoint
 CREATE TABLE "repique"."entitlements" (
 	"store" text NOT NULL,
 	"purchase_id" text NOT NULL,
@@ -89,6 +112,8 @@ CREATE TABLE "repique"."sync_records" (
 --> statement-breakpoint
 ALTER TABLE "repique"."credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "repique"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repique"."sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "repique"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repique"."ad_tickets" ADD CONSTRAINT "ad_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "repique"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repique"."ai_uses" ADD CONSTRAINT "ai_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "repique"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repique"."entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "repique"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repique"."rate_counts" ADD CONSTRAINT "rate_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "repique"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repique"."sync_heads" ADD CONSTRAINT "sync_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "repique"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -96,5 +121,6 @@ ALTER TABLE "repique"."sync_records" ADD CONSTRAINT "sync_records_user_id_sync_h
 CREATE INDEX "credentials_by_user" ON "repique"."credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mailed_codes_by_identifier" ON "repique"."mailed_codes" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "repique"."sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "ad_tickets_by_user" ON "repique"."ad_tickets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "entitlements_by_user" ON "repique"."entitlements" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sync_records_by_revision" ON "repique"."sync_records" USING btree ("user_id","revision");

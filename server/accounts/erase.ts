@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { and, eq, lt } from 'drizzle-orm';
+import { eraseExpiredAiData } from '../ai/reservations';
 import { inTransaction, type Postgres } from '../database/connect';
 import { rateCounts } from '../limits/tables';
 import { syncHeads } from '../sync/tables';
@@ -19,6 +20,7 @@ export const eraseUser = (db: Postgres, { id, email }: { id: string; email: stri
 
 /** Forgets what has run out, and addresses that nobody confirmed within a week. */
 export const eraseExpired = async (db: Postgres, now: number) => {
+    await eraseExpiredAiData(db, now);
     await db.delete(rateCounts).where(lt(rateCounts.resetsAt, now));
     await db.delete(mailedCodes).where(lt(mailedCodes.expiresAt, new Date(now)));
     await db.delete(signIns).where(lt(signIns.expiresAt, new Date(now)));

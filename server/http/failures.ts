@@ -5,14 +5,14 @@ import { Refused } from './refused';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
-/** Messages are left out: those of the database and the mail server quote users' data. */
-const traceOf = (error: unknown): object | undefined =>
+/** A loggable form of `error`. It omits messages, which can quote user data. */
+export const describeError = (error: unknown): object | undefined =>
     error instanceof Error
         ? {
               type: error.constructor.name,
               code: 'code' in error ? error.code : undefined,
               frames: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).*/gm),
-              cause: traceOf(error.cause),
+              cause: describeError(error.cause),
           }
         : undefined;
 
@@ -34,7 +34,7 @@ export const answerFailures = (app: FastifyInstance, now: () => number) => {
     app.setErrorHandler<FastifyError>((error, request, reply) => {
         const refusal = refusalOf(error, request);
         const status = REFUSAL_STATUS[refusal.code];
-        if (status >= 500) request.log.error({ failure: traceOf(error) }, refusal.code);
+        if (status >= 500) request.log.error({ failure: describeError(error) }, refusal.code);
         if (refusal.retryAt)
             reply.header('retry-after', Math.ceil((refusal.retryAt - now()) / 1000));
         return reply.code(status).send(refusal);

@@ -6,6 +6,7 @@ export const DEFAULT_LIMITS = {
     ...DEFAULT_PLAN_QUOTAS,
     usesPerAd: 1,
     adsPerDay: 10,
+    aiAttemptsPerHour: 100,
 
     syncMegabytes: 500,
 

@@ -11,6 +11,7 @@ const WINDOW_MS = {
     mailsPerHour: millisecondsInHour,
     mailsPerDay: millisecondsInDay,
     receiptsPerHour: millisecondsInHour,
+    aiAttemptsPerHour: millisecondsInHour,
     callsPerMinute: millisecondsInMinute,
 } satisfies Partial<Record<LimitName, number>>;
 

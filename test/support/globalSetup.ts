@@ -1,3 +1,5 @@
+import { grantingAdVerifier } from '@dev/server/grantingAdVerifier';
+import { sampleModel } from '@dev/server/sampleModel';
 import { fastify } from 'fastify';
 import { startCloud } from '../server/support/cloud';
 
@@ -6,7 +8,7 @@ import { startCloud } from '../server/support/cloud';
  * inherit the environment variables, which `account.ts` and `browser.ts` read.
  */
 const startTestServer = async () => {
-    const cloud = await startCloud();
+    const cloud = await startCloud({ model: sampleModel, adVerifier: grantingAdVerifier });
     const inbox = fastify({ forceCloseConnections: true });
     inbox.get<{ Params: { email: string } }>('/:email', async ({ params }) => ({
         code: cloud.codeFor(params.email),

@@ -1,0 +1,65 @@
+export const CONDITIONING_MOVEMENTS = {
+    warmupCardio: [
+        'stationary-bike elliptical jog-in-place jumping-jack',
+        'march-in-place step-jack',
+    ],
+    shoulderMobility: ['arm-circles cross-body-arm-swings wall-angel'],
+    hipMobility: ['leg-swings hip-circles standing-hip-opener'],
+    spineMobility: ['cat-cow open-book thread-the-needle'],
+    fullBodyMobility: ['worlds-greatest-stretch 90-90-hip-switch hamstring-sweep'],
+    easyCardio: ['incline-treadmill-walk stationary-bike elliptical walk'],
+    run: ['run', 'treadmill-run', 'elliptical stationary-bike', 'walk'],
+
+    skiErg: ['ski-erg', 'medicine-ball-slam kettlebell-swing', 'mountain-climber step-jack'],
+    sledPush: [
+        'sled-push',
+        'dumbbell-squat kettlebell-goblet-squat',
+        'bear-crawl wall-sit',
+        'glute-bridge-march',
+    ],
+    sledPull: [
+        'sled-pull',
+        'bent-over-dumbbell-row seated-cable-row suspension-row seated-band-row',
+        'plank-row superman-pull',
+    ],
+    burpeeBroadJump: ['burpee-broad-jump', 'step-back-burpee jump-squat inchworm'],
+    rowErg: ['rowing-machine', 'air-bike stationary-bike', 'high-knees march-in-place'],
+    farmersCarry: ['farmers-carry', 'dumbbell-farmers-carry suitcase-carry', 'plank dead-bug'],
+    sandbagLunge: [
+        'sandbag-walking-lunge',
+        'dumbbell-walking-lunge',
+        'walking-lunge reverse-lunge',
+        'glute-bridge',
+    ],
+    wallBall: ['wall-ball', 'dumbbell-thruster', 'goblet-squat bodyweight-squat'],
+
+    metconSquat: [
+        'wall-ball dumbbell-thruster barbell-thruster',
+        'kettlebell-goblet-squat goblet-squat',
+        'jump-squat prisoner-squat',
+        'glute-bridge',
+    ],
+    metconAirSquat: ['bodyweight-squat', 'chair-squat glute-bridge'],
+    metconLunge: ['dumbbell-walking-lunge walking-lunge reverse-lunge', 'glute-bridge-march'],
+    metconHinge: [
+        'kettlebell-swing dumbbell-snatch',
+        'kettlebell-deadlift dumbbell-deadlift medicine-ball-slam',
+        'glute-bridge',
+    ],
+    metconPush: ['push-up hand-release-push-up', 'knee-push-up dumbbell-floor-press'],
+    metconPress: [
+        'dumbbell-push-press barbell-push-press',
+        'standing-dumbbell-shoulder-press pike-push-up',
+        'plank-shoulder-tap',
+    ],
+    metconPull: [
+        'pull-up',
+        'suspension-row inverted-row band-assisted-pull-up',
+        'bent-over-dumbbell-row seated-band-row',
+        'superman-pull',
+    ],
+    metconCore: ['toes-to-bar v-up', 'butterfly-sit-up hanging-knee-raise', 'dead-bug'],
+    metconJump: ['box-jump', 'skater-jump jump-squat'],
+    metconBurpee: ['burpee', 'step-back-burpee squat-thrust', 'inchworm'],
+    metconCardio: ['rowing-machine run ski-erg', 'air-bike jump-rope', 'elliptical step-jack'],
+};

@@ -1,0 +1,33 @@
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+import { NAME_MAX_LENGTH } from '../fields';
+import { languageSchema } from '../language';
+import { scaleMacros, sumMacros } from '../nutrition/macros';
+import type { Portion } from '../nutrition/records';
+
+export const PHOTO_FORMAT = { maxSidePx: 1024, jpegQuality: 0.6, maxBase64Length: 1_400_000 };
+export const HINT_MAX_LENGTH = 200;
+export const PORTION_FACTOR = { min: 0.25, max: 3, step: 0.25 };
+
+/** The bytes FF D8 FF that start every JPEG. */
+const JPEG_BASE64_PREFIX = '/9j/';
+
+export const photoInputSchema = z.object({
+    language: languageSchema,
+    jpegBase64: z.base64().max(PHOTO_FORMAT.maxBase64Length).startsWith(JPEG_BASE64_PREFIX),
+    hint: z.string().trim().max(HINT_MAX_LENGTH),
+});
+export type PhotoInput = z.infer<typeof photoInputSchema>;
+
+/** Merges `items`, scaled by `factor`, into one portion. It has a weight only if every item has. */
+export const mergePlateItems = (items: readonly Portion[], factor: number): Portion => {
+    const name = items.map((item) => item.name).join(', ');
+    const isWeighed = items.every(({ grams }) => grams !== null);
+    return {
+        name: name.length > NAME_MAX_LENGTH ? `${name.slice(0, NAME_MAX_LENGTH - 1)}…` : name,
+        grams: isWeighed ? sumBy(items, ({ grams }) => grams ?? 0) * factor : null,
+        serving: null,
+        foodId: null,
+        ...scaleMacros(sumMacros(items), factor),
+    };
+};
