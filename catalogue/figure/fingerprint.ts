@@ -5,6 +5,9 @@ import { SIDES } from './rig/pose';
 import { partsOf, sampleMoves, type Scene, type Snapshot } from './scene';
 import { scale, type Vec } from './space/vector';
 
+/** A hold of this length defines a paused variant; a shorter one is only tempo. */
+const MIN_PAUSE_S = 1.5;
+
 /** The offset keeps floating-point noise at an exact half from changing the result. */
 const roundToMillimetres = (lengthCm: number) => Math.round(lengthCm * 10 + 0.01);
 
@@ -25,11 +28,12 @@ export const serializeSnapshot = ({ body, shapes }: Snapshot) =>
         scale(body.head.x, 10),
     ]) + shapes.map(serializeShape).join();
 
-/** Equal for two scenes only if they have the same equipment and key poses, at any tempo. */
+/** Equal for two scenes with the same equipment, key poses and pauses, whatever their speed. */
 export const fingerprintScene = (scene: Scene, moves = sampleMoves(scene)) => {
     const keySnapshots = moves.flatMap((move) => move.slice(0, 1));
     return createHash('sha256')
         .update(scene.furniture.map(serializeShape).join())
         .update(keySnapshots.map(serializeSnapshot).join())
+        .update(scene.motion.keys.map(({ holdS = 0 }) => holdS >= MIN_PAUSE_S).join())
         .digest('hex');
 };
