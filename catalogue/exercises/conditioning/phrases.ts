@@ -140,7 +140,7 @@ export const TURN_BOTH_WAYS: Translated = [
 
 export const STAY_IN_POSE: Translated = [
     'Stay for several slow breaths, then come out gently.',
-    'Quédate varias respiraciones lentas y sal de la postura con suavidad.',
+    'Mantén la postura durante varias respiraciones lentas y sal de ella con suavidad.',
     'Permaneça por várias respirações lentas e saia da postura com calma.',
 ];
 

@@ -70,7 +70,7 @@ export const cycle = defineFamily({
             steps: {
                 pedal: [
                     'Lean to the handlebar with a long back and vary resistance and cadence in blocks.',
-                    'Inclínate hacia el manillar con la espalda larga y varía resistencia y cadencia por tramos.',
+                    'Inclínate hacia el manillar con la espalda recta y varía resistencia y cadencia por tramos.',
                     'Incline-se até o guidão com a coluna alongada e varie a carga e a cadência em blocos.',
                 ],
             },

@@ -106,7 +106,7 @@ export const bracing = defineFamily({
                 setup: TABLETOP_LEGS,
                 move: [
                     'Push your hands against your knees while your knees push back.',
-                    'Empuja las rodillas con las manos mientras ellas resisten.',
+                    'Empuja las rodillas con las manos y resiste con las piernas.',
                     'Empurre os joelhos com as mãos enquanto eles resistem.',
                 ],
                 finish: HOLD_AND_BREATHE,

@@ -171,7 +171,7 @@ export const hangingLegRaise = defineFamily({
             steps: {
                 raise: [
                     'Lean back and curl up until your knees touch your elbows.',
-                    'Échate atrás y enróllate hasta tocar los codos con las rodillas.',
+                    'Échate atrás y enrolla el tronco hasta tocar los codos con las rodillas.',
                     'Incline-se para trás e enrole o corpo até os joelhos tocarem os cotovelos.',
                 ],
             },

@@ -97,7 +97,7 @@ export const boxing = defineFamily({
                 strike: [
                     'Dip slightly and drive one fist up to chin height, then the other.',
                     'Baja un poco y sube un puño con fuerza a la altura de la barbilla; luego el otro.',
-                    'Abaixe um pouco e suba um soco até a altura do queixo; depois o outro.',
+                    'Abaixe um pouco e solte um soco de baixo para cima até a altura do queixo; depois o outro.',
                 ],
             },
         },

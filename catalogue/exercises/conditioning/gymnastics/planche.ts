@@ -21,7 +21,7 @@ export const planche = defineFamily({
         ],
         lean: [
             'Lean far forward until your straight body floats level with the floor.',
-            'Inclínate muy adelante hasta que el cuerpo estirado quede horizontal en el aire.',
+            'Inclínate mucho hacia delante hasta que el cuerpo estirado quede horizontal en el aire.',
             'Incline-se bem à frente até o corpo estendido flutuar na horizontal.',
         ],
         hold: HOLD_AND_BREATHE,

@@ -15,7 +15,7 @@ export const ropeClimb = defineFamily({
     steps: {
         setup: [
             'Reach high on the rope, lift your knees and clamp it between your feet.',
-            'Agarra la cuerda bien arriba, sube las rodillas y písala entre los pies.',
+            'Agarra la cuerda bien arriba, sube las rodillas y sujétala entre los pies.',
             'Segure a corda bem no alto, suba os joelhos e prenda-a entre os pés.',
         ],
         climb: [
@@ -64,8 +64,8 @@ export const ropeClimb = defineFamily({
                 ],
                 climb: [
                     'Climb hand over hand in short, quick pulls.',
-                    'Sube mano sobre mano con tirones cortos y rápidos.',
-                    'Suba mão sobre mão com puxadas curtas e rápidas.',
+                    'Sube alternando las manos, con tirones cortos y rápidos.',
+                    'Suba alternando as mãos, com puxadas curtas e rápidas.',
                 ],
             },
             cue: [
@@ -99,8 +99,8 @@ export const ropeClimb = defineFamily({
                 ],
                 climb: [
                     'With your heels planted, pull hand over hand until you are nearly standing.',
-                    'Con los talones fijos, sube mano sobre mano hasta quedar casi de pie.',
-                    'Com os calcanhares fixos, puxe mão sobre mão até ficar quase em pé.',
+                    'Con los talones fijos, sube alternando las manos hasta quedar casi de pie.',
+                    'Com os calcanhares fixos, puxe alternando as mãos até ficar quase em pé.',
                 ],
             },
             cue: LEGS_TIGHT,

@@ -8,7 +8,7 @@ export const COMFORTABLE_RANGE: Translated = [
 
 export const PAUSE_ON_SPOT: Translated = [
     'Pause on any tender spot for a few breaths.',
-    'Detente unas respiraciones en los puntos más sensibles.',
+    'Detente durante unas respiraciones en los puntos más sensibles.',
     'Pare por algumas respirações nos pontos mais sensíveis.',
 ];
 

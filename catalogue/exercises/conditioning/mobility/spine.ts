@@ -18,7 +18,7 @@ const ROLL_DOWN: Translated = [
 
 const ROLL_UP: Translated = [
     'Roll back up, letting your head arrive last.',
-    'Desenróllate hacia arriba y sube la cabeza al final.',
+    'Incorpórate poco a poco y sube la cabeza al final.',
     'Desenrole para cima, subindo a cabeça por último.',
 ];
 

@@ -26,6 +26,6 @@ export const STAND_VERY_WIDE: Translated = [
 
 export const LEAN_WITH_LONG_BACK: Translated = [
     'Lean forward from the hips with a long back.',
-    'Inclínate desde la cadera con la espalda larga.',
+    'Inclínate desde la cadera con la espalda recta.',
     'Incline-se a partir do quadril com a coluna alongada.',
 ];

@@ -66,7 +66,7 @@ export const floorPose = defineFamily({
             },
             cue: [
                 'Bend your knees if that helps you keep a long back.',
-                'Flexiona las rodillas si así mantienes la espalda larga.',
+                'Flexiona las rodillas si así mantienes la espalda recta.',
                 'Flexione os joelhos se isso ajudar a manter a coluna alongada.',
             ],
         },

@@ -32,8 +32,8 @@ export const singleLegDeadlift = defineFamily({
     },
     cue: [
         'One long line from head to heel.',
-        'Una línea larga de la cabeza al talón.',
-        'Uma linha longa da cabeça ao calcanhar.',
+        'Una línea recta de la cabeza al talón.',
+        'Uma linha reta da cabeça ao calcanhar.',
     ],
     mistake: [
         'Letting the hip of the raised leg roll open.',

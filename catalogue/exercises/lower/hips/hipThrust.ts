@@ -142,7 +142,7 @@ export const hipThrust = defineFamily({
             steps: {
                 load: [
                     'Line up the padded Smith bar with the crease of your hips and unhook it.',
-                    'Alinea la barra de la Smith, con almohadilla, con el pliegue de la cadera y libérala.',
+                    'Alinea la barra acolchada de la Smith con el pliegue de la cadera y libérala.',
                     'Alinhe a barra do Smith, com protetor, à dobra do quadril e destrave-a.',
                 ],
             },
@@ -269,7 +269,7 @@ export const hipThrust = defineFamily({
                 ],
                 feet: [
                     'Let it draw your hips back towards your heels.',
-                    'Deja que te lleve la cadera hacia los talones.',
+                    'Deja que la banda te lleve la cadera hacia los talones.',
                     'Deixe que ele leve o quadril em direção aos calcanhares.',
                 ],
                 lift: HIPS_FORWARD_KNEELING,

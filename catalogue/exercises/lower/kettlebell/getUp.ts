@@ -16,7 +16,7 @@ export const getUp = defineFamily({
     steps: {
         setup: [
             'Lie on your back with a kettlebell pressed above one shoulder and that knee bent.',
-            'Acuéstate boca arriba con una pesa rusa sobre un hombro, el brazo estirado y esa rodilla flexionada.',
+            'Acuéstate boca arriba con una pesa rusa sobre un hombro, el brazo estirado y la rodilla de ese lado flexionada.',
             'Deite-se de costas com um kettlebell acima de um ombro, o braço estendido e o joelho desse lado flexionado.',
         ],
         sit: [
@@ -73,7 +73,7 @@ export const getUp = defineFamily({
             steps: {
                 setup: [
                     'Lie on your back with a dumbbell pressed above one shoulder and that knee bent.',
-                    'Acuéstate boca arriba con una mancuerna sobre un hombro, el brazo estirado y esa rodilla flexionada.',
+                    'Acuéstate boca arriba con una mancuerna sobre un hombro, el brazo estirado y la rodilla de ese lado flexionada.',
                     'Deite-se de costas com um halter acima de um ombro, o braço estendido e o joelho desse lado flexionado.',
                 ],
             },

@@ -23,9 +23,9 @@ const PULL_BELL_TO_RACK: Translated = [
 ];
 
 const BELL_TO_FLOOR: Translated = [
-    'Lower it close to your body and set it on the floor.',
-    'Bájala pegada al cuerpo y déjala en el suelo.',
-    'Desça-o rente ao corpo e apoie-o no chão.',
+    'Lower the kettlebell close to your body and set it on the floor.',
+    'Baja la pesa pegada al cuerpo y déjala en el suelo.',
+    'Desça o kettlebell rente ao corpo e apoie-o no chão.',
 ];
 
 export const kettlebellClean = defineFamily({
@@ -44,8 +44,8 @@ export const kettlebellClean = defineFamily({
         setup: HIKE_ONE_BELL,
         drive: [
             'Snap your hips, keep it close and punch your hand through to lock out overhead.',
-            'Extiende la cadera de golpe, lleva la pesa cerca del cuerpo y mete la mano hasta bloquear arriba.',
-            'Estenda o quadril com explosão, mantenha o peso perto do corpo e encaixe a mão até travar no alto.',
+            'Extiende la cadera de golpe, lleva la pesa cerca del cuerpo y termina con el brazo extendido sobre la cabeza.',
+            'Estenda o quadril com explosão, mantenha o peso perto do corpo e termine com o braço estendido acima da cabeça.',
         ],
         finish: BELL_FALLS,
     },
@@ -139,7 +139,7 @@ export const kettlebellClean = defineFamily({
                 drive: [
                     'Snap your hips and catch it upside down in front of your shoulder, forearm vertical.',
                     'Extiende la cadera de golpe y frena la pesa con la base hacia arriba frente al hombro, con el antebrazo vertical.',
-                    'Estenda o quadril com explosão e pare-o de base para cima à frente do ombro, com o antebraço na vertical.',
+                    'Estenda o quadril com explosão e pare o kettlebell de base para cima à frente do ombro, com o antebraço na vertical.',
                 ],
             },
             cue: CRUSH_HANDLE,
@@ -170,9 +170,9 @@ export const kettlebellClean = defineFamily({
             commonness: 4,
             steps: {
                 finish: [
-                    'Lower it to your shoulder first, then let it swing between your legs.',
-                    'Bájala primero al hombro y luego déjala pasar entre las piernas.',
-                    'Desça-o primeiro até o ombro e depois deixe-o passar entre as pernas.',
+                    'Lower the kettlebell to your shoulder first, then let it swing between your legs.',
+                    'Baja primero la pesa al hombro y luego déjala pasar entre las piernas.',
+                    'Desça o kettlebell primeiro até o ombro e depois deixe-o passar entre as pernas.',
                 ],
             },
         },
@@ -206,13 +206,13 @@ export const kettlebellClean = defineFamily({
                 setup: HIKE_TWO_BELLS,
                 drive: [
                     'Snap your hips and punch both hands through to lock out overhead.',
-                    'Extiende la cadera de golpe y mete ambas manos hasta bloquear arriba.',
-                    'Estenda o quadril com explosão e encaixe as duas mãos até travar no alto.',
+                    'Extiende la cadera de golpe y sube las pesas hasta extender los brazos sobre la cabeza.',
+                    'Estenda o quadril com explosão e suba os kettlebells até estender os braços acima da cabeça.',
                 ],
                 finish: [
-                    'Lower them to your shoulders first, then let them swing between your legs.',
-                    'Bájalas primero a los hombros y luego déjalas pasar entre las piernas.',
-                    'Desça-os primeiro até os ombros e depois deixe-os passar entre as pernas.',
+                    'Lower the kettlebells to your shoulders first, then let them swing between your legs.',
+                    'Baja primero las pesas a los hombros y luego déjalas pasar entre las piernas.',
+                    'Desça os kettlebells primeiro até os ombros e depois deixe-os passar entre as pernas.',
                 ],
             },
         },

@@ -112,7 +112,7 @@ export const swing = defineFamily({
                 drive: [
                     'Snap your hips forward and guide it all the way overhead.',
                     'Extiende la cadera de golpe y guía la pesa hasta encima de la cabeza.',
-                    'Estenda o quadril com explosão e guie-o até acima da cabeça.',
+                    'Estenda o quadril com explosão e guie o kettlebell até acima da cabeça.',
                 ],
             },
             mistake: ARCHING_OVERHEAD,
@@ -134,7 +134,7 @@ export const swing = defineFamily({
                 drive: [
                     'Snap your hips forward and let them float to chest height.',
                     'Extiende la cadera de golpe y deja que las pesas suban a la altura del pecho.',
-                    'Estenda o quadril com explosão e deixe-os subir até a altura do peito.',
+                    'Estenda o quadril com explosão e deixe os pesos subirem até a altura do peito.',
                 ],
                 finish: BELLS_FALL,
             },
@@ -167,7 +167,7 @@ export const swing = defineFamily({
                 drive: [
                     'Snap your hips and, as it rises, draw your elbow back at shoulder height.',
                     'Extiende la cadera de golpe y, mientras sube la pesa, lleva el codo atrás a la altura del hombro.',
-                    'Estenda o quadril com explosão e, enquanto ele sobe, puxe o cotovelo para trás na altura do ombro.',
+                    'Estenda o quadril com explosão e, enquanto o kettlebell sobe, puxe o cotovelo para trás na altura do ombro.',
                 ],
                 finish: BELL_FALLS,
             },

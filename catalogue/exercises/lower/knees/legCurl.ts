@@ -101,7 +101,7 @@ export const legCurl = defineFamily({
                 setup: SEATED_CURL_SETUP,
                 curl: [
                     'Pull your heels down and back under the seat.',
-                    'Lleva los talones abajo y atrás, hacia debajo del asiento.',
+                    'Lleva los talones abajo y atrás, por debajo del asiento.',
                     'Puxe os calcanhares para baixo e para trás, sob o assento.',
                 ],
             },
@@ -122,7 +122,7 @@ export const legCurl = defineFamily({
                 setup: SEATED_CURL_SETUP,
                 curl: [
                     'Pull one heel down and back under the seat.',
-                    'Lleva un talón abajo y atrás, hacia debajo del asiento.',
+                    'Lleva un talón abajo y atrás, por debajo del asiento.',
                     'Puxe um calcanhar para baixo e para trás, sob o assento.',
                 ],
                 lower: STRAIGHTEN_ONE_SLOWLY,
@@ -219,7 +219,7 @@ export const legCurl = defineFamily({
                 ],
                 curl: [
                     'Pull your heels back under the bench.',
-                    'Lleva los talones hacia debajo del banco.',
+                    'Lleva los talones atrás, por debajo del banco.',
                     'Puxe os calcanhares para baixo do banco.',
                 ],
             },

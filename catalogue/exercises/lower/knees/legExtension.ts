@@ -156,8 +156,8 @@ export const legExtension = defineFamily({
             steps: {
                 setup: [
                     'Face away from a low pulley with a cuff on one ankle, and lift that knee in front of you.',
-                    'De espaldas a una polea baja y con la tobillera puesta, levanta esa rodilla al frente.',
-                    'De costas para a polia baixa e com a tornozeleira presa, eleve esse joelho à frente.',
+                    'De espaldas a una polea baja y con la tobillera en una pierna, levanta esa rodilla al frente.',
+                    'De costas para a polia baixa e com a tornozeleira em uma perna, eleve esse joelho à frente.',
                 ],
                 lift: STRAIGHTEN_THAT_KNEE,
             },

@@ -31,7 +31,7 @@ const SHIFT_OVER_ONE_LEG: Translated = [
 
 const COSSACK_DOWN: Translated = [
     'Squat deep on one leg as the straight leg rolls onto its heel, toes up.',
-    'Baja profundo sobre una pierna y deja la otra estirada sobre el talón, con la punta hacia arriba.',
+    'Baja todo lo que puedas sobre una pierna y deja la otra estirada sobre el talón, con la punta hacia arriba.',
     'Agache fundo sobre uma perna e deixe a outra estendida sobre o calcanhar, com a ponta para cima.',
 ];
 

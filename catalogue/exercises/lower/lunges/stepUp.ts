@@ -45,8 +45,8 @@ export const stepUp = defineFamily({
         ],
         move: [
             'Push through that foot until you stand tall on the box.',
-            'Empuja con ese pie hasta quedar de pie sobre el cajón.',
-            'Empurre com esse pé até ficar em pé sobre a caixa.',
+            'Empuja con ese pie hasta enderezarte sobre el cajón.',
+            'Empurre com esse pé até endireitar o corpo sobre a caixa.',
         ],
         finish: [
             'Lower the other foot slowly back to the floor.',

@@ -74,14 +74,14 @@ export const HEELS_ON_BALL: Translated = [
 
 export const LEG_BACK_SLOWLY: Translated = [
     'Squeeze the glute, then bring the leg back slowly.',
-    'Aprieta el glúteo y regresa la pierna despacio.',
-    'Contraia o glúteo e volte a perna devagar.',
+    'Aprieta el glúteo y devuelve la pierna despacio.',
+    'Contraia o glúteo e traga a perna de volta devagar.',
 ];
 
 export const ANKLE_CUFF: Translated = [
     'Strap a cuff to one ankle and clip it to a low pulley.',
     'Ponte una tobillera y engánchala a una polea baja.',
-    'Prenda uma tornozeleira em um tornozelo e conecte-a à polia baixa.',
+    'Prenda uma tornozeleira em uma perna e conecte-a à polia baixa.',
 ];
 
 export const ALL_FOURS: Translated = [

@@ -13,9 +13,9 @@ export const BELLS_FALL: Translated = [
 ];
 
 export const BELL_FALLS: Translated = [
-    'Let it fall between your legs into the next rep.',
-    'Déjala caer entre las piernas para enlazar la siguiente repetición.',
-    'Deixe-o cair entre as pernas para emendar a próxima repetição.',
+    'Let the kettlebell fall between your legs into the next rep.',
+    'Deja caer la pesa entre las piernas para enlazar la siguiente repetición.',
+    'Deixe o kettlebell cair entre as pernas para emendar a próxima repetição.',
 ];
 
 export const CRUSH_HANDLE: Translated = [

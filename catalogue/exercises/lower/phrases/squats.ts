@@ -8,8 +8,8 @@ export const SQUAT_DOWN: Translated = [
 
 export const STAND_UP: Translated = [
     'Push through your whole foot to stand tall.',
-    'Empuja con toda la planta del pie hasta quedar de pie.',
-    'Empurre o chão com o pé inteiro até ficar em pé.',
+    'Empuja con toda la planta del pie hasta enderezarte.',
+    'Empurre o chão com o pé inteiro até endireitar o corpo.',
 ];
 
 export const KNEES_OVER_TOES: Translated = [
@@ -141,7 +141,7 @@ export const RELAXING_AT_BOTTOM: Translated = [
 export const SIT_TO_BOX: Translated = [
     'Reach your hips back and sit lightly on the box without relaxing.',
     'Lleva la cadera atrás y siéntate con suavidad en el cajón sin relajarte.',
-    'Leve o quadril para trás e sente de leve na caixa sem relaxar.',
+    'Leve o quadril para trás e sente-se de leve na caixa sem relaxar.',
 ];
 
 export const SQUEEZE_GLUTES: Translated = [

@@ -110,14 +110,14 @@ export const DIP: Translated = [
 
 export const PUNCH_UNDER: Translated = [
     'Push yourself under the weight.',
-    'Empújate hacia debajo del peso.',
+    'Métete rápido bajo el peso.',
     'Empurre o corpo para baixo do peso.',
 ];
 
 export const SOFT_ELBOWS: Translated = [
     'Catching with bent elbows and pressing out.',
-    'Recibir sin bloquear y terminar a fuerza de brazo.',
-    'Receber sem travar e terminar na força do braço.',
+    'Recibir el peso con los codos flexionados y terminar a fuerza de brazo.',
+    'Receber o peso com os cotovelos flexionados e terminar na força do braço.',
 ];
 
 export const DUMBBELLS_AT_FEET: Translated = [
@@ -176,7 +176,7 @@ export const DOWN_IN_STAGES: Translated = [
 
 export const RESET_BREATH: Translated = [
     'Reset your breath before going overhead.',
-    'Vuelve a tomar aire antes de ir arriba.',
+    'Vuelve a tomar aire antes de llevar el peso arriba.',
     'Respire de novo antes de levar o peso ao alto.',
 ];
 
@@ -187,9 +187,9 @@ export const ARCHING_OVERHEAD: Translated = [
 ];
 
 export const DIP_DRIVE_DIP: Translated = [
-    'Stand, dip and drive, then dip again to lock out overhead.',
-    'Ponte de pie, flexiona e impulsa, y vuelve a flexionar para bloquear arriba.',
-    'Fique em pé, flexione e impulsione, e flexione de novo para travar no alto.',
+    'Stand, dip at the knees and drive the weight up, then dip again to lock it out overhead.',
+    'Ponte de pie, flexiona las rodillas, impulsa el peso y vuelve a flexionarlas para fijarlo sobre la cabeza.',
+    'Fique em pé, flexione os joelhos, impulsione o peso e flexione-os de novo para travá-lo acima da cabeça.',
 ];
 
 export const HIKE_ONE_BELL: Translated = [
@@ -201,7 +201,7 @@ export const HIKE_ONE_BELL: Translated = [
 export const CLEAN_ONE_BELL: Translated = [
     'Snap your hips and guide it, elbow close, onto your forearm at the shoulder.',
     'Extiende la cadera de golpe y guía la pesa, con el codo pegado, hasta apoyarla en el antebrazo junto al hombro.',
-    'Estenda o quadril com explosão e guie-o, com o cotovelo junto ao corpo, até o antebraço, perto do ombro.',
+    'Estenda o quadril com explosão e guie o kettlebell, com o cotovelo junto ao corpo, até o antebraço, perto do ombro.',
 ];
 
 export const HIKE_TWO_BELLS: Translated = [

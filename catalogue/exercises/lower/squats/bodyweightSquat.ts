@@ -107,8 +107,8 @@ export const bodyweightSquat = defineFamily({
             steps: {
                 rise: [
                     'Stay low and move a few centimetres up and down for each rep.',
-                    'Quédate abajo y sube y baja unos centímetros en cada repetición.',
-                    'Fique embaixo e suba e desça poucos centímetros a cada repetição.',
+                    'Sin levantarte, sube y baja unos centímetros en cada repetición.',
+                    'Sem se levantar, suba e desça poucos centímetros a cada repetição.',
                 ],
             },
         },

@@ -133,7 +133,7 @@ export const hangingLoadSquat = defineFamily({
                 ],
                 lower: [
                     'Squat deep, letting the dumbbell sink between the steps.',
-                    'Baja profundo y deja que la mancuerna entre en el hueco de los steps.',
+                    'Baja todo lo que puedas y deja que la mancuerna entre en el hueco de los steps.',
                     'Agache fundo, deixando o halter descer entre os steps.',
                 ],
             },

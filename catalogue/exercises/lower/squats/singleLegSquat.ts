@@ -128,7 +128,7 @@ export const singleLegSquat = defineFamily({
                 ],
                 lower: [
                     'Squat deep, letting the free leg reach forward and below the box top.',
-                    'Baja profundo y deja que la pierna libre vaya al frente y por debajo del borde.',
+                    'Baja todo lo que puedas y deja que la pierna libre vaya al frente y por debajo del borde.',
                     'Agache fundo, deixando a perna livre ir à frente e abaixo da borda.',
                 ],
             },

@@ -88,7 +88,7 @@ export const sissySquat = defineFamily({
                 lower: [
                     'Sit back with an upright trunk until your thighs are level with the floor.',
                     'Siéntate hacia atrás con el tronco erguido hasta dejar los muslos paralelos al suelo.',
-                    'Sente para trás com o tronco ereto até as coxas ficarem paralelas ao chão.',
+                    'Sente-se para trás com o tronco ereto até as coxas ficarem paralelas ao chão.',
                 ],
             },
             cue: CHEST_TALL,

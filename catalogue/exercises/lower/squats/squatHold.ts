@@ -189,7 +189,7 @@ export const squatHold = defineFamily({
                 lower: [
                     'Sit back against the band with your trunk and shins upright.',
                     'Siéntate hacia atrás contra la banda, con el tronco y las tibias verticales.',
-                    'Sente para trás contra o elástico, com o tronco e as canelas na vertical.',
+                    'Sente-se para trás contra o elástico, com o tronco e as canelas na vertical.',
                 ],
                 hold: [
                     'Pause, then straighten your knees to stand.',

@@ -32,7 +32,7 @@ export const carry = defineFamily({
     steps: {
         hold: [
             'Lift a heavy kettlebell in each hand, keeping your back flat.',
-            'Levanta una pesa rusa pesada con cada mano, con la espalda recta.',
+            'Levanta una pesa rusa de buen peso con cada mano, manteniendo la espalda recta.',
             'Levante um kettlebell pesado em cada mão, com a coluna reta.',
         ],
         brace: STAND_BRACED,

@@ -26,7 +26,7 @@ export const oddObjectLift = defineFamily({
         ],
         lift: [
             'Drive your hips forward and place it on the platform.',
-            'Extiende la cadera con fuerza y colócala sobre la plataforma.',
+            'Extiende la cadera con fuerza y coloca la carga sobre la plataforma.',
             'Estenda o quadril com força e coloque-a sobre a plataforma.',
         ],
         finish: [
@@ -54,7 +54,7 @@ export const oddObjectLift = defineFamily({
             steps: {
                 lift: [
                     'Drive your hips forward and heave it onto one shoulder.',
-                    'Extiende la cadera con fuerza y súbela a un hombro.',
+                    'Extiende la cadera con fuerza y sube la carga a un hombro.',
                     'Estenda o quadril com força e leve-a até um ombro.',
                 ],
             },

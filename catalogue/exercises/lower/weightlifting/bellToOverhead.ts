@@ -72,7 +72,7 @@ export const bellToOverhead = defineFamily({
                 clean: [
                     'Snap your hips open and catch it on your shoulder.',
                     'Extiende la cadera de golpe y recibe la mancuerna sobre el hombro.',
-                    'Estenda o quadril com explosão e receba-o no ombro.',
+                    'Estenda o quadril com explosão e receba o halter no ombro.',
                 ],
                 overhead: DIP_DRIVE_DIP,
             },

@@ -59,8 +59,8 @@ export const groundToOverhead = defineFamily({
                 clean: FULL_CLEAN,
                 overhead: [
                     'Stand, dip, drive and split your feet to catch it overhead.',
-                    'Ponte de pie, flexiona, impulsa y abre las piernas en tijera para recibirla arriba.',
-                    'Fique em pé, flexione, impulsione e abra as pernas em tesoura para recebê-la no alto.',
+                    'Ponte de pie, flexiona las rodillas, impulsa la barra y abre las piernas en tijera para recibirla arriba.',
+                    'Fique em pé, flexione os joelhos, impulsione a barra e abra as pernas em tesoura para recebê-la no alto.',
                 ],
                 finish: RECOVER_FROM_SPLIT,
             },
@@ -205,7 +205,7 @@ export const groundToOverhead = defineFamily({
             steps: {
                 setup: [
                     'Lift the log by its handles onto your lap and squat with it against your chest.',
-                    'Sube el tronco por las asas hasta los muslos y agáchate con él pegado al pecho.',
+                    'Levanta el log por las asas hasta los muslos y agáchate con él pegado al pecho.',
                     'Levante a tora pelas alças até as coxas e agache com ela junto ao peito.',
                 ],
                 clean: [

@@ -36,13 +36,13 @@ export const jerk = defineFamily({
         drive: LEG_DRIVE,
         receive: [
             'Dip again and catch it overhead on locked arms.',
-            'Vuelve a flexionar las rodillas y recíbelo arriba con los codos bloqueados.',
-            'Flexione os joelhos de novo e receba-o no alto com os cotovelos estendidos.',
+            'Vuelve a flexionar las rodillas y recibe el peso arriba con los codos bloqueados.',
+            'Flexione os joelhos de novo e receba o peso no alto com os cotovelos estendidos.',
         ],
         finish: [
-            'Straighten your legs, then lower it to your shoulders.',
-            'Estira las piernas y bájalo a los hombros.',
-            'Estenda as pernas e desça-o até os ombros.',
+            'Straighten your legs, then lower the weight to your shoulders.',
+            'Estira las piernas y baja el peso a los hombros.',
+            'Estenda as pernas e desça o peso até os ombros.',
         ],
     },
     cue: PUNCH_UNDER,
@@ -80,8 +80,8 @@ export const jerk = defineFamily({
             steps: {
                 receive: [
                     'Drop into a full squat and catch it overhead on locked arms.',
-                    'Cae en sentadilla profunda y recíbelo arriba con los codos bloqueados.',
-                    'Caia em agachamento completo e receba-o no alto com os cotovelos estendidos.',
+                    'Cae en sentadilla profunda y recibe el peso arriba con los codos bloqueados.',
+                    'Caia em agachamento completo e receba o peso no alto com os cotovelos estendidos.',
                 ],
             },
         },
@@ -107,8 +107,8 @@ export const jerk = defineFamily({
             steps: {
                 dip: [
                     'Stand in a short lunge and dip straight down.',
-                    'Colócate en una tijera corta y flexiona un poco en vertical.',
-                    'Fique em uma tesoura curta e flexione um pouco na vertical.',
+                    'Colócate en una tijera corta y flexiona un poco las rodillas sin inclinarte.',
+                    'Fique em uma tesoura curta e flexione um pouco os joelhos sem se inclinar.',
                 ],
                 receive: [
                     'Step the front foot further forward as you lock the bar overhead.',
@@ -170,13 +170,13 @@ export const jerk = defineFamily({
                 hold: KETTLEBELL_RACKED,
                 receive: [
                     'Dip again and catch it overhead on a straight arm.',
-                    'Vuelve a flexionar las rodillas y recíbelo arriba con el brazo estirado.',
-                    'Flexione os joelhos de novo e receba-o no alto com o braço estendido.',
+                    'Vuelve a flexionar las rodillas y recibe el peso arriba con el brazo estirado.',
+                    'Flexione os joelhos de novo e receba o peso no alto com o braço estendido.',
                 ],
                 finish: [
-                    'Straighten your legs, then lower it to your shoulder.',
-                    'Estira las piernas y bájalo al hombro.',
-                    'Estenda as pernas e desça-o até o ombro.',
+                    'Straighten your legs, then lower the weight to your shoulder.',
+                    'Estira las piernas y baja el peso al hombro.',
+                    'Estenda as pernas e desça o peso até o ombro.',
                 ],
             },
         },
@@ -213,13 +213,13 @@ export const jerk = defineFamily({
                 hold: KETTLEBELL_RACKED,
                 receive: [
                     'Jump your feet into a lunge and catch it overhead on a straight arm.',
-                    'Abre las piernas en tijera de un salto y recíbelo arriba con el brazo estirado.',
-                    'Salte abrindo as pernas em tesoura e receba-o no alto com o braço estendido.',
+                    'Abre las piernas en tijera de un salto y recibe el peso arriba con el brazo estirado.',
+                    'Salte abrindo as pernas em tesoura e receba o peso no alto com o braço estendido.',
                 ],
                 finish: [
-                    'Bring your feet together, then lower it to your shoulder.',
-                    'Junta los pies y bájalo al hombro.',
-                    'Junte os pés e desça-o até o ombro.',
+                    'Bring your feet together, then lower the weight to your shoulder.',
+                    'Junta los pies y baja el peso al hombro.',
+                    'Junte os pés e desça o peso até o ombro.',
                 ],
             },
         },

@@ -166,8 +166,8 @@ export const olympicPull = defineFamily({
                 ],
                 finish: [
                     'Straighten your arms first, then squat it back to the floor.',
-                    'Estira primero los brazos y luego flexiona las piernas para dejarla en el suelo.',
-                    'Estenda primeiro os braços e depois agache para apoiá-lo no chão.',
+                    'Estira primero los brazos y luego flexiona las piernas para dejar la pesa en el suelo.',
+                    'Estenda primeiro os braços e depois agache para apoiar o kettlebell no chão.',
                 ],
             },
         },

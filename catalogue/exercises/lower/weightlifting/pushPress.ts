@@ -35,9 +35,9 @@ export const pushPress = defineFamily({
         dip: DIP,
         drive: LEG_DRIVE,
         press: [
-            'Keep your legs straight and press it to lockout overhead.',
-            'Con las piernas ya estiradas, termina de empujarlo por encima de la cabeza.',
-            'Com as pernas já estendidas, termine de empurrá-lo acima da cabeça.',
+            'Keep your legs straight and press the weight to lockout overhead.',
+            'Con las piernas ya estiradas, termina de empujar el peso por encima de la cabeza.',
+            'Com as pernas já estendidas, termine de empurrar o peso acima da cabeça.',
         ],
         finish: [
             'Lower it under control and cushion it with your knees.',

@@ -122,8 +122,8 @@ export const chestSupportedRow = defineFamily({
             steps: {
                 setup: [
                     'Stand behind an incline bench, hinge forward and rest your chest on its top edge.',
-                    'Colócate detrás de un banco inclinado, inclínate y apoya el pecho en el borde superior.',
-                    'Fique atrás de um banco inclinado, incline-se e apoie o peito na borda de cima.',
+                    'Colócate detrás de un banco inclinado, flexiona la cadera y apoya el pecho en el borde superior.',
+                    'Fique atrás de um banco inclinado, flexione o quadril e apoie o peito na borda de cima.',
                 ],
             },
         },

@@ -88,8 +88,8 @@ export const oneArmRow = defineFamily({
                 setup: handOnBench,
                 pull: [
                     'Row a heavy dumbbell to your ribs for high reps, letting your torso help a little.',
-                    'Rema una mancuerna pesada hasta las costillas a repeticiones altas, con algo de ayuda del torso.',
-                    'Reme um halter pesado até as costelas em repetições altas, com um pouco de ajuda do tronco.',
+                    'Lleva una mancuerna pesada hasta las costillas en series largas, con algo de ayuda del torso.',
+                    'Puxe um halter pesado até as costelas em séries longas, com um pouco de ajuda do tronco.',
                 ],
             },
         },
@@ -113,7 +113,7 @@ export const oneArmRow = defineFamily({
                 ],
                 lower: [
                     'Set it back on the floor and let it stop before the next rep.',
-                    'Devuélvelo al suelo y deja que se detenga antes de repetir.',
+                    'Devuelve el peso al suelo y deja que se detenga antes de repetir.',
                     'Devolva-o ao chão e deixe-o parar antes de repetir.',
                 ],
             },

@@ -19,8 +19,8 @@ export const straightArmPulldown = defineFamily({
     measure: 'reps',
     cue: [
         'Squeeze your armpit shut as the arm comes down.',
-        'Cierra la axila con fuerza a medida que baja el brazo.',
-        'Feche a axila com força conforme o braço desce.',
+        'Contrae el dorsal a medida que baja el brazo.',
+        'Contraia o dorsal conforme o braço desce.',
     ],
     mistake: [
         'Bending the elbow and turning it into a triceps pushdown.',

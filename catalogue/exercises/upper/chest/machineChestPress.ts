@@ -13,7 +13,7 @@ const loadBothArms: Translated = [
 const incline = {
     setup: [
         'Set the seat so that the handles are level with your upper chest, and lean back on the pad.',
-        'Ajusta el asiento para que los agarres queden a la altura del pecho alto y apóyate en el respaldo.',
+        'Ajusta el asiento para que los agarres queden a la altura de la parte alta del pecho y apóyate en el respaldo.',
         'Ajuste o assento para que as manoplas fiquem na linha da parte alta do peito e apoie-se no encosto.',
     ],
     press: [
@@ -26,7 +26,7 @@ const incline = {
 const decline = {
     setup: [
         'Set the seat so that the handles are level with your lower chest, and lean back on the pad.',
-        'Ajusta el asiento para que los agarres queden a la altura del pecho bajo y apóyate en el respaldo.',
+        'Ajusta el asiento para que los agarres queden a la altura de la parte baja del pecho y apóyate en el respaldo.',
         'Ajuste o assento para que as manoplas fiquem na linha da parte baixa do peito e apoie-se no encosto.',
     ],
     press: [

@@ -8,7 +8,7 @@ import { switchSides } from '../phrases/sides';
 const oneArm = {
     setup: [
         'Sit on a bench and rest one forearm on your thigh, with the hand past your knee.',
-        'Siéntate en un banco y apoya un antebrazo en el muslo, con la mano por fuera de la rodilla.',
+        'Siéntate en un banco y apoya un antebrazo en el muslo, con la mano más allá de la rodilla.',
         'Sente-se em um banco e apoie um antebraço na coxa, com a mão além do joelho.',
     ],
     lower: [
@@ -66,7 +66,7 @@ export const wristCurl = defineFamily({
     steps: {
         setup: [
             'Sit on a bench and rest your forearms on your thighs, with your hands past your knees.',
-            'Siéntate en un banco y apoya los antebrazos en los muslos, con las manos por fuera de las rodillas.',
+            'Siéntate en un banco y apoya los antebrazos en los muslos, con las manos más allá de las rodillas.',
             'Sente-se em um banco e apoie os antebraços nas coxas, com as mãos além dos joelhos.',
         ],
         hold: [

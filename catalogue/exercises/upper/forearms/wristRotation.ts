@@ -53,7 +53,7 @@ export const wristRotation = defineFamily({
             steps: {
                 setup: [
                     'Sit on a bench with one forearm along your thigh and the hand past your knee.',
-                    'Siéntate en un banco con un antebrazo sobre el muslo y la mano por fuera de la rodilla.',
+                    'Siéntate en un banco con un antebrazo sobre el muslo y la mano más allá de la rodilla.',
                     'Sente-se em um banco com um antebraço sobre a coxa e a mão além do joelho.',
                 ],
                 hold: [

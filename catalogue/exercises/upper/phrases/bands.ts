@@ -26,7 +26,7 @@ export const bandOverhead: Translated = [
 
 export const bandLowBehind: Translated = [
     'Anchor a band low behind you, take an end in each hand and step forward until it is taut.',
-    'Ancla una banda abajo detrás de ti, toma un extremo con cada mano y avanza hasta tensarla.',
+    'Ancla una banda cerca del suelo detrás de ti, toma un extremo con cada mano y avanza hasta tensarla.',
     'Prenda um elástico embaixo, atrás de você, segure uma ponta em cada mão e avance até esticá-lo.',
 ];
 

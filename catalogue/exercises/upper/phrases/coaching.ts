@@ -116,14 +116,14 @@ export const chestOffPad: Translated = [
 
 export const reachForward: Translated = [
     'Reach forward rather than up, and keep your torso still.',
-    'Piensa en llegar lejos, no alto, y mantén el torso quieto.',
-    'Pense em ir longe, não alto, e mantenha o tronco parado.',
+    'Piensa en alargar el movimiento hacia delante y mantén el torso quieto.',
+    'Pense em alongar o movimento para a frente e mantenha o tronco parado.',
 ];
 
 export const reachWide: Translated = [
     'Think of reaching wide, not of pulling back.',
-    'Piensa en abrir lejos, no en tirar hacia atrás.',
-    'Pense em abrir para longe, não em puxar para trás.',
+    'Piensa en abrir bien los brazos, no en tirar hacia atrás.',
+    'Pense em abrir bem os braços, não em puxar para trás.',
 ];
 
 export const turningIntoRow: Translated = [

@@ -37,9 +37,9 @@ export const smithBenchGrip: Translated = [
 ];
 
 export const oneDumbbellAtSide: Translated = [
-    'Hold a dumbbell at your side in one hand, palm facing in.',
-    'Sostén una mancuerna con una mano al costado, con la palma hacia dentro.',
-    'Segure um halter com uma mão ao lado do corpo, com a palma para dentro.',
+    'Hold a dumbbell at your side in your working hand, palm facing in.',
+    'Sostén una mancuerna al costado con la mano que trabaja, con la palma hacia dentro.',
+    'Segure um halter ao lado do corpo com a mão que trabalha, com a palma para dentro.',
 ];
 
 export const kettlebellsAtSides: Translated = [

@@ -38,7 +38,7 @@ export const landminePress = defineFamily({
     cue: [
         'Lean in slightly and reach long at the top.',
         'Inclínate un poco hacia la barra y alarga el empuje al final.',
-        'Incline-se um pouco em direção à barra e vá longe no fim do movimento.',
+        'Incline-se um pouco em direção à barra e alongue o empurrão no final.',
     ],
     mistake: archingBack,
     steps: {

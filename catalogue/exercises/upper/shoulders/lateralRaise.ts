@@ -298,15 +298,15 @@ export const lateralRaise = defineFamily({
             defaults: timedSets,
             measure: 'time',
             cue: [
-                'Long neck, long arms.',
-                'Cuello largo y brazos largos.',
-                'Pescoço longo e braços longos.',
+                'Keep your shoulders down and reach for the side walls.',
+                'Mantén los hombros bajos y alarga los brazos hacia los lados.',
+                'Mantenha os ombros baixos e alongue os braços para os lados.',
             ],
             steps: {
                 lower: [
-                    'Hold them still at that height, breathing steadily, until the time is up.',
-                    'Mantenlos inmóviles a esa altura, respirando con calma, hasta que termine el tiempo.',
-                    'Mantenha-os parados nessa altura, respirando com calma, até o tempo acabar.',
+                    'Hold your arms still at that height, breathing steadily, until the time is up.',
+                    'Mantén los brazos inmóviles a esa altura, respirando con calma, hasta que termine el tiempo.',
+                    'Mantenha os braços parados nessa altura, respirando com calma, até o tempo acabar.',
                 ],
             },
         },

@@ -7,7 +7,7 @@ import { compoundSets } from '../sets';
 
 const smithAtChin: Translated = [
     'Take the Smith bar at chin height, just wider than your shoulders, and twist it off the hooks.',
-    'Toma la barra de la Smith a la altura del mentón, algo más ancho que los hombros, y gírala para liberarla.',
+    'Toma la barra de la Smith a la altura del mentón, con las manos algo más separadas que los hombros, y gírala para liberarla.',
     'Segure a barra do Smith na altura do queixo, um pouco além da largura dos ombros, e gire-a para destravar.',
 ];
 

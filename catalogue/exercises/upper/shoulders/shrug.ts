@@ -229,7 +229,7 @@ export const shrug = defineFamily({
                 lift: [
                     'Shrug your shoulders up and in towards your ears, arms straight.',
                     'Encoge los hombros hacia arriba y hacia dentro, con los brazos extendidos.',
-                    'Eleve os ombros para cima e para dentro, com os braços estendidos.',
+                    'Leve os ombros para cima e para dentro, com os braços estendidos.',
                 ],
             },
         },
