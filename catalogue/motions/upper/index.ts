@@ -1,7 +1,12 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { cableRowMotions } from './back/cableRow';
 import { freeWeightRowMotions } from './back/freeWeightRow';
+import { landmineRowMotions } from './back/landmineRow';
+import { machineRowMotions } from './back/machineRow';
 import { pulldownMotions } from './back/pulldown';
+import { supportedRowMotions } from './back/supportedRow';
+import { barbellCurlMotions } from './biceps/barbellCurl';
+import { concentrationCurlMotions } from './biceps/concentrationCurl';
 import { standingCurlMotions } from './biceps/standingCurl';
 import { supportedCurlMotions } from './biceps/supportedCurl';
 import { barbellPressMotions } from './chest/barbellPress';
@@ -12,13 +17,19 @@ import { pulloverMotions } from './chest/pullover';
 import { gripMotions } from './forearms/grip';
 import { wristMotions } from './forearms/wrist';
 import { neckMotions } from './neck/neck';
+import { facePullMotions } from './shoulders/facePull';
 import { frontRaiseMotions } from './shoulders/frontRaise';
+import { haloMotions } from './shoulders/halo';
+import { landminePressMotions } from './shoulders/landminePress';
 import { lateralRaiseMotions } from './shoulders/lateralRaise';
+import { machineShoulderPressMotions } from './shoulders/machineShoulderPress';
 import { overheadPressMotions } from './shoulders/overheadPress';
 import { rearDeltMotions } from './shoulders/rearDelt';
 import { rotatingPressMotions } from './shoulders/rotatingPress';
 import { rotatorCuffMotions } from './shoulders/rotatorCuff';
 import { shrugMotions } from './shoulders/shrug';
+import { uprightRowMotions } from './shoulders/uprightRow';
+import { yRaiseMotions } from './shoulders/yRaise';
 import { lyingExtensionMotions } from './triceps/lyingExtension';
 import { overheadExtensionMotions } from './triceps/overheadExtension';
 import { pushdownMotions } from './triceps/pushdown';
@@ -26,7 +37,12 @@ import { pushdownMotions } from './triceps/pushdown';
 export const upperMotions: Motions = {
     ...cableRowMotions,
     ...freeWeightRowMotions,
+    ...landmineRowMotions,
+    ...machineRowMotions,
     ...pulldownMotions,
+    ...supportedRowMotions,
+    ...barbellCurlMotions,
+    ...concentrationCurlMotions,
     ...standingCurlMotions,
     ...supportedCurlMotions,
     ...barbellPressMotions,
@@ -37,13 +53,19 @@ export const upperMotions: Motions = {
     ...gripMotions,
     ...wristMotions,
     ...neckMotions,
+    ...facePullMotions,
     ...frontRaiseMotions,
+    ...haloMotions,
+    ...landminePressMotions,
     ...lateralRaiseMotions,
+    ...machineShoulderPressMotions,
     ...overheadPressMotions,
     ...rearDeltMotions,
     ...rotatingPressMotions,
     ...rotatorCuffMotions,
     ...shrugMotions,
+    ...uprightRowMotions,
+    ...yRaiseMotions,
     ...lyingExtensionMotions,
     ...overheadExtensionMotions,
     ...pushdownMotions,

@@ -2,7 +2,6 @@ import type { Motions } from '@catalogue/figure/motion';
 import { band } from '@catalogue/figure/props/bands';
 import { cableVHandle, PULLEY_CM } from '@catalogue/figure/props/cables';
 import { bench } from '@catalogue/figure/props/furniture';
-import { roller } from '@catalogue/figure/props/machines';
 import { beam, block } from '@catalogue/figure/props/shapes';
 import { pitched, placed, pointIn, WORLD } from '@catalogue/figure/space/frame';
 import type { Vec } from '@catalogue/figure/space/vector';
@@ -15,9 +14,7 @@ import {
     createSingleBand,
     createSingleCable,
 } from '../kit/cables';
-import { createLeverMachine } from '../kit/machines';
 import {
-    CHEST_PAD_SEAT,
     FLOOR_SEATED,
     FOREARM_ON_THIGH,
     HALF_KNEELING,
@@ -59,11 +56,6 @@ const BAND_AROUND_FEET: Setup = {
 const KNEES_BENT = hinged(10, 34, 'shoulder');
 const LEVEL_ROW = createRow({ raise: 84, startOut: 16, handOut: 22, touchCm: 24 });
 const HIGH_ROW = createRow({ raise: 128, startOut: 17, handOut: 23, touchCm: 19 });
-const MACHINE_ROW = createRow({ raise: 84, touchCm: 21, depthCm: 13 });
-const REAR_VIEW: Setup = { view: [112, 14] };
-
-const FLOOR_LEVERS = { leverCm: 74, mastX: 98 };
-const STACK_MACHINE = createLeverMachine({ ...FLOOR_LEVERS, load: 'stack' });
 
 export const cableRowMotions: Motions = {
     'seated-cable-row': buildMotion(
@@ -154,50 +146,4 @@ export const cableRowMotions: Motions = {
     ),
     'standing-band-row': buildMotion(KNEES_BENT, LEVEL_ROW, createAnchoredBand([125, 122, 0])),
     'one-arm-band-row': buildMotion(STAGGERED, LEVEL_ROW, createSingleBand([125, 124, 14])),
-
-    'seated-machine-row': buildMotion(CHEST_PAD_SEAT, MACHINE_ROW, STACK_MACHINE, REAR_VIEW),
-    'wide-grip-machine-row': buildMotion(
-        CHEST_PAD_SEAT,
-        createRow({
-            raise: 92,
-            grip: 'overhand',
-            handOut: 37,
-            depthCm: 16,
-            touchCm: 7,
-            flare: 0.9,
-        }),
-        STACK_MACHINE,
-        { view: [128, 18] },
-    ),
-    'one-arm-machine-row': buildMotion(
-        CHEST_PAD_SEAT,
-        MACHINE_ROW,
-        createLeverMachine({ ...FLOOR_LEVERS, load: 'stack', sides: 'right' }),
-        REAR_VIEW,
-    ),
-    'iso-lateral-row': buildMotion(
-        CHEST_PAD_SEAT,
-        MACHINE_ROW,
-        createLeverMachine({ ...FLOOR_LEVERS, load: 'plates' }),
-        REAR_VIEW,
-    ),
-    'iso-lateral-high-row': buildMotion(
-        CHEST_PAD_SEAT,
-        createRow({
-            raise: 142,
-            grip: 'overhand',
-            handOut: 29,
-            depthCm: 15,
-            touchCm: 15,
-            flare: 0.3,
-        }),
-        createLeverMachine({ leverCm: -70, mastX: -52, load: 'plates' }),
-        { prop: roller([32, 66, 0], 54), view: [70, 12] },
-    ),
-    'iso-lateral-low-row': buildMotion(
-        CHEST_PAD_SEAT,
-        createRow({ raise: 58, touchCm: 31 }),
-        createLeverMachine({ leverCm: -88, mastX: 92, load: 'plates' }),
-        REAR_VIEW,
-    ),
 };

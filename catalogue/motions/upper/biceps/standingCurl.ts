@@ -1,12 +1,10 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { PULLEY_CM } from '@catalogue/figure/props/cables';
-import { stabilityBall, wall } from '@catalogue/figure/props/furniture';
+import { stabilityBall } from '@catalogue/figure/props/furniture';
 import { kettlebell } from '@catalogue/figure/props/weights';
 import type { Vec } from '@catalogue/figure/space/vector';
-import { hinged, TALL_CM } from '../../shared/standing';
 import {
     buildMotion,
-    type ArmKey,
     type Position,
     type Rep,
     type Sequence,
@@ -22,16 +20,11 @@ import {
 } from '../kit/cables';
 import {
     ALTERNATING,
-    BARBELL,
     CUPPED_DUMBBELL,
     DUMBBELL_BY_ENDS,
     DUMBBELLS,
-    EZ_BAR,
-    LIGHT_BARBELL,
-    ONE_ARM_BARBELL,
     ONE_DUMBBELL,
     PLATE,
-    SMITH_MACHINE,
     SWISS_BAR,
 } from '../kit/freeWeights';
 import { KNEELING, SEATED, STAGGERED, STANDING, WIDE_STANDING } from '../kit/positions';
@@ -45,14 +38,13 @@ import {
     SUPINATED,
 } from './curl';
 
-const BAR_CURL = createBarCurl(23);
 const SUPINATING_CURL: Rep = { ...CURL, start: HAMMER_CURL.start, view: 'frontQuarter' };
 const INNER_CURL: Rep = {
     ...adjustRep(CURL, { rotate: 55, out: 14 }, { raise: 4 }),
     view: [20, 10],
 };
 
-const createDragCurl = (handOut: number): Rep => ({
+export const createDragCurl = (handOut: number): Rep => ({
     start: reachFromShoulders([14, -62, handOut], 'back', 'underhand'),
     end: reachFromShoulders([14, -19, handOut], [-1, -0.3, 0.1], 'underhand'),
     view: [52, 10],
@@ -76,37 +68,6 @@ const CURL_TO_PRESS: Sequence = {
         { arm: CURL.end, moveS: 0.6 },
     ],
     view: 'frontQuarter',
-};
-
-const BOTTOM: ArmKey = { arm: BAR_CURL.start, moveS: 0.7 };
-const HALFWAY: ArmKey = { arm: { ...BAR_CURL.start, elbow: 82 }, moveS: 0.7 };
-const TOP: ArmKey = { arm: BAR_CURL.end, moveS: 0.7 };
-const FULL_RANGE_S = 1.1;
-
-/** Two reps of each range stand for its seven, to keep the loop short. */
-const TWENTY_ONES: Sequence = {
-    keys: [
-        { ...BOTTOM, moveS: FULL_RANGE_S },
-        HALFWAY,
-        BOTTOM,
-        HALFWAY,
-        TOP,
-        HALFWAY,
-        TOP,
-        { ...BOTTOM, moveS: FULL_RANGE_S },
-        { ...TOP, moveS: FULL_RANGE_S },
-        { ...BOTTOM, moveS: FULL_RANGE_S },
-        { ...TOP, moveS: FULL_RANGE_S },
-    ],
-    view: BAR_CURL.view,
-};
-
-const CHEAT_CURL: Rep = {
-    ...BAR_CURL,
-    start: { ...BAR_CURL.start, raise: -4 },
-    startPose: hinged(22, 20),
-    endPose: { at: [0, 93, 0], lean: -6 },
-    tempo: { outS: 0.7, backS: 2 },
 };
 
 const CROSS_BODY_CURL: Rep = {
@@ -176,33 +137,6 @@ export const standingCurlMotions: Motions = {
     }),
     'one-arm-kettlebell-curl': buildMotion(STANDING, CURL, CURLED_KETTLEBELL),
     'plate-curl': buildMotion(STANDING, createTwoHandCurl(17, 0), PLATE),
-
-    'barbell-curl': buildMotion(STANDING, BAR_CURL, LIGHT_BARBELL),
-    'ez-bar-curl': buildMotion(STANDING, createBarCurl(25), EZ_BAR),
-    'close-grip-barbell-curl': buildMotion(STANDING, createBarCurl(11), LIGHT_BARBELL, {
-        view: [32, 10],
-    }),
-    'wide-grip-barbell-curl': buildMotion(STANDING, createBarCurl(36), LIGHT_BARBELL, {
-        view: [32, 10],
-    }),
-    'close-grip-ez-bar-curl': buildMotion(STANDING, createBarCurl(13), EZ_BAR, { view: [32, 10] }),
-    'barbell-drag-curl': buildMotion(STANDING, createDragCurl(23), LIGHT_BARBELL),
-    'smith-machine-drag-curl': buildMotion(STANDING, createDragCurl(23), SMITH_MACHINE, {
-        view: 'frontQuarter',
-    }),
-    'one-arm-barbell-curl': buildMotion(
-        STANDING,
-        adjustRep(BAR_CURL, { raise: 9 }),
-        ONE_ARM_BARBELL,
-    ),
-    'barbell-21s': buildMotion(STANDING, TWENTY_ONES, LIGHT_BARBELL),
-    'strict-curl': buildMotion(
-        { ...STANDING, at: [-20, TALL_CM, 0], furniture: wall(-31) },
-        adjustRep(createBarCurl(25), { raise: 10 }),
-        EZ_BAR,
-        { view: [58, 10] },
-    ),
-    'barbell-cheat-curl': buildMotion(STANDING, CHEAT_CURL, BARBELL),
 
     'dumbbell-hammer-curl': buildMotion(STANDING, HAMMER_CURL, DUMBBELLS),
     'alternating-hammer-curl': buildMotion(STANDING, HAMMER_CURL, DUMBBELLS, ALTERNATING),

@@ -1,32 +1,26 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { PULLEY_CM } from '@catalogue/figure/props/cables';
-import { post, preacherPad, seatUnder } from '@catalogue/figure/props/furniture';
+import { preacherPad, seatUnder } from '@catalogue/figure/props/furniture';
 import { bonePads } from '@catalogue/figure/props/machines';
-import { beam, block, pad } from '@catalogue/figure/props/shapes';
 import type { ArmAngles } from '@catalogue/figure/rig/pose';
 import { supine } from '../../shared/floor';
-import { chestSupported, onBench, seated } from '../../shared/furnished';
-import { hinged, staggered } from '../../shared/standing';
+import { onBench } from '../../shared/furnished';
+import { staggered } from '../../shared/standing';
 import { buildMotion, type Position, type Rep, type Setup } from '../kit/buildMotion';
-import { createCableBar, createSingleCable } from '../kit/cables';
+import { createCableBar } from '../kit/cables';
 import { ALTERNATING, DUMBBELLS, EZ_BAR, LIGHT_BARBELL, ONE_DUMBBELL } from '../kit/freeWeights';
 import { createRotaryMachine } from '../kit/machines';
 import {
+    createChestSupportedBench,
     createProneBench,
+    drawInclineBench,
     FLAT_BENCH,
     MACHINE_SEAT,
     SEATED,
     UPRIGHT_BENCH,
 } from '../kit/positions';
 import { adjustRep, createJointRep } from '../kit/reps';
-import {
-    createBarCurl,
-    createZottmanCurl,
-    CURL,
-    CURLED_KETTLEBELL,
-    PRONATED,
-    SUPINATED,
-} from './curl';
+import { createBarCurl, createZottmanCurl, CURL, SUPINATED } from './curl';
 
 const CURL_BENCH = onBench(52);
 const INCLINE_CURL: Rep<ArmAngles> = {
@@ -54,38 +48,15 @@ const BAR_VIEW: Setup = { view: [50, 12] };
 const BEHIND_INCLINE_BENCH: Position = {
     ...staggered(28),
     at: [-14, 85, 0],
-    furniture: [
-        pad([13, 116, 19], [72, 46, 19]),
-        post([44, 74, 19]),
-        block([88, 40, 19], [36, 6, 30], 'pad'),
-        post([88, 38, 19]),
-        beam([44, 2.5, 19], [88, 2.5, 19]),
-    ],
+    furniture: drawInclineBench([13, 116, 19], 90),
 };
 
-const SPIDER_BENCH = chestSupported(45);
+const SPIDER_BENCH = createChestSupportedBench(45);
 const SPIDER_CURL = createJointRep(
     { raise: 12, elbow: 6, handOut: 23, grip: SUPINATED, isPlumb: true },
     { elbow: 124 },
     [58, 10],
 );
-
-const KNEES_WIDE: Position = {
-    ...seated(38),
-    lean: 42,
-    bend: 10,
-    nod: -5,
-    freeArm: { hand: [35, 60, 27], elbowTo: [-0.3, 0.2, 1], grip: 40 },
-};
-const CONCENTRATION_CURL = createJointRep(
-    { raise: -4, out: -4, rotate: -42, elbow: 10, grip: SUPINATED, isPlumb: true },
-    { elbow: 132 },
-    [14, 10],
-);
-const STANDING_HAND_ON_KNEE: Position = {
-    ...hinged(62, 40, 'wide'),
-    freeArm: { hand: [5, 54, 31], elbowTo: [-0.3, 0, 1], grip: 60 },
-};
 
 export const supportedCurlMotions: Motions = {
     'incline-dumbbell-curl': buildMotion(CURL_BENCH, INCLINE_CURL, DUMBBELLS),
@@ -173,39 +144,6 @@ export const supportedCurlMotions: Motions = {
     'lying-high-bench-barbell-curl': buildMotion(
         createProneBench(86, 42),
         adjustRep(SPIDER_CURL, { raise: 2 }, { elbow: 114 }),
-        LIGHT_BARBELL,
-    ),
-
-    'dumbbell-concentration-curl': buildMotion(KNEES_WIDE, CONCENTRATION_CURL, ONE_DUMBBELL),
-    'standing-concentration-curl': buildMotion(
-        STANDING_HAND_ON_KNEE,
-        adjustRep(CONCENTRATION_CURL, { raise: 0 }, { elbow: 124 }),
-        ONE_DUMBBELL,
-        { view: [40, 8] },
-    ),
-    'reverse-grip-concentration-curl': buildMotion(
-        KNEES_WIDE,
-        adjustRep(CONCENTRATION_CURL, { grip: PRONATED }),
-        ONE_DUMBBELL,
-    ),
-    'cable-concentration-curl': buildMotion(
-        KNEES_WIDE,
-        CONCENTRATION_CURL,
-        createSingleCable([78, PULLEY_CM.low, -52]),
-        { view: [24, 10] },
-    ),
-    'kettlebell-concentration-curl': buildMotion(
-        { ...KNEES_WIDE, lean: 38 },
-        adjustRep(CONCENTRATION_CURL, { elbow: 20 }, { elbow: 132 }),
-        CURLED_KETTLEBELL,
-    ),
-    'barbell-concentration-curl': buildMotion(
-        KNEES_WIDE,
-        createJointRep(
-            { raise: 10, elbow: 20, handOut: 10, grip: 'underhand', isPlumb: true },
-            { elbow: 120 },
-            [32, 10],
-        ),
         LIGHT_BARBELL,
     ),
 

@@ -1,18 +1,12 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { block, type Prop } from '@catalogue/figure/props/shapes';
+import { barbell } from '@catalogue/figure/props/weights';
 import type { Body } from '@catalogue/figure/rig/body';
-import { shifted } from '@catalogue/figure/space/frame';
+import { placed, shifted, WORLD, yawed } from '@catalogue/figure/space/frame';
 import { drawBandsFromAbove, drawBandsToFloor, drawChains } from '../../shared/barResistance';
 import { LOWER_FIRST } from '../../shared/tempo';
-import { buildMotion } from '../kit/buildMotion';
-import {
-    BARBELL,
-    LIGHT_BARBELL,
-    ONE_ARM_BARBELL,
-    RACK,
-    RACK_WITH_PINS,
-    SWISS_BAR,
-} from '../kit/freeWeights';
+import { buildMotion, type Position, type Setup } from '../kit/buildMotion';
+import { BARBELL, LIGHT_BARBELL, RACK, RACK_WITH_PINS, SWISS_BAR } from '../kit/freeWeights';
 import { DECLINE_BENCH, FLAT_BENCH, INCLINE_BENCH, SUPINE } from '../kit/positions';
 import { reverseRep } from '../kit/reps';
 import { buildSmithPress, createFloorPress, createLyingPress } from './lyingPress';
@@ -22,11 +16,25 @@ const INCLINE_PRESS = createLyingPress({ touchCm: 4 });
 const DECLINE_PRESS = createLyingPress({ touchCm: 17 });
 const REVERSE_GRIP_PRESS = createLyingPress({
     grip: 'underhand',
-    handOut: 30,
-    touchCm: 19,
-    flare: 0.25,
+    handOut: 28,
+    touchCm: 20,
+    flare: 0.12,
 });
 const BOARD_CM = 10;
+
+/** The powerlifting set-up: an arched back and the feet drawn under the knees. */
+const COMPETITION_BENCH: Position = {
+    ...FLAT_BENCH,
+    lean: -71,
+    bend: -30,
+    nod: 14,
+    legs: { foot: [22, 0, 30], turn: 20 },
+};
+
+const BARBELL_ALONG_BODY: Setup = {
+    prop: barbell(({ right }) => yawed(placed(WORLD, right.hand), 90), 10),
+    side: 'one',
+};
 
 const drawBoard = ({ chest }: Body): Prop => [
     block(shifted(chest, [12 + BOARD_CM / 2, -16, 0]), [BOARD_CM, 30, 15], 'wood'),
@@ -52,12 +60,12 @@ export const barbellPressMotions: Motions = {
     'reverse-grip-bench-press': buildMotion(FLAT_BENCH, REVERSE_GRIP_PRESS, BARBELL, RACK),
     'reverse-grip-incline-bench-press': buildMotion(
         INCLINE_BENCH,
-        createLyingPress({ grip: 'underhand', handOut: 30, touchCm: 14, flare: 0.25 }),
+        createLyingPress({ grip: 'underhand', handOut: 27, touchCm: 17, flare: 0.1 }),
         BARBELL,
         RACK,
     ),
     'paused-bench-press': buildMotion(
-        FLAT_BENCH,
+        COMPETITION_BENCH,
         { ...FLAT_PRESS, tempo: { outS: 1.4, holdS: 2, backS: 0.7 } },
         BARBELL,
         RACK,
@@ -129,6 +137,6 @@ export const barbellPressMotions: Motions = {
     'one-arm-barbell-floor-press': buildMotion(
         SUPINE,
         createFloorPress({ grip: 'neutral', handOut: 32, lockoutOut: 22, touchCm: 22, flare: 0.3 }),
-        ONE_ARM_BARBELL,
+        BARBELL_ALONG_BODY,
     ),
 };

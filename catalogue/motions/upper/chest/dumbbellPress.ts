@@ -1,6 +1,7 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { inHands } from '@catalogue/figure/props/mounts';
 import { kettlebell, plate } from '@catalogue/figure/props/weights';
+import type { ArmReach } from '@catalogue/figure/rig/pose';
 import { placed, WORLD } from '@catalogue/figure/space/frame';
 import { add } from '@catalogue/figure/space/vector';
 import { bridge } from '../../shared/floor';
@@ -21,20 +22,37 @@ import {
     STANDING,
     SUPINE,
 } from '../kit/positions';
-import { getLockout, reachFromChest, reverseRep } from '../kit/reps';
+import { adjustRep, getLockout, LOCKOUT_CM, reachFromChest, reverseRep } from '../kit/reps';
 import { createFloorPress, createLyingPress } from './lyingPress';
 
 const WIDE_PATH = { handOut: 41, lockoutOut: 17 };
 const NEUTRAL_PATH = { grip: 'neutral', handOut: 29, lockoutOut: 14, flare: 0.25 } as const;
 
-const FLAT_PRESS = createLyingPress(WIDE_PATH);
-const INCLINE_PRESS = createLyingPress({ ...WIDE_PATH, touchCm: 3 });
-const KETTLEBELL_FLOOR_PRESS = createFloorPress({
-    ...NEUTRAL_PATH,
-    handOut: 33,
-    lockoutOut: 19,
-    touchCm: 20,
-});
+/** Keeps the fists over the elbows at mid-height, so that the weights converge only near lockout. */
+const curvePath = (press: Rep<ArmReach>): Rep<ArmReach> => {
+    const [bottomCm, , handOut] = press.end.hand;
+    return {
+        ...press,
+        via: { ...press.start, hand: [11, (bottomCm + LOCKOUT_CM) / 2, handOut - 2] },
+    };
+};
+
+const FLAT_PRESS = curvePath(createLyingPress(WIDE_PATH));
+const INCLINE_PRESS = curvePath(createLyingPress({ ...WIDE_PATH, touchCm: 3 }));
+const KETTLEBELL_FLOOR_PRESS = curvePath(
+    createFloorPress({
+        ...NEUTRAL_PATH,
+        handOut: 33,
+        lockoutOut: 19,
+        touchCm: 20,
+    }),
+);
+
+const BRIDGE_PRESS = adjustRep(
+    createFloorPress({ ...WIDE_PATH, touchCm: 26, gapCm: 3.5 }),
+    {},
+    { elbowTo: [-1, 0, 0.55] },
+);
 
 const createSqueezePress = (handOut: number, gapCm: number, touchCm = 14) =>
     reverseRep(createLyingPress({ grip: 'neutral', handOut, gapCm, touchCm, flare: 1 }));
@@ -50,34 +68,36 @@ export const dumbbellPressMotions: Motions = {
     'incline-dumbbell-bench-press': buildMotion(INCLINE_BENCH, INCLINE_PRESS, DUMBBELLS),
     'decline-dumbbell-bench-press': buildMotion(
         DECLINE_BENCH,
-        createLyingPress({ ...WIDE_PATH, touchCm: 17 }),
+        curvePath(createLyingPress({ ...WIDE_PATH, touchCm: 17 })),
         DUMBBELLS,
     ),
     'low-incline-dumbbell-bench-press': buildMotion(
         onBench(15),
-        createLyingPress({ ...WIDE_PATH, touchCm: 8 }),
+        curvePath(createLyingPress({ ...WIDE_PATH, touchCm: 8 })),
         DUMBBELLS,
     ),
     'neutral-grip-dumbbell-bench-press': buildMotion(
         FLAT_BENCH,
-        createLyingPress({ ...NEUTRAL_PATH, touchCm: 17 }),
+        curvePath(createLyingPress({ ...NEUTRAL_PATH, touchCm: 17 })),
         DUMBBELLS,
     ),
     'neutral-grip-incline-dumbbell-bench-press': buildMotion(
         INCLINE_BENCH,
-        createLyingPress({ ...NEUTRAL_PATH, touchCm: 8, gapCm: 4 }),
+        curvePath(createLyingPress({ ...NEUTRAL_PATH, touchCm: 8, gapCm: 4 })),
         DUMBBELLS,
     ),
     'reverse-grip-dumbbell-bench-press': buildMotion(
         FLAT_BENCH,
-        createLyingPress({
-            grip: 'underhand',
-            handOut: 32,
-            lockoutOut: 18,
-            touchCm: 19,
-            gapCm: 2,
-            flare: 0.25,
-        }),
+        curvePath(
+            createLyingPress({
+                grip: 'underhand',
+                handOut: 32,
+                lockoutOut: 18,
+                touchCm: 19,
+                gapCm: 2,
+                flare: 0.25,
+            }),
+        ),
         DUMBBELLS,
     ),
     'one-arm-dumbbell-bench-press': buildMotion(FLAT_BENCH, FLAT_PRESS, ONE_DUMBBELL),
@@ -92,12 +112,16 @@ export const dumbbellPressMotions: Motions = {
     'stability-ball-dumbbell-chest-press': buildMotion(BALL_BRIDGE, FLAT_PRESS, DUMBBELLS),
     'kettlebell-bench-press': buildMotion(
         FLAT_BENCH,
-        createLyingPress({ ...NEUTRAL_PATH, lockoutOut: 19, touchCm: 17, gapCm: 3 }),
+        curvePath(createLyingPress({ ...NEUTRAL_PATH, lockoutOut: 19, touchCm: 17, gapCm: 3 })),
         RACKED_KETTLEBELLS,
     ),
 
-    'dumbbell-floor-press': buildMotion(SUPINE, createFloorPress(WIDE_PATH), DUMBBELLS),
-    'one-arm-dumbbell-floor-press': buildMotion(SUPINE, createFloorPress(WIDE_PATH), ONE_DUMBBELL),
+    'dumbbell-floor-press': buildMotion(SUPINE, curvePath(createFloorPress(WIDE_PATH)), DUMBBELLS),
+    'one-arm-dumbbell-floor-press': buildMotion(
+        SUPINE,
+        curvePath(createFloorPress(WIDE_PATH)),
+        ONE_DUMBBELL,
+    ),
     'double-kettlebell-floor-press': buildMotion(
         SUPINE,
         KETTLEBELL_FLOOR_PRESS,
@@ -114,12 +138,9 @@ export const dumbbellPressMotions: Motions = {
         RACKED_KETTLEBELLS,
         ALTERNATING,
     ),
-    'dumbbell-bridge-press': buildMotion(
-        bridge(1),
-        createFloorPress({ ...WIDE_PATH, touchCm: 26, gapCm: 3.5 }),
-        DUMBBELLS,
-        { view: [66, 20] },
-    ),
+    'dumbbell-bridge-press': buildMotion(bridge(1), curvePath(BRIDGE_PRESS), DUMBBELLS, {
+        view: [66, 20],
+    }),
 
     'dumbbell-squeeze-press': buildMotion(FLAT_BENCH, createSqueezePress(7, 8), DUMBBELLS),
     'incline-dumbbell-squeeze-press': buildMotion(

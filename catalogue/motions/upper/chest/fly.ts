@@ -31,7 +31,7 @@ import { adjustRep, createJointRep, reverseRep } from '../kit/reps';
 const FLY_ARM = { rotate: -90, grip: -90, isPlumb: true } as const;
 
 const createFly = (raise: number, openOut = 94): Rep<ArmAngles> =>
-    createJointRep({ ...FLY_ARM, raise, out: openOut, elbow: 26 }, { out: 2, elbow: 18 }, [24, 14]);
+    createJointRep({ ...FLY_ARM, raise, out: openOut, elbow: 26 }, { out: 2, elbow: 18 }, [24, 20]);
 
 const LYING_CABLE_FLY: Rep<ArmAngles> = { ...createFly(178, 100), view: [26, 30] };
 const LYING_FLY = { ...reverseRep(LYING_CABLE_FLY), tempo: LOWER_FIRST };

@@ -8,7 +8,7 @@ import { buildMotion, type Position, type Rep } from '../kit/buildMotion';
 import { SMITH_MACHINE } from '../kit/freeWeights';
 import { getLockout, LOCKOUT_CM, reachFromChest, reachFromShoulders, type Grip } from '../kit/reps';
 
-export const BENCH_VIEW: ViewAngles = [46, 24];
+const BENCH_VIEW: ViewAngles = [46, 24];
 
 interface LyingPress {
     grip?: Grip;

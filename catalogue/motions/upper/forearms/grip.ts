@@ -30,11 +30,11 @@ const DUMBBELLS_BY_HEADS = SIDES.map((side) =>
     dumbbell(offset(upright(inHand(side)), [0, 0, -14])),
 );
 
-const PRESENTED_ARM: ArmAngles = { raise: 22, out: 14, rotate: 25, elbow: 95, grip: -50 };
+const PRESENTED_ARM: ArmAngles = { raise: 38, elbow: 70, grip: -15 };
 
 /** `dial` runs from 0 with the hand open to 1 with it closed. */
 const SQUEEZE: Rep = {
-    ...createJointRep(PRESENTED_ARM, { isFist: true }, [6, 20]),
+    ...createJointRep(PRESENTED_ARM, { isFist: true }, [-62, 16]),
     endPose: { dial: 1 },
     tempo: SHORT_RANGE,
 };
@@ -43,8 +43,8 @@ const drawGripper = ({ right: { wrist }, dial }: Body): Prop => {
     const spring = pointIn(wrist, [10, -7, -3]);
     return [
         hoop(spring, wrist.z, 2, 0.6),
-        beam(spring, pointIn(wrist, [-5, -4, -3]), 2, 'iron'),
-        beam(spring, pointIn(wrist, [-5, lerp(-15, -7, dial), -3]), 2, 'iron'),
+        beam(spring, pointIn(wrist, [-5, -4, -3]), 2, 'band'),
+        beam(spring, pointIn(wrist, [-5, lerp(-15, -7, dial), -3]), 2, 'band'),
     ];
 };
 

@@ -3,9 +3,9 @@ import type { Prop } from '@catalogue/figure/props/shapes';
 import { bodyIn, type Body } from '@catalogue/figure/rig/body';
 import type { Arm, Pose } from '@catalogue/figure/rig/pose';
 import { HANDS_ON_HIPS } from '../../shared/arms';
-import { alternate, LOWER_FIRST, rep } from '../../shared/tempo';
+import { alternate, rep } from '../../shared/tempo';
 
-export interface Position extends Posture {
+export interface Position extends Posture, Pick<Motion, 'view'> {
     /** The left arm in a one-arm exercise. On the hip by default. */
     freeArm?: Arm;
 }
@@ -19,7 +19,7 @@ export interface Rep<ArmPose extends Arm = Arm> extends Pick<Motion, 'view'> {
     startPose?: Partial<Pose>;
     endPose?: Partial<Pose>;
     viaPose?: Partial<Pose>;
-    tempo?: typeof LOWER_FIRST;
+    tempo?: Parameters<typeof rep>[2];
 }
 
 export interface ArmKey extends Partial<Key> {
@@ -42,7 +42,7 @@ export interface Setup extends Pick<Motion, 'view'> {
 type Movement = Rep | Sequence;
 
 const buildKeys = (position: Position, movement: Movement, side: Setup['side']): Key[] => {
-    const { freeArm = HANDS_ON_HIPS, ...posture } = position;
+    const { freeArm = HANDS_ON_HIPS, view, ...posture } = position;
     const startArm = 'keys' in movement ? movement.keys[0]?.arm : movement.start;
     const idleArm = side === 'one' ? freeArm : startArm;
     const buildKey = ({ arm, ...overrides }: ArmKey): Key => ({
@@ -60,7 +60,7 @@ const buildKeys = (position: Position, movement: Movement, side: Setup['side']):
     });
 };
 
-/** The props of all `setups` are drawn; for `view` and `side`, the last value applies. */
+/** Draws the props of all `setups`. `view` comes from the last setup, else `position`, else `movement`. */
 export const buildMotion = (position: Position, movement: Movement, ...setups: Setup[]): Motion => {
     const side = setups.findLast((setup) => setup.side)?.side;
     const keys = buildKeys(position, movement, side);
@@ -72,6 +72,6 @@ export const buildMotion = (position: Position, movement: Movement, ...setups: S
             prop,
             fitProp?.(bodyIn(startKey), bodyIn(endKey)) ?? [],
         ]),
-        view: setups.findLast((setup) => setup.view)?.view ?? movement.view,
+        view: setups.findLast((setup) => setup.view)?.view ?? position.view ?? movement.view,
     };
 };

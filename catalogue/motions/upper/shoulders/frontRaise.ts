@@ -1,7 +1,7 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { PULLEY_CM } from '@catalogue/figure/props/cables';
-import { kettlebell, plate } from '@catalogue/figure/props/weights';
-import type { ArmAngles, ArmReach } from '@catalogue/figure/rig/pose';
+import { plate } from '@catalogue/figure/props/weights';
+import type { ArmAngles } from '@catalogue/figure/rig/pose';
 import { placed, WORLD } from '@catalogue/figure/space/frame';
 import { cosDeg, sinDeg } from '@catalogue/figure/space/vector';
 import { buildMotion, type ArmKey, type Rep, type Sequence, type Setup } from '../kit/buildMotion';
@@ -10,19 +10,16 @@ import {
     createCableBar,
     createCableRope,
     createSingleCable,
-    LOW_FRONT_PULLEY,
     LOW_REAR_PULLEY,
 } from '../kit/cables';
 import {
     ALTERNATING,
     DUMBBELL_BY_ENDS,
     DUMBBELLS,
-    EZ_BAR,
     KETTLEBELL_BY_HORNS,
     LIGHT_BARBELL,
     ONE_DUMBBELL,
     PLATE,
-    SMITH_MACHINE,
 } from '../kit/freeWeights';
 import {
     CHEST_SUPPORTED,
@@ -31,15 +28,7 @@ import {
     STANDING,
     WIDE_STANDING,
 } from '../kit/positions';
-import {
-    adjustRep,
-    createJointRep,
-    getLockout,
-    reachFromChest,
-    reachFromShoulders,
-    STATIC_HOLD,
-    type Grip,
-} from '../kit/reps';
+import { adjustRep, createJointRep, reachFromChest, STATIC_HOLD, type Grip } from '../kit/reps';
 
 const createFrontRaise = (handOut: number, grip: Grip = 'overhand') =>
     createJointRep({ raise: 9, elbow: 10, handOut, grip, isPlumb: true }, { raise: 87 }, [56, 10]);
@@ -71,28 +60,6 @@ const rotatePlate = (degrees: number): ArmKey => {
 };
 
 const BUS_DRIVER: Sequence = { keys: [0, 55, 0, -55].map(rotatePlate), view: [48, 12] };
-
-const createUprightRow = (handOut: number, endOut = handOut): Rep<ArmReach> => ({
-    start: reachFromShoulders([14, getLockout(13, handOut)[1], handOut], [-0.4, 0, 1], 'overhand'),
-    end: { ...reachFromShoulders([14, -11, endOut], [0, 0.6, 1], 'overhand'), shrug: 2 },
-    view: [28, 10],
-});
-
-const DUMBBELL_UPRIGHT_ROW = adjustRep(
-    createUprightRow(17),
-    { hand: [16, -61, 17] },
-    { hand: [20, -11, 21] },
-);
-const KETTLEBELL_UPRIGHT_ROW = adjustRep(
-    createUprightRow(4),
-    { hand: [17, -59, 4] },
-    { hand: [21, -6, 4] },
-);
-const MONKEY_ROW: Rep = {
-    start: reachFromShoulders(getLockout(1, 27), [-0.2, 0, 1], 'neutral'),
-    end: { ...reachFromShoulders([3, -25, 26], [-0.2, 0, 1], 'neutral'), shrug: 3 },
-    view: 'front',
-};
 
 export const frontRaiseMotions: Motions = {
     'dumbbell-front-raise': buildMotion(STANDING, DUMBBELL_RAISE, DUMBBELLS),
@@ -159,24 +126,4 @@ export const frontRaiseMotions: Motions = {
         createSingleCable([-72, PULLEY_CM.low, 26]),
     ),
     'band-front-raise': buildMotion(STANDING, DUMBBELL_RAISE, BAND_UNDER_FEET),
-
-    'barbell-upright-row': buildMotion(STANDING, createUprightRow(19), LIGHT_BARBELL),
-    'wide-grip-barbell-upright-row': buildMotion(
-        STANDING,
-        adjustRep(createUprightRow(35), {}, { hand: [15, -18, 35] }),
-        LIGHT_BARBELL,
-    ),
-    'ez-bar-upright-row': buildMotion(STANDING, createUprightRow(14), EZ_BAR),
-    'dumbbell-upright-row': buildMotion(STANDING, DUMBBELL_UPRIGHT_ROW, DUMBBELLS),
-    'one-arm-dumbbell-upright-row': buildMotion(STANDING, DUMBBELL_UPRIGHT_ROW, ONE_DUMBBELL),
-    'cable-upright-row': buildMotion(
-        STANDING,
-        createUprightRow(15),
-        createCableBar(LOW_FRONT_PULLEY),
-        { view: [46, 10] },
-    ),
-    'smith-machine-upright-row': buildMotion(STANDING, createUprightRow(20), SMITH_MACHINE),
-    'kettlebell-upright-row': buildMotion(STANDING, KETTLEBELL_UPRIGHT_ROW, { prop: kettlebell() }),
-    'band-upright-row': buildMotion(STANDING, createUprightRow(14), BAND_UNDER_FEET),
-    'dumbbell-monkey-row': buildMotion(STANDING, MONKEY_ROW, DUMBBELLS),
 };

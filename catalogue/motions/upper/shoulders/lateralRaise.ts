@@ -1,6 +1,6 @@
-import type { Motion, Motions } from '@catalogue/figure/motion';
+import type { Motions } from '@catalogue/figure/motion';
 import { PULLEY_CM } from '@catalogue/figure/props/cables';
-import { post } from '@catalogue/figure/props/furniture';
+import { chestRestUnder, post, seatUnder } from '@catalogue/figure/props/furniture';
 import { bonePads, handles } from '@catalogue/figure/props/machines';
 import { block, disc, pad, tube, type Prop } from '@catalogue/figure/props/shapes';
 import { forSide } from '@catalogue/figure/props/stations';
@@ -9,20 +9,13 @@ import type { Body } from '@catalogue/figure/rig/body';
 import { SIDES, type ArmAngles, type Side } from '@catalogue/figure/rig/pose';
 import { pointIn, shifted, WORLD } from '@catalogue/figure/space/frame';
 import { add, type Vec } from '@catalogue/figure/space/vector';
-import { chestSupported } from '../../shared/furnished';
+import { SEATED_CM } from '../../shared/furnished';
 import { TALL_CM } from '../../shared/standing';
 import { buildMotion, type Position, type Rep, type Sequence } from '../kit/buildMotion';
 import { BAND_UNDER_FEET, createDualCables, createSingleCable } from '../kit/cables';
 import { DUMBBELLS, HANGING_KETTLEBELLS, ONE_DUMBBELL } from '../kit/freeWeights';
 import { createOneArmLandmine, drawPivotFrame, drawStack } from '../kit/machines';
-import {
-    CHEST_SUPPORTED,
-    HAND_ON_BENCH,
-    SEATED,
-    STANDING,
-    UPRIGHT_BENCH,
-    WIDE_STANDING,
-} from '../kit/positions';
+import { SEATED, STANDING, UPRIGHT_BENCH, WIDE_STANDING } from '../kit/positions';
 import { adjustRep, createJointRep, reachFromChest, STATIC_HOLD } from '../kit/reps';
 
 const LATERAL_RAISE = createJointRep(
@@ -53,7 +46,7 @@ const CROSSED_RAISE = createJointRep(
     { out: 86, elbow: 16 },
     [16, 10],
 );
-const FAR_SIDE_PULLEY: Vec = [18, PULLEY_CM.low, -66];
+export const FAR_SIDE_PULLEY: Vec = [18, PULLEY_CM.low, -66];
 
 /** Leans to the right from a column at `columnZ` that the left hand holds. */
 const createLeanAway = (columnZ: number): Position => ({
@@ -63,6 +56,12 @@ const createLeanAway = (columnZ: number): Position => ({
     rightLeg: { foot: [4, 0, columnZ + 31] },
     freeArm: { hand: [12, 130, -columnZ], elbowTo: [-1, -0.5, 0], isFist: true },
 });
+
+const STRADDLE: Position = {
+    at: [0, SEATED_CM + 4, 0],
+    lean: 24,
+    legs: { foot: [8, 0, 28], turn: 26, heel: 25 },
+};
 
 const SIDE_ON_INCLINE_BENCH: Position = {
     at: [0, 68, 0],
@@ -113,17 +112,6 @@ const LANDMINE_RAISE: Rep = {
     view: [10, 10],
 };
 
-/** Ends thumbs-up with the arms in a Y. `startRaise` is measured from the trunk. */
-const createYRaise = (startRaise: number, view: Motion['view']) =>
-    createJointRep({ raise: startRaise, out: 5, elbow: 8 }, { raise: 165, out: 36 }, view);
-
-const STANDING_Y_RAISE = createYRaise(14, [24, 10]);
-const CROSSED_Y_RAISE = adjustRep(
-    STANDING_Y_RAISE,
-    { raise: 17, out: -16 },
-    { raise: 160, out: 38 },
-);
-
 export const lateralRaiseMotions: Motions = {
     'dumbbell-lateral-raise': buildMotion(STANDING, LATERAL_RAISE, DUMBBELLS),
     'seated-dumbbell-lateral-raise': buildMotion(SEATED, LATERAL_RAISE, DUMBBELLS, {
@@ -142,10 +130,10 @@ export const lateralRaiseMotions: Motions = {
         ONE_DUMBBELL,
     ),
     'chest-supported-lateral-raise': buildMotion(
-        { ...chestSupported(65), legs: { foot: [-8, 0, 27], turn: 14 } },
-        LATERAL_RAISE,
+        { ...STRADDLE, furniture: [seatUnder(STRADDLE), chestRestUnder(STRADDLE, 6)] },
+        adjustRep(LATERAL_RAISE, { raise: 24, plane: 88 }, { raise: 88 }),
         DUMBBELLS,
-        { view: [140, 14] },
+        { view: [36, 14] },
     ),
     'bent-arm-lateral-raise': buildMotion(
         STANDING,
@@ -212,38 +200,5 @@ export const lateralRaiseMotions: Motions = {
         WIDE_STANDING,
         LANDMINE_RAISE,
         createOneArmLandmine(WORLD.z),
-    ),
-
-    'incline-dumbbell-y-raise': buildMotion(
-        CHEST_SUPPORTED,
-        createYRaise(55, [126, 24]),
-        DUMBBELLS,
-    ),
-    'standing-dumbbell-y-raise': buildMotion(STANDING, STANDING_Y_RAISE, DUMBBELLS),
-    'cable-y-raise': buildMotion(
-        STANDING,
-        CROSSED_Y_RAISE,
-        createDualCables([30, PULLEY_CM.low, -84]),
-        { view: 'front' },
-    ),
-    'cross-body-cable-y-raise': buildMotion(
-        STANDING,
-        adjustRep(CROSSED_Y_RAISE, { out: -26 }, { out: 42 }),
-        createSingleCable(FAR_SIDE_PULLEY),
-    ),
-    'band-y-raise': buildMotion(STANDING, STANDING_Y_RAISE, BAND_UNDER_FEET),
-    'dumbbell-scaption': buildMotion(
-        STANDING,
-        createJointRep(
-            { raise: 10, plane: 52, rotate: 20, elbow: 6 },
-            { raise: 88, rotate: 52 },
-            [22, 16],
-        ),
-        DUMBBELLS,
-    ),
-    'trap-3-raise': buildMotion(
-        HAND_ON_BENCH,
-        adjustRep(createYRaise(72, [70, 16]), {}, { raise: 170, out: 24 }),
-        ONE_DUMBBELL,
     ),
 };

@@ -4,7 +4,7 @@ import { backrestBehind, seatUnder } from '@catalogue/figure/props/furniture';
 import { rack } from '@catalogue/figure/props/stations';
 import { kettlebell } from '@catalogue/figure/props/weights';
 import type { ArmReach } from '@catalogue/figure/rig/pose';
-import { add, asinDeg, type Vec } from '@catalogue/figure/space/vector';
+import { add, type Vec } from '@catalogue/figure/space/vector';
 import { buildMotion, type Rep, type Sequence } from '../kit/buildMotion';
 import {
     BAND_UNDER_FEET,
@@ -21,15 +21,12 @@ import {
     ONE_DUMBBELL,
     PLATE,
     RACK_WITH_PINS,
-    SMITH_MACHINE,
 } from '../kit/freeWeights';
-import { createLeverMachine } from '../kit/machines';
 import {
     FLOOR_SEATED,
     HALF_KNEELING,
     HIGH_INCLINE_BENCH,
     KNEELING,
-    SEATED,
     STANDING,
     UPRIGHT_BENCH,
     WIDE_STANDING,
@@ -52,8 +49,9 @@ export const reachOverhead = (handOut: number, grip: Grip = 'overhand', raise = 
         grip,
     );
 
-export const SHOULDER_PRESS: Rep<ArmReach> = {
+const SHOULDER_PRESS: Rep<ArmReach> = {
     start: reachFromChest([9, 9, 39], [0.3, -1, 0.5], 'overhand'),
+    via: reachFromShoulders([8, 38, 41], [0.5, -0.5, 1], 'overhand'),
     end: reachOverhead(19),
     view: [30, 10],
 };
@@ -65,13 +63,6 @@ const createBarPress = (handOut: number, startY = 2): Rep<ArmReach> => ({
     startPose: { nod: -10 },
     viaPose: { nod: -12 },
     view: 'frontQuarter',
-});
-
-/** A vertical path `x` ahead of the shoulders. */
-const createSmithPress = (x: number, startY: number, handOut: number): Rep => ({
-    start: reachFromShoulders([x, startY, handOut], [x > 0 ? 0.3 : 0, -1, 0.5], 'overhand'),
-    end: reachOverhead(handOut, 'overhand', 180 - asinDeg(x / getLockout(180, handOut)[1])),
-    view: [32, 10],
 });
 
 const createTwoHandPress = (handOut: number): Rep => ({
@@ -122,7 +113,7 @@ const BRADFORD_PRESS: Sequence = {
     view: [48, 10],
 };
 
-const NEUTRAL_PRESS: Rep = {
+export const NEUTRAL_PRESS: Rep = {
     start: reachFromChest([19, 8, 24], [0.5, -1, 0.15], 'neutral'),
     end: reachOverhead(21, 'neutral', 177),
     view: [44, 10],
@@ -133,14 +124,6 @@ const W_PRESS = createJointRep(
     'front',
 );
 
-const MACHINE_PRESS: Rep = {
-    start: reachFromChest([13, 8, 36], [0.3, -1, 0.5], 'overhand'),
-    end: reachOverhead(36, 'overhand', 176),
-    view: [44, 10],
-};
-const NEUTRAL_MACHINE_PRESS: Rep = { ...NEUTRAL_PRESS, end: reachOverhead(24, 'neutral', 172) };
-const LEVERS = { leverCm: 62, mastX: -66 };
-const STACK_MACHINE = createLeverMachine({ ...LEVERS, load: 'stack' });
 const SIDE_PULLEY: Vec = [0, PULLEY_CM.low, 74];
 
 export const overheadPressMotions: Motions = {
@@ -207,40 +190,6 @@ export const overheadPressMotions: Motions = {
         DUMBBELLS,
     ),
     'dumbbell-w-press': buildMotion(STANDING, W_PRESS, DUMBBELLS),
-
-    'machine-shoulder-press': buildMotion(UPRIGHT_BENCH, MACHINE_PRESS, STACK_MACHINE),
-    'neutral-grip-machine-shoulder-press': buildMotion(
-        UPRIGHT_BENCH,
-        NEUTRAL_MACHINE_PRESS,
-        STACK_MACHINE,
-    ),
-    'iso-lateral-shoulder-press': buildMotion(
-        UPRIGHT_BENCH,
-        MACHINE_PRESS,
-        createLeverMachine({ ...LEVERS, load: 'plates' }),
-    ),
-    'seated-smith-machine-shoulder-press': buildMotion(
-        UPRIGHT_BENCH,
-        createSmithPress(14, 12, 30),
-        SMITH_MACHINE,
-    ),
-    'standing-smith-machine-shoulder-press': buildMotion(
-        STANDING,
-        createSmithPress(15, 11, 29),
-        SMITH_MACHINE,
-    ),
-    'high-incline-smith-machine-press': buildMotion(
-        HIGH_INCLINE_BENCH,
-        createSmithPress(9, 15, 32),
-        SMITH_MACHINE,
-        { view: [44, 12] },
-    ),
-    'smith-machine-behind-the-neck-press': buildMotion(
-        { ...SEATED, nod: 14 },
-        createSmithPress(-9, 19, 40),
-        SMITH_MACHINE,
-        { view: [148, 10] },
-    ),
 
     'cable-shoulder-press': buildMotion(STANDING, SHOULDER_PRESS, createDualCables(SIDE_PULLEY)),
     'seated-cable-shoulder-press': buildMotion(

@@ -1,43 +1,29 @@
 import type { Motion, Motions } from '@catalogue/figure/motion';
 import { PULLEY_CM } from '@catalogue/figure/props/cables';
-import { post } from '@catalogue/figure/props/furniture';
-import { beam, block, pad } from '@catalogue/figure/props/shapes';
-import type { Arm, ArmReach } from '@catalogue/figure/rig/pose';
-import type { Vec } from '@catalogue/figure/space/vector';
-import { hinged, staggered } from '../../shared/standing';
-import { LOW_ROW_PULLEY, LOW_ROW_SEAT } from '../back/cableRow';
-import { alignRowToRails, createRow } from '../back/row';
-import {
-    buildMotion,
-    type ArmKey,
-    type Position,
-    type Rep,
-    type Sequence,
-} from '../kit/buildMotion';
+import type { Arm } from '@catalogue/figure/rig/pose';
+import { hinged } from '../../shared/standing';
+import { buildMotion, type ArmKey, type Position, type Sequence } from '../kit/buildMotion';
 import {
     BAND_BETWEEN_HANDS,
     createAnchoredBand,
-    createCableRope,
     createDualCables,
     createSingleCable,
 } from '../kit/cables';
-import { DUMBBELLS, LIGHT_BARBELL, ONE_DUMBBELL, SMITH_MACHINE } from '../kit/freeWeights';
+import { DUMBBELLS, ONE_DUMBBELL } from '../kit/freeWeights';
 import { createFlyMachine } from '../kit/machines';
 import {
     BENT_OVER,
     CHEST_PAD_SEAT,
     CHEST_SUPPORTED,
-    HALF_KNEELING,
+    drawInclineBench,
     HAND_ON_BENCH,
     HIGH_PRONE_BENCH,
     SEATED_BENT_OVER,
     SIDE_LYING,
     STANDING,
-    SUPINE,
     WIDE_STANDING,
 } from '../kit/positions';
-import { adjustRep, createJointRep, getLockout, reachFromChest } from '../kit/reps';
-import { reachOverhead } from './overheadPress';
+import { adjustRep, createJointRep } from '../kit/reps';
 
 /** Opens from `raise` degrees ahead of straight down, with the palms facing each other. */
 const createReverseFly = (raise: number, view: Motion['view']) =>
@@ -48,7 +34,7 @@ const createReverseFly = (raise: number, view: Motion['view']) =>
     );
 
 const BENT_OVER_FLY = createReverseFly(0, [28, 14]);
-const SUPPORTED_FLY = adjustRep(createReverseFly(4, [136, 24]), { out: 8 }, { out: 96 });
+export const SUPPORTED_FLY = adjustRep(createReverseFly(4, [136, 24]), { out: 8 }, { out: 96 });
 const SEATED_FLY = adjustRep(BENT_OVER_FLY, { raise: -8, out: 16 }, { out: 96 });
 const UPRIGHT_FLY = createReverseFly(88, [146, 20]);
 const CROSSED_FLY = adjustRep(BENT_OVER_FLY, { out: -4 }, { out: 96 });
@@ -86,38 +72,8 @@ const W_RAISE = createJointRep(
 const FOREHEAD_ON_BENCH: Position = {
     ...hinged(76, 28),
     nod: 0,
-    furniture: [
-        pad([50, 94, 0], [112, 46, 0]),
-        post([82, 66, 0]),
-        block([130, 41, 0], [36, 6, 30], 'pad'),
-        post([130, 39, 0]),
-        beam([82, 2.5, 0], [130, 2.5, 0]),
-    ],
+    furniture: drawInclineBench([50, 94, 0], 130),
 };
-
-const createFacePull = (raise: number, startOut = 8): Rep<ArmReach> => ({
-    start: { ...reachFromChest(getLockout(raise, startOut), [0, -0.4, 1], -35), protract: 2 },
-    end: { ...reachFromChest([9, 21, 30], [-0.2, -0.3, 1], -45), protract: -3 },
-    view: [118, 16],
-});
-
-const STAGGERED_UPRIGHT = staggered(0);
-const FACE_PULL = createFacePull(102);
-const FACE_PULL_PULLEY: Vec = [135, 172, 0];
-const FACE_PULL_AND_RAISE: Sequence = {
-    keys: [
-        { arm: FACE_PULL.start, moveS: 1.2, holdS: 0.2 },
-        { arm: FACE_PULL.end, holdS: 0.2 },
-        { arm: { ...reachOverhead(30), grip: -30 }, holdS: 0.2 },
-        { arm: FACE_PULL.end, holdS: 0.1 },
-    ],
-    view: FACE_PULL.view,
-};
-
-const createRearDeltRow = (raise: number, startOut: number, handOut = 42): Rep<ArmReach> => ({
-    ...createRow({ raise, grip: 'overhand', startOut, handOut, depthCm: 17, touchCm: 5, flare: 1 }),
-    view: [32, 16],
-});
 
 export const rearDeltMotions: Motions = {
     'dumbbell-reverse-fly': buildMotion(BENT_OVER, BENT_OVER_FLY, DUMBBELLS),
@@ -168,7 +124,7 @@ export const rearDeltMotions: Motions = {
         { view: [22, 14] },
     ),
     'bent-over-one-arm-cable-reverse-fly': buildMotion(
-        { ...BENT_OVER, freeArm: { hand: [2, 58, 13], elbowTo: [-0.5, 0, 1], grip: 40 } },
+        BENT_OVER,
         adjustRep(BENT_OVER_FLY, { out: -14 }, { out: 96 }),
         createSingleCable([26, PULLEY_CM.low, -76]),
     ),
@@ -188,56 +144,4 @@ export const rearDeltMotions: Motions = {
     'band-pull-apart': buildMotion(STANDING, PULL_APART, BAND_BETWEEN_HANDS),
     'overhead-band-pull-apart': buildMotion(STANDING, OVERHEAD_PULL_APART, BAND_BETWEEN_HANDS),
     'diagonal-band-pull-apart': buildMotion(STANDING, DIAGONAL_PULL_APART, BAND_BETWEEN_HANDS),
-
-    'face-pull': buildMotion(STAGGERED_UPRIGHT, FACE_PULL, createCableRope(FACE_PULL_PULLEY)),
-    'seated-face-pull': buildMotion(
-        LOW_ROW_SEAT,
-        createFacePull(72),
-        createCableRope(LOW_ROW_PULLEY),
-    ),
-    'half-kneeling-face-pull': buildMotion(
-        HALF_KNEELING,
-        FACE_PULL,
-        createCableRope([135, 130, 0]),
-    ),
-    'lying-face-pull': buildMotion(
-        SUPINE,
-        createFacePull(78),
-        createCableRope([36, PULLEY_CM.high, 0]),
-        { view: [122, 24] },
-    ),
-    'face-pull-with-overhead-raise': buildMotion(
-        STAGGERED_UPRIGHT,
-        FACE_PULL_AND_RAISE,
-        createCableRope(FACE_PULL_PULLEY),
-    ),
-    'band-face-pull': buildMotion(
-        STAGGERED_UPRIGHT,
-        FACE_PULL,
-        createAnchoredBand(FACE_PULL_PULLEY),
-    ),
-    'dumbbell-face-pull': buildMotion(BENT_OVER, createFacePull(72, 16), DUMBBELLS, {
-        view: [40, 14],
-    }),
-
-    'barbell-rear-delt-row': buildMotion(BENT_OVER, createRearDeltRow(72, 42), LIGHT_BARBELL),
-    'dumbbell-rear-delt-row': buildMotion(BENT_OVER, createRearDeltRow(72, 20), DUMBBELLS),
-    'chest-supported-rear-delt-row': buildMotion(
-        CHEST_SUPPORTED,
-        createRearDeltRow(56, 22),
-        DUMBBELLS,
-        { view: SUPPORTED_FLY.view },
-    ),
-    'cable-rear-delt-row': buildMotion(
-        STAGGERED_UPRIGHT,
-        createRearDeltRow(86, 7, 29),
-        createCableRope([135, PULLEY_CM.chest, 0]),
-        { view: [124, 22] },
-    ),
-    'smith-machine-rear-delt-row': buildMotion(
-        BENT_OVER,
-        alignRowToRails(createRearDeltRow(72, 42), -7, -17),
-        SMITH_MACHINE,
-        { view: [32, 16] },
-    ),
 };

@@ -1,40 +1,13 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { bench, BENCH_HEIGHT_CM } from '@catalogue/figure/props/furniture';
-import { plate } from '@catalogue/figure/props/weights';
-import type { Body } from '@catalogue/figure/rig/body';
 import type { Arm, ArmAngles } from '@catalogue/figure/rig/pose';
-import { frameAlong } from '@catalogue/figure/space/frame';
-import {
-    add,
-    cosDeg,
-    lerp,
-    otherSide,
-    scale,
-    sinDeg,
-    subtract,
-    type Vec,
-} from '@catalogue/figure/space/vector';
-import { range } from 'es-toolkit';
 import { SEATED_CM } from '../../shared/furnished';
 import { mirror } from '../../shared/tempo';
 import { buildMotion, type ArmKey, type Position, type Sequence } from '../kit/buildMotion';
 import { BAND_BETWEEN_HANDS, createSingleBand, createSingleCable } from '../kit/cables';
-import {
-    DUMBBELL_BY_ENDS,
-    DUMBBELLS,
-    KETTLEBELL_BY_HORNS,
-    LIGHT_BARBELL,
-    ONE_DUMBBELL,
-} from '../kit/freeWeights';
-import { HIGH_PRONE_BENCH, SIDE_LYING, STANDING } from '../kit/positions';
-import {
-    adjustRep,
-    createJointRep,
-    getLockout,
-    reachFromChest,
-    reachFromShoulders,
-    reverseRep,
-} from '../kit/reps';
+import { DUMBBELLS, LIGHT_BARBELL, ONE_DUMBBELL } from '../kit/freeWeights';
+import { HIGH_PRONE_BENCH, SEATED, SIDE_LYING, STANDING } from '../kit/positions';
+import { adjustRep, createJointRep, getLockout, reachFromShoulders, reverseRep } from '../kit/reps';
 import { reachOverhead } from './overheadPress';
 
 const ELBOW_AT_SIDE: ArmAngles = { raise: 6, out: 5, elbow: 86 };
@@ -49,7 +22,7 @@ const ELBOW_ABDUCTED: ArmAngles = { raise: 86, plane: 84, elbow: 90 };
 const ABDUCTED_EXTERNAL_ROTATION = createJointRep(
     { ...ELBOW_ABDUCTED, rotate: -6 },
     { rotate: 84 },
-    [52, 12],
+    [124, 12],
 );
 const ABDUCTED_INTERNAL_ROTATION = reverseRep(ABDUCTED_EXTERNAL_ROTATION);
 
@@ -61,12 +34,12 @@ const ELBOW_ON_KNEE: Position = {
     bend: 10,
     leftLeg: { foot: [46, 0, 16] },
     rightLeg: { foot: [22, BENCH_HEIGHT_CM, 68], turn: 68, kneeTo: [0.1, 1, 0.1] },
-    freeArm: { palm: [-4, BENCH_HEIGHT_CM, 30], turn: 70, elbowTo: 'back', shrug: -3 },
-    sideBend: -8,
+    freeArm: SEATED.freeArm,
+    sideBend: 8,
     furniture: bench([6, BENCH_HEIGHT_CM, 22], 'z', 130),
 };
 const KNEE_SUPPORTED_ROTATION = createJointRep(
-    { raise: 72, plane: 68, elbow: 92, rotate: -40, isPlumb: true },
+    { raise: 61, plane: 68, elbow: 104, rotate: -40, isPlumb: true },
     { rotate: 66 },
     [24, 12],
 );
@@ -109,36 +82,6 @@ const createCubanRotation = (handOut: number): Sequence => {
     return { keys: [pulled, level, rotated, level], view: [40, 10] };
 };
 
-/** Circles to the right and then to the left, with the hands `halfWidthCm` from the load's centre. */
-const createHalo = (halfWidthCm: number): Sequence => {
-    const createKey = (degrees: number): ArmKey => {
-        const sideways = sinDeg(degrees);
-        const centre: Vec = [2 + 23 * cosDeg(degrees), 13 + 13 * Math.abs(sideways), 21 * sideways];
-        const toRightHand = scale([0, -sinDeg(50 * sideways), cosDeg(50 * sideways)], halfWidthCm);
-        const behind = (1 - cosDeg(degrees)) / 2;
-        const getElbowHeading = (crossing: number): Vec => [
-            1,
-            lerp(-1.2, 1, behind) + 0.6 * crossing,
-            0.4,
-        ];
-        return {
-            arm: reachFromChest(add(centre, toRightHand), getElbowHeading(-sideways), 0),
-            leftArm: reachFromChest(
-                otherSide(subtract(centre, toRightHand)),
-                getElbowHeading(sideways),
-                0,
-            ),
-            moveS: 0.36,
-            flows: degrees % 360 !== 0,
-        };
-    };
-    return { keys: [...range(0, 360, 45), ...range(360, 0, -45)].map(createKey), view: [36, 12] };
-};
-
-/** Faces the head from between the hands. */
-const getHaloFrame = ({ hands, left, right, head }: Body) =>
-    frameAlong(hands, subtract(right.hand, left.hand), subtract(hands, head.origin));
-
 export const rotatorCuffMotions: Motions = {
     'cable-external-rotation': buildMotion(
         STANDING,
@@ -154,7 +97,7 @@ export const rotatorCuffMotions: Motions = {
         SIDE_LYING,
         adjustRep(EXTERNAL_ROTATION, { rotate: -38 }, { rotate: 68 }),
         ONE_DUMBBELL,
-        { view: [70, 18] },
+        { view: [122, 24] },
     ),
     'standing-dumbbell-external-rotation': buildMotion(
         STANDING,
@@ -170,19 +113,17 @@ export const rotatorCuffMotions: Motions = {
         HIGH_PRONE_BENCH,
         ABDUCTED_EXTERNAL_ROTATION,
         ONE_DUMBBELL,
-        { view: [66, 20] },
+        { view: [116, 18] },
     ),
     'cable-90-90-external-rotation': buildMotion(
         STANDING,
         ABDUCTED_EXTERNAL_ROTATION,
         createSingleCable([110, 104, 44]),
-        { view: [64, 12] },
     ),
     'band-90-90-external-rotation': buildMotion(
         STANDING,
         ABDUCTED_EXTERNAL_ROTATION,
         createSingleBand([115, 104, 44]),
-        { view: [60, 12] },
     ),
     'two-arm-band-external-rotation': buildMotion(
         STANDING,
@@ -202,7 +143,7 @@ export const rotatorCuffMotions: Motions = {
     ),
     'side-lying-dumbbell-internal-rotation': buildMotion(
         ON_WORKING_SIDE,
-        createJointRep({ raise: 36, out: -10, elbow: 90, rotate: -10 }, { rotate: -85 }, [-66, 22]),
+        createJointRep({ raise: 36, out: -10, elbow: 90, rotate: -10 }, { rotate: -85 }, [-42, 22]),
         ONE_DUMBBELL,
     ),
     'cable-90-90-internal-rotation': buildMotion(
@@ -219,8 +160,4 @@ export const rotatorCuffMotions: Motions = {
     'dumbbell-cuban-press': buildMotion(STANDING, createCubanPress(19, 20), DUMBBELLS),
     'barbell-cuban-press': buildMotion(STANDING, createCubanPress(45, 45), LIGHT_BARBELL),
     'barbell-cuban-rotation': buildMotion(STANDING, createCubanRotation(45), LIGHT_BARBELL),
-
-    'kettlebell-halo': buildMotion(STANDING, createHalo(8), KETTLEBELL_BY_HORNS),
-    'plate-halo': buildMotion(STANDING, createHalo(14), { prop: plate(getHaloFrame, 'z', 15) }),
-    'dumbbell-halo': buildMotion(STANDING, createHalo(16), DUMBBELL_BY_ENDS),
 };

@@ -60,11 +60,10 @@ const CROSS_BODY_EXTENSION: Rep<ArmAngles> = {
     ...createJointRep({ raise: 88, rotate: -90, elbow: 5 }, { elbow: 102 }, [24, 28]),
     tempo: LOWER_FIRST,
 };
-const TATE_PRESS = adjustRep(
-    CROSS_BODY_EXTENSION,
-    { raise: 80 },
-    { raise: 72, out: 34, elbow: 122 },
-);
+const TATE_PRESS: Rep = {
+    ...adjustRep(CROSS_BODY_EXTENSION, { raise: 80, out: 3 }, { raise: 72, out: 49, elbow: 122 }),
+    via: { ...CROSS_BODY_EXTENSION.start, raise: 76, out: 35, elbow: 70 },
+};
 
 const ROLLING_EXTENSION: Sequence = {
     keys: [

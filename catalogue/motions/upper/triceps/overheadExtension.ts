@@ -35,11 +35,11 @@ const createExtension = (handOut: number, grip: Grip, raise = 170) =>
 const createFreeWeightExtension = (handOut: number, grip: Grip): Rep<ArmAngles> => ({
     ...reverseRep(createExtension(handOut, grip)),
     tempo: LOWER_FIRST,
-    view: [112, 10],
+    view: [74, 8],
 });
 
 const CUPPED_EXTENSION = createFreeWeightExtension(5, 40);
-const BAR_EXTENSION: Rep = { ...createFreeWeightExtension(15, 'overhand'), view: [130, 10] };
+const BAR_EXTENSION: Rep = { ...createFreeWeightExtension(15, 'overhand'), view: [52, 8] };
 const ONE_ARM_EXTENSION: Rep = {
     ...createJointRep({ raise: 174, rotate: -48, elbow: 6, grip: 35 }, { elbow: 118 }, [148, 10]),
     tempo: LOWER_FIRST,

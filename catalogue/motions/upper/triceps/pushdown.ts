@@ -43,7 +43,7 @@ const PULLEY: Vec = [48, PULLEY_CM.high, 0];
 const RIGHT_PULLEY: Vec = [48, PULLEY_CM.high, 14];
 
 const createPushdown = (handOut: number, grip: Grip) =>
-    createJointRep({ raise: 5, elbow: 112, handOut, grip, isPlumb: true }, { elbow: 6 }, [68, 10]);
+    createJointRep({ raise: 5, elbow: 112, handOut, grip, isPlumb: true }, { elbow: 6 }, [56, 12]);
 
 const SPREADING_PUSHDOWN = adjustRep(createPushdown(7, 0), {}, { handOut: 21, grip: 35 });
 
