@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createAdapters } from '@src/adapters/createAdapters';
 import { createApp } from '@src/root/createApp';
+import { localAdGate } from './adGate';
 import { createLocalBilling } from './billing';
 import { launch } from './launch';
 import { createNotifier } from './notifier';
@@ -14,6 +15,7 @@ registerRootComponent(
         ...adapters,
         notifier: createNotifier(),
         billing: createLocalBilling(adapters),
+        adGate: localAdGate,
         openSql: async () => {
             const runSql = await adapters.openSql();
             await seedIfEmpty(runSql, launch);

@@ -42,7 +42,7 @@ const runCoachJob = async (
         await chargeUse(context, useId, plan);
     } catch (error) {
         logFailure(error);
-        const code = error instanceof Refused ? error.refusal.code : 'serverError';
+        const code = error instanceof Refused ? error.refusal.code : 'aiFailed';
         await recordFailure(context, useId, code).catch(logFailure);
     } finally {
         clearInterval(heartbeatTimer);

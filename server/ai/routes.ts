@@ -50,6 +50,6 @@ export const registerAiRoutes: Routes = (serve, context) => {
 
     serve(aiApi.redeemAdTicket, async ({ account, input }) => {
         await redeemAdTicket(context, account, input);
-        return readAiStatus(context, account);
+        return {};
     });
 };

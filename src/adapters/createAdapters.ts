@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { AppConfig, Dependencies } from '@src/ports/dependencies';
 import { createAccountAdapters } from './account';
-import { createAiAdapters } from './ai';
+import { aiAdapters } from './ai';
 import { createDevice } from './device';
 import { createNutritionAdapters } from './nutrition';
 import { packs } from './packs';
@@ -21,7 +21,7 @@ export const createAdapters = (config: AppConfig): Omit<Dependencies, 'notifier'
     device: createDevice(),
     signals: createSignals(),
     ...createAccountAdapters(config),
-    ...createAiAdapters(config),
+    ...aiAdapters,
     ...createNutritionAdapters(config),
     ...createTransferAdapters(config),
     ...createVideosAdapters(),

@@ -1,5 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '@src/data/account';
 import { useTheme } from '@src/theme/theme';
 import { DrawerMenu } from './DrawerMenu/DrawerMenu';
 import { screensIn } from './screens';
@@ -9,6 +10,8 @@ const Drawer = createDrawerNavigator();
 export const HomeDrawer = () => {
     const { t } = useTranslation();
     const { colors } = useTheme();
+    const { hasLapsed } = useAccount();
+    const screens = screensIn('drawer').filter(([name]) => name !== 'Coach' || !hasLapsed);
     return (
         <Drawer.Navigator
             initialRouteName="Today"
@@ -22,7 +25,7 @@ export const HomeDrawer = () => {
                 overlayAccessibilityLabel: t('common.closeMenu'),
             }}
         >
-            {screensIn('drawer').map(([name, screen]) => (
+            {screens.map(([name, screen]) => (
                 <Drawer.Screen key={name} name={name} getComponent={screen} />
             ))}
         </Drawer.Navigator>

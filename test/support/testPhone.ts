@@ -6,7 +6,7 @@ import { openDatabase } from '@src/db/database';
 import type { RecordSet } from '@src/db/records/kinds';
 import { createServiceContext } from '@src/services/context';
 import { accountStandIns } from '../stand-ins/ports/account';
-import { aiStandIns } from '../stand-ins/ports/ai';
+import { createAiStandIns } from '../stand-ins/ports/ai';
 import { nutritionStandIns } from '../stand-ins/ports/nutrition';
 import { transferStandIns } from '../stand-ins/ports/transfer';
 import { createVideosStandIns } from '../stand-ins/ports/videos';
@@ -55,7 +55,7 @@ export const testDependencies = (overrides = {}) => {
         notifier: recordingNotifier(now),
         signals: recordingSignals(),
         ...accountStandIns(),
-        ...aiStandIns(),
+        ...createAiStandIns(),
         ...nutritionStandIns(),
         ...transferStandIns(),
         ...createVideosStandIns(),

@@ -91,9 +91,6 @@ const FRUIT_AND_SEEDS: DishFormat = {
     fat: ['pumpkinSeeds', 'almonds', 'peanutButter'],
 };
 
-export const isMainMeal = (moment: Moment): boolean =>
-    ['breakfast', 'lunch', 'dinner'].includes(moment);
-
 /** A format that is listed twice is served twice as often. */
 export const listDishFormats = (moment: Moment): DishFormat[] => {
     if (moment === 'breakfast')

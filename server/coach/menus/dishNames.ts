@@ -1,5 +1,5 @@
 import { memoize, upperFirst } from 'es-toolkit';
-import { STAPLE_KEYS, STAPLES, type StapleKey } from '@src/core/coach/staples';
+import { getStapleLabel, STAPLE_KEYS, STAPLES, type StapleKey } from '@src/core/coach/staples';
 import { inLanguage, type Language, type Translated } from '@src/core/language';
 import { foldText } from '@src/core/text/foldText';
 
@@ -22,10 +22,8 @@ const listStems = (text: string): string[] =>
         .filter((word) => word.length >= MIN_WORD_LENGTH)
         .map((word) => word.replace(/(ies|es|s|e|y)$/, ''));
 
-const getLabel = (key: StapleKey, language: Language) => inLanguage(STAPLES[key].label, language);
-
 const getFoodStems = memoize((language: Language) => {
-    const labels = STAPLE_KEYS.map((key) => getLabel(key, language));
+    const labels = STAPLE_KEYS.map((key) => getStapleLabel(key, language));
     return new Set([...labels, inLanguage(NON_STAPLE_WORDS, language)].flatMap(listStems));
 });
 
@@ -33,7 +31,7 @@ const getFoodStems = memoize((language: Language) => {
 export const composeDishName = (keys: StapleKey[], language: Language): string => {
     const [first = '', ...others] = keys
         .filter((key) => key !== 'oliveOil')
-        .map((key) => getLabel(key, language));
+        .map((key) => getStapleLabel(key, language));
     if (others.length === 0) return upperFirst(first);
     const sides = new Intl.ListFormat(inLanguage(LIST_LOCALES, language)).format(others);
     return `${upperFirst(first)} ${inLanguage(WITH, language)} ${sides}`;

@@ -5,9 +5,10 @@ import { FOOD_ROLES, STAPLES, type FoodRole, type StapleKey } from '@src/core/co
 import { calculateMealKcal } from '@src/core/coach/targets';
 import { DIETS } from '@src/core/foods/food';
 import type { Language } from '@src/core/language';
+import { isMainMeal } from '@src/core/nutrition/moments';
 import { MOMENTS, type Moment } from '@src/core/nutrition/records';
 import { getFood } from '../catalogue';
-import { isMainMeal, listDishFormats, type DishFormat } from './dishFormats';
+import { listDishFormats, type DishFormat } from './dishFormats';
 
 export type FoodsByRole = Record<FoodRole, StapleKey[]>;
 

@@ -5,10 +5,10 @@ import type { Questionnaire } from '@src/core/coach/questionnaire';
 import { FOOD_ROLES, type FoodRole } from '@src/core/coach/staples';
 import type { Range } from '@src/core/fields';
 import type { Language } from '@src/core/language';
+import { isMainMeal } from '@src/core/nutrition/moments';
 import type { Moment } from '@src/core/nutrition/records';
 import { ModelError, type ModelContext } from '../../ai/model/model';
 import { createTextSchema, LANGUAGE_NAMES, queryModel } from '../../ai/model/queryModel';
-import { isMainMeal } from './dishFormats';
 import { composeDishName, mentionsAbsentFood } from './dishNames';
 import { buildFoodShortlists, createDish, type FoodsByRole } from './dishes';
 

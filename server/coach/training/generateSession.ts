@@ -87,5 +87,14 @@ export const generateSession = async (
         (output) => parseChoices(output, shortlists),
     );
     const { items, blocks, alternatives } = buildSession(template, choices, questionnaire);
-    return { id: randomUUID(), weekday, name, tip, items, blocks, alternatives };
+    return {
+        id: randomUUID(),
+        weekday,
+        name,
+        tip,
+        hasWarmup: template.warmup !== null,
+        items,
+        blocks,
+        alternatives,
+    };
 };

@@ -1,4 +1,4 @@
-import type { AppConfig } from '@src/ports/dependencies';
 import type { AiPorts } from '@src/ports/ai';
+import { mealPhotos } from './mealPhotos';
 
-export const createAiAdapters: (config: AppConfig) => AiPorts = () => ({});
+export const aiAdapters: AiPorts = { adGate: null, mealPhotos };

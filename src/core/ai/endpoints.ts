@@ -58,6 +58,6 @@ export const aiApi = {
         path: '/ai/ad-rewards',
         access: 'account',
         request: z.object({ ticketId: z.uuid(), proof: z.string().min(1).max(4000) }),
-        reply: aiStatusSchema,
+        reply: z.object({}),
     },
 } as const satisfies Record<string, Endpoint>;

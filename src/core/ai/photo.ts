@@ -2,7 +2,8 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { NAME_MAX_LENGTH } from '../fields';
 import { languageSchema } from '../language';
-import { scaleMacros, sumMacros } from '../nutrition/macros';
+import { sumMacros } from '../nutrition/macros';
+import { amountOf, withAmount } from '../nutrition/portions';
 import type { Portion } from '../nutrition/records';
 
 export const PHOTO_FORMAT = { maxSidePx: 1024, jpegQuality: 0.6, maxBase64Length: 1_400_000 };
@@ -19,15 +20,22 @@ export const photoInputSchema = z.object({
 });
 export type PhotoInput = z.infer<typeof photoInputSchema>;
 
-/** Merges `items`, scaled by `factor`, into one portion. It has a weight only if every item has. */
-export const mergePlateItems = (items: readonly Portion[], factor: number): Portion => {
+/** Unlike `scalePortion` it does not clamp, so scaling by `1 / factor` restores `items`. */
+export const scalePlateItems = (items: readonly Portion[], factor: number): Portion[] =>
+    items.map((item) => {
+        const { count, measure } = amountOf(item);
+        return withAmount(item, count * factor, measure);
+    });
+
+/** Merges `items` into one portion. It has a weight only if every item has one. */
+export const mergePlateItems = (items: readonly Portion[]): Portion => {
     const name = items.map((item) => item.name).join(', ');
     const isWeighed = items.every(({ grams }) => grams !== null);
     return {
         name: name.length > NAME_MAX_LENGTH ? `${name.slice(0, NAME_MAX_LENGTH - 1)}…` : name,
-        grams: isWeighed ? sumBy(items, ({ grams }) => grams ?? 0) * factor : null,
+        grams: isWeighed ? sumBy(items, ({ grams }) => grams ?? 0) : null,
         serving: null,
         foodId: null,
-        ...scaleMacros(sumMacros(items), factor),
+        ...sumMacros(items),
     };
 };

@@ -1,7 +1,10 @@
+import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { integerIn } from '../fields';
 import { languageSchema } from '../language';
-import { momentSchema } from '../nutrition/records';
+import { isMainMeal } from '../nutrition/moments';
+import { momentSchema, type Moment } from '../nutrition/records';
+import { foldText } from '../text/foldText';
 
 export const RECIPE_GOALS = ['balanced', 'loseFat', 'buildMuscle'] as const;
 
@@ -23,9 +26,15 @@ export const recipeInputSchema = z.object({
 });
 export type RecipeInput = z.infer<typeof recipeInputSchema>;
 
+export const getDefaultKcalLimit = (moment: Moment): number => (isMainMeal(moment) ? 600 : 300);
+
 /** Splits `text` at commas, semicolons and line breaks. A decimal comma is not a separator. */
-export const splitIngredients = (text: string): string[] =>
+const splitIngredients = (text: string): string[] =>
     text
         .split(/[;\n]|,(?!\d)|(?<!\d),/)
         .map((name) => name.trim())
         .filter((name) => name !== '');
+
+/** Appends the ingredients in `text` that `ingredients` does not contain yet. */
+export const appendIngredients = (ingredients: readonly string[], text: string): string[] =>
+    uniqBy([...ingredients, ...splitIngredients(text)], foldText);

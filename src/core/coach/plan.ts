@@ -12,6 +12,8 @@ const sessionSchema = routineSchema
     .extend({
         weekday: integerIn({ min: 0, max: 6 }),
         tip: z.string(),
+        /** Whether the first block is a general warm-up. */
+        hasWarmup: z.boolean(),
         /** By item id, the same prescription for each exercise that can fill the item's slot. */
         alternatives: z.record(idSchema, z.array(programmeSchema.shape.items.element)),
     });

@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import type { ServingUnit } from '../foods/servingUnits';
-import type { Translated } from '../language';
+import { inLanguage, type Language, type Translated } from '../language';
 
 export const FOOD_ROLES = ['protein', 'starch', 'produce', 'fat'] as const;
 export type FoodRole = (typeof FOOD_ROLES)[number];
@@ -141,3 +141,7 @@ export const STAPLES = {
 
 export type StapleKey = keyof typeof STAPLES;
 export const STAPLE_KEYS = Object.keys(STAPLES) as StapleKey[];
+
+/** A short lower-case name, as used within a dish's name. */
+export const getStapleLabel = (key: StapleKey, language: Language): string =>
+    inLanguage(STAPLES[key].label, language);

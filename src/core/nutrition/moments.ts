@@ -55,3 +55,6 @@ export const momentAt = (instant: number, saved: readonly Reminder[]): Moment =>
     const nearest = minBy(timed, ({ time }) => Math.abs(minutesAwake(clockOf(time)) - now - 0.5));
     return nearest?.moment ?? 'lunch';
 };
+
+export const isMainMeal = (moment: Moment): boolean =>
+    moment === 'breakfast' || moment === 'lunch' || moment === 'dinner';

@@ -1,1 +1,6 @@
-export type AiParams = object;
+import type { MealSlot } from '@src/core/nutrition/moments';
+
+export interface AiParams {
+    PhotoEstimate: MealSlot;
+    RecipeMaker: MealSlot;
+}

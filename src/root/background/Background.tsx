@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useServiceContext } from '@src/data/context';
 import { useProfile } from '@src/data/profile';
 import { AccountBackground } from './AccountBackground';
-import { AiBackground } from './AiBackground';
 import { NutritionBackground } from './NutritionBackground';
 import { ProgressBackground } from './ProgressBackground';
 import { TransferBackground } from './TransferBackground';
@@ -30,7 +29,6 @@ export const Background = () => {
     return (
         <>
             <AccountBackground />
-            <AiBackground />
             <NutritionBackground />
             <ProgressBackground />
             <TransferBackground />

@@ -6,6 +6,7 @@ import { DaySummary } from '@src/components/nutrition/DaySummary/DaySummary';
 import { WaterCard } from '@src/components/nutrition/WaterCard/WaterCard';
 import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
+import { IconButton } from '@src/components/ui/IconButton/IconButton';
 import { Notice } from '@src/components/ui/Notice/Notice';
 import type { LocalDate } from '@src/core/time/localDate';
 import { useLogWater, useNutritionDay, useRemoveWaterLog } from '@src/data/nutrition/foodLog';
@@ -45,11 +46,17 @@ export const NutritionScreen = ({ route: { params } }: ScreenProps<'Nutrition'>)
             header={<DayStepper date={date} today={today} onChange={selectDate} />}
             footer={
                 <>
-                    <Button
-                        variant="secondary"
+                    <IconButton
+                        fill="border"
                         icon="barcode-outline"
                         label={t('nutrition.day.scan')}
                         onPress={() => navigator.navigate('Barcode', { date, moment })}
+                    />
+                    <IconButton
+                        fill="border"
+                        icon="camera-outline"
+                        label={t('ai.photo.entry')}
+                        onPress={() => navigator.navigate('PhotoEstimate', { date, moment })}
                     />
                     <Button
                         grows

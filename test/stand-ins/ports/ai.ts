@@ -1,1 +1,3 @@
-export const aiStandIns = () => ({});
+import { localAdGate } from '@dev/adGate';
+
+export const createAiStandIns = () => ({ adGate: localAdGate });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { estimatePhoto } from '@server/ai/estimatePhoto';
 import { generateRecipe } from '@server/ai/generateRecipe';
-import { mergePlateItems } from '@src/core/ai/photo';
-import { splitIngredients } from '@src/core/ai/recipe';
+import { mergePlateItems, scalePlateItems } from '@src/core/ai/photo';
+import { appendIngredients } from '@src/core/ai/recipe';
 import { portionSchema } from '@src/core/nutrition/records';
 import { createStubModel } from '@test/stand-ins/models';
 import { createModelContext } from '@test/support/coach';
@@ -125,8 +125,8 @@ describe('mergePlateItems', () => {
         fatG: 1,
     };
 
-    test('scales the summed weight and macros', () => {
-        expect(mergePlateItems([item, item], 2)).toMatchObject({
+    test('sums the scaled weights and macros', () => {
+        expect(mergePlateItems(scalePlateItems([item, item], 2))).toMatchObject({
             grams: 800,
             kcal: 1000,
             proteinG: 20,
@@ -137,15 +137,21 @@ describe('mergePlateItems', () => {
 
     test('truncates a long name to a valid length', () => {
         const items = Array(12).fill({ ...item, name: 'x'.repeat(60) });
-        expect(portionSchema.safeParse(mergePlateItems(items, 1)).error).toBeUndefined();
+        expect(portionSchema.safeParse(mergePlateItems(items)).error).toBeUndefined();
     });
 });
 
-test('splitIngredients keeps a decimal comma', () => {
-    expect(splitIngredients('eggs,2 tomatoes; leche 1,5%,\n, rice')).toEqual([
-        'eggs',
-        '2 tomatoes',
-        'leche 1,5%',
-        'rice',
-    ]);
+describe('appendIngredients', () => {
+    test('splits at separators but not at a decimal comma', () => {
+        expect(appendIngredients([], 'eggs,2 tomatoes; leche 1,5%,\n, rice')).toEqual([
+            'eggs',
+            '2 tomatoes',
+            'leche 1,5%',
+            'rice',
+        ]);
+    });
+
+    test('skips a duplicate that differs in case or accents', () => {
+        expect(appendIngredients(['Atún'], 'atun')).toEqual(['Atún']);
+    });
 });

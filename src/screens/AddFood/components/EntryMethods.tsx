@@ -20,6 +20,16 @@ export const EntryMethods = ({ slot }: { slot: MealSlot }) => {
             onPress: () => navigator.navigate('Barcode', slot),
         },
         {
+            icon: 'camera-outline',
+            label: t('ai.photo.entry'),
+            onPress: () => navigator.navigate('PhotoEstimate', slot),
+        },
+        {
+            icon: 'sparkles-outline',
+            label: t('ai.recipe.entry'),
+            onPress: () => navigator.navigate('RecipeMaker', slot),
+        },
+        {
             icon: 'create-outline',
             label: t('nutrition.add.manual'),
             onPress: () => navigator.navigate('FoodForm', { slot }),

@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { CoachPlan } from '@src/core/coach/plan';
+import type { Goal } from '@src/core/coach/questionnaire';
+import { suggestIntake } from '@src/core/coach/targets';
+import { bodyOf } from '@src/core/nutrition/maintenance';
+import { targetsOn } from '@src/core/nutrition/targets';
+import { createCoachService, type CoachDraft } from '@src/services/ai/coach';
+import { useService } from '../context';
+import { useIsOnline, useToday } from '../device';
+import { useTargetsHistory } from '../nutrition/foodLog';
+import { useLatestWeight, useProfile } from '../profile';
+
+const POLL_INTERVAL_MS = 1000;
+
+export const useCoach = () => {
+    const { store, requestPlan } = useService(createCoachService);
+    return {
+        ...useStore(store),
+        requestPlan,
+        updatePlan: (plan: CoachPlan) => void store.setState({ plan }),
+        setIsPlanOpen: (isPlanOpen: boolean) => void store.setState({ isPlanOpen, failure: null }),
+    };
+};
+
+export const useCoachDraft = () => {
+    const { draftStore } = useService(createCoachService);
+    return {
+        ...useStore(draftStore),
+        updateDraft: (changes: Partial<CoachDraft>) => void draftStore.setState(changes),
+    };
+};
+
+/** Polls the pending request while the caller is focused. `null` means that the server did not answer. */
+export const usePlanProgress = (): number | null => {
+    const isOnline = useIsOnline();
+    const isFocused = useIsFocused();
+    const { data: progress = 0 } = useQuery({
+        queryKey: ['coachProgress'],
+        queryFn: useService(createCoachService).pollPlan,
+        enabled: isOnline && isFocused,
+        refetchInterval: POLL_INTERVAL_MS,
+        staleTime: 0,
+        gcTime: 0,
+    });
+    return isOnline ? progress : null;
+};
+
+export const useAdoptPlan = () =>
+    useMutation({ mutationFn: useService(createCoachService).adoptPlan });
+
+export const useUndoAdoption = () =>
+    useMutation({ mutationFn: useService(createCoachService).undoAdoption });
+
+/** The suggested calories and protein for `goal`, and the body data they are derived from. */
+export const useSuggestedIntake = (goal: Goal) => {
+    const { sex, birthYear, heightCm } = useProfile();
+    const today = useToday();
+    const bodyFacts = { sex, birthYear, heightCm, weightKg: useLatestWeight().data?.kg ?? null };
+    const currentTargets = targetsOn(useTargetsHistory().data ?? [], today);
+    const result = bodyOf(bodyFacts, today);
+    const body = result.kind === 'known' ? result.body : null;
+    return { ...suggestIntake(goal, body, currentTargets), bodyFacts, isBodyKnown: body !== null };
+};

@@ -1,0 +1,3 @@
+import { useServiceContext } from '../context';
+
+export const useMealPhotos = () => useServiceContext().mealPhotos;

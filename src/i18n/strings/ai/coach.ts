@@ -1,0 +1,122 @@
+import { defineStrings } from '../../defineStrings';
+
+export const coach = defineStrings({
+    step: [
+        'Step {{number}} of {{total}}',
+        'Paso {{number}} de {{total}}',
+        'Passo {{number}} de {{total}}',
+    ],
+    steps: {
+        goal: ['What do you train for?', '¿Para qué entrenas?', 'Para que você treina?'],
+        schedule: ['How can you train?', '¿Cómo puedes entrenar?', 'Como você pode treinar?'],
+        equipment: ['What do you have?', '¿Qué equipo tienes?', 'O que você tem à mão?'],
+        food: ['How do you eat?', '¿Cómo comes?', 'Como você se alimenta?'],
+        style: ['Choose your style', 'Elige tu estilo', 'Escolha seu estilo'],
+    },
+    level: ['Experience', 'Experiencia', 'Experiência'],
+    levels: {
+        beginner: [
+            'New to training, or back after a long break',
+            'Empiezo o vuelvo tras una pausa larga',
+            'Começando ou voltando após muito tempo',
+        ],
+        intermediate: [
+            'Six months or more of regular training',
+            'Seis meses o más de entrenamiento regular',
+            'Seis meses ou mais de treino regular',
+        ],
+        advanced: [
+            'Several years, with solid technique',
+            'Varios años, con buena técnica',
+            'Vários anos, com boa técnica',
+        ],
+    },
+    weekdays: ['Days you can train', 'Días en que puedes entrenar', 'Dias em que pode treinar'],
+    noWeekdays: ['Choose at least one day', 'Elige al menos un día', 'Escolha pelo menos um dia'],
+    sessionMinutes: [
+        'Minutes per session, at most',
+        'Minutos por sesión, como máximo',
+        'Minutos por treino, no máximo',
+    ],
+    injuries: ['Any injuries or pain?', '¿Alguna lesión o dolor?', 'Alguma lesão ou dor?'],
+    injuriesHint: [
+        'Exercises that load these areas are left out.',
+        'Se evitan los ejercicios que cargan estas zonas.',
+        'Exercícios que sobrecarregam essas áreas ficam de fora.',
+    ],
+    joints: {
+        neck: ['Neck', 'Cuello', 'Pescoço'],
+        shoulder: ['Shoulder', 'Hombro', 'Ombro'],
+        elbow: ['Elbow', 'Codo', 'Cotovelo'],
+        wrist: ['Wrist', 'Muñeca', 'Punho'],
+        lowerBack: ['Lower back', 'Zona lumbar', 'Lombar'],
+        hip: ['Hip', 'Cadera', 'Quadril'],
+        knee: ['Knee', 'Rodilla', 'Joelho'],
+        ankle: ['Ankle', 'Tobillo', 'Tornozelo'],
+    },
+    preset: ['Start from', 'Punto de partida', 'Ponto de partida'],
+    presets: {
+        none: ['Nothing', 'Nada', 'Nada'],
+        home: ['Home', 'Casa', 'Casa'],
+        gym: ['Gym', 'Gimnasio', 'Academia'],
+    },
+    equipment: ['Equipment you can use', 'Equipo que puedes usar', 'Equipamentos que pode usar'],
+    kcal: ['Calories per day (kcal)', 'Calorías por día (kcal)', 'Calorias por dia (kcal)'],
+    kcalSuggested: [
+        'Suggested for your body and goal: {{kcal}}',
+        'Sugerencia para tu cuerpo y objetivo: {{kcal}}',
+        'Sugestão para seu corpo e objetivo: {{kcal}}',
+    ],
+    calculateKcal: ['Work it out for me', 'Calcular por mí', 'Calcular para mim'],
+    diet: ['Diet', 'Dieta', 'Dieta'],
+    diets: {
+        meat: ['Everything', 'De todo', 'De tudo'],
+        pescatarian: ['Pescatarian', 'Pescetariana', 'Pescetariana'],
+        vegetarian: ['Vegetarian', 'Vegetariana', 'Vegetariana'],
+        vegan: ['Vegan', 'Vegana', 'Vegana'],
+    },
+    allergies: [
+        'Allergies and intolerances',
+        'Alergias e intolerancias',
+        'Alergias e intolerâncias',
+    ],
+    allergens: {
+        gluten: ['Gluten', 'Gluten', 'Glúten'],
+        dairy: ['Dairy', 'Lácteos', 'Laticínios'],
+        egg: ['Egg', 'Huevo', 'Ovo'],
+        nuts: ['Tree nuts', 'Frutos secos', 'Castanhas e nozes'],
+        peanut: ['Peanut', 'Maní', 'Amendoim'],
+        soy: ['Soy', 'Soya', 'Soja'],
+        fish: ['Fish', 'Pescado', 'Peixe'],
+        shellfish: ['Shellfish', 'Mariscos', 'Frutos do mar'],
+        sesame: ['Sesame', 'Sésamo', 'Gergelim'],
+    },
+    excludedFoods: [
+        'Other foods to leave out',
+        'Otros alimentos a excluir',
+        'Outros alimentos a excluir',
+    ],
+    noExcludedFoods: ['None', 'Ninguno', 'Nenhum'],
+    foodRoles: {
+        protein: ['Proteins', 'Proteínas', 'Proteínas'],
+        starch: ['Grains and starches', 'Cereales y tubérculos', 'Cereais e tubérculos'],
+        produce: ['Vegetables and fruit', 'Verduras y frutas', 'Legumes, verduras e frutas'],
+        fat: [
+            'Fats, nuts and seeds',
+            'Grasas, frutos secos y semillas',
+            'Gorduras, castanhas e sementes',
+        ],
+    },
+    build: ['Build my plan', 'Crear mi plan', 'Criar meu plano'],
+    building: ['Building your week', 'Creando tu semana', 'Montando sua semana'],
+    buildingHint: [
+        'This can take a few minutes. You can leave: your plan will be here.',
+        'Puede tardar unos minutos. Puedes salir: tu plan te esperará aquí.',
+        'Pode levar alguns minutos. Pode sair: seu plano vai estar aqui.',
+    ],
+    waiting: [
+        "This needs a connection. We'll keep trying.",
+        'Esto necesita conexión. Seguiremos intentándolo.',
+        'Isto precisa de conexão. Vamos continuar tentando.',
+    ],
+});

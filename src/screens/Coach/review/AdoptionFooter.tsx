@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '@src/components/modals/Confirm/useConfirm';
+import { showToast } from '@src/components/modals/Toasts/Toasts';
+import { Button } from '@src/components/ui/Button/Button';
+import { Text } from '@src/components/ui/Text/Text';
+import type { CoachPlan } from '@src/core/coach/plan';
+import { useAdoptPlan, useUndoAdoption } from '@src/data/ai/coach';
+import { useNavigator } from '@src/navigation/params';
+
+export const AdoptionFooter = ({ plan, isAdopted }: { plan: CoachPlan; isAdopted: boolean }) => {
+    const { t } = useTranslation();
+    const navigator = useNavigator();
+    const adoptMutation = useAdoptPlan();
+    const undoMutation = useUndoAdoption();
+    const [dialog, confirm] = useConfirm();
+
+    const adoptPlan = () =>
+        adoptMutation.mutate(
+            { plan, mealPlanName: t('ai.review.mealPlanName', { kcal: plan.targets.kcal }) },
+            { onSuccess: () => showToast(t('ai.review.adopted')) },
+        );
+    const confirmUndo = () =>
+        confirm({
+            title: t('ai.review.undoTitle'),
+            message: t('ai.review.undoMessage'),
+            confirmLabel: t('ai.review.undoConfirm'),
+            isDestructive: true,
+            onConfirm: () => undoMutation.mutate(),
+        });
+
+    return (
+        <>
+            <Text
+                variant="caption"
+                color="muted"
+                align="center"
+                maxScale={1.3}
+                style={{ width: '100%' }}
+            >
+                {t('onboarding.disclaimer')}
+            </Text>
+            {isAdopted ? (
+                <>
+                    <Button
+                        variant="secondary"
+                        icon="arrow-undo"
+                        label={t('common.undo')}
+                        isBusy={undoMutation.isPending}
+                        onPress={confirmUndo}
+                    />
+                    <Button
+                        grows
+                        label={t('ai.review.goToToday')}
+                        onPress={() => navigator.popTo('Home', { screen: 'Today' })}
+                    />
+                </>
+            ) : (
+                <Button
+                    grows
+                    icon="checkmark"
+                    label={t('ai.review.adopt')}
+                    isBusy={adoptMutation.isPending}
+                    onPress={adoptPlan}
+                />
+            )}
+            {dialog}
+        </>
+    );
+};

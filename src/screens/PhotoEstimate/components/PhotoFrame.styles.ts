@@ -1,0 +1,22 @@
+import { themed } from '@src/theme/theme';
+
+export const useStyles = themed(({ colors, space, radius }) => ({
+    // Shrinks to `minHeight` when the keyboard opens, which keeps the hint field visible.
+    frame: {
+        flexGrow: 1,
+        minHeight: 120,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        padding: space.row,
+        borderRadius: radius.tile,
+        overflow: 'hidden',
+        backgroundColor: colors.media,
+    },
+    media: { position: 'absolute', inset: 0 },
+    caption: {
+        paddingHorizontal: space.row,
+        paddingVertical: space.tight,
+        borderRadius: radius.card,
+        backgroundColor: colors.media,
+    },
+}));
