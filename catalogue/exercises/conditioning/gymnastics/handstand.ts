@@ -158,9 +158,9 @@ export const handstand = defineFamily({
             level: 'intermediate',
             steps: {
                 setup: [
-                    'Kneel, set your forearms down and cradle the back of your head in your laced fingers.',
-                    'De rodillas, apoya los antebrazos y rodea la cabeza con los dedos entrelazados.',
-                    'De joelhos, apoie os antebraços e envolva a cabeça com os dedos entrelaçados.',
+                    'Kneel, set your forearms and the crown of your head down, and lace your fingers behind it.',
+                    'De rodillas, apoya los antebrazos y la coronilla, y entrelaza los dedos detrás de la cabeza.',
+                    'De joelhos, apoie os antebraços e o topo da cabeça, e entrelace os dedos atrás dela.',
                 ],
                 rise: [
                     'Walk your feet in, tuck your knees and slowly straighten your legs upward.',

@@ -110,7 +110,7 @@ export const DIP: Translated = [
 
 export const PUNCH_UNDER: Translated = [
     'Push yourself under the weight.',
-    'Métete rápido bajo el peso.',
+    'Empuja para meter el cuerpo bajo el peso.',
     'Empurre o corpo para baixo do peso.',
 ];
 
