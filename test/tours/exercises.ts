@@ -1,8 +1,14 @@
+import { catalogueEntries } from '@catalogue/exercises/entries';
+import { inLanguage, type Language } from '@src/core/language';
 import { button, field } from '../support/browser';
+import { tapExercise } from '../support/exercisePicker';
 import type { Tours } from '../support/tour';
 
+const getExerciseName = (exerciseId: string, language: Language) =>
+    inLanguage(catalogueEntries.find(({ id }) => id === exerciseId).name, language);
+
 export const tours: Tours = {
-    exercises: async ({ page, t, open, go, stop }) => {
+    exercises: async ({ page, t, language, open, go, stop }) => {
         const searchField = field(page, t('exercises.search'));
         await open();
         await go('Exercises');
@@ -14,9 +20,11 @@ export const tours: Tours = {
             .click();
         await searchField.fill('deadlift');
         await stop('exercises-search');
-        await page.getByTestId('exercise-row').first().click();
+        await tapExercise(page, getExerciseName('barbell-deadlift', language), language);
         await stop('exercise');
-        await page.getByText(t('exercises.detail.secondaryMuscles')).scrollIntoViewIfNeeded();
+        await page
+            .getByText(t('exercises.detail.muscles'))
+            .evaluate((label) => label.scrollIntoView());
         await stop('exercise-muscles');
         await page
             .getByText(t('exercises.section.alternatives'))
@@ -24,6 +32,23 @@ export const tours: Tours = {
         await stop('exercise-alternatives');
         await button(page, t('exercises.addToRoutine.title')).click();
         await stop('exercise-add-to-routine');
+    },
+
+    exercisePicker: async ({ page, t, language, open, stop }) => {
+        const name = getExerciseName('barbell-bench-press', language);
+        await open({ sampleDays: 0 });
+        await button(page, t('routines.create')).click();
+        await button(page, t('routines.editor.addExercises')).click();
+        await tapExercise(page, name, language);
+        await button(page, t('common.field.clearSearch')).click();
+        await stop('exercise-picker');
+        await button(page, t('exercises.picker.selection')).click();
+        await stop('exercise-picker-selection');
+        await button(page.getByRole('dialog'), t('common.close')).click();
+        await button(page, t('exercises.picker.add', { count: 1 })).click();
+        await button(page, t('common.optionsFor', { name })).click();
+        await button(page, t('routines.editor.swap')).click();
+        await stop('exercise-picker-replace');
     },
 
     customExercise: async ({ page, t, open, go, stop }) => {

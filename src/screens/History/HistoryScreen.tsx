@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ListBoundary } from '@src/components/layout/ListBoundary/ListBoundary';
 import { EmptyState } from '@src/components/layout/EmptyState/EmptyState';
 import { Loaded } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
@@ -50,27 +51,29 @@ export const HistoryScreen = () => {
         >
             <Loaded query={historyQuery}>
                 {(sessions) => (
-                    <FlashList
-                        data={sessions}
-                        extraData={library}
-                        keyExtractor={({ id }) => id}
-                        maintainVisibleContentPosition={{ disabled: true }}
-                        contentContainerStyle={{ padding: space.page }}
-                        ListEmptyComponent={emptyState}
-                        onEndReached={loadNextPage}
-                        onEndReachedThreshold={1}
-                        renderItem={({ item }) => (
-                            <View style={{ paddingBottom: space.row }}>
-                                <SessionCard
-                                    session={item}
-                                    library={library}
-                                    onPress={() =>
-                                        navigator.navigate('Workout', { sessionId: item.id })
-                                    }
-                                />
-                            </View>
-                        )}
-                    />
+                    <ListBoundary>
+                        <FlashList
+                            data={sessions}
+                            extraData={library}
+                            keyExtractor={({ id }) => id}
+                            maintainVisibleContentPosition={{ disabled: true }}
+                            contentContainerStyle={{ padding: space.page }}
+                            ListEmptyComponent={emptyState}
+                            onEndReached={loadNextPage}
+                            onEndReachedThreshold={1}
+                            renderItem={({ item }) => (
+                                <View style={{ paddingBottom: space.row }}>
+                                    <SessionCard
+                                        session={item}
+                                        library={library}
+                                        onPress={() =>
+                                            navigator.navigate('Workout', { sessionId: item.id })
+                                        }
+                                    />
+                                </View>
+                            )}
+                        />
+                    </ListBoundary>
                 )}
             </Loaded>
         </Page>

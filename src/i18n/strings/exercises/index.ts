@@ -36,7 +36,7 @@ export const exercises = defineStrings({
     },
     picker: {
         addTitle: ['Add exercises', 'Añadir ejercicios', 'Adicionar exercícios'],
-        replaceTitle: ['Replace exercise', 'Cambiar ejercicio', 'Trocar exercício'],
+        replaceTitle: ['Swap exercise', 'Cambiar ejercicio', 'Trocar exercício'],
         selection: ['Selected exercises', 'Ejercicios elegidos', 'Exercícios selecionados'],
         add_one: [
             'Add {{count}} exercise',

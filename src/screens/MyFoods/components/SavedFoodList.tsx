@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { ListBoundary } from '@src/components/layout/ListBoundary/ListBoundary';
 import { EmptyState } from '@src/components/layout/EmptyState/EmptyState';
 import { PortionRow } from '@src/components/nutrition/PortionRow/PortionRow';
 import { useUndoToast } from '@src/components/nutrition/useUndoToast';
@@ -60,14 +61,16 @@ export const SavedFoodList = ({ kind, rows, searchText, slot }: SavedFoodListPro
     );
 
     return (
-        <FlashList
-            data={rows.filter(({ portion }) => foldText(portion.name).includes(query))}
-            keyExtractor={({ portion }) => foodKeyOf(portion)}
-            renderItem={({ item }) => renderRow(item)}
-            ListEmptyComponent={emptyState}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ padding: space.page }}
-        />
+        <ListBoundary>
+            <FlashList
+                data={rows.filter(({ portion }) => foldText(portion.name).includes(query))}
+                keyExtractor={({ portion }) => foodKeyOf(portion)}
+                renderItem={({ item }) => renderRow(item)}
+                ListEmptyComponent={emptyState}
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ padding: space.page }}
+            />
+        </ListBoundary>
     );
 };
