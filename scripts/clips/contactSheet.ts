@@ -1,27 +1,41 @@
 import type { Demonstration } from '@catalogue/demonstrations';
 import { copyToCanvas } from '@catalogue/figure/encode/poster';
 import { createPainter } from '@catalogue/figure/render/painter';
-import { buildScene, type Scene } from '@catalogue/figure/scene';
+import { buildScene, partsOf, type BodyPart, type Scene } from '@catalogue/figure/scene';
+import { distance } from '@catalogue/figure/space/vector';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
-import { range, sumBy } from 'es-toolkit';
+import { difference, intersection, sortBy, sum, sumBy, zipWith } from 'es-toolkit';
 
 const FONT = '@expo-google-fonts/bricolage-grotesque/500Medium/BricolageGrotesque_500Medium.ttf';
 const LABEL_PX = 22;
 const GAP_PX = 4;
 
-const keyTimes = ({ timeline: { spans } }: Scene, most: number) => {
-    const times = spans.map(({ arriveS }) => arriveS);
+const measurePoseDistance = (parts: BodyPart[], otherParts: BodyPart[]) =>
+    sum(zipWith(parts, otherParts, (part, otherPart) => distance(part.centre, otherPart.centre)));
+
+/** Selects the keys that differ most, since evenly spaced keys can skip a catch or an apex. */
+const selectFrameTimes = ({ timeline: { spans, bodyAt } }: Scene, maxFrameCount: number) => {
     const [first] = spans;
     if (first && spans.length === 2) return [0, (first.leaveS + first.endS) / 2, first.endS];
     const isCycle = spans.every(({ from }) => from.key.flows);
-    const count = Math.min(isCycle ? most - 3 : most, times.length);
-    return range(count).map((step) => times[Math.floor((step * times.length) / count)] ?? 0);
+    const frameCount = Math.min(isCycle ? maxFrameCount - 3 : maxFrameCount, spans.length);
+
+    const keys = spans.map(({ arriveS }) => ({ timeS: arriveS, parts: partsOf(bodyAt(arriveS)) }));
+    const selectedKeys = keys.slice(0, 1);
+    while (selectedKeys.length < frameCount) {
+        const candidates = sortBy(difference(keys, selectedKeys), [
+            ({ parts }) =>
+                Math.min(...selectedKeys.map((key) => measurePoseDistance(parts, key.parts))),
+        ]);
+        selectedKeys.push(...candidates.slice(-1));
+    }
+    return intersection(keys, selectedKeys).map(({ timeS }) => timeS);
 };
 
 const drawStrip = (demonstration: Demonstration, sizePx: number, maxFrameCount: number) => {
     const scene = buildScene(demonstration.motion);
     const { paint, usedWidth } = createPainter(scene, demonstration, sizePx);
-    const times = keyTimes(scene, maxFrameCount);
+    const times = selectFrameTimes(scene, maxFrameCount);
     const framePx = Math.round(sizePx * Math.max(0.45, usedWidth));
     const cropPx = Math.floor((sizePx - framePx) / 2);
     const strip = createCanvas(framePx * times.length, sizePx + LABEL_PX);
