@@ -5,7 +5,7 @@ import type { Body } from '@catalogue/figure/rig/body';
 import { placed, shifted, WORLD, yawed } from '@catalogue/figure/space/frame';
 import { drawBandsFromAbove, drawBandsToFloor, drawChains } from '../../shared/barResistance';
 import { LOWER_FIRST } from '../../shared/tempo';
-import { buildMotion, type Position, type Setup } from '../kit/buildMotion';
+import { buildMotion, type Setup } from '../kit/buildMotion';
 import { BARBELL, LIGHT_BARBELL, RACK, RACK_WITH_PINS, SWISS_BAR } from '../kit/freeWeights';
 import { DECLINE_BENCH, FLAT_BENCH, INCLINE_BENCH, SUPINE } from '../kit/positions';
 import { reverseRep } from '../kit/reps';
@@ -21,15 +21,6 @@ const REVERSE_GRIP_PRESS = createLyingPress({
     flare: 0.12,
 });
 const BOARD_CM = 10;
-
-/** The powerlifting set-up: an arched back and the feet drawn under the knees. */
-const COMPETITION_BENCH: Position = {
-    ...FLAT_BENCH,
-    lean: -71,
-    bend: -30,
-    nod: 14,
-    legs: { foot: [22, 0, 30], turn: 20 },
-};
 
 const BARBELL_ALONG_BODY: Setup = {
     prop: barbell(({ right }) => yawed(placed(WORLD, right.hand), 90), 10),
@@ -65,7 +56,7 @@ export const barbellPressMotions: Motions = {
         RACK,
     ),
     'paused-bench-press': buildMotion(
-        COMPETITION_BENCH,
+        FLAT_BENCH,
         { ...FLAT_PRESS, tempo: { outS: 1.4, holdS: 2, backS: 0.7 } },
         BARBELL,
         RACK,
