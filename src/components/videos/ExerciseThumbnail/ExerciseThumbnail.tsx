@@ -13,7 +13,7 @@ const Poster = ({ url }: { url: string }) => {
         <Image
             source={url}
             recyclingKey={url}
-            alt=""
+            accessibilityLabel=""
             onError={() => setFailedUrl(url)}
             style={StyleSheet.absoluteFill}
         />

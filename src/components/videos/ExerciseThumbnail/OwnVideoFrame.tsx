@@ -29,7 +29,12 @@ export const OwnVideoFrame = ({ video: { id, uri, durationS } }: { video: Playab
             style={StyleSheet.absoluteFill}
         >
             {!!frame && (
-                <Image source={frame} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />
+                <Image
+                    source={frame}
+                    accessibilityLabel=""
+                    cachePolicy="none"
+                    style={StyleSheet.absoluteFill}
+                />
             )}
             <View style={styles.badge}>
                 <Icon name="videocam" size={12} color="onAccent" />
