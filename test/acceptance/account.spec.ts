@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { accountApi } from '@src/core/account/endpoints';
 import { rowsMentioning } from '../server/support/database';
 import { createUser, getServerDatabase, readMailedCode, signInAsNewUser } from '../support/account';
@@ -59,6 +59,18 @@ test('deleting without an account also resets the settings', async ({ page }) =>
     await completeOnboarding(page);
     await openDrawerScreen(page, 'Settings');
     await expect(page.getByRole('radio', { name: 'Dark' })).not.toBeChecked();
+});
+
+test('signing out keeps the records on the phone', async ({ page }) => {
+    await signInAsNewUser(page, 'free');
+    await openApp(page, { records: { routine: [aRoutine({ name: 'Push' })] } });
+    await openDrawerScreen(page, 'Settings');
+    await button(page, 'Sign out').click();
+    await button(page.getByRole('dialog'), 'Sign out').click();
+    await expect(shown(page, 'Sign in or create an account')).toBeVisible();
+
+    await openDrawerScreen(page, 'Today');
+    await expect(button(page, 'Start Push')).toBeVisible();
 });
 
 test('a forgotten password is replaced with the mailed code', async ({ page }) => {

@@ -114,6 +114,11 @@ it('redeems a purchase later if its receipt did not reach the server', async () 
     expect(phone.getAccountState().account?.plan).toBe('pro');
 });
 
+it('offers nothing for sale in a build without billing, as the release is', async () => {
+    const phone = await phoneAt(cloud.url, { billing: null });
+    expect(await phone.resolve(createPlanService).getOffers()).toEqual([]);
+});
+
 describe('a second account on the same phone', () => {
     const signInSecondUser = async () => {
         const phone = await createSignedInPhone('free');

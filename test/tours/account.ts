@@ -46,6 +46,10 @@ export const tours: Tours = {
         await shown(page, t('account.sync.status.synced')).waitFor();
         await stop('account-synced');
 
+        await button(page, t('account.settings.signOut')).click();
+        await stop('sign-out');
+        await button(page, t('common.cancel')).click();
+
         await page.getByRole('button', { name: t('account.deletion.account.action') }).click();
         await stop('delete-account');
         await button(page, t('common.cancel')).click();

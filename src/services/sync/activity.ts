@@ -8,7 +8,7 @@ interface SyncActivity {
     /** The outcome of the last sync; `null` after a success. */
     failure: SyncFailureCause | null;
     /** The first download of a cloud copy, until the user has seen it end. */
-    restore: { share: number; records: number; isDone: boolean } | null;
+    restore: { share: number; isDone: boolean } | null;
 }
 
 export const createSyncStore = () =>

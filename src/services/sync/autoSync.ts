@@ -46,7 +46,7 @@ export const createSyncService = ({ database, device, now, resolve }: ServiceCon
             const isDone = progress.share === 1;
             activity.setState({ progress });
             if (isRestoring && progress.records > 0)
-                activity.setState({ restore: { ...progress, isDone } });
+                activity.setState({ restore: { share: progress.share, isDone } });
             isRestoring &&= !isDone;
         };
 
