@@ -16,7 +16,7 @@ import { COLOUR_SPACE, convertToYuv } from './yuv';
 
 /** Players stall briefly when they loop, so a shorter cycle is repeated inside the file. */
 const MIN_DURATION_S = 1.4;
-const TARGET_BYTES = 85_000;
+const TARGET_BYTES = 78_000;
 
 const renderFrames = (scene: Scene, muscles: Worked, plan: readonly PlannedFrame[]) => {
     const { paint } = createPainter(scene, muscles, CLIP_SIZE_PX);

@@ -4,21 +4,22 @@ import { createH264MP4Encoder } from 'h264-mp4-encoder';
 /** The first multiple of the 16 px macroblock from 540. */
 export const CLIP_SIZE_PX = 544;
 
-const MIN_QUANTISER = 23;
-const MAX_QUANTISER = 38;
+const MIN_QUANTISER = 25;
+const MAX_QUANTISER = 42;
 /** Raising the quantiser by this much halves the size of a typical clip. */
-const QUANTISER_STEPS_PER_HALVING = 6.2;
+const QUANTISER_STEPS_PER_HALVING = 6.6;
 /** A file may exceed its target by this factor before it is encoded again. */
-const SIZE_TOLERANCE = 1.25;
+const SIZE_TOLERANCE = 1.38;
 
 // The size estimate at `MIN_QUANTISER`, fitted to rendered clips.
 const KEY_FRAME_BYTES = 7000;
-const BYTES_PER_DIFFERENCE = 0.135;
+const BYTES_PER_FRAME = 270;
+const BYTES_PER_DIFFERENCE = 0.285;
 const SAMPLE_STRIDE_PX = 23;
-const MAX_PIXEL_DIFFERENCE = 40;
+const MAX_PIXEL_DIFFERENCE = 12;
 
-/** Higher speeds make files a fifth larger. */
-const ENCODER_SPEED = 8;
+/** The highest speed that keeps the deblocking filter. */
+const ENCODER_SPEED = 9;
 
 const measureLumaDifference = (previous: Uint8Array, current: Uint8Array) => {
     let difference = 0;
@@ -32,6 +33,7 @@ const measureLumaDifference = (previous: Uint8Array, current: Uint8Array) => {
 
 const estimateSizeBytes = (frames: readonly Uint8Array[]) =>
     KEY_FRAME_BYTES +
+    BYTES_PER_FRAME * frames.length +
     BYTES_PER_DIFFERENCE *
         sum(frames.map((frame, index) => measureLumaDifference(frames[index - 1] ?? frame, frame)));
 
