@@ -34,7 +34,7 @@ export const pumpArm = (swing: number): Arm => ({
     isFist: true,
 });
 
-export interface StepStyle {
+interface StepStyle {
     strideS: number;
     /** Hip and knee flexion at the top of a step. */
     hip: number;

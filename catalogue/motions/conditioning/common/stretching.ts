@@ -22,10 +22,10 @@ export const HOLDING_POST: PoseOverrides = {
 };
 
 export const FORWARD_FOLD: Posture = {
-    ...hinged(102, 14),
+    ...hinged(98, 14),
     bend: 44,
-    nod: 16,
-    arms: { hand: [22, 10, 18], elbowTo: [0.3, -1, 0.6] },
+    nod: 22,
+    arms: { hand: [12, 9, 20], elbowTo: [0.3, -1, 0.6] },
 };
 
 export const DEEP_SQUAT: Posture = {

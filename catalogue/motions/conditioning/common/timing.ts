@@ -8,7 +8,7 @@ export type PoseOverrides = Partial<Posture>;
 /** Everything in a motion but its keys. */
 export type SceneOptions = Omit<Motion, 'keys'>;
 
-export const BRISK = { outS: 0.6, backS: 0.6, holdS: 0.1 };
+const BRISK = { outS: 0.6, backS: 0.6, holdS: 0.1 };
 
 export const stopAtPose = (pose: Posture, moveS: number, holdS = 0): Key => ({
     ...pose,

@@ -6,7 +6,7 @@ import { armsOverhead, HANDS_BEHIND_HEAD } from '@catalogue/motions/shared/arms'
 import { sideLying, supine } from '@catalogue/motions/shared/floor';
 import { onBench } from '@catalogue/motions/shared/furnished';
 import { standing, TALL_CM } from '@catalogue/motions/shared/standing';
-import { PLATE_ON_CHEST, UNLOADED_BEHIND_HEAD, type Load } from '../common/loads';
+import { PLATE_ON_CHEST, UNLOADED_BEHIND_HEAD } from '../common/loads';
 import {
     alternateSides,
     BUTTERFLY_LEGS,
@@ -29,7 +29,7 @@ const CURLED: PoseOverrides = { bend: 42, nod: 14 };
 
 const buildCrunch = (
     base: Posture,
-    { pose, props }: Load = UNLOADED_BEHIND_HEAD,
+    { pose, props } = UNLOADED_BEHIND_HEAD,
     top = CURLED,
 ): Motion => ({ keys: buildRep({ ...base, nod: 4, ...pose }, top), props, view: FLOOR_VIEW });
 

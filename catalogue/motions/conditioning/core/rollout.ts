@@ -40,7 +40,7 @@ const buildTuck = (anklesCm: number, overrides: PoseOverrides = {}) =>
     rep(createRaisedPike(-141, anklesCm), { ...createKneeTuck(anklesCm + 4), ...overrides });
 
 const ON_BALL_SCENE: SceneOptions = {
-    props: [(body) => stabilityBall(0.5 * body.right.ankle[0] - 54)],
+    props: [(body) => stabilityBall(0.68 * body.right.ankle[0] - 29)],
     view: 'side',
 };
 const IN_STRAPS: SceneOptions = { props: [FOOT_STRAPS], view: FLOOR_VIEW };

@@ -48,18 +48,15 @@ const buildPallofPress = (
 };
 
 type HandHeight = 'high' | 'level' | 'low';
-const HAND_OFFSETS = { high: [44, 42], level: [60, -10], low: [40, -46] } as const;
+const ARM_RAISE_DEGREES = { high: 132, level: 76, low: 36 };
 
 /** `sign` is 1 for a turn to the right and -1 for a turn to the left. */
-const turnTrunk = (base: Posture, sign: number, height: HandHeight, handOut = 3): Posture => {
-    const [aheadCm, aboveCm] = HAND_OFFSETS[height];
-    return {
-        ...base,
-        twist: sign * 46,
-        bend: height === 'low' ? 14 : 0,
-        arms: holdInFront(aheadCm, aboveCm, handOut),
-    };
-};
+const turnTrunk = (base: Posture, sign: number, height: HandHeight, handOut = 3): Posture => ({
+    ...base,
+    twist: sign * 46,
+    bend: height === 'low' ? 14 : 0,
+    arms: { raise: ARM_RAISE_DEGREES[height], elbow: 15, handOut, grip: 'neutral' },
+});
 
 const turnStanding = (sign: number, height: HandHeight, handOut?: number): Posture => ({
     ...turnTrunk(BRACED, sign, height, handOut),

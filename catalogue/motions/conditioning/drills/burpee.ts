@@ -56,7 +56,7 @@ const createJumpApex = (heightCm: number, tuckCm = 0): Posture => ({
 });
 
 /** The floor phase and a jump that lands `offset` from the take-off. */
-const buildBurpee = (apex: Posture, offset: Vec = WORLD.origin): Key[] => [
+const buildBurpee = (apex: Posture, offset = WORLD.origin): Key[] => [
     ...FLOOR_PHASE,
     passPose(LOADED, 0.25),
     passPose(movePose(apex, scale(offset, 0.5)), 0.38),
@@ -188,6 +188,7 @@ export const burpeeMotions: Motions = {
             passPose(LOWERED, 0.5),
         ],
         props: LEVEL_DUMBBELLS,
+        posterKey: 9,
     },
     'man-maker': {
         keys: [

@@ -141,7 +141,10 @@ export const lowerBodyMobilityMotions: Motions = {
             stopAtPose(HANDS_ON_WAIST, 0.7, 0.1),
             passPose({ ...HANDS_ON_WAIST, rightLeg: KNEE_LIFTED }, 0.6),
             passPose(
-                { ...HANDS_ON_WAIST, rightLeg: { ankle: [10, 52, 38], kneeTo: [0.4, 1, 1] } },
+                {
+                    ...HANDS_ON_WAIST,
+                    rightLeg: { ankle: [10, 54, 36], kneeTo: [0.4, 1, 1], point: -12 },
+                },
                 0.7,
             ),
         ]),
@@ -174,7 +177,7 @@ export const lowerBodyMobilityMotions: Motions = {
                 holdS: 0,
                 via: {
                     ...ON_LEFT_LEG,
-                    rightLeg: { ankle: [46, 34, 6], point: -20 },
+                    rightLeg: { ankle: [68, 46, 6], point: -15 },
                     leftArm: { raise: 35 },
                 },
             },
@@ -193,7 +196,7 @@ export const lowerBodyMobilityMotions: Motions = {
     },
     'squat-to-stand': {
         keys: rep(
-            { ...FORWARD_FOLD, legs: DEEP_SQUAT.legs, arms: HOLDING_TOES },
+            { ...FORWARD_FOLD, lean: 92, legs: DEEP_SQUAT.legs, arms: HOLDING_TOES },
             { ...DEEP_SQUAT, lean: 36, bend: 4, arms: HOLDING_TOES },
             {
                 outS: 1.6,
@@ -207,10 +210,11 @@ export const lowerBodyMobilityMotions: Motions = {
         keys: buildSideToSide(
             {
                 ...FORWARD_FOLD,
-                at: [-14, 93, 0],
-                bend: 38,
-                arms: { palm: [42, 0, 20] },
-                rightLeg: { ...STANCES.hip, heel: 42 },
+                at: [-6, 93, 0],
+                lean: 114,
+                bend: 34,
+                arms: { palm: [44, 0, 20] },
+                rightLeg: { ...STANCES.hip, heel: 58 },
             },
             0.9,
         ),

@@ -62,7 +62,7 @@ const CHEST_LIFTED: Posture = { ...prone(), bend: -12, nod: -6 };
 
 /** A prone arm in the body's frontal plane; a `plane` over 90 lifts it from the floor. */
 const spreadArms = (raise: number, plane: number, elbow = 0): PoseOverrides => ({
-    arms: { raise, plane, elbow, rotate: 90, palmTo: 'forward' },
+    arms: { raise, plane, elbow, rotate: 90, grip: -70 },
 });
 const liftArms = (raise: number, elbow?: number) => {
     const lowered = { ...CHEST_LIFTED, ...spreadArms(raise, 76, elbow) };

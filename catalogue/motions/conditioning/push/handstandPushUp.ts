@@ -35,7 +35,13 @@ const buildPikePushUp = (legs: LegPlant, topX: number, ...props: Prop[]): Motion
             ...createPikePose({ ...legs, heel: (legs.heel ?? 0) + 18 }, [6, 30, 0]),
             arms: plantPressingPalms(),
         },
-        LOWER_FIRST,
+        {
+            ...LOWER_FIRST,
+            via: {
+                ...createPikePose({ ...legs, heel: (legs.heel ?? 0) + 9 }, [topX / 2 + 3, 46, 0]),
+                arms: plantPressingPalms(),
+            },
+        },
     ),
     props,
     view: 'side',

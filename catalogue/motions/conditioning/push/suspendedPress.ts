@@ -70,7 +70,11 @@ export const suspendedPressMotions: Motions = {
         ),
         view: 'frontQuarter',
     },
-    'ring-push-up': { keys: buildRingRep(1.15, { arms: gripRing(29) }), ...LOW_RINGS },
+    'ring-push-up': {
+        keys: buildRingRep(1.15, { arms: gripRing(29) }),
+        ...LOW_RINGS,
+        view: FLOOR_VIEW,
+    },
     'ring-fly': { keys: buildRingRep(1.1, { arms: gripRing(76, [-1, -0.4, 0.3]) }), ...LOW_RINGS },
     'ring-archer-push-up': {
         keys: alternate(buildRingRep(1.1, { rightArm: gripRing(27), leftArm: gripRing(80) })),

@@ -106,10 +106,10 @@ export const hipStretchMotions: Motions = {
     ),
     'seated-spinal-twist': buildStretch(
         SEATED_CROSSED,
-        { twist: 58, look: 45, leftArm: { hand: [24, 44, -4], elbowTo: [0.4, 0, 1] } },
+        { twist: 58, look: 45, leftArm: { hand: [16, 36, -14], elbowTo: [0.5, -0.8, 0.8] } },
         [48, 14],
     ),
-    'figure-four-stretch': buildStretch(createFigureFour(82), createFigureFour(112), [52, 26]),
+    'figure-four-stretch': buildStretch(createFigureFour(82), createFigureFour(112), [62, 20]),
     'seated-figure-four-stretch': buildStretch(
         crossAnkle({ ...seated(11), arms: { hand: [34, 72, 18], grip: 80 } }),
         crossAnkle(

@@ -126,11 +126,19 @@ export const upperBodyStretchMotions: Motions = {
         'front',
     ),
     'overhead-reach-stretch': buildStretch(
-        { ...STANDING, arms: holdInFront(28, -12) },
+        { ...STANDING, arms: { raise: 55, elbow: 45, rotate: -45, handOut: 3 } },
         {
             bend: -7,
             nod: -12,
-            arms: { ...reachFromChest([5, 62, 3], 'out'), shrug: 3, wrist: -65, grip: 150 },
+            arms: {
+                raise: 172,
+                elbow: 5,
+                rotate: -45,
+                handOut: 3,
+                shrug: 3,
+                wrist: -65,
+                grip: 150,
+            },
         },
         'frontQuarter',
     ),

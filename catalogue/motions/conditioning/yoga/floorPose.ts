@@ -99,7 +99,7 @@ export const floorPoseMotions: Motions = {
     ),
     'wheel-pose': buildStretch(
         WHEEL_START,
-        { at: [-18, 80, 0], lean: -82, bend: -70, nod: -25 },
+        { at: [-18, 74, 0], lean: -64, bend: -72, nod: -25 },
         'side',
     ),
     'reverse-tabletop': buildStretch(
