@@ -53,6 +53,11 @@ export const videos = defineStrings({
         ],
     },
     recorder: {
+        permissionTitle: [
+            'Camera access is off',
+            'La cámara no tiene permiso',
+            'A câmera está sem permissão',
+        ],
         permissionReason: [
             'Repique needs the camera to film your reference video. It records no sound and never uploads it. Allow the camera in your settings.',
             'Repique necesita la cámara para grabar tu video de referencia. No graba sonido ni lo sube a internet. Permite la cámara en los ajustes.',

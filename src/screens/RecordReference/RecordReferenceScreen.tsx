@@ -39,6 +39,7 @@ export const RecordReferenceScreen = ({ route: { params } }: ScreenProps<'Record
                     <DraftPreview draft={draft} onRetake={() => setDraft(null)} />
                 ) : (
                     <CameraPermissionGate
+                        deniedTitle={t('videos.recorder.permissionTitle')}
                         deniedMessage={t('videos.recorder.permissionReason')}
                         openSettings={openSettings}
                     >

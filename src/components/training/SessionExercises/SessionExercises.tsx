@@ -8,6 +8,7 @@ import { joinDetails, useTrainingText } from '@src/i18n/trainingText';
 import { Stack } from '../../layout/Stack/Stack';
 import { Card } from '../../ui/Card/Card';
 import { ListRow } from '../../ui/ListRow/ListRow';
+import { ExerciseThumbnail } from '../../videos/ExerciseThumbnail/ExerciseThumbnail';
 import { LoggedSetLine } from '../LoggedSetLine/LoggedSetLine';
 
 interface SessionExercisesProps {
@@ -49,6 +50,7 @@ export const SessionExercises = ({ session, library, onOpenExercise }: SessionEx
         return (
             <Stack key={key} gap="tight" testID="logged-exercise">
                 <ListRow
+                    leading={<ExerciseThumbnail exerciseId={exerciseId} />}
                     title={getExerciseName(exerciseId, library.byId.get(exerciseId)?.name)}
                     detail={
                         isCollapsed

@@ -10,6 +10,8 @@ interface ChipProps {
     isSelected?: boolean;
     icon?: IconName;
     spokenLabel?: string;
+    /** Counts every tap of a chip that cycles through values. */
+    repeats?: boolean;
 }
 
 export const Chip = ({
@@ -19,6 +21,7 @@ export const Chip = ({
     isSelected = false,
     icon,
     spokenLabel,
+    repeats,
 }: ChipProps) => {
     const styles = useStyles();
     const ink = isSelected ? 'onAccent' : 'text';
@@ -27,6 +30,7 @@ export const Chip = ({
             role={role}
             aria-checked={role === 'button' ? undefined : isSelected}
             aria-label={spokenLabel ?? label}
+            repeats={repeats}
             onPress={onPress}
             style={[styles.chip, isSelected && styles.selected]}
         >

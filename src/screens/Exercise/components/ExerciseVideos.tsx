@@ -58,7 +58,7 @@ export const ExerciseVideos = ({ exercise }: { exercise: Exercise }) => {
                     ])}
                     actions={[
                         {
-                            icon: 'camera-reverse-outline',
+                            icon: 'refresh',
                             label: t('videos.own.replace'),
                             onPress: openRecorder,
                         },

@@ -136,6 +136,7 @@ export const Recorder = ({
                     {isIdle && (
                         <Chip
                             icon="timer-outline"
+                            repeats
                             label={format.duration(delayS)}
                             spokenLabel={t('videos.recorder.selfTimer', {
                                 delay: format.duration(delayS),
