@@ -1,8 +1,11 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@src/components/ui/Icon/Icon';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import { ExerciseThumbnail } from '@src/components/videos/ExerciseThumbnail/ExerciseThumbnail';
 import type { Exercise } from '@src/core/exercises/exercise';
+import { useStyles } from './ExerciseRow.styles';
 
 interface ExerciseRowProps extends Partial<ComponentProps<typeof ListRow>> {
     exercise: Exercise;
@@ -10,6 +13,7 @@ interface ExerciseRowProps extends Partial<ComponentProps<typeof ListRow>> {
 
 export const ExerciseRow = ({ exercise, ...row }: ExerciseRowProps) => {
     const { t } = useTranslation();
+    const styles = useStyles();
     const [implement] = exercise.equipment;
     const details = [
         t(`exercises.muscleGroup.${exercise.muscleGroup}`),
@@ -20,7 +24,18 @@ export const ExerciseRow = ({ exercise, ...row }: ExerciseRowProps) => {
         <ListRow
             title={exercise.name}
             detail={details.filter(Boolean).join(' · ')}
-            leading={<ExerciseThumbnail exerciseId={exercise.id} />}
+            leading={
+                <View>
+                    <ExerciseThumbnail exerciseId={exercise.id} />
+                    {row.isChecked && (
+                        <View style={styles.checkmark}>
+                            <Icon name="checkmark" size={30} color="onAccent" />
+                        </View>
+                    )}
+                </View>
+            }
+            // The checkmark covers the thumbnail, which leaves the width to long names.
+            trailing={row.isChecked === undefined ? undefined : null}
             {...row}
         />
     );
