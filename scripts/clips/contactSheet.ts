@@ -4,14 +4,21 @@ import { createPainter } from '@catalogue/figure/render/painter';
 import { buildScene, partsOf, type BodyPart, type Scene } from '@catalogue/figure/scene';
 import { distance } from '@catalogue/figure/space/vector';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
-import { difference, intersection, sortBy, sum, sumBy, zipWith } from 'es-toolkit';
+import { difference, intersection, orderBy, sum, sumBy, zipWith } from 'es-toolkit';
 
 const FONT = '@expo-google-fonts/bricolage-grotesque/500Medium/BricolageGrotesque_500Medium.ttf';
 const LABEL_PX = 22;
 const GAP_PX = 4;
 
+/** Rounded to centimetres, so that a repeated pose ties and its first occurrence is selected. */
 const measurePoseDistance = (parts: BodyPart[], otherParts: BodyPart[]) =>
-    sum(zipWith(parts, otherParts, (part, otherPart) => distance(part.centre, otherPart.centre)));
+    Math.round(
+        sum(
+            zipWith(parts, otherParts, (part, otherPart) =>
+                distance(part.centre, otherPart.centre),
+            ),
+        ),
+    );
 
 /** Selects the keys that differ most, since evenly spaced keys can skip a catch or an apex. */
 const selectFrameTimes = ({ timeline: { spans, bodyAt } }: Scene, maxFrameCount: number) => {
@@ -23,11 +30,15 @@ const selectFrameTimes = ({ timeline: { spans, bodyAt } }: Scene, maxFrameCount:
     const keys = spans.map(({ arriveS }) => ({ timeS: arriveS, parts: partsOf(bodyAt(arriveS)) }));
     const selectedKeys = keys.slice(0, 1);
     while (selectedKeys.length < frameCount) {
-        const candidates = sortBy(difference(keys, selectedKeys), [
-            ({ parts }) =>
-                Math.min(...selectedKeys.map((key) => measurePoseDistance(parts, key.parts))),
-        ]);
-        selectedKeys.push(...candidates.slice(-1));
+        const candidates = orderBy(
+            difference(keys, selectedKeys),
+            [
+                ({ parts }) =>
+                    Math.min(...selectedKeys.map((key) => measurePoseDistance(parts, key.parts))),
+            ],
+            ['desc'],
+        );
+        selectedKeys.push(...candidates.slice(0, 1));
     }
     return intersection(keys, selectedKeys).map(({ timeS }) => timeS);
 };
