@@ -13,6 +13,7 @@ import { quadrupedMotions } from './hips/quadruped';
 import { seatedHipMotions } from './hips/seated';
 import { standingLegMotions } from './hips/standingLeg';
 import { boxJumpMotions } from './jumps/boxJump';
+import { depthJumpMotions } from './jumps/depthJump';
 import { hopMotions } from './jumps/hop';
 import { longJumpMotions } from './jumps/longJump';
 import { verticalJumpMotions } from './jumps/verticalJump';
@@ -33,6 +34,7 @@ import { machineSquatMotions } from './squats/machine';
 import { carryMotions } from './strongman/carry';
 import { oddObjectMotions } from './strongman/oddObject';
 import { sledMotions } from './strongman/sled';
+import { tireFlipMotions } from './strongman/tireFlip';
 import { cleanAndSnatchMotions } from './weightlifting/cleanAndSnatch';
 import { groundToOverheadMotions } from './weightlifting/groundToOverhead';
 import { jerkMotions } from './weightlifting/jerk';
@@ -53,6 +55,7 @@ export const lowerMotions: Motions = {
     ...seatedHipMotions,
     ...standingLegMotions,
     ...boxJumpMotions,
+    ...depthJumpMotions,
     ...hopMotions,
     ...longJumpMotions,
     ...verticalJumpMotions,
@@ -73,6 +76,7 @@ export const lowerMotions: Motions = {
     ...carryMotions,
     ...oddObjectMotions,
     ...sledMotions,
+    ...tireFlipMotions,
     ...cleanAndSnatchMotions,
     ...groundToOverheadMotions,
     ...jerkMotions,

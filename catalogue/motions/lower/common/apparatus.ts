@@ -1,79 +1,41 @@
 import { band, bandAnchor } from '@catalogue/figure/props/bands';
 import { box, post } from '@catalogue/figure/props/furniture';
 import { onBone, weightStack } from '@catalogue/figure/props/machines';
-import { inHands } from '@catalogue/figure/props/mounts';
 import {
     beam,
     block,
     bothSides,
     disc,
     sidesOf,
-    sphere,
     type Prop,
     type Sides,
 } from '@catalogue/figure/props/shapes';
 import { fixedBar } from '@catalogue/figure/props/stations';
 import { dumbbell, dumbbells, PLATE_RADIUS_CM } from '@catalogue/figure/props/weights';
-import type { Body } from '@catalogue/figure/rig/body';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import { pitched, placed, pointIn, rolled, shifted, WORLD } from '@catalogue/figure/space/frame';
 import { between, onFloor, type Vec } from '@catalogue/figure/space/vector';
-import { range } from 'es-toolkit';
 import { armsHanging, HANDS_ON_HIPS } from '../../shared/arms';
 import { addProps, createLoad } from './load';
 
-const locateBarEnd =
-    (sign: number, outCm = 54) =>
-    (body: Body) =>
-        pointIn(inHands(body), [0, 0, sign * outCm]);
-
-export const BANDS_TO_FLOOR = bothSides((sign) => [
-    band([-18, 3, sign * 54], locateBarEnd(sign), [22, 3, sign * 54]),
-    block([2, 2, sign * 54], [56, 4, 8]),
-]);
-
-export const BANDS_FROM_ABOVE = bothSides((sign) => [
-    band([-4, 215, sign * 54], locateBarEnd(sign), [6, 215, sign * 54]),
-    beam([-55, 215, sign * 54], [15, 215, sign * 54]),
-    post([-55, 215, sign * 54], 14),
-]);
-
-const LINK_CM = 5;
-
-/** Links that reach the floor lie along it. */
-export const drawChains =
-    (lengthCm: number): Prop =>
-    (body) =>
-        bothSides((sign) => {
-            const [x, y, z] = locateBarEnd(sign, 78)(body);
-            return range(0, lengthCm, LINK_CM).map((downCm) => {
-                const slackCm = Math.max(0, downCm - y + 3);
-                return sphere(
-                    [x + slackCm / 3, y - downCm + slackCm, z],
-                    downCm % 2 ? 2 : 2.9,
-                    'steel',
-                );
-            });
-        });
-
-/** A cage whose safety pins hold a bar at this height. */
+/** A cage whose safety pins support a bar at height `barCm`. */
 export const drawSafetyPins = (barCm: number, x = 0): Prop =>
     bothSides((sign) => [
         beam([x - 45, barCm - 3.5, sign * 54], [x + 45, barCm - 3.5, sign * 54], 4, 'steel'),
         [-45, 45].map((offsetCm) => post([x + offsetCm, barCm + 25, sign * 54], 14)),
     ]);
 
-/** Under the plates of a bar at this height. */
+/** Blocks under the plates of a bar at height `barCm`. */
 export const drawBlocks = (barCm: number) =>
     bothSides((sign) => box([5, barCm - PLATE_RADIUS_CM, sign * 72], 48, 26));
 
-/** A plate on a post, by the middle of its face. */
+/** A plate on a post. `centre` is the centre of its top face. */
 export const drawFootPlate = (centre: Vec, slope: number, lengthCm = 52): Prop => {
     const frame = shifted(pitched(placed(WORLD, centre), slope), [0, -1.5, 0]);
     return [block(frame, [lengthCm, 3, 66], 'iron'), post(pointIn(frame, [0, -3, 0]))];
 };
 
-/** By the middle of its seat. */
+/** `x` is the centre of the seat. */
 export const drawChair = (x: number): Prop => [
     block([x, 41, 0], [42, 4, 44], 'wood'),
     block([x - 20, 76, 0], [3, 22, 44], 'wood'),
@@ -123,7 +85,7 @@ export const drawBandAround = (part: 'hips' | 'chest', anchor: Vec): Prop => {
 export const holdRail = (x = 45, heightCm = 112) =>
     createLoad({ arms: { hand: [x, heightCm, 22], grip: 'overhand' } }, fixedBar(heightCm, x));
 
-/** The left hand on a post, whose z is out to that side. */
+/** The left hand grips a post at `hand`, whose z is measured to the left. */
 export const holdPost = (hand: Vec, rightArm: Arm = HANDS_ON_HIPS) =>
     createLoad(
         { leftArm: { hand, grip: 'neutral', isFist: true }, rightArm },

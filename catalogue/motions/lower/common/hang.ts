@@ -1,5 +1,5 @@
 import type { Posture } from '@catalogue/figure/motion';
-import type { HandShape } from '@catalogue/figure/rig/pose';
+import type { ArmReach, HandShape } from '@catalogue/figure/rig/pose';
 import { SIZE } from '@catalogue/figure/rig/proportions';
 import { along, asinDeg, cosDeg, sinDeg, type Vec } from '@catalogue/figure/space/vector';
 import { armsHanging } from '../../shared/arms';
@@ -79,3 +79,11 @@ export const KNEE_HEIGHT_CM = 50;
 
 export const poseKneePull = (hang: Hang) =>
     posePull(hang, KNEE_HEIGHT_CM, hang.stance === 'wide' ? 46 : 53);
+
+/** Straight arms as a reach, which interpolates along a line to the reaches of a high pull. */
+export const reachDown = (hang: Hang, forwardCm: number): ArmReach => ({
+    hand: [forwardCm, -Math.sqrt(getArmLengthCm(hang) ** 2 - forwardCm ** 2), hang.handOut],
+    from: 'shoulders',
+    elbowTo: [-1, 0, 0.7],
+    grip: hang.grip,
+});

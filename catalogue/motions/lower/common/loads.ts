@@ -149,7 +149,9 @@ export const KETTLEBELL_OVERHEAD = createLoad(
 export const KETTLEBELL_GOBLET = createLoad({ arms: atChest() }, kettlebell('byHorns'), IN_FRONT);
 
 export const TRAP_BAR = createLoad({ arms: armsHanging(30) }, trapBar);
-export const PLATE_OVERHEAD = createLoad({ arms: poseLockout(17) }, plate());
+export const PLATE_OVERHEAD = createLoad({ arms: poseLockout(17) }, plate(), {
+    view: 'frontQuarter',
+});
 export const MEDICINE_BALL = createLoad({ arms: ON_BALL }, medicineBall(), IN_FRONT);
 export const PLATE_ON_CHEST = plate(onTrunk('chest', [15, -12, 0]));
 

@@ -13,13 +13,8 @@ import {
 } from '@catalogue/figure/props/weights';
 import { placed, WORLD, yawed } from '@catalogue/figure/space/frame';
 import { add, type Vec } from '@catalogue/figure/space/vector';
-import {
-    BANDS_FROM_ABOVE,
-    BANDS_TO_FLOOR,
-    drawBlocks,
-    drawChains,
-    drawSafetyPins,
-} from '../common/apparatus';
+import { drawBandsFromAbove, drawBandsToFloor, drawChains } from '../../shared/barResistance';
+import { drawBlocks, drawSafetyPins } from '../common/apparatus';
 import {
     AT_SIDES,
     BETWEEN_LEGS,
@@ -137,9 +132,9 @@ export const deadliftMotions: Motions = {
         lean: 53,
     }),
     'block-pull': createDeadlift(BAR_ON_BLOCKS, CLEAN_GRIP, FROM_BLOCKS),
-    'deadlift-with-bands': createDeadlift(addProps(BARBELL, BANDS_TO_FLOOR)),
+    'deadlift-with-bands': createDeadlift(addProps(BARBELL, drawBandsToFloor(2))),
     'deadlift-with-chains': createDeadlift(addProps(BARBELL, drawChains(105))),
-    'reverse-band-deadlift': createDeadlift(addProps(BARBELL, BANDS_FROM_ABOVE)),
+    'reverse-band-deadlift': createDeadlift(addProps(BARBELL, drawBandsFromAbove(1))),
     'axle-deadlift': createDeadlift(addProps(BARBELL, AXLE)),
     'smith-machine-deadlift': createDeadlift(createSmithLoad(8), CLEAN_GRIP, { handHeightCm: 28 }),
     'barbell-sumo-deadlift': createDeadlift(SUMO_BARBELL, SUMO_GRIP, { lean: 50 }),

@@ -107,7 +107,7 @@ export const lyingHipMotions: Motions = {
     },
     'side-plank-clamshell': SIDE_PLANK_CLAMSHELL,
     'side-lying-hip-adduction': createFloorRep(
-        { ...SIDE_LYING, rightLeg: { foot: [-36, 0, 30], turn: 120, kneeTo: [0.7, 0, 1] } },
+        { ...SIDE_LYING, rightLeg: { foot: [-42, 0, 26], turn: 130, kneeTo: [0.3, 0, 1] } },
         { leftLeg: { hip: 0, out: -24 } },
     ),
     'copenhagen-adduction': COPENHAGEN,

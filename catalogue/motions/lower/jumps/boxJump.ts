@@ -1,31 +1,22 @@
-import type { Key, Motion, Motions, Posture } from '@catalogue/figure/motion';
+import type { Key, Motions, Posture } from '@catalogue/figure/motion';
 import { bench, BENCH_HEIGHT_CM, box } from '@catalogue/figure/props/furniture';
 import type { Vec } from '@catalogue/figure/space/vector';
 import { movePose } from '@catalogue/figure/timeline/movePose';
 import { SEATED_CM } from '../../shared/furnished';
 import { STANCES, standing } from '../../shared/standing';
 import { alternate, flight } from '../../shared/tempo';
+import { liftFoot, passThrough, stopAt } from '../common/poses';
 import {
-    createTurnKeys,
-    liftFoot,
-    passThrough,
-    rotateKey,
-    stopAt,
-    translateKeys,
-} from '../common/poses';
-import { BOX, BOX_CM, CLIMB, createBoxCrossing, plantFoot, RUN_UP_CM } from '../lunges/stepUp';
-import {
-    createJumpKeys,
-    FLIGHT_LEG,
-    liftLeftLeg,
-    poseCrouch,
-    standAt,
-    swingArms,
-    TUCKED_LEG,
-} from './jump';
+    BOX,
+    BOX_DISTANCE_CM,
+    BOX_HEIGHT_CM,
+    createBoxCrossing,
+    plantFoot,
+} from '../lunges/stepUp';
+import { createJumpKeys, FLIGHT_LEG, liftLeftLeg, standAt, swingArms, TUCKED_LEG } from './jump';
 
-const FLOOR_POSITION: Vec = [-RUN_UP_CM, 0, 0];
-const LOW_BOX_CM = 24;
+const FLOOR_POSITION: Vec = [-BOX_DISTANCE_CM, 0, 0];
+const LOW_BOX_HEIGHT_CM = 24;
 const VIEW = [72, 10] as const;
 
 const createJumpOntoBox = (heightCm: number, from = FLOOR_POSITION) =>
@@ -34,7 +25,7 @@ const createJumpOntoBox = (heightCm: number, from = FLOOR_POSITION) =>
         to: [-4, heightCm, 0],
         riseCm: 12 + heightCm / 2,
         landingDepth: 0.55,
-        apex: { lean: 18, legs: TUCKED_LEG, arms: swingArms(80) },
+        apex: { lean: 18, legs: { ...TUCKED_LEG, hip: 70, knee: 126 }, arms: swingArms(80) },
     });
 
 /** Stands on the box, then steps backward to the floor, left foot first. */
@@ -51,13 +42,16 @@ const createStepDownKeys = (heightCm: number): Key[] => {
             },
             0.5,
         ),
-        stopAt({ at: [-44, 91, 0], lean: 14, rightLeg, leftLeg: plantFoot(-RUN_UP_CM, 0) }, 0.5),
+        stopAt(
+            { at: [-44, 91, 0], lean: 14, rightLeg, leftLeg: plantFoot(-BOX_DISTANCE_CM, 0) },
+            0.5,
+        ),
         passThrough(
             {
                 at: [-52, 92, 0],
                 lean: 6,
                 rightLeg: liftFoot([-40, heightCm, 12], 20),
-                leftLeg: plantFoot(-RUN_UP_CM, 0),
+                leftLeg: plantFoot(-BOX_DISTANCE_CM, 0),
             },
             0.3,
         ),
@@ -65,92 +59,38 @@ const createStepDownKeys = (heightCm: number): Key[] => {
 };
 
 const SEATED: Posture = {
-    at: [-RUN_UP_CM - 40, SEATED_CM - 1, 0],
-    legs: plantFoot(-RUN_UP_CM, 0),
+    at: [-BOX_DISTANCE_CM - 40, SEATED_CM - 1, 0],
+    legs: plantFoot(-BOX_DISTANCE_CM, 0),
     arms: swingArms(20, 50),
 };
 
 const SEATED_BOX_JUMP = [
     stopAt(SEATED, 0.9, 0.3),
     stopAt({ ...SEATED, lean: 36, nod: -18, arms: swingArms(-50) }, 0.5),
-    ...createJumpOntoBox(BOX_CM).slice(1),
-    ...createStepDownKeys(BOX_CM),
+    ...createJumpOntoBox(BOX_HEIGHT_CM).slice(1),
+    ...createStepDownKeys(BOX_HEIGHT_CM),
     standAt(FLOOR_POSITION),
 ];
 
 const SIDE_POSITION: Vec = [-4, 0, -62];
 const LATERAL_BOX_JUMP = [
     standAt(SIDE_POSITION),
-    ...createJumpOntoBox(LOW_BOX_CM, SIDE_POSITION),
-    standAt([-4, LOW_BOX_CM, 0]),
+    ...createJumpOntoBox(LOW_BOX_HEIGHT_CM, SIDE_POSITION),
+    standAt([-4, LOW_BOX_HEIGHT_CM, 0]),
     stopAt(
         {
             at: [-14, 84, -36],
             lean: 16,
-            rightLeg: plantFoot(-4, LOW_BOX_CM),
+            rightLeg: plantFoot(-4, LOW_BOX_HEIGHT_CM),
             leftLeg: { ...STANCES.hip, foot: [-4, 0, 74] },
         },
         0.8,
     ),
 ];
 
-const DROP_POSITION: Vec = [RUN_UP_CM, 0, 0];
-const EDGE_POSITION: Vec = [8, BOX_CM, 0];
-
-/** Steps off the box, performs `landingKeys`, then turns and climbs back up. */
-const createDepthDrop = (landingKeys: readonly Key[]): Motion => ({
-    keys: [
-        standAt(EDGE_POSITION),
-        passThrough(
-            {
-                at: [18, BOX_CM + 90, 0],
-                lean: 5,
-                leftLeg: plantFoot(8, BOX_CM),
-                rightLeg: { hip: 32, knee: 14, isPlumb: true },
-                arms: swingArms(25),
-            },
-            0.6,
-        ),
-        passThrough(
-            {
-                at: [44, BOX_CM + 80, 0],
-                lean: 6,
-                legs: { ...FLIGHT_LEG, hip: 18, knee: 26, point: 20 },
-                leftLeg: { ...FLIGHT_LEG, hip: 25, knee: 75 },
-                arms: swingArms(10),
-            },
-            0.25,
-        ),
-        passThrough(
-            {
-                at: [RUN_UP_CM - 5, 94, 0],
-                lean: 12,
-                legs: { ...plantFoot(RUN_UP_CM, 0), heel: 20 },
-                arms: swingArms(-10),
-            },
-            0.16,
-        ),
-        ...landingKeys,
-        standAt(DROP_POSITION),
-        ...translateKeys(createTurnKeys(false), DROP_POSITION),
-        ...[
-            stopAt(standAt(FLOOR_POSITION), 0.28),
-            ...CLIMB.map((pose) => passThrough(pose, 0.38)),
-            stopAt(standAt([-8, BOX_CM, 0]), 0.3),
-        ].map((key) => rotateKey(key, 180)),
-        ...translateKeys(createTurnKeys(true), EDGE_POSITION),
-    ],
-    props: [BOX],
-    view: VIEW,
-    posterKey: 1,
-});
-
-const poseDropLanding = (depth: number, armRaise: number) =>
-    movePose(poseCrouch(depth, 'hip', swingArms(armRaise)), DROP_POSITION);
-
-const STEP_FOOT = plantFoot(-8, LOW_BOX_CM);
+const STEP_FOOT = plantFoot(-8, LOW_BOX_HEIGHT_CM);
 const STEP_TAKE_OFF: Posture = {
-    at: [-14, LOW_BOX_CM + 97, 0],
+    at: [-14, LOW_BOX_HEIGHT_CM + 97, 0],
     lean: 6,
     rightLeg: { ...STEP_FOOT, heel: 35 },
     leftLeg: { ...FLIGHT_LEG, hip: -14, knee: 22 },
@@ -162,7 +102,7 @@ const STEP_UP_JUMP = [
             at: [-38, 84, 0],
             lean: 28,
             rightLeg: STEP_FOOT,
-            leftLeg: { ...plantFoot(-RUN_UP_CM, 0), heel: 12 },
+            leftLeg: { ...plantFoot(-BOX_DISTANCE_CM, 0), heel: 12 },
             arms: swingArms(-48),
         },
         0.4,
@@ -172,7 +112,7 @@ const STEP_UP_JUMP = [
         STEP_TAKE_OFF,
         {
             ...STEP_TAKE_OFF,
-            at: [-14, LOW_BOX_CM + 120, 0],
+            at: [-14, LOW_BOX_HEIGHT_CM + 120, 0],
             rightLeg: { ...FLIGHT_LEG, hip: 14, knee: 20 },
             arms: swingArms(150),
         },
@@ -214,8 +154,8 @@ export const boxJumpMotions: Motions = {
     'box-jump': {
         keys: [
             standAt(FLOOR_POSITION),
-            ...createJumpOntoBox(BOX_CM),
-            ...createStepDownKeys(BOX_CM),
+            ...createJumpOntoBox(BOX_HEIGHT_CM),
+            ...createStepDownKeys(BOX_HEIGHT_CM),
         ],
         props: [BOX],
         view: VIEW,
@@ -223,48 +163,46 @@ export const boxJumpMotions: Motions = {
     },
     'seated-box-jump': {
         keys: SEATED_BOX_JUMP,
-        props: [BOX, bench([-RUN_UP_CM - 44, BENCH_HEIGHT_CM, 0], 'z', 80)],
+        props: [BOX, bench([-BOX_DISTANCE_CM - 44, BENCH_HEIGHT_CM, 0], 'z', 80)],
         view: VIEW,
         posterKey: 1,
     },
     'single-leg-box-jump': {
         keys: [
-            ...liftLeftLeg([standAt(FLOOR_POSITION), ...createJumpOntoBox(LOW_BOX_CM)]),
-            ...createStepDownKeys(LOW_BOX_CM),
+            ...liftLeftLeg([
+                standAt(FLOOR_POSITION),
+                ...createJumpOntoBox(LOW_BOX_HEIGHT_CM),
+                standAt([-4, LOW_BOX_HEIGHT_CM, 0]),
+            ]),
+            ...createStepDownKeys(LOW_BOX_HEIGHT_CM),
             standAt(FLOOR_POSITION),
             passThrough(
-                { ...movePose(standing(), FLOOR_POSITION), leftLeg: liftFoot([-RUN_UP_CM, 8, 12]) },
+                {
+                    ...movePose(standing(), FLOOR_POSITION),
+                    leftLeg: liftFoot([-BOX_DISTANCE_CM, 8, 12]),
+                },
                 0.2,
             ),
         ],
-        props: [box([0, LOW_BOX_CM, 0], 46)],
+        props: [box([0, LOW_BOX_HEIGHT_CM, 0], 46)],
         view: VIEW,
         posterKey: 5,
     },
     'lateral-box-jump': {
         keys: LATERAL_BOX_JUMP,
-        props: [box([0, LOW_BOX_CM, 0], 46, 48)],
+        props: [box([0, LOW_BOX_HEIGHT_CM, 0], 46, 48)],
         view: 'front',
         posterKey: 3,
     },
     'box-jump-over': {
-        keys: createBoxCrossing(createJumpOntoBox(BOX_CM), plantFoot(-4, BOX_CM)),
+        keys: createBoxCrossing(createJumpOntoBox(BOX_HEIGHT_CM), plantFoot(-4, BOX_HEIGHT_CM)),
         props: [BOX],
         view: 'side',
         posterKey: 3,
     },
-    'depth-jump': createDepthDrop([
-        stopAt(poseDropLanding(0.35, -50), 0.14),
-        ...createJumpKeys({
-            from: DROP_POSITION,
-            riseCm: 40,
-            apex: { arms: swingArms(168, 5) },
-        }).slice(1),
-    ]),
-    'depth-drop': createDepthDrop([stopAt(poseDropLanding(0.55, 80), 0.25, 2)]),
     'step-up-jump': {
         keys: STEP_UP_JUMP,
-        props: [box([0, LOW_BOX_CM, 0], 46)],
+        props: [box([0, LOW_BOX_HEIGHT_CM, 0], 46)],
         view: VIEW,
         posterKey: 2,
     },

@@ -17,7 +17,7 @@ export const swingArms = (raise: number, elbow = 20): Arm => ({
 
 export const FLIGHT_LEG: LegAngles = { hip: 4, knee: 8, out: 2, point: 40, isPlumb: true };
 export const TUCKED_LEG: LegAngles = { hip: 88, knee: 108, out: 4, point: 5, isPlumb: true };
-export const FREE_LEG: LegAngles = { hip: 18, knee: 95, point: 25, isPlumb: true };
+const FREE_LEG: LegAngles = { hip: 18, knee: 95, point: 25, isPlumb: true };
 
 /** Hip height on straight legs with the heels raised. */
 export const TAKE_OFF_HEIGHT_CM = 99;
@@ -52,13 +52,13 @@ export const createJumpKeys = ({
 }: Jump): Key[] => {
     const [distanceX, climbCm, distanceZ] = subtract(to, from);
     const takeOff: Posture = {
-        at: [0.2 * distanceX, TAKE_OFF_HEIGHT_CM, 0.2 * distanceZ],
+        at: [0.2 * (distanceX - climbCm), TAKE_OFF_HEIGHT_CM, 0.2 * distanceZ],
         lean: 3 + 0.2 * distanceX,
         legs: { ...STANCES[stance], heel: 42 },
         arms: swingArms(105),
     };
     const top: Posture = {
-        at: [distanceX / 2, TAKE_OFF_HEIGHT_CM + riseCm, distanceZ / 2],
+        at: [distanceX / 2 - climbCm / 5, TAKE_OFF_HEIGHT_CM + riseCm, distanceZ / 2],
         legs: { ...FLIGHT_LEG, out: 0.7 * (STANCES[stance].foot[2] - SIZE.hipOut) },
         arms: swingArms(110),
         ...apex,

@@ -150,7 +150,7 @@ export const verticalJumpMotions: Motions = {
         keys: [
             standAt(WORLD.origin),
             stopAt(poseExtension('hip', swingArms(172, 5)), 0.7, 0.3),
-            stopAt(poseCrouch(0.4, 'hip', swingArms(-35)), 0.25, 2),
+            stopAt(poseCrouch(0.4, 'hip', swingArms(-35)), 0.32, 2),
         ],
     },
     'jump-squat': createVerticalJump({ stance: 'shoulder', depth: 0.92, landingDepth: 0.5 }),

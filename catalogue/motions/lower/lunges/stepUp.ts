@@ -20,22 +20,22 @@ import {
     translateKeys,
 } from '../common/poses';
 
-export const BOX_CM = 44;
+export const BOX_HEIGHT_CM = 44;
 
-/** From the middle of a box to where the figure stands before it. */
-export const RUN_UP_CM = 52;
+/** Distance from the centre of a box to the standing position in front of it. */
+export const BOX_DISTANCE_CM = 52;
 
 export const plantFoot = (x: number, y: number): LegPlant => ({ ...STANCES.hip, foot: [x, y, 12] });
 
-const ON_BOX = plantFoot(-8, BOX_CM);
-export const BOX = box([0, BOX_CM, 0], 46);
+const ON_BOX = plantFoot(-8, BOX_HEIGHT_CM);
+export const BOX = box([0, BOX_HEIGHT_CM, 0], 46);
 
 export const CLIMB: Posture[] = [
-    { at: [-46, 91, 0], lean: 14, rightLeg: ON_BOX, leftLeg: plantFoot(-RUN_UP_CM, 0) },
+    { at: [-46, 91, 0], lean: 14, rightLeg: ON_BOX, leftLeg: plantFoot(-BOX_DISTANCE_CM, 0) },
     { at: [-30, 106, 0], lean: 24, rightLeg: ON_BOX, leftLeg: liftFoot([-48, 14, 12]) },
     { at: [-15, 130, 0], lean: 10, rightLeg: ON_BOX, leftLeg: liftFoot([-38, 48, 12]) },
 ];
-const ON_TOP: Posture = { at: [-10, 93 + BOX_CM, 0], legs: ON_BOX };
+const ON_TOP: Posture = { at: [-10, 93 + BOX_HEIGHT_CM, 0], legs: ON_BOX };
 
 const createStepUp = (load: Load, top = ON_TOP) =>
     createMotion(load, createRoundTrip([...CLIMB, top], 1.2, 1.6), {
@@ -44,15 +44,15 @@ const createStepUp = (load: Load, top = ON_TOP) =>
         posterKey: 1,
     });
 
-/** Off the far side of the box, round, and over it again the other way. */
-export const createBoxCrossing = (ontoBox: readonly Key[], trailing: LegPlant): Key[] => {
+/** Performs `ascentKeys`, steps off the far side, turns, and repeats in the opposite direction. */
+export const createBoxCrossing = (ascentKeys: readonly Key[], trailingFoot: LegPlant): Key[] => {
     const crossing: Key[] = [
-        { ...movePose(standing(), [-RUN_UP_CM, 0, 0]), moveS: 0.3 },
-        ...ontoBox,
+        { ...movePose(standing(), [-BOX_DISTANCE_CM, 0, 0]), moveS: 0.3 },
+        ...ascentKeys,
         {
             at: [8, 116, 0],
             lean: 20,
-            leftLeg: trailing,
+            leftLeg: trailingFoot,
             rightLeg: liftFoot([38, 42, 12], 10),
             moveS: 0.45,
             flows: true,
@@ -60,25 +60,25 @@ export const createBoxCrossing = (ontoBox: readonly Key[], trailing: LegPlant): 
         {
             at: [36, 91, 0],
             lean: 10,
-            leftLeg: { ...trailing, heel: 55 },
-            rightLeg: plantFoot(RUN_UP_CM, 0),
+            leftLeg: { ...trailingFoot, heel: 55 },
+            rightLeg: plantFoot(BOX_DISTANCE_CM, 0),
             moveS: 0.45,
         },
         {
             at: [48, 92, 0],
             lean: 5,
             leftLeg: liftFoot([28, 44, 12], 70),
-            rightLeg: plantFoot(RUN_UP_CM, 0),
+            rightLeg: plantFoot(BOX_DISTANCE_CM, 0),
             moveS: 0.25,
             flows: true,
         },
-        { ...movePose(standing(), [RUN_UP_CM, 0, 0]), moveS: 0.3 },
+        { ...movePose(standing(), [BOX_DISTANCE_CM, 0, 0]), moveS: 0.3 },
     ];
     return [
         ...crossing,
-        ...translateKeys(createTurnKeys(false), [RUN_UP_CM, 0, 0]),
+        ...translateKeys(createTurnKeys(false), [BOX_DISTANCE_CM, 0, 0]),
         ...crossing.map((key) => rotateKey(key, 180)),
-        ...translateKeys(createTurnKeys(true), [-RUN_UP_CM, 0, 0]),
+        ...translateKeys(createTurnKeys(true), [-BOX_DISTANCE_CM, 0, 0]),
     ];
 };
 
@@ -133,7 +133,7 @@ export const stepUpMotions: Motions = {
     'one-arm-overhead-step-up': createStepUp(DUMBBELL_OVERHEAD),
     'step-up-with-knee-raise': createStepUp(HANDS_AT_HIPS, {
         ...ON_TOP,
-        leftLeg: liftFoot([26, BOX_CM + 40, 11]),
+        leftLeg: liftFoot([26, BOX_HEIGHT_CM + 40, 11]),
     }),
     'lateral-step-up': createLateralStepUp(HANDS_AT_HIPS),
     'dumbbell-lateral-step-up': createLateralStepUp(DUMBBELLS),
@@ -151,11 +151,11 @@ export const stepUpMotions: Motions = {
                     at: [-4, 132, 0],
                     lean: 10,
                     rightLeg: ON_BOX,
-                    leftLeg: plantFoot(6, BOX_CM),
+                    leftLeg: plantFoot(6, BOX_HEIGHT_CM),
                     moveS: 0.35,
                 },
             ],
-            plantFoot(6, BOX_CM),
+            plantFoot(6, BOX_HEIGHT_CM),
         ),
         { props: [BOX], view: 'side', posterKey: 2 },
     ),

@@ -3,16 +3,11 @@ import { onShoulders } from '@catalogue/figure/props/mounts';
 import { barbell } from '@catalogue/figure/props/weights';
 import { bodyIn } from '@catalogue/figure/rig/body';
 import { backRack } from '../../shared/arms';
+import { drawBandsFromAbove, drawBandsToFloor, drawChains } from '../../shared/barResistance';
 import { kneeling } from '../../shared/floor';
-import { squatting, standing } from '../../shared/standing';
+import { standing } from '../../shared/standing';
 import { LOWER_FIRST, rep } from '../../shared/tempo';
-import {
-    BANDS_FROM_ABOVE,
-    BANDS_TO_FLOOR,
-    drawChains,
-    drawSafetyPins,
-    holdRail,
-} from '../common/apparatus';
+import { drawSafetyPins, holdRail } from '../common/apparatus';
 import { addProps, BARBELL_VIEW, createLoad, createMotion, createSmithLoad } from '../common/load';
 import {
     BAR_IN_ELBOWS,
@@ -25,7 +20,6 @@ import {
     REACHING,
     SAFETY_BAR,
 } from '../common/loads';
-import { passThrough, stopAt } from '../common/poses';
 import { createBoxSquat, createHeelsElevatedSquat, createSquat, poseSquatBottom } from './squat';
 
 const LOW_BAR = createLoad(
@@ -39,20 +33,13 @@ const OVER_PINS = addProps(
     BAR_ON_BACK,
     drawSafetyPins(bodyIn(BAR_ON_BACK.applyTo(AT_PINS)).hands[1]),
 );
-const WITH_BANDS = addProps(BAR_ON_BACK, BANDS_TO_FLOOR);
+const WITH_BANDS = addProps(BAR_ON_BACK, drawBandsToFloor(2));
 const WITH_CHAINS = addProps(BAR_ON_BACK, drawChains(165));
-
-/** Without a rebound, the ascent is slow as far as the sticking point. */
-const PAUSE_SQUAT = createMotion(BAR_ON_BACK, [
-    stopAt({ ...standing('shoulder'), lean: 3 }, 0.55, 0.25),
-    stopAt(squatting(), 1.4, 2),
-    passThrough(squatting(0.65, 'shoulder', 36), 0.65),
-]);
 
 export const barbellSquatMotions: Motions = {
     'barbell-back-squat': createSquat(BAR_ON_BACK),
     'low-bar-squat': createSquat(LOW_BAR, { bottom: { at: [-29, 45, 0] } }),
-    'barbell-pause-squat': PAUSE_SQUAT,
+    'barbell-pause-squat': createSquat(BAR_ON_BACK, { pauseS: 2 }),
     'barbell-box-squat': createBoxSquat(BAR_ON_BACK),
     'barbell-sumo-squat': createSquat(BAR_ON_BACK, { stance: 'wide', depth: 0.92 }),
     'barbell-narrow-stance-squat': createSquat(BAR_ON_BACK, { stance: 'together', depth: 0.92 }),
@@ -75,7 +62,7 @@ export const barbellSquatMotions: Motions = {
     ]),
     'barbell-squat-with-bands': createSquat(WITH_BANDS),
     'barbell-squat-with-chains': createSquat(WITH_CHAINS),
-    'reverse-band-squat': createSquat(addProps(BAR_ON_BACK, BANDS_FROM_ABOVE)),
+    'reverse-band-squat': createSquat(addProps(BAR_ON_BACK, drawBandsFromAbove(1))),
     'box-squat-with-bands': createBoxSquat(WITH_BANDS),
     'box-squat-with-chains': createBoxSquat(WITH_CHAINS),
     'barbell-front-squat': createSquat(BAR_RACKED),

@@ -98,7 +98,7 @@ export const freeWeightSquatMotions: Motions = {
         top: gripBehindLegs(-17, 80),
         bottom: { at: [-27, 44, 0], lean: 38, ...gripBehindLegs(-16, 22.5) },
     }),
-    'jefferson-squat': createSquat(createLoad({}, barbell(), { view: [62, 12] }), {
+    'jefferson-squat': createSquat(createLoad({}, barbell(), { view: [-50, 12] }), {
         stance: 'wide',
         top: { twist: -60, look: 45, ...gripStraddledBar(80) },
         bottom: { at: [-14, 41, 0], lean: 24, twist: -60, look: 45, ...gripStraddledBar(28) },

@@ -1,12 +1,11 @@
 import type { Key, Motion, Motions, Posture } from '@catalogue/figure/motion';
 import { box } from '@catalogue/figure/props/furniture';
-import { hoop, sphere, type Prop } from '@catalogue/figure/props/shapes';
+import { sphere, type Prop } from '@catalogue/figure/props/shapes';
 import { sandbag } from '@catalogue/figure/props/weights';
 import { bodyIn } from '@catalogue/figure/rig/body';
 import type { LegPlant } from '@catalogue/figure/rig/pose';
-import { pitched, placed, pointIn, WORLD, yawed } from '@catalogue/figure/space/frame';
+import { placed, WORLD, yawed } from '@catalogue/figure/space/frame';
 import { subtract, type Vec } from '@catalogue/figure/space/vector';
-import { movePose } from '@catalogue/figure/timeline/movePose';
 import { standing, TALL_CM } from '../../shared/standing';
 import { poseSingleArm } from '../common/load';
 import { createRoundTrip, createTurnKeys, passThrough, rotateKey, stopAt } from '../common/poses';
@@ -97,12 +96,19 @@ const SHOULDERED: Posture = {
     ...poseSingleArm(STEADYING_SHOULDER_LOAD),
 };
 
+const HEAVING: Posture = {
+    ...holdObject({ ...UPRIGHT, lean: -8 }, [30, 156, 0], SANDBAG_RADIUS_CM),
+    loose: [28, 156, 18],
+    dial: 0.85,
+};
+
 const createOverShoulderThrow = (): Motion => {
     const dropPosition: Vec = [-PICKUP_X, SANDBAG_RADIUS_CM, 0];
     const throwKeys = [
         ...SANDBAG_LAP_KEYS,
-        passThrough({ ...SHOULDERED, lean: -10, loose: [-10, 162, 22] }, 0.28),
-        passThrough({ ...UPRIGHT, loose: [-42, 132, 14], dial: 0.5 }, 0.25),
+        passThrough(HEAVING, 0.22),
+        passThrough({ ...SHOULDERED, lean: -10, loose: [-10, 162, 22] }, 0.22),
+        passThrough({ ...UPRIGHT, loose: [-52, 140, 20], dial: 0.8 }, 0.25),
         stopAt({ ...UPRIGHT, loose: dropPosition }, 0.4, 0.2),
     ];
     const createTurn = (isReturning: boolean, loose: Vec) =>
@@ -116,90 +122,19 @@ const createOverShoulderThrow = (): Motion => {
         ],
         props: [TURNING_SANDBAG],
         view: [70, 10],
-        posterKey: 4,
+        posterKey: 5,
     };
-};
-
-const TIRE_RADIUS_CM = 48;
-const TREAD_RADIUS_CM = 17;
-const TIRE_PIVOT_X = 141;
-const FLIP_TRAVEL: Vec = [2 * TIRE_RADIUS_CM, 0, 0];
-
-/** At the far edge of the tire, which stays on the floor, after a rotation of `degrees`. */
-const getTireFrame = (degrees: number, pivotX = TIRE_PIVOT_X) =>
-    pitched(placed(WORLD, [pivotX, TREAD_RADIUS_CM, 0]), -degrees);
-
-const TIRE: Prop = ({ dial, phase }) => {
-    const frame = getTireFrame(dial, TIRE_PIVOT_X - FLIP_TRAVEL[0] * phase);
-    return hoop(
-        pointIn(frame, [-TIRE_RADIUS_CM, 0, 0]),
-        frame.y,
-        TIRE_RADIUS_CM,
-        TREAD_RADIUS_CM,
-        'iron',
-    );
-};
-
-const gripTire = (degrees: number): Partial<Posture> => ({
-    dial: degrees,
-    arms: {
-        hand: pointIn(getTireFrame(degrees), [-108, -9, 20]),
-        palmTo: 'forward',
-        elbowTo: [-0.4, -1, 0.4],
-    },
-});
-const plantFootAt = (x: number, heel = 0): LegPlant => ({ foot: [x, 0, 24], turn: 14, heel });
-
-const TIRE_SETUP: Posture = {
-    at: [-34, 44, 0],
-    lean: 62,
-    nod: -30,
-    legs: plantFootAt(-20, 10),
-    ...gripTire(0),
-};
-
-const TIRE_FLIP: Motion = {
-    keys: [
-        // A flat tire is identical at 180° and 0°, so `dial` resets between two video frames.
-        stopAt(TIRE_SETUP, 0.001, 0.3),
-        passThrough(
-            { at: [-10, 80, 0], lean: 42, nod: -20, legs: plantFootAt(-20, 28), ...gripTire(28) },
-            0.8,
-        ),
-        passThrough(
-            {
-                at: [20, 84, 0],
-                lean: 20,
-                leftLeg: plantFootAt(-20, 45),
-                rightLeg: plantFootAt(42),
-                ...gripTire(56),
-            },
-            0.5,
-        ),
-        passThrough(
-            {
-                at: [56, 85, 0],
-                lean: 24,
-                leftLeg: plantFootAt(76),
-                rightLeg: plantFootAt(42, 25),
-                ...gripTire(90),
-            },
-            0.55,
-        ),
-        stopAt({ at: [72, 91, 0], lean: 6, legs: plantFootAt(76), dial: 180 }, 0.65, 0.2),
-        stopAt({ ...movePose(TIRE_SETUP, FLIP_TRAVEL), dial: 180 }, 0.9),
-    ],
-    props: [TIRE],
-    travel: FLIP_TRAVEL,
-    view: [112, 14],
-    posterKey: 1,
 };
 
 export const oddObjectMotions: Motions = {
     'sandbag-to-shoulder': {
-        keys: createRoundTrip([...SANDBAG_LAP_KEYS, stopAt(SHOULDERED, 0.45, 0.6)]),
+        keys: createRoundTrip([
+            ...SANDBAG_LAP_KEYS,
+            passThrough(HEAVING, 0.28),
+            stopAt(SHOULDERED, 0.35, 0.6),
+        ]),
         props: [TURNING_SANDBAG],
-        posterKey: 4,
+        posterKey: 5,
     },
     'sandbag-over-shoulder': createOverShoulderThrow(),
     'sandbag-load': createPlatformLift(TURNING_SANDBAG, SANDBAG_RADIUS_CM),
@@ -207,5 +142,4 @@ export const oddObjectMotions: Motions = {
         ({ loose }) => sphere(loose, STONE_RADIUS_CM, 'iron'),
         STONE_RADIUS_CM,
     ),
-    'tire-flip': TIRE_FLIP,
 };

@@ -106,7 +106,10 @@ export const groundToOverheadMotions: Motions = {
     'hang-power-clean-and-jerk': createCleanAndPushJerk(CLEAN_BAR, 'hang'),
     'barbell-clean-and-press': createCleanAndPress(PRESS_BAR, 'floor'),
     cluster: CLUSTER,
-    'plate-ground-to-overhead': createSnatch(PLATE_IMPLEMENT, 'floor', 'standing'),
+    'plate-ground-to-overhead': {
+        ...createSnatch(PLATE_IMPLEMENT, 'floor', 'standing'),
+        view: 'frontQuarter',
+    },
     'sandbag-clean-and-press': createCleanAndPress(SANDBAG_IMPLEMENT, 'floor'),
     'log-clean-and-press': LOG_CLEAN_AND_PRESS,
     'dumbbell-clean-and-press': createCleanAndPress(DUMBBELL_PAIR, 'floor'),

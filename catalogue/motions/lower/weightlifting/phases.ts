@@ -9,7 +9,7 @@ import {
     KNEE_HEIGHT_CM,
     poseKneePull,
     posePull,
-    poseStandingHang,
+    reachDown,
     type Hang,
 } from '../common/hang';
 import { createMotion } from '../common/load';
@@ -55,7 +55,11 @@ const createStartKeys = (
     { hang, floorHeightCm }: Implement,
     start: Start,
 ): { ascent: Key[]; descent: Key[] } => {
-    const upright = stopAt(poseStandingHang(hang), 0.35, 0.25);
+    const upright = stopAt(
+        poseStanding(hang.stance, reachDown(hang, hang.standingX + 2)),
+        0.35,
+        0.25,
+    );
     const atKnees = poseKneePull(hang);
     switch (start) {
         case 'floor':
@@ -101,7 +105,7 @@ const createStartKeys = (
 export const createLift = (implement: Implement, start: Start, finishKeys: readonly Key[]) => {
     const { load, hang } = implement;
     const { ascent, descent } = createStartKeys(implement, start);
-    const arms = { ...armsHanging(hang.handOut, hang.grip, hang.standingX + 9), shrug: 4 };
+    const arms = { ...reachDown(hang, hang.standingX + 7), shrug: 4 };
     const extension =
         start === 'swing' ? poseStanding(hang.stance, arms) : poseExtension(hang.stance, arms);
     const extensionKey =
@@ -117,7 +121,7 @@ const FRONT_FOOT: LegPlant = { foot: [38, 0, 14] };
 const REAR_FOOT: LegPlant = { foot: [-58, 0, 14], heel: 50 };
 
 /** Receives the load with `arms` and recovers to standing. */
-export const createCatchKeys = (implement: Implement, style: Catch, arms: Arm): Key[] => {
+const createCatchKeys = (implement: Implement, style: Catch, arms: Arm): Key[] => {
     const { stance } = implement.hang;
     const upright = poseStanding(stance, arms);
     if (style === 'standing') return [stopAt(upright, 0.25, 0.45)];
@@ -161,7 +165,7 @@ const poseTransition = ({ hang }: Implement, style: Catch, arms: Arm): Posture =
 const createTurnoverKeys = (implement: Implement, style: Catch): Key[] => {
     const poseTop = style === 'standing' ? poseStanding : poseExtension;
     return [
-        passThrough(poseTop(implement.hang.stance, implement.highPull), 0.16),
+        passThrough(poseTop(implement.hang.stance, implement.highPull), 0.2),
         passThrough(poseTransition(implement, style, implement.turnover), 0.12),
     ];
 };
