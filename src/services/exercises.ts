@@ -8,6 +8,7 @@ import {
 } from '@src/core/exercises/search/searchIndex';
 import type { Language } from '@src/core/language';
 import { saveRecords } from '@src/db/records/changes';
+import { recordStores } from '@src/db/records/kinds';
 import { listCustomExercises, listUsedExerciseIds } from '@src/db/repositories/exercises';
 import type { ServiceContext } from './context';
 
@@ -30,10 +31,6 @@ export const createExerciseService = ({ packs, database, change, newId }: Servic
     const listCustom = () => database.read(listCustomExercises);
     const loadLibrary = async (language: Language) =>
         libraryOf(await loadCatalogue(language), await listCustom());
-    const saveCustom = async (exercise: CustomExercise) => {
-        await change((tx) => saveRecords(tx, 'customExercise', [exercise]));
-        return exercise;
-    };
 
     return {
         library: loadLibrary,
@@ -46,9 +43,29 @@ export const createExerciseService = ({ packs, database, change, newId }: Servic
             return createExerciseSearch({ library, catalogueIndex, language, usedIds });
         },
         listCustom,
-        createCustom: (draft: CustomExerciseDraft) =>
-            saveCustom({ ...draft, id: newId(), isArchived: false, locked: false }),
-        /** Deleting is an update of `isArchived`, because routines and history keep the id. */
-        updateCustom: saveCustom,
+        createCustom: async (draft: CustomExerciseDraft) => {
+            const exercise = { ...draft, id: newId(), isArchived: false, locked: false };
+            await change((tx) => saveRecords(tx, 'customExercise', [exercise]));
+            return exercise;
+        },
+        /**
+         * Applies `changes` to the stored record, since `exercise` may be stale. Deleting sets
+         * `isArchived`, because routines and history keep the id.
+         */
+        updateCustom: ({
+            exercise,
+            changes,
+        }: {
+            exercise: CustomExercise;
+            changes: Partial<CustomExercise>;
+        }) =>
+            change(async (tx) => {
+                const [stored = exercise] = await recordStores.customExercise.read(tx.db, [
+                    exercise.id,
+                ]);
+                await saveRecords(tx, 'customExercise', [
+                    { ...stored, ...changes, locked: stored.locked },
+                ]);
+            }),
     };
 };

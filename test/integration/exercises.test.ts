@@ -47,8 +47,16 @@ test('own exercises are ordered by last workout, then planned, then custom', asy
 test('a deleted custom exercise still resolves by id', async () => {
     const { service } = await createFixture();
     const created = await service.createCustom(buildCustomExercise());
-    await service.updateCustom({ ...created, isArchived: true });
+    await service.updateCustom({ exercise: created, changes: { isArchived: true } });
     expect((await service.library('en')).byId.get(created.id)?.name).toBe('Garage bench press');
+});
+
+test('an update from a stale copy keeps an earlier rename', async () => {
+    const { service } = await createFixture();
+    const exercise = await service.createCustom(buildCustomExercise());
+    await service.updateCustom({ exercise, changes: { name: 'Cellar press' } });
+    await service.updateCustom({ exercise, changes: { isArchived: true } });
+    expect(await service.listCustom()).toMatchObject([{ name: 'Cellar press', isArchived: true }]);
 });
 
 test('a custom exercise with a blank name is rejected', async () => {

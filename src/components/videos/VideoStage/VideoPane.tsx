@@ -46,7 +46,7 @@ export const VideoPane = ({
             {!!posterUrl && (
                 <Image
                     source={posterUrl}
-                    alt=""
+                    accessibilityLabel=""
                     contentFit="contain"
                     style={StyleSheet.absoluteFill}
                 />

@@ -23,7 +23,7 @@ export const CustomExerciseActions = ({ exercise, library }: CustomExerciseActio
     const [dialog, confirm] = useConfirm();
     const [isEditing, setIsEditing] = useState(false);
     const saveChanges = (changes: Partial<CustomExercise>, onSuccess?: () => void) =>
-        updateExercise.mutate({ ...exercise, ...changes }, { onSuccess });
+        updateExercise.mutate({ exercise, changes }, { onSuccess });
 
     if (exercise.isArchived) {
         return (
