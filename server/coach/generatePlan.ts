@@ -44,7 +44,7 @@ export const generatePlan = async (
         ),
     ]);
 
-    const assembled = assembleMenus(dishes.flat(), questionnaire);
+    const assembled = await assembleMenus(dishes.flat(), questionnaire);
     if (!assembled) throw new Refused({ code: 'planInfeasible' });
 
     const plan: CoachPlan = {

@@ -71,7 +71,7 @@ test('single items can be corrected, removed and added', async ({ page }) => {
     await openNutrition(page);
     await takePhoto(page);
     await page.getByRole('button', { name: 'Grilled chicken' }).click();
-    await field(page, /^Amount/).fill('300');
+    await field(page, 'Grams').fill('300');
     await button(page, 'Done').click();
     await page.getByRole('button', { name: 'White rice' }).click();
     await button(page, 'Delete').click();

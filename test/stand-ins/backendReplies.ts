@@ -2,6 +2,7 @@ import { accountApi } from '@src/core/account/endpoints';
 import { DEFAULT_PLAN_QUOTAS } from '@src/core/account/planQuotas';
 import type { Endpoint } from '@src/core/backend/endpoint';
 import { syncApi } from '@src/core/sync/endpoints';
+import { FIXED_AI_REPLIES } from './aiReplies';
 
 const account = {
     id: '11111111-1111-4111-8111-111111111111',
@@ -22,6 +23,7 @@ export const FIXED_REPLIES = new Map<Endpoint, (input) => object>([
     [accountApi.readPlanQuotas, () => DEFAULT_PLAN_QUOTAS],
     [accountApi.redeem, () => account],
     [accountApi.remove, () => ({})],
+    ...FIXED_AI_REPLIES,
     [syncApi.upload, ({ records }) => ({ results: records.map(() => 'stored'), echo: null })],
     [
         syncApi.download,

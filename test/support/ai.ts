@@ -1,8 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { translatorFor } from '@src/i18n/translator';
 import { button } from './browser';
-
-const COACH_STEPS = ['goal', 'schedule', 'equipment', 'food', 'style'] as const;
 
 /** Stores the AI consent. Call it before `openApp` or a tour's `open`. */
 export const storeAiConsent = (page: Page) =>
@@ -13,19 +11,22 @@ export const storeAiConsent = (page: Page) =>
         ),
     );
 
+/** A button ignores a second tap within this time. */
+const DOUBLE_TAP_MS = 300;
+
 /** Presses Continue in the coach's questionnaire until `step` is open. */
 export const continueToStep = async (
     page: Page,
-    step: (typeof COACH_STEPS)[number],
+    step: 'schedule' | 'equipment' | 'food' | 'style',
     t = translatorFor('en').t,
 ) => {
-    const getHeading = (name: string) =>
-        page.getByRole('heading', { name: t(`ai.coach.steps.${name}`) });
-    await button(page, t('common.continue')).waitFor();
-    for (const name of COACH_STEPS.slice(0, COACH_STEPS.indexOf(step))) {
-        if (await getHeading(name).isHidden()) continue;
+    const heading = page.getByRole('heading', { name: t(`ai.coach.steps.${step}`) });
+    while (await heading.isHidden()) {
+        const progress = page.getByRole('progressbar', { name: /\d/ });
+        const stepLabel = await progress.getAttribute('aria-label');
         await button(page, t('common.continue')).click();
-        await getHeading(name).waitFor({ state: 'hidden' });
+        await expect(progress).not.toHaveAttribute('aria-label', stepLabel);
+        await page.waitForTimeout(DOUBLE_TAP_MS);
     }
 };
 

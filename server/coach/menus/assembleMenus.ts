@@ -1,4 +1,5 @@
 import { minBy, sortBy, uniqBy } from 'es-toolkit';
+import { setImmediate } from 'node:timers/promises';
 import { fitPortions } from '@src/core/coach/fitPortions';
 import { getDishKey, getMenuKey, measureMenuError } from '@src/core/coach/menus';
 import type { CoachPlan, Dish, Meal } from '@src/core/coach/plan';
@@ -72,7 +73,7 @@ const repairMenu = (week: Week, menu: Meal[]): Meal[] => {
     return closest.menu;
 };
 
-const assembleMenu = (week: Week): Meal[] | null => {
+const assembleMenu = async (week: Week): Promise<Meal[] | null> => {
     const dishes: Dish[] = [];
     for (const moment of listMenuMoments(week.targets.kcal)) {
         const dish = minBy(
@@ -85,6 +86,8 @@ const assembleMenu = (week: Week): Meal[] | null => {
 
     let menu = fitPortions(dishes, week.targets);
     while (measureError(week, menu) > 0) {
+        // A repair can fit over a hundred menus, so other requests run between repairs.
+        await setImmediate();
         const repaired = repairMenu(week, menu);
         if (repaired === menu) return null;
         menu = repaired;
@@ -96,10 +99,10 @@ const assembleMenu = (week: Week): Meal[] | null => {
  * Distributes `modelDishes` over seven days and sets their portions. Fallback dishes replace those
  * with which a day cannot meet its targets. Returns `null` if the allowed foods cannot meet them.
  */
-export const assembleMenus = (
+export const assembleMenus = async (
     modelDishes: Dish[],
     questionnaire: Questionnaire,
-): Pick<CoachPlan, 'menus' | 'spareDishes'> | null => {
+): Promise<Pick<CoachPlan, 'menus' | 'spareDishes'> | null> => {
     const targets = calculateMenuTargets(questionnaire);
     const candidatesByMoment = listMenuMoments(targets.kcal).map((moment) =>
         uniqBy(
@@ -120,7 +123,7 @@ export const assembleMenus = (
 
     const menus: Meal[][] = [];
     while (menus.length < 7) {
-        const menu = assembleMenu(week);
+        const menu = await assembleMenu(week);
         if (!menu) return null;
         menus.push(menu);
         week.menuKeys.add(getMenuKey(menu));

@@ -8,7 +8,7 @@ import {
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { PHOTO_FORMAT } from '@src/core/ai/photo';
 import type { MealPhotos } from '@src/ports/ai';
-import { deleteCachedImage, releasePicture } from './imageCleanup';
+import { deleteCachedImage, releasePicture, takePicture } from './deviceImages';
 
 const renderImage = (context: ImageManipulatorContext) =>
     context.renderAsync().finally(() => context.release());
@@ -38,8 +38,7 @@ const compressImage = async (source: string | PictureRef): Promise<string> => {
 
 export const mealPhotos: MealPhotos = {
     capturePhoto: async (camera) => {
-        // `pictureRef` keeps the full-size picture in memory instead of a file.
-        const picture = await camera.takePictureAsync({ pictureRef: true });
+        const picture = await takePicture(camera);
         return compressImage(picture).finally(() => releasePicture(picture));
     },
 

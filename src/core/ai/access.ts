@@ -1,7 +1,7 @@
 import { countRemainingUses, type AiFeature, type AiQuota, type AiStatus } from './quota';
 
 /** What prevents the use of an AI feature. */
-export type AiBlocker =
+type AiBlocker =
     | 'loading'
     | 'notConfigured'
     | 'needsPro'
@@ -20,6 +20,7 @@ export interface AiAccess {
     isAdPlaying: boolean;
     hasAdFailed: boolean;
     isRefreshing: boolean;
+    openAccountScreen: (screen: 'SignIn' | 'Paywall') => void;
     watchAd: () => void;
     grantConsent: () => void;
     refreshStatus: () => void;

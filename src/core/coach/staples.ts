@@ -18,7 +18,7 @@ type StapleRow = [
 const PROTEINS = {
     chicken: ['sr28-05747', ['chicken', 'pollo', 'frango'], 80, 220, 10],
     turkey: ['sr28-05711', ['turkey', 'pavo', 'peru'], 60, 220, 10],
-    beef: ['taco-377', ['beef', 'carne de res', 'carne bovina'], 80, 200, 10],
+    beef: ['taco-377', ['beef', 'carne de res', 'carne bovina'], 70, 200, 10],
     pork: ['sr28-10061', ['pork', 'cerdo', 'porco'], 80, 200, 10],
     salmon: ['sr28-15237', ['salmon', 'salmón', 'salmão'], 80, 200, 10],
     hake: ['taco-301', ['hake', 'merluza', 'merluza'], 100, 250, 10],
@@ -107,7 +107,7 @@ const PRODUCE = {
 
 const FATS = {
     oliveOil: ['sr28-04053', ['olive oil', 'aceite de oliva', 'azeite'], 5, 25, 5],
-    avocado: ['sr28-09037', ['avocado', 'aguacate', 'abacate'], 30, 120, 10],
+    avocado: ['sr28-09037', ['avocado', 'aguacate', 'abacate'], 30, 100, 10],
     hummus: ['sr28-16158', ['hummus', 'hummus', 'homus'], 30, 90, 10],
     almonds: ['sr28-12061', ['almonds', 'almendras', 'amêndoas'], 10, 40, 5],
     walnuts: ['sr28-12155', ['walnuts', 'nueces', 'nozes'], 10, 40, 5],

@@ -13,7 +13,8 @@ export const PACE_KG_PER_WEEK: Record<Goal, number> = {
     improveFitness: 0,
 };
 
-const MIN_PROTEIN_SHARE = 0.19;
+/** Menus with a protein in every meal do not go below this share of energy. */
+const MIN_PROTEIN_SHARE = 0.205;
 const MAX_PROTEIN_G = 240;
 const FAT_SHARE = 0.28;
 

@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { findAiBlocker, type AiAccess } from '@src/core/ai/access';
 import type { AiFeature } from '@src/core/ai/quota';
+import { createAccountStore } from '@src/services/account/store';
 import { createAiAccessService, getStatusCacheKey } from '@src/services/ai/access';
 import { useAccount } from '../account';
 import { useService, useServiceContext } from '../context';
@@ -11,6 +12,7 @@ import { useIsOnline } from '../device';
 export const useAiAccess = (feature: AiFeature): AiAccess => {
     const { adGate } = useServiceContext();
     const service = useService(createAiAccessService);
+    const accountStore = useService(createAccountStore);
     const { isHydrated, hasConsent, cache } = useStore(service.store);
     const { account, hasServer, isLoaded, isSignedIn, isPro } = useAccount();
     const isOnline = useIsOnline();
@@ -45,6 +47,8 @@ export const useAiAccess = (feature: AiFeature): AiAccess => {
         isAdPlaying: adMutation.isPending,
         hasAdFailed: adMutation.isError || adMutation.data === false,
         isRefreshing: statusQuery.isFetching,
+        openAccountScreen: (screen) =>
+            accountStore.setState({ prompt: { screen, isAwaited: true } }),
         watchAd: () => adMutation.mutate(feature),
         grantConsent: service.grantConsent,
         refreshStatus: () => void statusQuery.refetch(),

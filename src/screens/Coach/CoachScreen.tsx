@@ -5,14 +5,12 @@ import { Page } from '@src/components/layout/Page/Page';
 import type { IconButtonProps } from '@src/components/ui/IconButton/IconButton';
 import { useAiAccess } from '@src/data/ai/access';
 import { useCoach } from '@src/data/ai/coach';
-import { useNavigator } from '@src/navigation/params';
 import { ProgressPage } from './components/ProgressPage';
 import { QuestionnairePage } from './questionnaire/QuestionnairePage';
 import { ReviewPage } from './review/ReviewPage';
 
 export const CoachScreen = () => {
     const { t } = useTranslation();
-    const navigator = useNavigator();
     const access = useAiAccess('coach');
     const { isHydrated, request, plan, isPlanOpen, setIsPlanOpen } = useCoach();
     const title = t('common.drawer.Coach');
@@ -26,8 +24,6 @@ export const CoachScreen = () => {
     }
     // A finished plan is on the phone, so reviewing it needs neither a connection nor quota.
     if (plan && isPlanOpen) return <ReviewPage plan={plan} />;
-    if (request && access.blocker !== 'signedOut' && access.blocker !== 'needsPro')
-        return <ProgressPage />;
 
     const actions: IconButtonProps[] = plan
         ? [
@@ -38,14 +34,8 @@ export const CoachScreen = () => {
               },
           ]
         : [];
-    if (access.blocker)
-        return (
-            <AiBlockerPage
-                title={title}
-                actions={actions}
-                access={access}
-                onOpen={(screen) => navigator.navigate(screen)}
-            />
-        );
+    if (request && access.blocker !== 'signedOut' && access.blocker !== 'needsPro')
+        return <ProgressPage actions={actions} />;
+    if (access.blocker) return <AiBlockerPage title={title} actions={actions} access={access} />;
     return <QuestionnairePage actions={actions} quota={access.quota} />;
 };

@@ -8,14 +8,13 @@ import type { ReplyOf } from '@src/core/backend/endpoint';
 import { useAiAccess } from '@src/data/ai/access';
 import { useAiRequest } from '@src/data/ai/request';
 import { useProfile } from '@src/data/profile';
-import { useNavigator, type ScreenProps } from '@src/navigation/params';
+import type { ScreenProps } from '@src/navigation/params';
 import { CapturePage } from './components/CapturePage';
 import { PlateReviewPage } from './components/PlateReviewPage';
 import { UploadPage } from './components/UploadPage';
 
 export const PhotoEstimateScreen = ({ route: { params: slot } }: ScreenProps<'PhotoEstimate'>) => {
     const { t } = useTranslation();
-    const navigator = useNavigator();
     const { language } = useProfile();
     const access = useAiAccess('photo');
     const request = useAiRequest(aiApi.estimatePhoto);
@@ -46,13 +45,7 @@ export const PhotoEstimateScreen = ({ route: { params: slot } }: ScreenProps<'Ph
 
     // After a failure the retry stays available: it is free even if the lost reply spent the last use.
     if (access.blocker && !request.isPending && !request.failure)
-        return (
-            <AiBlockerPage
-                title={t('ai.photo.title')}
-                access={access}
-                onOpen={(screen) => navigator.navigate(screen)}
-            />
-        );
+        return <AiBlockerPage title={t('ai.photo.title')} access={access} />;
 
     const hintField = (
         <TextField

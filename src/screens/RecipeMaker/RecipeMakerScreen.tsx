@@ -58,13 +58,7 @@ export const RecipeMakerScreen = ({ route: { params: slot } }: ScreenProps<'Reci
             );
         }
         if (access.blocker && !request.isPending && !request.failure)
-            return (
-                <AiBlockerPage
-                    title={t('ai.recipe.title')}
-                    access={access}
-                    onOpen={(screen) => navigator.navigate(screen)}
-                />
-            );
+            return <AiBlockerPage title={t('ai.recipe.title')} access={access} />;
         return (
             <RecipeFormPage
                 form={form}

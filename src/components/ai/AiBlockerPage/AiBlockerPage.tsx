@@ -12,11 +12,10 @@ interface AiBlockerPageProps {
     title: string;
     actions?: IconButtonProps[];
     access: AiAccess;
-    onOpen: (screen: 'SignIn' | 'Paywall') => void;
 }
 
 /** Displayed instead of an AI feature while `access.blocker` is set, with the way to remove it. */
-export const AiBlockerPage = ({ access, onOpen, ...pageProps }: AiBlockerPageProps) => {
+export const AiBlockerPage = ({ access, ...pageProps }: AiBlockerPageProps) => {
     const { t } = useTranslation();
 
     switch (access.blocker) {
@@ -58,7 +57,7 @@ export const AiBlockerPage = ({ access, onOpen, ...pageProps }: AiBlockerPagePro
                         <Button
                             grows
                             label={t('ai.signedOut.action')}
-                            onPress={() => onOpen('SignIn')}
+                            onPress={() => access.openAccountScreen('SignIn')}
                         />
                     }
                 >
@@ -74,7 +73,11 @@ export const AiBlockerPage = ({ access, onOpen, ...pageProps }: AiBlockerPagePro
                 <Page
                     {...pageProps}
                     footer={
-                        <Button grows label={t('ai.seePro')} onPress={() => onOpen('Paywall')} />
+                        <Button
+                            grows
+                            label={t('ai.seePro')}
+                            onPress={() => access.openAccountScreen('Paywall')}
+                        />
                     }
                 >
                     <Explanation
@@ -116,11 +119,7 @@ export const AiBlockerPage = ({ access, onOpen, ...pageProps }: AiBlockerPagePro
             return (
                 <Page
                     {...pageProps}
-                    footer={
-                        !access.isPro && (
-                            <SpentQuotaActions access={access} onSeePro={() => onOpen('Paywall')} />
-                        )
-                    }
+                    footer={!access.isPro && <SpentQuotaActions access={access} />}
                 >
                     {access.quota && <SpentQuota access={access} quota={access.quota} />}
                 </Page>

@@ -4,6 +4,7 @@ import type { AiQuota } from '@src/core/ai/quota';
 import { EmptyState } from '../../layout/EmptyState/EmptyState';
 import { Button } from '../../ui/Button/Button';
 import { Notice } from '../../ui/Notice/Notice';
+import { Tag } from '../../ui/Tag/Tag';
 import { useResetText } from '../useResetText';
 
 export const SpentQuota = ({ access, quota }: { access: AiAccess; quota: AiQuota }) => {
@@ -12,23 +13,18 @@ export const SpentQuota = ({ access, quota }: { access: AiAccess; quota: AiQuota
     return (
         <>
             <EmptyState
-                icon="hourglass-outline"
+                icon={access.canWatchAd ? 'play-outline' : 'hourglass-outline'}
                 title={t(`ai.quota.spent.${access.feature}`)}
-                message={resetText}
-            />
-            {access.canWatchAd && <Notice icon="play-circle" message={t('ai.ad.offer')} />}
+                message={access.canWatchAd ? t('ai.ad.offer') : undefined}
+            >
+                <Tag icon="time-outline" label={resetText} />
+            </EmptyState>
             {access.hasAdFailed && <Notice tone="error" message={t('ai.ad.failed')} />}
         </>
     );
 };
 
-export const SpentQuotaActions = ({
-    access,
-    onSeePro,
-}: {
-    access: AiAccess;
-    onSeePro: () => void;
-}) => {
+export const SpentQuotaActions = ({ access }: { access: AiAccess }) => {
     const { t } = useTranslation();
     return (
         <>
@@ -36,7 +32,7 @@ export const SpentQuotaActions = ({
                 grows
                 variant={access.canWatchAd ? 'secondary' : 'primary'}
                 label={t('ai.seePro')}
-                onPress={onSeePro}
+                onPress={() => access.openAccountScreen('Paywall')}
             />
             {access.canWatchAd && (
                 <Button

@@ -2,7 +2,7 @@ import { defineStrings } from '../../defineStrings';
 
 export const photo = defineStrings({
     entry: ['Photo', 'Foto', 'Foto'],
-    title: ['Photo estimate', 'Foto del plato', 'Foto do prato'],
+    title: ['Meal photo', 'Foto del plato', 'Foto do prato'],
     aim: [
         'Fit the whole plate in the frame',
         'Encuadra el plato entero',
@@ -42,7 +42,7 @@ export const photo = defineStrings({
     portion: ['Portion', 'Porción', 'Porção'],
     items: ['On the plate', 'En el plato', 'No prato'],
     itemsHint: [
-        'Amounts are estimates. Tap a food to correct or remove it.',
+        'These are estimates. Tap one to correct or remove it.',
         'Las cantidades son estimadas. Toca un alimento para corregirlo o quitarlo.',
         'As quantidades são estimadas. Toque em um alimento para corrigir ou remover.',
     ],

@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { AiFailureNotice } from '@src/components/ai/AiFailureNotice/AiFailureNotice';
 import { QuotaLine } from '@src/components/ai/QuotaLine/QuotaLine';
 import { Page } from '@src/components/layout/Page/Page';
@@ -37,11 +39,20 @@ export const QuestionnairePage = ({ actions, quota }: QuestionnairePageProps) =>
     const { failure, requestPlan } = useCoach();
     const { answers, customKcal, stepIndex, updateDraft } = useCoachDraft();
     const { kcalTarget, proteinG } = useSuggestedIntake(answers.goal);
+    const scrollRef = useRef<ScrollView>(null);
 
     const { name, Fields } = STEPS[stepIndex] ?? STEPS[0];
     const isLastStep = stepIndex === STEPS.length - 1;
     const stepText = t('ai.coach.step', { number: stepIndex + 1, total: STEPS.length });
-    const openPreviousStep = () => updateDraft({ stepIndex: stepIndex - 1 });
+    const isIncomplete =
+        (name === 'schedule' && answers.weekdays.length === 0) ||
+        (name === 'style' && !hasValidStyleMix(answers));
+
+    const openStep = (index: number) => {
+        updateDraft({ stepIndex: index });
+        scrollRef.current?.scrollTo({ y: 0, animated: false });
+    };
+    const openPreviousStep = () => openStep(stepIndex - 1);
     useAndroidBack(stepIndex > 0 ? openPreviousStep : null);
 
     const submitAnswers = () =>
@@ -55,8 +66,7 @@ export const QuestionnairePage = ({ actions, quota }: QuestionnairePageProps) =>
 
     return (
         <Page
-            // Each step starts scrolled to the top.
-            key={name}
+            scrollRef={scrollRef}
             title={t('common.drawer.Coach')}
             actions={actions}
             header={
@@ -75,24 +85,14 @@ export const QuestionnairePage = ({ actions, quota }: QuestionnairePageProps) =>
                             onPress={openPreviousStep}
                         />
                     )}
-                    {isLastStep ? (
-                        <Button
-                            grows
-                            submits
-                            icon="sparkles"
-                            label={t('ai.coach.build')}
-                            isDisabled={!hasValidStyleMix(answers)}
-                            onPress={submitAnswers}
-                        />
-                    ) : (
-                        <Button
-                            grows
-                            submits
-                            label={t('common.continue')}
-                            isDisabled={name === 'schedule' && answers.weekdays.length === 0}
-                            onPress={() => updateDraft({ stepIndex: stepIndex + 1 })}
-                        />
-                    )}
+                    <Button
+                        grows
+                        submits
+                        icon={isLastStep ? 'sparkles' : undefined}
+                        label={t(isLastStep ? 'ai.coach.build' : 'common.continue')}
+                        isDisabled={isIncomplete}
+                        onPress={isLastStep ? submitAnswers : () => openStep(stepIndex + 1)}
+                    />
                 </>
             }
         >

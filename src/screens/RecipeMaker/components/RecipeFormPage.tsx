@@ -9,7 +9,12 @@ import { MomentPicker } from '@src/components/nutrition/MomentPicker/MomentPicke
 import { Button } from '@src/components/ui/Button/Button';
 import { Notice } from '@src/components/ui/Notice/Notice';
 import type { AiQuota } from '@src/core/ai/quota';
-import { RECIPE_GOALS, RECIPE_LIMITS, type RecipeInput } from '@src/core/ai/recipe';
+import {
+    getDefaultKcalLimit,
+    RECIPE_GOALS,
+    RECIPE_LIMITS,
+    type RecipeInput,
+} from '@src/core/ai/recipe';
 import type { BackendFailure } from '@src/core/backend/result';
 import { IngredientField, type IngredientInput } from './IngredientField';
 
@@ -35,6 +40,13 @@ export const RecipeFormPage = ({
     onSubmit,
 }: RecipeFormPageProps) => {
     const { t } = useTranslation();
+    const selectMealType = (mealType: RecipeForm['mealType']) => {
+        const hasCustomLimit = form.kcalLimit !== getDefaultKcalLimit(form.mealType);
+        onChange(
+            hasCustomLimit ? { mealType } : { mealType, kcalLimit: getDefaultKcalLimit(mealType) },
+        );
+    };
+
     return (
         <Page
             title={t('ai.recipe.title')}
@@ -79,10 +91,7 @@ export const RecipeFormPage = ({
                 onChange={(goal) => onChange({ goal })}
             />
             <Field label={t('nutrition.meal')}>
-                <MomentPicker
-                    value={form.mealType}
-                    onChange={(mealType) => onChange({ mealType })}
-                />
+                <MomentPicker value={form.mealType} onChange={selectMealType} />
             </Field>
         </Page>
     );
