@@ -1,4 +1,5 @@
 import { demonstrations } from '@catalogue/demonstrations';
+import { catalogueEntries } from '@catalogue/exercises/entries';
 import { findFaults } from '@catalogue/figure/checks/faults';
 import { fingerprintScene } from '@catalogue/figure/fingerprint';
 import { boundsOf, frameScene } from '@catalogue/figure/render/camera';
@@ -38,6 +39,12 @@ const measurements = [...demonstrations.values()].map(({ id, motion }) => {
         boneErrorCm: Math.max(...bodies.map(measureBoneErrorCm)),
         bounds: boundsOf(frameScene(scene, moves.flat()), bodies.flatMap(partsOf)),
     };
+});
+
+test('every catalogue exercise has a motion', () => {
+    expect(catalogueEntries.map(({ id }) => id).filter((id) => !demonstrations.has(id))).toEqual(
+        [],
+    );
 });
 
 test('bone lengths are constant', () => {
