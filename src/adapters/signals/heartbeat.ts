@@ -1,21 +1,18 @@
-import {
-    createAudioPlayer,
-    setAudioModeAsync,
-    type AudioPlayer,
-    type AudioStatus,
-} from 'expo-audio';
-import { Platform } from 'react-native';
-import hush from '@assets/sounds/hush.wav';
+import { attempt } from 'es-toolkit';
+import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import { AppState, Platform } from 'react-native';
+import silentLoop from '@assets/sounds/hush.wav';
 import type { HeartbeatOptions, Signals } from '@src/ports/signals';
+import { configureAudioMode } from './configureAudioMode';
 
-const BEAT_MS = 200;
-/** The loop outlives the workout by this much, so that its last words are heard with the screen off. */
-const LINGER_MS = 5000;
+const BEAT_INTERVAL_MS = 200;
+/** Keeps the app running after `stopHeartbeat`, so that the last cue is heard with the screen off. */
+const RELEASE_DELAY_MS = 5000;
 
 const isAndroid = Platform.OS === 'android';
 
 /**
- * A near-silent loop. While it plays the system keeps the app alive, and its status events come
+ * A near-silent loop. While it plays the system keeps the app running, and its status events come
  * from a native clock, which Android does not stop as it stops JavaScript's timers.
  */
 export const createHeartbeat = (): Pick<
@@ -24,55 +21,69 @@ export const createHeartbeat = (): Pick<
 > => {
     let player: AudioPlayer | undefined;
     let listener: HeartbeatOptions | null = null;
+    let lockScreenTitle: string | null = null;
     let shouldPlay = false;
     let wasPlaying = false;
     let releaseAt = 0;
 
-    const release = () => {
-        player?.pause();
-        if (isAndroid) player?.setActiveForLockScreen(false);
+    /** A `title` starts Android's foreground service, and `null` stops it. */
+    const setLockScreenTitle = (title: string | null) => {
+        // Each call replaces the media session that holds the service in the foreground.
+        if (!isAndroid || title === lockScreenTitle) return;
+        if (title === null) player?.setActiveForLockScreen(false);
+        else
+            player?.setActiveForLockScreen(
+                true,
+                { title, artist: 'Repique' },
+                { isLiveStream: true },
+            );
+        lockScreenTitle = title;
     };
 
-    const onStatus = ({ playing, isBuffering, didJustFinish }: AudioStatus) => {
+    const releaseLoop = () => {
+        player?.pause();
+        setLockScreenTitle(null);
+    };
+
+    /** On iOS, `play` throws while a phone call holds the audio session. */
+    const restartLoop = () => attempt(() => player?.play());
+
+    const handleStatus = ({ playing, isBuffering, didJustFinish }: AudioStatus) => {
         if (isBuffering || didJustFinish) return;
         const hasChanged = playing !== wasPlaying;
         wasPlaying = playing;
+
         if (!listener) {
-            if (playing && Date.now() >= releaseAt) release();
+            if (playing ? Date.now() >= releaseAt : hasChanged) releaseLoop();
         } else if (playing) {
             if (shouldPlay) listener.onBeat();
             else if (hasChanged && isAndroid) listener.onRemote('resume');
         } else if (hasChanged && shouldPlay) {
             if (isAndroid) return listener.onRemote('pause');
             listener.onLost();
-            player?.play();
+            restartLoop();
         }
     };
 
-    const start = async (options: HeartbeatOptions) => {
-        await setAudioModeAsync({
-            playsInSilentMode: true,
-            shouldPlayInBackground: true,
-            interruptionMode: 'mixWithOthers',
-            allowsRecording: false,
-            shouldRouteThroughEarpiece: false,
+    const createLoopPlayer = () => {
+        const loopPlayer = createAudioPlayer(silentLoop, {
+            updateInterval: BEAT_INTERVAL_MS,
+            keepAudioSessionActive: true,
         });
+        loopPlayer.loop = true;
+        loopPlayer.addListener('playbackStatusUpdate', handleStatus);
+        // iOS does not always resume playback when an interruption ends.
+        AppState.addEventListener('change', (state) => {
+            if (state === 'active' && shouldPlay && !loopPlayer.playing) restartLoop();
+        });
+        return loopPlayer;
+    };
+
+    const startLoop = async (title: string) => {
+        await configureAudioMode();
         if (!shouldPlay) return;
-        if (!player) {
-            player = createAudioPlayer(hush, {
-                updateInterval: BEAT_MS,
-                keepAudioSessionActive: true,
-            });
-            player.loop = true;
-            player.addListener('playbackStatusUpdate', onStatus);
-        }
-        // Only this starts Android's foreground service, without which sound ends in minutes.
-        if (isAndroid)
-            player.setActiveForLockScreen(
-                true,
-                { title: options.title, artist: 'Repique' },
-                { isLiveStream: true },
-            );
+        player ??= createLoopPlayer();
+        setLockScreenTitle(title);
         player.play();
     };
 
@@ -86,15 +97,15 @@ export const createHeartbeat = (): Pick<
             listener = options;
             if (!isAndroid && !options.isAudible) return pauseHeartbeat();
             shouldPlay = true;
-            start(options).catch(options.onLost);
+            startLoop(options.title).catch(options.onLost);
         },
         pauseHeartbeat,
         stopHeartbeat: () => {
             if (!listener) return;
             listener = null;
             shouldPlay = false;
-            releaseAt = Date.now() + LINGER_MS;
-            if (!player?.playing) release();
+            releaseAt = Date.now() + RELEASE_DELAY_MS;
+            if (!player?.playing) releaseLoop();
         },
     };
 };

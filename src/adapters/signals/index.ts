@@ -7,42 +7,48 @@ import count from '@assets/sounds/count.wav';
 import finish from '@assets/sounds/finish.wav';
 import work from '@assets/sounds/phase_bell.wav';
 import rest from '@assets/sounds/rest.wav';
-import type { Signals } from '@src/ports/signals';
+import type { Language } from '@src/core/language';
+import type { Signals, Sound } from '@src/ports/signals';
+import { configureAudioMode } from './configureAudioMode';
 import { createHeartbeat } from './heartbeat';
 
-const SCREEN_LOCK = 'workout';
-const BUZZ_MS = 400;
+const KEEP_AWAKE_TAG = 'workout';
+const VIBRATION_MS = 400;
 
-// A cue that fails is simply missed: the workout goes on, and the notification still comes.
+// A failed cue is ignored: the workout continues, and the notification is still delivered.
 export const createSignals = (): Signals => {
-    const players = once(() =>
+    const prepareAudio = once(() => configureAudioMode().catch(noop));
+    const getPlayers = once(() =>
         mapValues({ count, work, rest, finish }, (sound) =>
             createAudioPlayer(sound, { keepAudioSessionActive: true }),
         ),
     );
 
+    const playSound = async (sound: Sound) => {
+        await prepareAudio();
+        const player = getPlayers()[sound];
+        await player.seekTo(0);
+        player.play();
+    };
+
+    const speakText = async (text: string, language: Language) => {
+        await prepareAudio();
+        // Utterances are queued, so a stale one is cancelled first.
+        await Speech.stop();
+        // Android accepts only a bare language code.
+        const languageTag = language === 'pt' && Platform.OS !== 'android' ? 'pt-BR' : language;
+        Speech.speak(text, { language: languageTag });
+    };
+
     return {
         ...createHeartbeat(),
-        play: (sound) => {
-            const player = players()[sound];
-            player
-                .seekTo(0)
-                .then(() => player.play())
-                .catch(noop);
-        },
-        speak: (text, language) => {
-            // Android wants a bare language code. Utterances queue, so a stale one is cut off first.
-            const voice = language === 'pt' && Platform.OS !== 'android' ? 'pt-BR' : language;
-            Speech.stop()
-                .then(() => Speech.speak(text, { language: voice }))
-                .catch(noop);
-        },
+        play: (sound) => void playSound(sound).catch(noop),
+        speak: (text, language) => void speakText(text, language).catch(noop),
         // Unlike haptic feedback, this works with the screen locked.
-        vibrate: () => Vibration.vibrate(BUZZ_MS),
+        vibrate: () => Vibration.vibrate(VIBRATION_MS),
         keepScreenOn: (isOn) => {
-            (isOn ? activateKeepAwakeAsync(SCREEN_LOCK) : deactivateKeepAwake(SCREEN_LOCK)).catch(
-                noop,
-            );
+            const setKeepAwake = isOn ? activateKeepAwakeAsync : deactivateKeepAwake;
+            setKeepAwake(KEEP_AWAKE_TAG).catch(noop);
         },
     };
 };
