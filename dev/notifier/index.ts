@@ -3,8 +3,9 @@ import { Platform } from 'react-native';
 import type { LocalNotification, NotificationPermission, Notifier } from '@src/ports/notifier';
 
 const PHASE_SOUND = 'phase_bell.wav';
+const VIBRATION_PATTERN_MS = [0, 400];
 
-const triggerFor = (
+const buildTrigger = (
     when: LocalNotification['when'],
     channelId: string,
 ): Notifications.NotificationTriggerInput => {
@@ -24,17 +25,17 @@ const readPermission = ({
     return canAskAgain ? 'undetermined' : 'denied';
 };
 
-/** The real notifier: both the release entry and the dev entry hand it in. */
+/** The real notifier, injected by both the release entry and the dev entry. */
 export const createNotifier = (): Notifier => {
     const channelNames = new Map<string, string>();
 
     Notifications.setNotificationHandler({
         handleNotification: ({ request }) => {
-            const isShown = request.content.data?.topic !== 'phase';
+            const isVisible = request.content.data?.topic !== 'phase';
             return Promise.resolve({
-                shouldShowBanner: isShown,
-                shouldShowList: isShown,
-                shouldPlaySound: isShown,
+                shouldShowBanner: isVisible,
+                shouldShowList: isVisible,
+                shouldPlaySound: isVisible,
                 shouldSetBadge: false,
             });
         },
@@ -51,8 +52,7 @@ export const createNotifier = (): Notifier => {
             hasSound = true,
             hasVibration = true,
         }) => {
-            const sound = topic === 'phase' ? PHASE_SOUND : 'default';
-            // A channel's sound and vibration are fixed once it exists, so each mix has its own.
+            // A channel's sound and vibration are immutable, so each combination has its own.
             const channelId = `${topic}-${Number(hasSound)}${Number(hasVibration)}-v1`;
             if (Platform.OS === 'android' && channelNames.get(channelId) !== topicName) {
                 await Notifications.setNotificationChannelAsync(channelId, {
@@ -70,10 +70,12 @@ export const createNotifier = (): Notifier => {
                     title,
                     body,
                     data: { topic },
-                    sound: hasSound && sound,
+                    sound: hasSound && topic === 'phase' ? PHASE_SOUND : hasSound,
+                    // Android silences content with neither sound nor pattern, whatever its channel.
+                    ...(hasVibration && { vibrate: VIBRATION_PATTERN_MS }),
                     interruptionLevel: topic === 'phase' ? 'timeSensitive' : 'active',
                 },
-                trigger: triggerFor(when, channelId),
+                trigger: buildTrigger(when, channelId),
             });
         },
         cancel: Notifications.cancelScheduledNotificationAsync,
