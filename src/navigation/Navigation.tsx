@@ -9,6 +9,12 @@ import { screensIn } from './screens';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+    headerShown: false,
+    // By default iOS 26 pops on a swipe from anywhere, which competes with sliders and pauses the timer.
+    fullScreenGestureEnabled: false,
+};
+
 /** `children` are mounted once navigating is possible. */
 export const Navigation = ({ children }: { children: ReactNode }) => {
     const { colors, isDark } = useTheme();
@@ -31,7 +37,7 @@ export const Navigation = ({ children }: { children: ReactNode }) => {
             documentTitle={{ enabled: false }}
             onReady={() => setIsReady(true)}
         >
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
                 {disclaimerAccepted ? (
                     <Stack.Screen name="Home" component={HomeDrawer} />
                 ) : (
