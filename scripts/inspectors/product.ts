@@ -4,10 +4,12 @@ import { mapMacros } from '@src/core/nutrition/macros';
 import { readProductReply } from '@src/core/nutrition/product';
 
 const inspectReply = (file: string) => {
-    const saved = new TextDecoder().decode(readFileSync(file));
-    const [, body] = attempt((): unknown => JSON.parse(saved));
+    const text = new TextDecoder().decode(readFileSync(file));
+    const [parseError, body] = attempt<unknown, Error>(() => JSON.parse(text));
+    if (parseError) throw new Error(`${file} is not valid JSON: ${parseError.message}`);
     const reply = readProductReply(body, 'en');
-    if (reply.kind === 'unreadable') throw new Error(`${file} is not an Open Food Facts reply.`);
+    if (reply.kind === 'unreadable')
+        throw new Error(`${file} is not an Open Food Facts reply: expected a status of 0 or 1.`);
 
     const product = reply.kind === 'found' ? reply.product : null;
     return {

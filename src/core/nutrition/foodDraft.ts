@@ -49,6 +49,7 @@ export const findDraftError = (
     if (grams === null) return null;
     const macros = getDraftMacros(draft);
     if (macros.kcal > (grams * MOST_IN_100_G.kcal) / 100) return 'kcalExceedsWeight';
+    if (NUTRIENTS.some((key) => macros[key] > grams)) return 'macrosExceedWeight';
     const nutrientGrams = sumBy(NUTRIENTS, (key) => macros[key]);
     return nutrientGrams > (grams * MAX_NUTRIENT_GRAMS_PER_100_G) / 100
         ? 'macrosExceedWeight'
