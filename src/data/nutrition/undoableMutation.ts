@@ -12,7 +12,7 @@ export const useUndoableMutation = <Input>(edit: (input: Input) => Promise<Rever
     const { change } = useServiceContext();
     const undoMutation = useMutation({ mutationFn: (revert: Revert) => change(revert) });
     const editMutation = useMutation({
-        mutationFn: ({ input }: { input: Input; onSaved?: OnSaved }) => edit(input),
+        mutationFn: (variables: { input: Input; onSaved?: OnSaved }) => edit(variables.input),
         onSuccess: (revert, { onSaved }) => onSaved?.(() => undoMutation.mutate(revert)),
     });
     return (input: Input, onSaved?: OnSaved): void => editMutation.mutate({ input, onSaved });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { DateField } from '@src/components/fields/DateField/DateField';
 import { Toggle } from '@src/components/fields/Toggle/Toggle';
 import { Loaded } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
@@ -11,6 +10,7 @@ import { Text } from '@src/components/ui/Text/Text';
 import type { Reminder } from '@src/core/nutrition/records';
 import { useDevice, useNotificationPermission } from '@src/data/device';
 import { useReminders, useSaveReminder } from '@src/data/nutrition/reminders';
+import { ReminderTimeField } from './components/ReminderTimeField';
 
 export const RemindersScreen = () => {
     const { t } = useTranslation();
@@ -25,27 +25,16 @@ export const RemindersScreen = () => {
         if (enabled) requestPermission();
     };
 
-    const renderReminder = (reminder: Reminder) => {
-        const name = formatMoment(reminder.moment);
-        return (
-            <Stack key={reminder.id} gap="tight">
-                <Toggle
-                    label={name}
-                    isOn={reminder.enabled}
-                    onChange={(enabled) => setEnabled(reminder, enabled)}
-                />
-                {reminder.enabled && (
-                    <DateField
-                        isLabelHidden
-                        mode="time"
-                        label={t('nutrition.reminders.time', { name })}
-                        value={reminder.time}
-                        onChange={(time) => saveReminder({ ...reminder, time })}
-                    />
-                )}
-            </Stack>
-        );
-    };
+    const renderReminder = (reminder: Reminder) => (
+        <Stack key={reminder.id} gap="tight">
+            <Toggle
+                label={formatMoment(reminder.moment)}
+                isOn={reminder.enabled}
+                onChange={(enabled) => setEnabled(reminder, enabled)}
+            />
+            {reminder.enabled && <ReminderTimeField reminder={reminder} />}
+        </Stack>
+    );
 
     return (
         <Page title={t('nutrition.reminders.title')}>

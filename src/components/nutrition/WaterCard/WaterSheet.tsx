@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button/Button';
 import { Chip } from '../../ui/Chip/Chip';
 import { ListRow } from '../../ui/ListRow/ListRow';
 
-const PRESET_AMOUNTS_ML = [150, 330, 500, 750];
+const PRESET_AMOUNTS_ML = [330, 500, 750];
 
 interface WaterSheetProps {
     waterLogs: WaterLog[];

@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text/Text';
 import { Touchable } from '../../ui/Touchable/Touchable';
 import { useStyles } from './WeekStrip.styles';
 
-const RING_SIZE = 40;
+const RING_SIZE = 38;
 
 interface WeekStripDay {
     /** The accessible name. */

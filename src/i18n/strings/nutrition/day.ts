@@ -5,7 +5,7 @@ export const day = defineStrings({
     next: ['Next day', 'Día siguiente', 'Próximo dia'],
     choose: ['Choose a day', 'Elegir un día', 'Escolher um dia'],
     backToToday: ['Back to today', 'Volver a hoy', 'Voltar para hoje'],
-    left: ['kcal left', 'kcal restantes', 'kcal restantes'],
+    left: ['kcal left', 'restantes', 'restantes'],
     over: ['kcal over', 'kcal de más', 'kcal a mais'],
     of: ['{{value}} of {{target}}', '{{value}} de {{target}}', '{{value}} de {{target}}'],
     scan: ['Scan', 'Escanear', 'Escanear'],

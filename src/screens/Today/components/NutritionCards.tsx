@@ -5,6 +5,7 @@ import { DaySummary } from '@src/components/nutrition/DaySummary/DaySummary';
 import { WaterCard } from '@src/components/nutrition/WaterCard/WaterCard';
 import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
+import { IconButton } from '@src/components/ui/IconButton/IconButton';
 import { Touchable } from '@src/components/ui/Touchable/Touchable';
 import { useFastingPlan } from '@src/data/nutrition/fasting';
 import { useLogWater, useNutritionDay, useRemoveWaterLog } from '@src/data/nutrition/foodLog';
@@ -34,7 +35,7 @@ export const NutritionCards = () => {
                                 <MomentStrip entries={entries} currentMoment={slot.moment} />
                             </Stack>
                         </Touchable>
-                        <Row wraps>
+                        <Row>
                             <Button
                                 grows
                                 variant="secondary"
@@ -42,9 +43,8 @@ export const NutritionCards = () => {
                                 label={t('nutrition.addFood')}
                                 onPress={() => navigator.navigate('AddFood', slot)}
                             />
-                            <Button
-                                grows
-                                variant="secondary"
+                            <IconButton
+                                fill="border"
                                 icon="barcode-outline"
                                 label={t('nutrition.day.scan')}
                                 onPress={() => navigator.navigate('Barcode', slot)}
