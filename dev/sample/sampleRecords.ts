@@ -21,6 +21,7 @@ export const sampleRecords = (days: number, language: Language, now: number): Re
                 sex: 'male',
                 birthYear: 1994,
                 goalWeightKg: 78,
+                goalStartKg: 88,
                 disclaimerAccepted: true,
             },
         ],
@@ -29,6 +30,8 @@ export const sampleRecords = (days: number, language: Language, now: number): Re
             date,
             kg: roundTo(82 + 6 * Math.sin((days - day) / 120) + 0.4 * wobble(days - day), 1),
         })),
+        // Already celebrated, so that finishing today's workout behaves the same on every weekday.
+        milestone: ['weeks-4', 'weeks-12'].map((id) => ({ id, date: today })),
         ...sampleTraining(dates, language),
         ...createSampleNutrition(dates, language),
     };

@@ -145,12 +145,24 @@ CREATE TABLE `profiles` (
 	`sex` text,
 	`birthYear` integer,
 	`goalWeightKg` real,
+	`goalStartKg` real,
 	`disclaimerAccepted` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `dayStreaks` (
+	`firstDate` text PRIMARY KEY NOT NULL,
+	`lastDate` text NOT NULL,
+	`dayCount` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `dayStreaksByDayCount` ON `dayStreaks` (`dayCount`);--> statement-breakpoint
 CREATE TABLE `milestones` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pendingMilestones` (
+	`id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `weightLogs` (
@@ -214,7 +226,8 @@ CREATE TABLE `sessions` (
 	`blocks` text NOT NULL,
 	`note` text NOT NULL,
 	`locked` integer NOT NULL,
-	`snapshot` text
+	`snapshot` text,
+	`plannedDayCount` integer
 );
 --> statement-breakpoint
 CREATE INDEX `sessionsByDate` ON `sessions` (`date`,`state`);--> statement-breakpoint

@@ -11,8 +11,12 @@ import { useProfile } from './profile';
 const meta = { tables: ['sessions'] } as const;
 
 export const useCurrentStreak = (today: LocalDate) => {
-    const { streak } = useService(createTrainingService);
-    return useQuery({ queryKey: ['currentStreak', today], queryFn: () => streak(today), meta });
+    const { getCurrentStreak } = useService(createTrainingService);
+    return useQuery({
+        queryKey: ['currentStreak', today],
+        queryFn: () => getCurrentStreak(today),
+        meta,
+    });
 };
 
 export const useCompletedOn = (date: LocalDate) => {

@@ -1,5 +1,4 @@
-import { groupBy } from 'es-toolkit';
-import { pick } from 'es-toolkit';
+import { groupBy, pick } from 'es-toolkit';
 import { INTERVAL_EXERCISE_ID } from '@src/core/routines/quickTimer';
 import { bestsOf } from '@src/core/sessions/figures';
 import { findNewRecord, type NewRecord } from '@src/core/sessions/records';
@@ -16,6 +15,7 @@ import {
     type SessionCursor,
 } from '@src/db/repositories/history';
 import type { ServiceContext } from './context';
+import { createStreakService } from './progress/streaks';
 
 const PAGE_SIZE = 15;
 const RECENT_SESSION_COUNT = 5;
@@ -23,7 +23,7 @@ const CHART_POINT_COUNT = 24;
 
 export type { MetricSeriesRequest, SessionCursor };
 
-export const createHistoryService = ({ database, change, newId }: ServiceContext) => ({
+export const createHistoryService = ({ database, change, newId, resolve }: ServiceContext) => ({
     listPage: async (cursor: SessionCursor | null) => {
         const sessions = await database.read((db) => listSessionsBefore(db, cursor, PAGE_SIZE));
         const lastSession = sessions[PAGE_SIZE - 1];
@@ -62,7 +62,7 @@ export const createHistoryService = ({ database, change, newId }: ServiceContext
     getMetricSeries: (request: MetricSeriesRequest) =>
         database.read((db) => listMetricSeries(db, request, CHART_POINT_COUNT)),
 
-    saveSession: (session: Session) => change((tx) => saveRecords(tx, 'session', [session])),
+    saveSession: resolve(createStreakService).saveEditedSession,
 
     deleteSession: (sessionId: string) => change((tx) => deleteRecords(tx, 'session', [sessionId])),
 

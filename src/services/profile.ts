@@ -22,6 +22,7 @@ export const createProfileService = ({ database, change, device }: ServiceContex
         sex: null,
         birthYear: null,
         goalWeightKg: null,
+        goalStartKg: null,
         disclaimerAccepted: false,
     };
     const current = async (db: Db) => (await readProfile(db)) ?? newcomer;

@@ -1,15 +1,14 @@
 import { recentByItem, type Recent } from '@src/core/lifting/lastTime';
 import { MISSES_BEFORE_DELOAD } from '@src/core/lifting/progression';
-import { currentStreak } from '@src/core/progress/streak';
 import type { Programme } from '@src/core/routines/routine';
 import type { LocalDate } from '@src/core/time/localDate';
-import { listCompletedOn, listRecentSets, listTrainedDates } from '@src/db/repositories/sessions';
+import { readCurrentDayStreak } from '@src/db/repositories/dayStreaks';
+import { listCompletedOn, listRecentSets } from '@src/db/repositories/sessions';
 import type { ServiceContext } from './context';
 
 /** What past workouts say about today's. */
 export const createTrainingService = ({ database }: ServiceContext) => ({
-    streak: async (today: LocalDate) =>
-        currentStreak(new Set(await database.read(listTrainedDates)), today),
+    getCurrentStreak: (today: LocalDate) => database.read((db) => readCurrentDayStreak(db, today)),
     completedOn: (date: LocalDate) => database.read((db) => listCompletedOn(db, date)),
     recentSets: (programme: Programme) =>
         database.read(async (db) => {

@@ -19,6 +19,7 @@ export const aProfile = (fields: Partial<Profile> = {}): Profile => ({
     sex: null,
     birthYear: null,
     goalWeightKg: null,
+    goalStartKg: null,
     disclaimerAccepted: true,
     ...fields,
 });

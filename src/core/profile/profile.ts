@@ -22,6 +22,8 @@ export const profileSchema = z.object({
     sex: z.enum(SEXES).nullable(),
     birthYear: integerIn(BODY_LIMITS.birthYear).nullable(),
     goalWeightKg: numberIn(BODY_LIMITS.weightKg).nullable(),
+    /** The weight when `goalWeightKg` was set. If `null`, the first weigh-in is used. */
+    goalStartKg: numberIn(BODY_LIMITS.weightKg).nullable(),
     disclaimerAccepted: z.boolean(),
 });
 

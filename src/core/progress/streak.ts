@@ -1,9 +1,14 @@
-import { shiftDate, type LocalDate } from '../time/localDate';
+import type { Routine } from '../routines/routine';
 
-/** Days in a row with a finished session. Today is not missed until it is over. */
-export const currentStreak = (trainedDates: ReadonlySet<LocalDate>, today: LocalDate): number => {
-    const last = trainedDates.has(today) ? today : shiftDate(today, -1);
-    let days = 0;
-    while (trainedDates.has(shiftDate(last, -days))) days++;
-    return days;
-};
+export interface Streaks {
+    /** Consecutive days with a completed session. Today is not missed until it is over. */
+    currentDayCount: number;
+    bestDayCount: number;
+    /** Consecutive weeks on plan. The current week is not missed until it is over. */
+    weekCount: number;
+    currentWeek: { trainedDayCount: number; plannedDayCount: number };
+}
+
+/** The training days that put a week on plan: one per assigned weekday, and at least one. */
+export const countPlannedDays = (routines: readonly Pick<Routine, 'weekdays'>[]): number =>
+    Math.max(1, new Set(routines.flatMap(({ weekdays }) => weekdays)).size);

@@ -58,6 +58,8 @@ export const sessionSchema = z.object({
     /** The routine as it was trained; `null` for a workout that was typed in or imported. */
     snapshot: programmeSchema.nullable(),
     note: noteSchema,
+    /** Training days a week in the plan when it ended. Absent if it was typed in or imported. */
+    plannedDayCount: integerIn({ min: 1, max: 7 }).optional(),
     /** Trained from a locked routine. */
     locked: z.boolean(),
 });

@@ -2,6 +2,7 @@ import { bestsOf, volumeOf } from '@src/core/sessions/figures';
 import { sessionSchema, type Session } from '@src/core/sessions/session';
 import { isAmong, putRows } from '../bulk';
 import type { Db } from '../database';
+import { rebuildDayStreaks } from '../repositories/dayStreaks';
 import { sessionExercises, sessions } from '../schema/training';
 import type { RecordStore } from './store';
 
@@ -15,8 +16,16 @@ const exerciseRowsOf = (session: Session) =>
         workSets: exercise.sets.filter((set) => set.kind !== 'warmup').length,
     }));
 
-const removeExercises = (db: Db, ids: readonly string[]) =>
-    db.delete(sessionExercises).where(isAmong(sessionExercises.sessionId, ids));
+/** Returns the dates of the deleted sessions. */
+const deleteSessionRows = async (db: Db, ids: readonly string[]) => {
+    await db.delete(sessionExercises).where(isAmong(sessionExercises.sessionId, ids));
+    const rows = await db
+        .select({ date: sessions.date })
+        .from(sessions)
+        .where(isAmong(sessions.id, ids));
+    await db.delete(sessions).where(isAmong(sessions.id, ids));
+    return rows.map(({ date }) => date);
+};
 
 export const sessionStore: RecordStore<Session> = {
     schema: sessionSchema,
@@ -24,34 +33,38 @@ export const sessionStore: RecordStore<Session> = {
 
     read: async (db, ids) => {
         const { sessionId, exerciseId, blockId, sets, position } = sessionExercises;
-        const heads = await db.select().from(sessions).where(isAmong(sessions.id, ids));
-        const parts = await db
+        const sessionRows = await db.select().from(sessions).where(isAmong(sessions.id, ids));
+        const exerciseRows = await db
             .select({ sessionId, exerciseId, blockId, sets })
             .from(sessionExercises)
             .where(isAmong(sessionId, ids))
             .orderBy(sessionId, position);
+
         const byId = new Map<string, Session>(
-            heads.map((head) => [head.id, { ...head, exercises: [] }]),
+            sessionRows.map((row) => [
+                row.id,
+                { ...row, plannedDayCount: row.plannedDayCount ?? undefined, exercises: [] },
+            ]),
         );
-        for (const { sessionId: id, ...exercise } of parts) byId.get(id)?.exercises.push(exercise);
+        for (const { sessionId: id, ...exercise } of exerciseRows)
+            byId.get(id)?.exercises.push(exercise);
         return [...byId.values()];
     },
 
     put: async (db, records) => {
-        await removeExercises(
+        const previousDates = await deleteSessionRows(
             db,
             records.map(({ id }) => id),
         );
-        const heads = records.map((session) => ({
+        const sessionRows = records.map((session) => ({
             ...session,
+            plannedDayCount: session.plannedDayCount ?? null,
             volumeKg: volumeOf(session.exercises),
         }));
-        await putRows(db, sessions, heads);
+        await putRows(db, sessions, sessionRows);
         await putRows(db, sessionExercises, records.flatMap(exerciseRowsOf));
+        await rebuildDayStreaks(db, [...previousDates, ...records.map(({ date }) => date)]);
     },
 
-    remove: async (db, ids) => {
-        await removeExercises(db, ids);
-        await db.delete(sessions).where(isAmong(sessions.id, ids));
-    },
+    remove: async (db, ids) => rebuildDayStreaks(db, await deleteSessionRows(db, ids)),
 };

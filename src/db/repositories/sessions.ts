@@ -6,15 +6,6 @@ import { sessionExercises, sessions } from '../schema/training';
 
 const isCompleted = eq(sessions.state, 'completed');
 
-export const listTrainedDates = async (db: Db): Promise<LocalDate[]> => {
-    // One string crosses from SQLite far faster than thousands of rows.
-    const [row] = await db
-        .select({ dates: sql<string | null>`group_concat(${sessions.date})` })
-        .from(sessions)
-        .where(isCompleted);
-    return row?.dates?.split(',') ?? [];
-};
-
 export const listCompletedOn = (db: Db, day: LocalDate) => {
     const { id, routineId, name, durationS, volumeKg, date, startedAt } = sessions;
     return db

@@ -10,5 +10,6 @@ export const profiles = sqliteTable('profiles', {
     sex: text().$type<Profile['sex']>(),
     birthYear: integer(),
     goalWeightKg: real(),
+    goalStartKg: real(),
     disclaimerAccepted: flag(),
 });

@@ -44,6 +44,7 @@ export const sessions = sqliteTable(
         note: text().notNull(),
         locked: flag(),
         snapshot: text({ mode: 'json' }).$type<Session['snapshot']>(),
+        plannedDayCount: integer(),
     },
     (table) => [
         index('sessionsByDate').on(table.date, table.state),

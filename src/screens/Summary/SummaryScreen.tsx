@@ -32,11 +32,20 @@ export const SummaryScreen = ({ route }: ScreenProps<'Summary'>) => {
                 },
             ]}
             footer={
-                <Button
-                    grows
-                    label={t('common.done')}
-                    onPress={() => navigator.popTo('Home', { screen: 'Today' })}
-                />
+                <>
+                    <Button
+                        grows
+                        variant="secondary"
+                        icon="share-outline"
+                        label={t('common.share')}
+                        onPress={() => navigator.navigate('ShareWorkout', { sessionId })}
+                    />
+                    <Button
+                        grows
+                        label={t('common.done')}
+                        onPress={() => navigator.popTo('Home', { screen: 'Today' })}
+                    />
+                </>
             }
         >
             {details === undefined || !libraryQuery.data || !routinesQuery.data ? (

@@ -22,6 +22,11 @@ export const WorkoutScreen = ({ route }: ScreenProps<'Workout'>) => {
                 details
                     ? [
                           {
+                              icon: 'share-outline',
+                              label: t('common.share'),
+                              onPress: () => navigator.navigate('ShareWorkout', route.params),
+                          },
+                          {
                               icon: 'ellipsis-horizontal',
                               label: t('common.moreOptions'),
                               onPress: () => openSessionMenu(details.session),

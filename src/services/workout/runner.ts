@@ -14,8 +14,8 @@ import {
 import { planOf } from '@src/core/timer/plan';
 import { carryOver } from '@src/core/timer/replan';
 import { phaseOf, runFrom } from '@src/core/timer/run';
-import { saveRecords } from '@src/db/records/changes';
 import type { ServiceContext } from '../context';
+import { createStreakService } from '../progress/streaks';
 import { createCheckpoint } from './checkpoint';
 import { createGuide } from './guide';
 
@@ -36,7 +36,7 @@ const IDLE: WorkoutState = { workout: null, isUnsaved: false, finished: null };
 
 /** Owns the one live session, outside React, so that it runs on with the screen off. */
 export const createWorkoutRunner = (context: ServiceContext) => {
-    const { now, newId, change, storage, device } = context;
+    const { now, newId, storage, device } = context;
     const store = createStore(() => IDLE);
     const checkpoint = createCheckpoint(storage);
     const guide = createGuide(context, {
@@ -52,7 +52,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
 
     const close = async (live: LiveSession, state: Session['state']) => {
         const session = endedSession(live, state);
-        if (session) await change((tx) => saveRecords(tx, 'session', [session]));
+        if (session) await context.resolve(createStreakService).saveEndedSession(session);
         if (store.getState().workout?.session.id !== live.id) return;
         await discard(
             state === 'completed' ? { session, changedProgramme: getChangedProgramme(live) } : null,

@@ -5,17 +5,11 @@ import type { Session } from '@src/core/sessions/session';
 import { useFormat } from '@src/i18n/format';
 import { Figures } from '../../ui/Figures/Figures';
 
-export const SessionFigures = ({
-    session,
-    isOnAccent,
-}: {
-    session: Session;
-    isOnAccent?: boolean;
-}) => {
+export const useSessionFigures = (session: Session) => {
     const { t } = useTranslation();
     const format = useFormat();
     const isForTime = session.blocks.some(({ kind }) => kind === 'forTime');
-    const figures = compact([
+    return compact([
         {
             caption: t('history.figures.duration'),
             value: isForTime ? format.clock(session.durationS) : format.duration(session.durationS),
@@ -26,5 +20,12 @@ export const SessionFigures = ({
             value: format.weight(session.volumeKg, 0),
         },
     ]);
-    return <Figures figures={figures} isOnAccent={isOnAccent} />;
 };
+
+export const SessionFigures = ({
+    session,
+    isOnAccent,
+}: {
+    session: Session;
+    isOnAccent?: boolean;
+}) => <Figures figures={useSessionFigures(session)} isOnAccent={isOnAccent} />;

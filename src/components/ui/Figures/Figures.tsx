@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
 import type { ColorName } from '@src/theme/colors';
 import { Row, Stack } from '../../layout/Stack/Stack';
 import { Text } from '../Text/Text';
 
 interface FiguresProps {
-    figures: { caption: string; value: string; color?: ColorName }[];
+    figures: { caption: string; value: string; color?: ColorName; footer?: ReactNode }[];
     /** For figures on an accent tile. */
     isOnAccent?: boolean;
 }
@@ -11,7 +12,7 @@ interface FiguresProps {
 /** Figures in captioned columns. */
 export const Figures = ({ figures, isOnAccent }: FiguresProps) => (
     <Row wraps gap="row" align="flex-start">
-        {figures.map(({ caption, value, color }) => (
+        {figures.map(({ caption, value, color, footer }) => (
             <Stack key={caption} gap="none" accessible style={{ flexGrow: 1, flexShrink: 1 }}>
                 <Text variant="subheading" color={isOnAccent ? 'onAccent' : color}>
                     {value}
@@ -19,6 +20,7 @@ export const Figures = ({ figures, isOnAccent }: FiguresProps) => (
                 <Text variant="caption" color={isOnAccent ? 'onAccent' : 'muted'}>
                     {caption}
                 </Text>
+                {footer}
             </Stack>
         ))}
     </Row>

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@src/components/layout/Loaded/Loaded';
+import { Page } from '@src/components/layout/Page/Page';
+import { PeriodPicker } from '@src/components/progress/PeriodPicker/PeriodPicker';
+import { usePeriodSelection } from '@src/components/progress/PeriodPicker/usePeriodSelection';
+import { useToday } from '@src/data/device';
+import { useDayDetails } from '@src/data/progress/stats';
+import type { ScreenProps } from '@src/navigation/params';
+import { DayBodyCard } from './components/DayBodyCard';
+import { DayMealsCard } from './components/DayMealsCard';
+import { DayWorkoutsCard } from './components/DayWorkoutsCard';
+
+export const DayScreen = ({ route }: ScreenProps<'Day'>) => {
+    const { t } = useTranslation();
+    const today = useToday();
+    const selection = usePeriodSelection(today, 'day', route.params.date);
+    const dayQuery = useDayDetails(selection.period.from);
+
+    return (
+        <Page title={t('progress.period.unit.day')} header={<PeriodPicker selection={selection} />}>
+            <Loaded query={dayQuery}>
+                {(day) => (
+                    <>
+                        <DayWorkoutsCard day={day} isFuture={day.date > today} />
+                        <DayMealsCard day={day} />
+                        <DayBodyCard day={day} isFuture={day.date > today} />
+                    </>
+                )}
+            </Loaded>
+        </Page>
+    );
+};

@@ -1,0 +1,59 @@
+import { button, clickRow } from '../support/browser';
+import { installManualClock } from '../support/timer';
+import type { Tours } from '../support/tour';
+
+/** Late in the month, so that the calendar and charts are mostly filled. */
+const TOUR_TIME = new Date(2027, 0, 23, 20).getTime();
+
+export const tours: Tours = {
+    calendar: async ({ page, t, open, go, stop }) => {
+        await installManualClock(page, TOUR_TIME);
+        await open();
+        await go('Calendar');
+        await stop('calendar-month');
+        await page.getByRole('radio', { name: t('progress.period.unit.week') }).click();
+        await page.getByTestId('milestones').scrollIntoViewIfNeeded();
+        await stop('calendar-week');
+        await button(page, t('progress.milestones.headline.weeks', { total: 12 })).click();
+        await stop('milestone');
+        await button(page, t('common.close')).click();
+        await page
+            .getByRole('button', { name: t('progress.calendar.legend.trained') })
+            .last()
+            .click();
+        await stop('day');
+        await button(page, /\bmin\b/).click();
+        await button(page, t('common.share')).click();
+        await stop('share-workout');
+    },
+
+    weightAndStats: async ({ page, t, open, go, stop }) => {
+        await installManualClock(page, TOUR_TIME);
+        await open();
+        await go('Weight');
+        await stop('weight');
+        await button(page, t('progress.goal.edit')).click();
+        await stop('weight-goal');
+        await button(page, t('common.close')).click();
+        await page.getByTestId('expenditure').scrollIntoViewIfNeeded();
+        await stop('weight-energy');
+        await clickRow(page, t('common.yesterday'));
+        await stop('weigh-in');
+        await button(page, t('common.close')).click();
+        await go('Stats');
+        await stop('stats-week');
+        await page
+            .getByRole('radio', { name: t('progress.period.unit.month'), exact: true })
+            .click();
+        await page.getByTestId('nutrition-stats').scrollIntoViewIfNeeded();
+        await stop('stats-month');
+    },
+
+    emptyProgress: async ({ open, go, stop }) => {
+        await open({ sampleDays: 0 });
+        for (const route of ['Calendar', 'Weight', 'Stats'] as const) {
+            await go(route);
+            await stop(`${route.toLowerCase()}-empty`);
+        }
+    },
+};

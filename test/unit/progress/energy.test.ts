@@ -1,0 +1,67 @@
+import { maintenanceKcal, type Body } from '@src/core/nutrition/maintenance';
+import { DEFAULT_TARGETS } from '@src/core/nutrition/targets';
+import { getAdherence } from '@src/core/progress/dayTotals';
+import { calculateCalorieBalance, reviewTargets } from '@src/core/progress/expenditure';
+import { buildFoodEntry, TODAY } from '@test/support/progress';
+
+const body: Body = { sex: 'male', ageYears: 32, weightKg: 85, heightCm: 180 };
+
+const reviewWith = (overrides) =>
+    reviewTargets({
+        body,
+        measuredKcal: 2750,
+        currentTargets: DEFAULT_TARGETS,
+        goalWeightKg: null,
+        ...overrides,
+    });
+
+test('a man of 32, 85 kg and 180 cm has a maintenance of 2,548 kcal', () => {
+    expect(maintenanceKcal(body)).toBe(2548);
+});
+
+test.each([
+    [1998, { status: 'deficit', kcalPerDay: 550, kgPerWeek: 0.5 }],
+    [2823, { status: 'surplus', kcalPerDay: 275, kgPerWeek: 0.25 }],
+    [2560, { status: 'even' }],
+])('the balance of %d kcal against 2,548 is %j', (intakeKcal, expected) => {
+    expect(calculateCalorieBalance(2548, intakeKcal)).toMatchObject(expected);
+});
+
+test.each([
+    [1799, 'under'],
+    [1800, 'onTarget'],
+    [2200.4, 'onTarget'],
+    [2201, 'over'],
+])('%d kcal against a target of 2,000 is %s', (kcal, expected) => {
+    expect(getAdherence({ intake: buildFoodEntry(TODAY, kcal), targets: DEFAULT_TARGETS })).toBe(
+        expected,
+    );
+});
+
+test.each([
+    [null, 2750],
+    [80, 2200],
+    [90, 3030],
+])('with a goal weight of %s, 2,750 kcal measured offers %d', (goalWeightKg, kcalTarget) => {
+    expect(reviewWith({ goalWeightKg })).toMatchObject({
+        status: 'offer',
+        targets: { kcalTarget },
+    });
+});
+
+test("an offer keeps the user's pace and water target", () => {
+    const ownSettings = { paceKgPerWeek: -0.25, waterMl: 3100 };
+    const review = reviewWith({
+        goalWeightKg: 80,
+        currentTargets: { ...DEFAULT_TARGETS, ...ownSettings },
+    });
+    expect(review).toMatchObject({ targets: ownSettings });
+});
+
+test('a target that already fits gets no offer', () => {
+    expect(reviewWith({ measuredKcal: 2020 })).toEqual({ status: 'upToDate' });
+});
+
+test('an expenditure below the resting rate gets no offer', () => {
+    expect(reviewWith({ measuredKcal: 900 })).toEqual({ status: 'implausible' });
+});
