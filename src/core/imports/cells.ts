@@ -9,6 +9,7 @@ import type { Table } from './table';
 import { shorten } from './text';
 
 const NO_VALUE = /^(-*|[–—]|#?n\/?a|null|none|nan)$/i;
+const SCIENTIFIC_NOTATION = /^[+-]?\d+([.,]\d+)?e[+-]?\d+$/i;
 const COARSE: Field[] = ['reps', 'kcal', 'grams', 'seconds', 'duration'];
 
 const MEASURED = {
@@ -43,12 +44,17 @@ export const cellsOf = (table: Table, answers: Answers) => {
             shorten(table.layout.escapesFormulas ? cell.replace(/^'\s*/, '') : cell, maxLength),
         );
 
-    const amountIn = (cell: string, field: Field) => {
+    const parseAmount = (cell: string, field: Field) => {
         if (NO_VALUE.test(cell)) return { value: null, suffix: '' };
-        const [figure, suffix] = splitFigure(cell.slice(0, SHORT_CELL_LENGTH));
-        const isPlain = parseNumber(figure, '.') === parseNumber(figure, ',');
-        const mark = isPlain ? '.' : conventions.decimalMark(figure, COARSE.includes(field));
-        return { value: parseNumber(figure, mark) ?? NaN, suffix };
+        // NFKC converts full-width digits to ASCII.
+        const normalized = cell.slice(0, SHORT_CELL_LENGTH).normalize('NFKC');
+        if (SCIENTIFIC_NOTATION.test(normalized)) {
+            return { value: Number(normalized.replace(',', '.')), suffix: '' };
+        }
+        const [digits, suffix] = splitFigure(normalized);
+        const isAmbiguous = parseNumber(digits, '.') !== parseNumber(digits, ',');
+        const mark = isAmbiguous ? conventions.decimalMark(digits, COARSE.includes(field)) : '.';
+        return { value: parseNumber(digits, mark) ?? NaN, suffix };
     };
 
     return {
@@ -61,13 +67,13 @@ export const cellsOf = (table: Table, answers: Answers) => {
 
         number: (field: Field) =>
             column(field, (cell) => {
-                const { value, suffix } = amountIn(cell, field);
+                const { value, suffix } = parseAmount(cell, field);
                 return /^(g|k?cal|reps?)?$/i.test(suffix) ? value : NaN;
             }),
 
         seconds: (field: Field, pairUnitS: number) =>
             column(field, (cell) => {
-                const { value, suffix } = amountIn(cell, field);
+                const { value, suffix } = parseAmount(cell, field);
                 return suffix ? parseDuration(cell.slice(0, SHORT_CELL_LENGTH), pairUnitS) : value;
             }),
 
@@ -77,7 +83,7 @@ export const cellsOf = (table: Table, answers: Answers) => {
             const factorOf = (unit = '') => (unit === '' ? null : (per(unit) ?? NaN));
             const factorBeside = column(topic, factorOf);
             const amountOf = column(field, (cell) => {
-                const { value, suffix } = amountIn(cell, field);
+                const { value, suffix } = parseAmount(cell, field);
                 return { cell, value, factor: factorOf(suffix) };
             });
             let usualFactor = factorOf(table.columns[field]?.unit);

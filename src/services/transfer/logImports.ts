@@ -4,6 +4,7 @@ import type { Log, Sourced } from '@src/core/imports/log';
 import { chosenFor, resolveNames, type Choices } from '@src/core/imports/names/resolve';
 import { sessionsOf, summaryOf, withoutPresent, type ImportPlan } from '@src/core/imports/plan';
 import { readLog } from '@src/core/imports/readLog';
+import { suggestRoutines } from '@src/core/imports/suggestRoutines';
 import type { Table } from '@src/core/imports/table';
 import type { Routine } from '@src/core/routines/routine';
 import { progressOver, type Watcher } from '@src/core/transfer/progress';
@@ -91,7 +92,9 @@ export const createLogImportService = ({
                         weighIns,
                     });
                 }
-                return { status: 'imported' as const, id, summary, offered: [] as Routine[] };
+                const routines = await allRecords(tx.db, 'routine');
+                const offered = suggestRoutines(sessions, routines, { newId, now: tx.now });
+                return { status: 'imported' as const, id, summary, offered };
             }),
         ),
 

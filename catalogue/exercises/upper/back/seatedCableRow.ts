@@ -55,7 +55,7 @@ export const seatedCableRow = defineFamily({
                 'Remada baixa com pegada aberta',
             ],
             aka: [
-                'Seated wide-grip row',
+                'Seated wide-grip row; Wide bar seated cable row',
                 'Remo en polea baja con agarre abierto',
                 'Remada baixa aberta',
             ],

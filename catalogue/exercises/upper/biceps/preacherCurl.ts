@@ -233,7 +233,11 @@ export const preacherCurl = defineFamily({
         {
             id: 'machine-biceps-curl',
             name: ['Machine biceps curl', 'Curl de bíceps en máquina', 'Rosca bíceps na máquina'],
-            aka: ['Machine bicep curl; Arm curl machine', 'Máquina de bíceps', 'Bíceps na máquina'],
+            aka: [
+                'Machine bicep curl; Arm curl machine; Seated machine curl',
+                'Máquina de bíceps',
+                'Bíceps na máquina',
+            ],
             equipment: ['machine'],
             commonness: 2,
             cue: onlyForearmMoves,

@@ -66,7 +66,7 @@ export const machineFly = defineFamily({
             aka: [
                 'Butterfly; Butterfly machine; Pec deck machine',
                 'Peck deck; Mariposa; Contractora',
-                'Peck deck; Voador peitoral',
+                'Peck deck; Voador peitoral; Crucifixo no voador',
             ],
             equipment: ['machine'],
             commonness: 2,

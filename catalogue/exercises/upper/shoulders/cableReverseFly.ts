@@ -176,7 +176,7 @@ export const cableReverseFly = defineFamily({
             ],
             aka: [
                 'Reverse pec deck; Rear delt machine; Machine rear delt reverse fly',
-                'Pájaros en máquina; Peck deck inverso; Deltoides posterior en máquina',
+                'Pájaros en máquina; Peck deck inverso; Deltoides posterior en máquina; Vuelos posteriores en máquina',
                 'Voador inverso; Peck deck invertido; Voador dorsal',
             ],
             equipment: ['machine'],

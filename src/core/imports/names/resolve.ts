@@ -1,11 +1,12 @@
 import { sortBy, sumBy } from 'es-toolkit';
 import type { CustomExercise } from '../../exercises/customExercise';
 import type { Measure, MuscleGroup } from '../../exercises/taxonomy';
+import { INTERVAL_EXERCISE_ID } from '../../routines/quickTimer';
 import type { LoggedSet } from '../../sessions/session';
 import { groupInMap } from '../../transfer/groupInMap';
 import type { NamedExercise, Workout } from '../log';
 import { fingerprint, glossary } from '../text';
-import { nameMatcher, type Match, type NameIndex } from './match';
+import { createNameMatcher, type Match, type NameIndex } from './match';
 import { isImplement, termsIn } from './terms';
 
 /** Exercise ids that the user chose, by the fingerprint of the name. */
@@ -51,43 +52,48 @@ const customFor = (key: string, first: NamedExercise, match: Match | null): Cust
     locked: false,
 });
 
-export interface KnownExercises {
+interface KnownExercises {
     index: NameIndex;
     customExercises: readonly CustomExercise[];
     /** From earlier imports. */
     choices: Choices;
 }
 
-/** The user's earlier choice wins, then their own exercise of that name, then a sure match. */
+/** The user's earlier choice wins, then their own exercise of that name, then a confident match. */
 export const resolveNames = (
     workouts: readonly Workout[],
     known: KnownExercises,
 ): ResolvedName[] => {
-    const matchOf = nameMatcher(known.index);
-    const own = known.customExercises.filter(({ locked }) => !locked);
-    const ownIds = new Map(own.map(({ id, name }) => [fingerprint(name), id]));
-    const existingIds = new Set([...own, ...known.index.exercises].map(({ id }) => id));
+    const matchName = createNameMatcher(known.index);
+    const ownExercises = [
+        // The CSV export writes this id as the name of a quick timer's sets.
+        { id: INTERVAL_EXERCISE_ID, name: INTERVAL_EXERCISE_ID },
+        ...known.customExercises.filter(({ locked }) => !locked),
+    ];
+    const ownIdsByKey = new Map(ownExercises.map(({ id, name }) => [fingerprint(name), id]));
+    const existingIds = new Set([...ownExercises, ...known.index.exercises].map(({ id }) => id));
 
-    const byKey = groupInMap(
+    const entriesByKey = groupInMap(
         workouts.flatMap(({ exercises }) => exercises),
         ({ exerciseId }) => exerciseId,
     );
-    const resolved = [...byKey].map(([key, uses]): ResolvedName => {
-        const [first] = uses;
-        const match = matchOf(first.name);
-        const custom = customFor(key, first, match);
-        const earlierId = [known.choices[key], ownIds.get(key), custom.id].find(
+    const resolvedNames = [...entriesByKey].map(([key, entries]): ResolvedName => {
+        const [firstEntry] = entries;
+        const hasLoad = entries.some(({ sets }) => sets.some((set) => set.weightKg && set.reps));
+        const match = matchName(firstEntry.name, hasLoad);
+        const custom = customFor(key, firstEntry, match);
+        const earlierId = [known.choices[key], ownIdsByKey.get(key), custom.id].find(
             (id) => id && existingIds.has(id),
         );
         return {
             key,
-            sets: sumBy(uses, ({ sets }) => sets.length),
-            exerciseId: earlierId ?? (match?.isSure ? match.exercise.id : custom.id),
+            sets: sumBy(entries, ({ sets }) => sets.length),
+            exerciseId: earlierId ?? (match?.isConfident ? match.exercise.id : custom.id),
             suggestedId: match?.exercise.id ?? null,
             custom,
         };
     });
-    return sortBy(resolved, [({ sets }) => -sets]);
+    return sortBy(resolvedNames, [({ sets }) => -sets]);
 };
 
 export const chosenFor = (name: ResolvedName, choices: Choices): string =>

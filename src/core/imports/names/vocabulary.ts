@@ -6,7 +6,7 @@ export const IMPLEMENTS = {
     dumbbell: 'dumbbell, dumbell, dumbel, db, mancuerna, macuerna, halter, haltere, kurzhantel',
     kettlebell: 'kettlebell, kettle bell, kb, pesa rusa',
     cable: 'cable, cable machine, pulley, polea, polia, cabo, kabel',
-    machine: 'machine, plate loaded, machine plate, selectorized, maquina, aparelho, maschine',
+    machine: 'machine, machine plate, selectorized, maquina, aparelho, maschine',
     smith: 'smith, smith machine, maquina smith, multipower, barra guiada',
     band: 'band, banded, resistance band, banda, banda elastica, banda de resistencia, elastico, faixa elastica, goma',
     ezBar: 'ez, ez bar, ezbar, ez curl bar, curl bar, barra z, barra ez, barra w',
@@ -46,6 +46,7 @@ export const SAME_MEANING = [
     'woodchop, wood chop, woodchopper, wood chopper',
     'bentover, bent over',
     'isolateral, iso lateral',
+    'plateloaded, plate loaded',
     'lowtohigh, low to high, down to up, de abajo hacia arriba, de baixo para cima',
     'hightolow, high to low, up to down, de arriba hacia abajo, de cima para baixo',
     'barrafixa, barra fixa',
@@ -54,7 +55,7 @@ export const SAME_MEANING = [
     'stiffleg, stiff leg, stiff legged',
     'fly, flye, flie',
     'calf, calve',
-    'ab, abdominal',
+    'ab, abdominal, abdominal corto',
     'delt, deltoid',
     'abduction, abductor',
     'adduction, adductor',
@@ -79,3 +80,7 @@ export const SAME_MEANING = [
 /** Words that tell no exercise from another. */
 export const FILLER =
     'a, the, with, using, on, in, of, and, grip, exercise, degree, de, del, al, el, la, los, las, en, con, y, agarre, da, do, na, no, em, com, ao, o, e, pegada';
+
+/** Names that often denote a whole session, so they never give a confident match. */
+export const GENERIC_NAMES =
+    'abs, core, cardio, yoga, pilates, stretching, estiramiento, alongamento';

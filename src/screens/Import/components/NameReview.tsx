@@ -113,7 +113,6 @@ export const NameReview = ({ names, choices, onChange }: NameReviewProps) => {
                 <NameSheet
                     name={edited}
                     chosenId={chosenFor(edited, choices)}
-                    library={library.data}
                     onChoose={(id) => choose(edited, id)}
                     onClose={() => setEdited(null)}
                 />

@@ -1,20 +1,22 @@
-import { compact, uniq } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { compact, uniqBy } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '@src/components/fields/SearchField/SearchField';
+import { Loaded } from '@src/components/layout/Loaded/Loaded';
 import { Stack } from '@src/components/layout/Stack/Stack';
 import { Sheet } from '@src/components/modals/Sheet/Sheet';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import { Text } from '@src/components/ui/Text/Text';
-import type { ExerciseLibrary } from '@src/core/exercises/library';
-import { exerciseFinder } from '@src/core/imports/names/find';
+import type { ExerciseSearch } from '@src/core/exercises/search/exerciseSearch';
 import type { ResolvedName } from '@src/core/imports/names/resolve';
+import { useExerciseSearch } from '@src/data/exercises';
 import { Paged } from './Paged';
+
+const SUGGESTION_COUNT = 5;
 
 interface NameSheetProps {
     name: ResolvedName;
     chosenId: string;
-    library: ExerciseLibrary;
     onChoose: (exerciseId: string) => void;
     onClose: () => void;
 }
@@ -22,18 +24,25 @@ interface NameSheetProps {
 export const NameSheet = ({
     name: { custom, suggestedId },
     chosenId,
-    library,
     onChoose,
     onClose,
 }: NameSheetProps) => {
     const { t } = useTranslation();
+    const searchQuery = useExerciseSearch();
     const [query, setQuery] = useState('');
-    const find = useMemo(() => exerciseFinder(library.all), [library]);
-    const offered = query.trim()
-        ? find(query)
-        : compact(uniq([chosenId, suggestedId ?? '']).map((id) => library.byId.get(id)));
 
-    const option = ({ id, name }: { id: string; name: string }) => (
+    /** A blank `query` suggests the closest matches of the imported name. */
+    const listCandidates = ({ library, search }: ExerciseSearch) => {
+        const results = search(query.trim() || custom.name).flatMap(({ exercises }) => exercises);
+        if (query.trim()) return results;
+        const currentExercises = compact([chosenId, suggestedId]).map((id) => library.byId.get(id));
+        return uniqBy([...compact(currentExercises), ...results], ({ id }) => id).slice(
+            0,
+            SUGGESTION_COUNT,
+        );
+    };
+
+    const renderOption = ({ id, name }: { id: string; name: string }) => (
         <ListRow
             key={id}
             role="radio"
@@ -49,13 +58,24 @@ export const NameSheet = ({
     return (
         <Sheet title={custom.name} onClose={onClose}>
             <SearchField label={t('transfer.names.search')} value={query} onChange={setQuery} />
-            {query.trim() !== '' && offered.length === 0 && (
-                <Text color="muted">{t('transfer.names.noResults')}</Text>
-            )}
-            <Stack gap="tight" role="radiogroup" aria-label={custom.name}>
-                {option({ id: custom.id, name: t('transfer.names.keep') })}
-                <Paged items={offered.filter(({ id }) => id !== custom.id)}>{option}</Paged>
-            </Stack>
+            <Loaded query={searchQuery}>
+                {(exerciseSearch) => {
+                    const candidates = listCandidates(exerciseSearch).filter(
+                        ({ id }) => id !== custom.id,
+                    );
+                    return (
+                        <>
+                            <Stack gap="tight" role="radiogroup" aria-label={custom.name}>
+                                {renderOption({ id: custom.id, name: t('transfer.names.keep') })}
+                                <Paged items={candidates}>{renderOption}</Paged>
+                            </Stack>
+                            {candidates.length === 0 && (
+                                <Text color="muted">{t('transfer.names.noResults')}</Text>
+                            )}
+                        </>
+                    );
+                }}
+            </Loaded>
         </Sheet>
     );
 };
