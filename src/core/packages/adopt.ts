@@ -22,6 +22,18 @@ export const weekdayClashes = (incoming: readonly Routine[], own: readonly Routi
         .filter(({ weekdays }) => weekdays.length > 0);
 };
 
+/** Returns the routines of `own` that lose a weekday to `incoming`, without those weekdays. */
+export const releaseWeekdays = (
+    incoming: readonly Routine[],
+    own: readonly Routine[],
+    now: number,
+): Routine[] =>
+    weekdayClashes(incoming, own).map(({ routine, weekdays }) => ({
+        ...routine,
+        weekdays: difference(routine.weekdays, weekdays),
+        updatedAt: now,
+    }));
+
 /**
  * Gives each record a new id, unless the recipient has its exact twin. A coach's weekly packages
  * then share one exercise, and so one history.
@@ -87,18 +99,9 @@ export const adoptPackage = (
         };
     });
 
-    const displaced = (takesWeekdays ? weekdayClashes(incoming.routines, own.routines) : []).map(
-        ({ routine, weekdays }) => ({
-            ...routine,
-            weekdays: difference(routine.weekdays, weekdays),
-            updatedAt: now,
-        }),
-    );
-
     const mealPlans = incoming.mealPlans.map((plan) => ({
         ...plan,
         id: newId(),
-        chosenAt: now,
         locked,
         days: plan.days.map((meals) =>
             meals.map((meal) => ({
@@ -109,7 +112,7 @@ export const adoptPackage = (
     }));
 
     const records: PackageRecords = {
-        routines: [...displaced, ...routines],
+        routines,
         mealPlans,
         customExercises: exercises.added,
         recipes: recipes.added,

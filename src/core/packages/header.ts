@@ -13,7 +13,7 @@ const MAGIC = new TextEncoder().encode('REPIQUE\0');
 const CONTENTS = ['package', 'backup'] as const;
 const FLAGS = { encrypted: 1, noReshare: 2 };
 
-/** Where each field starts. docs/file-formats.md describes them. */
+/** Where each field starts. docs/files.md describes them. */
 const AT = {
     version: 8,
     content: 10,

@@ -18,6 +18,8 @@ export const addImport = (db: Db, row: typeof imports.$inferInsert) =>
 export const takeImport = async (db: Db, id: string) =>
     (await db.delete(imports).where(eq(imports.id, id)).returning())[0];
 
+export const deleteAllImports = (db: Db) => db.delete(imports);
+
 /** The latest comes first. */
 export const pastImports = (db: Db) => {
     const { id, app, createdAt, summary } = imports;

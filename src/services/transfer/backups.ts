@@ -12,6 +12,7 @@ import { localDateOf } from '@src/core/time/localDate';
 import { progressOver, type Watcher } from '@src/core/transfer/progress';
 import { orRefusal, Refused } from '@src/core/transfer/refusal';
 import { countRecords } from '@src/db/repositories/anyKind';
+import { deleteAllImports } from '@src/db/repositories/imports';
 import { putOwnVideos, takeAllOwnVideos } from '@src/db/repositories/ownVideos';
 import type { ServiceContext } from '../context';
 import { deleteAllBut, isKind, RECORD_EFFORT_BYTES, savePages, writePages } from './backupPages';
@@ -92,7 +93,10 @@ export const createBackupService = (context: ServiceContext) => {
                 const replaced = await withArrivedVideos(context, arrival, (arrived) =>
                     change(async (tx) => {
                         const saved = await savePages(tx, reader, advance);
-                        if (removesOthers) await deleteAllBut(tx, saved);
+                        if (removesOthers) {
+                            await deleteAllBut(tx, saved);
+                            await deleteAllImports(tx.db);
+                        }
                         const old = replacesVideos ? await takeAllOwnVideos(tx.db) : [];
                         await putOwnVideos(tx.db, arrived);
                         return old;

@@ -1,4 +1,4 @@
-import { adoptPackage, weekdayClashes } from '@src/core/packages/adopt';
+import { adoptPackage, releaseWeekdays, weekdayClashes } from '@src/core/packages/adopt';
 import { readChunks, type Unlocked } from '@src/core/packages/chunks';
 import { readEntry, writeEntry } from '@src/core/packages/entries';
 import { exerciseIdsOf, gatherPackage, shareObstacleOf } from '@src/core/packages/gather';
@@ -9,6 +9,7 @@ import {
     type PackageRecords,
     type Packing,
 } from '@src/core/packages/manifest';
+import { INTERVAL_EXERCISE_ID } from '@src/core/routines/quickTimer';
 import { progressOver, type Watcher } from '@src/core/transfer/progress';
 import { orRefusal, Refused } from '@src/core/transfer/refusal';
 import type { Db } from '@src/db/database';
@@ -17,6 +18,7 @@ import { allRecords } from '@src/db/repositories/anyKind';
 import { allMealPlans, allRecipes } from '@src/db/repositories/kitchen';
 import { putOwnVideos } from '@src/db/repositories/ownVideos';
 import type { ServiceContext } from '../context';
+import { activateMealPlan } from '../nutrition/mealPlans';
 import { writeContainer } from './containers';
 import { readNameIndex } from './nameIndex';
 import { storedVideos, withArrivedVideos, writeVideos } from './packedVideos';
@@ -95,6 +97,7 @@ export const createPackageService = (context: ServiceContext) => {
         preview: async (unlocked: Unlocked) => {
             const { manifest, locked } = await openPackage(unlocked);
             const unknownIds = exerciseIdsOf(manifest.routines);
+            unknownIds.delete(INTERVAL_EXERCISE_ID);
             const { exercises } = await readNameIndex(packs);
             for (const { id } of [...exercises, ...manifest.customExercises]) unknownIds.delete(id);
             // The catalogue only ever grows, so the sender's must be newer.
@@ -135,10 +138,19 @@ export const createPackageService = (context: ServiceContext) => {
 
                 return withArrivedVideos(context, { reader, videos, kept, advance }, (arrived) =>
                     change(async (tx) => {
+                        if (takesWeekdays) {
+                            // Read again, because sync may have changed them while videos were copied.
+                            const ownRoutines = await allRecords(tx.db, 'routine');
+                            await saveRecords(
+                                tx,
+                                'routine',
+                                releaseWeekdays(records.routines, ownRoutines, tx.now),
+                            );
+                        }
                         await saveRecords(tx, 'customExercise', records.customExercises);
                         await saveRecords(tx, 'routine', records.routines);
                         await saveRecords(tx, 'recipe', records.recipes);
-                        await saveRecords(tx, 'mealPlan', records.mealPlans);
+                        for (const plan of records.mealPlans) await activateMealPlan(tx, plan);
                         await putOwnVideos(tx.db, arrived);
                         advance(0);
                         return {
