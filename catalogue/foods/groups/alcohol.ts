@@ -1,5 +1,5 @@
 export const alcohol = `
-Beer; lager | Cerveza; chela; birra | Cerveja | fndds 93101000 | 43 0.46 3.55 0 | can~350 bottle~330 glass~250 pint~473 | 1 | 3 drinks vegan gluten
+Beer; lager; ~guinness | Cerveza; chela; birra | Cerveja | fndds 93101000 | 43 0.46 3.55 0 | can~350 bottle~330 glass~250 pint~473 | 1 | 3 drinks vegan gluten
 Light beer | Cerveza light | Cerveja light | fndds 93102000 | 29 0.24 1.64 0 | can~350 bottle~330 glass~250 pint~473 | 1 | 1 drinks vegan gluten
 Strong beer; ipa; craft beer | Cerveza fuerte; ipa; cerveza artesanal | Cerveja forte; ipa; cerveja artesanal | fndds 93102300 | 58 0.9 0.27 0 | can~350 bottle~330 glass~250 pint~473 | 1 | 1 drinks vegan gluten
 Hard cider; cider | Sidra | Sidra | fndds 93106500 | 56 0 5.92 0 | glass~250 pint~473 | 1 | 1 drinks vegetarian

@@ -8,7 +8,7 @@ Ice cream cone | Cono de helado; cucurucho | Casquinha de sorvete; casquinha | f
 Chocolate-coated ice cream bar; ice cream bar; magnum | Bombón helado; magnum | Picolé com cobertura de chocolate; magnum | fndds 13120100 | 331 4.1 24.5 24.1 | piece~80 | - | 1 frozen vegetarian dairy egg nuts soy
 Ice cream sandwich | Sándwich helado | Sanduíche de sorvete | fndds 13120500 | 264 4.28 35.88 11.8 | piece~70 | - | 0 frozen vegetarian gluten dairy egg soy
 Sundae | Sundae | Sundae | fndds 13121000 | 243 3.7 31.94 11.16 | piece=180 cup=140 | 0.59 | 0 frozen vegetarian dairy egg nuts peanut soy
-Banana split | Banana split | Banana split | fndds 13121120 | 199 2.42 32.59 6.88 | piece=490 | - | 0 frozen vegetarian dairy egg nuts peanut soy
+Banana split | Banana split | Banana split | fndds 13121120 | 199 2.42 32.59 6.88 | piece=490 | - | 0 prepared vegetarian dairy egg nuts peanut soy
 Frozen yogurt; froyo | Yogur helado | Frozen de iogurte | fndds 11459990 | 127 3 21.6 3.6 | serving~100 ball~66 cup=175 | 0.74 | 1 frozen vegetarian dairy egg
 Sorbet | Sorbete; nieve | Sorbet | fndds 63430150 | 110 0.79 27.12 0.05 | serving~100 ball~66 cup=200 | 0.85 | 1 frozen vegetarian egg
 Fruit ice pop; popsicle; ice lolly | Paleta helada; polo; paleta | Picolé de fruta; picolé | fndds 63420105 | 106 0.81 25.4 0.06 | piece~70 | 1 | 1 frozen vegan

@@ -1,10 +1,16 @@
 export const meats = `
 Beef steak; steak; cooked steak | Bistec de res; bistec; filete de ternera; bife; churrasco; carne asada; filete de res; filete; bistec de ternera | Bife grelhado; bife de carne; carne grelhada; churrasco | fndds 21101000 | 229 27 0 12.88 | steak~150 chunk~50 cup=135 | 0.57 | 3 meat meat
 Cooked beef; meat; red meat | Carne de res cocida; carne; ternera; res; carne de vaca; carne de ternera | Carne bovina; carne; carne de boi; carne vermelha; carne de vaca | fndds 21000100 | 231 27.13 0 13.04 | serving~120 chunk~40 heaped=30 steak~120 cup=135 | 0.57 | 2 meat meat
-Cooked ground beef; beef mince; minced beef; mince | Carne molida cocida; carne picada; carne molida de res; carne picada de ternera | Carne moída cozida; carne moída refogada | sr28 23570 | 256 27.73 0 15.3 | serving~100 cup~125 heaped~25 | 0.53 | 3 meat meat
-Raw ground beef; raw beef mince | Carne molida cruda; carne picada cruda | Carne moída crua | sr28 23567 | 215 18.59 0 15 | serving~125 | - | 1 meat meat
-Cooked lean ground beef; lean beef mince; lean mince; 5% beef mince; lean beef | Carne molida magra cocida; carne picada magra | Carne moída magra cozida | sr28 23560 | 193 29.17 0 7.58 | serving~100 cup~125 heaped~25 | 0.53 | 2 meat meat
-Raw lean ground beef | Carne molida magra cruda | Carne moída magra crua | sr28 23557 | 137 21.41 0 5 | serving~125 | - | 1 meat meat
+Cooked ground beef; beef mince; minced beef; mince; 85/15 ground beef | Carne molida cocida; carne picada; carne molida de res; carne picada de ternera | Carne moída cozida; carne moída refogada | sr28 23570 | 256 27.73 0 15.3 | serving~100 cup~125 heaped~25 | 0.53 | 3 meat meat
+Raw ground beef; raw beef mince; raw 85/15 ground beef | Carne molida cruda; carne picada cruda | Carne moída crua | sr28 23567 | 215 18.59 0 15 | serving~125 | - | 1 meat meat
+Cooked lean ground beef; lean beef mince; lean mince; 5% beef mince; 5% mince; 95/5 ground beef; lean beef | Carne molida magra cocida; carne picada magra | Carne moída magra cozida | sr28 23560 | 193 29.17 0 7.58 | serving~100 cup~125 heaped~25 | 0.53 | 2 meat meat
+Cooked 80/20 ground beef; 80/20 beef; 80% lean ground beef; 20% mince | Carne molida 20% de grasa cocida; carne molida 80/20 cocida | Carne moída 20% de gordura cozida | sr28 23575 | 272 27 0 17.36 | serving~100 cup~125 heaped~25 | 0.53 | 1 meat meat
+Raw 80/20 ground beef; raw 80/20 beef; raw 80% lean ground beef; raw 20% mince | Carne molida 20% de grasa cruda; carne molida 80/20 cruda | Carne moída 20% de gordura crua | sr28 23572 | 254 17.17 0 20 | serving~125 | - | 0 meat meat
+Cooked 90/10 ground beef; 90/10 beef; 90% lean ground beef; 10% mince | Carne molida 10% de grasa cocida; carne molida 90/10 cocida | Carne moída 10% de gordura cozida | sr28 23565 | 230 28.45 0 12.04 | serving~100 cup~125 heaped~25 | 0.53 | 1 meat meat
+Raw 90/10 ground beef; raw 90/10 beef; raw 90% lean ground beef; raw 10% mince | Carne molida 10% de grasa cruda; carne molida 90/10 cruda | Carne moída 10% de gordura crua | sr28 23562 | 176 20 0 10 | serving~125 | - | 0 meat meat
+Cooked 93/7 ground beef; 93/7 beef; 93% lean ground beef; 7% mince | Carne molida 7% de grasa cocida; carne molida 93/7 cocida | Carne moída 7% de gordura cozida | sr28 23476 | 209 28.88 0 9.51 | serving~100 cup~125 heaped~25 | 0.53 | 1 meat meat
+Raw 93/7 ground beef; raw 93/7 beef; raw 93% lean ground beef; raw 7% mince | Carne molida 7% de grasa cruda; carne molida 93/7 cruda | Carne moída 7% de gordura crua | sr28 23472 | 152 20.85 0 7 | serving~125 | - | 0 meat meat
+Raw lean ground beef; raw 5% mince; raw 95/5 ground beef | Carne molida magra cruda | Carne moída magra crua | sr28 23557 | 137 21.41 0 5 | serving~125 | - | 1 meat meat
 Beef patty; burger patty; hamburger patty | Carne de hamburguesa; medallón de carne; hamburguesa sin pan | Carne de hambúrguer; hambúrguer bovino | fndds 21500310 | 272 25.45 0 18.18 | piece=85 cup=125 small=65 large=120 | 0.53 | 2 meat meat
 Grilled sirloin steak; sirloin; rump steak | Cuadril a la plancha; sirloin; aguayón | Alcatra grelhada | taco 370 | 241 31.9 0 11.6 | steak~120 slice~50 | - | 2 meat meat
 Raw sirloin steak; raw steak; raw beef | Cuadril crudo; carne cruda; ternera cruda | Alcatra crua; carne crua | taco 369 | 163 21.6 0 7.8 | steak~160 | - | 1 meat meat
@@ -19,7 +25,7 @@ Grilled picanha; rump cap | Picaña a la parrilla; tapa de cuadril | Picanha gre
 Trimmed picanha | Picaña sin grasa | Picanha sem gordura | taco 383 | 238 31.9 0 11.3 | serving~150 slice~50 steak~150 | - | 1 meat meat
 Grilled tri-tip | Colita de cuadril | Maminha grelhada | taco 368 | 153 30.7 0 2.4 | serving~120 slice~50 | - | 1 meat meat
 Flank steak | Vacío; falda de res | Fraldinha | fndds 21101160 | 243 29.13 0 14.09 | steak~150 slice~50 cup=135 | 0.57 | 1 meat meat
-T-bone steak; t bone | Chuleta de res; t bone; costeleta | Bisteca bovina; t bone; chuleta | fndds 21103160 | 274 25.2 0 18.42 | steak~280 cup=135 | 0.57 | 1 meat meat
+T-bone steak; t bone | Chuleta de res; t bone; costeleta | Bisteca bovina; t bone; chuleta | fndds 21103160 | 274 25.2 0 18.42 | steak~250 cup=135 | 0.57 | 1 meat meat
 Cooked top round | Nalga cocida; tapa de ternera | Coxão mole cozido | taco 351 | 219 32.4 0 8.9 | steak~100 | - | 1 meat meat
 Cooked bottom round | Contra de ternera cocida | Coxão duro cozido | taco 349 | 217 31.9 0 8.9 | steak~100 | - | 0 meat meat
 Cooked eye of round | Redondo de ternera; peceto; cuete | Lagarto cozido | taco 363 | 222 32.9 0 9.1 | serving~100 slice~40 | - | 1 meat meat
@@ -66,10 +72,6 @@ Goat meat | Cabrito; chivo | Cabrito; bode | fndds 23150100 | 142 26.88 0 3.01 |
 Rabbit | Conejo | Coelho | sr28 17178 | 197 29.06 0 8.05 | serving~120 | - | 1 meat meat
 Venison | Venado; ciervo | Carne de veado | fndds 23321000 | 167 28.1 0 5.26 | serving~120 cup=135 | 0.57 | 0 meat meat
 Bison | Bisonte | Bisão | fndds 23326100 | 178 25.25 0 8.55 | serving~120 cup=135 | 0.57 | 0 meat meat
-Cooked 90% lean ground beef | Carne molida 10% de grasa cocida | Carne moída 10% de gordura cozida | sr28 23565 | 230 28.45 0 12.04 | serving~100 cup~125 | 0.53 | 1 meat meat
-Raw 90% lean ground beef | Carne molida 10% de grasa cruda | Carne moída 10% de gordura crua | sr28 23562 | 176 20 0 10 | serving~125 | - | 0 meat meat
-Cooked 80% lean ground beef | Carne molida 20% de grasa cocida | Carne moída 20% de gordura cozida | sr28 23575 | 272 27 0 17.36 | serving~100 cup~125 | 0.53 | 0 meat meat
-Raw 80% lean ground beef | Carne molida 20% de grasa cruda | Carne moída 20% de gordura crua | sr28 23572 | 254 17.17 0 20 | serving~125 | - | 0 meat meat
 Raw picanha | Picaña cruda | Picanha crua | taco 380 | 213 18.8 0 14.7 | serving~200 | - | 0 meat meat
 Raw top round | Nalga cruda | Coxão mole cru | taco 352 | 169 21.2 0 8.7 | steak~140 | - | 0 meat meat
 Raw beef chuck | Aguja de res cruda | Acém cru | taco 329 | 144 20.8 0 6.1 | serving~140 | - | 0 meat meat

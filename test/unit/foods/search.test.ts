@@ -101,3 +101,8 @@ test('an alternative keeps the typed amount', () => {
     const brown = item.alternatives.find(({ name }) => name === 'Cooked brown rice');
     expect(inShort([withFood(item, brown)])).toBe('Cooked brown rice 404');
 });
+
+test('a whole-word match ranks above a prefix match', () => {
+    const names = namesOf(finderIn('en').search('rice', 100));
+    expect(names.indexOf('Ricotta')).toBeGreaterThan(names.indexOf('Rice pudding'));
+});

@@ -25,9 +25,17 @@ const isUnitMisread = (quantity: Quantity, match: Match | null) => {
     return isInDoubt && !(match && weigh(quantity, match.food));
 };
 
-/** Of foods that share a name, the unit tells which is meant: "a can of salmon". */
-const fitting = (matches: Match[], quantity: Quantity): Match | null =>
-    matches.find(({ food }) => weigh(quantity, food)) ?? matches[0] ?? null;
+const hasWholeServing = ({ food }: Match) => food.servings.some(({ unit }) => unit === 'medium');
+const isCountedInCuts = ({ food }: Match) => food.servings.some(({ unit }) => unit === 'breast');
+
+/** Uses `quantity` to choose among foods that share a name: "a can of salmon", "half a chicken". */
+const selectMatch = (matches: Match[], quantity: Quantity): Match | null => {
+    const match = matches.find(({ food }) => weigh(quantity, food)) ?? matches[0];
+    if (!match) return null;
+    const isFractionOfWhole =
+        !quantity.measure && (quantity.count ?? 1) < 1 && isCountedInCuts(match);
+    return isFractionOfWhole ? (matches.find(hasWholeServing) ?? match) : match;
+};
 
 /** "Rice, 150 g" and "eggs, 2" are one item each, but "apple, 450" is two. */
 const mayFollowComma = (quantity: Quantity) =>
@@ -80,7 +88,7 @@ export const createMentionReader = (matcher: Matcher, vocabulary: Vocabulary) =>
             find: (words: string) => Match[],
         ) => {
             for (const { name, quantity, words } of options) {
-                const match = fitting(find(words), quantity);
+                const match = selectMatch(find(words), quantity);
                 if (match && !isUnitMisread(quantity, match))
                     return { tokens, name, quantity, match };
             }
@@ -119,7 +127,7 @@ export const createMentionReader = (matcher: Matcher, vocabulary: Vocabulary) =>
     /** Takes as much as it can for the amount, and looks the rest up. */
     const barest = (tokens: Token[], find: (name: Token[]) => Match[]): Mention => {
         for (const { name, quantity } of readings(tokens).reverse()) {
-            const match = fitting(find(name), quantity);
+            const match = selectMatch(find(name), quantity);
             if (!isUnitMisread(quantity, match)) return { tokens, name, quantity, match };
         }
         return { tokens, name: tokens, quantity: {}, match: null };

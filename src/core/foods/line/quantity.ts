@@ -6,21 +6,27 @@ import type { Quantity } from './weigh';
 
 const RANGE = /^(\d+)[-–a-z ]+(\d+)$/;
 
-const numeralAt = (
+const parseNumeral = (
     tokens: Token[],
-    at: number,
+    index: number,
     { numbers, decimalMark }: Vocabulary,
 ): Read<number> | null => {
-    const word = tokens[at]?.word ?? '';
-    if (!/[\d¼-¾⅓-⅞]/.test(word)) return phraseAt(tokens, at, numbers);
-    // A percentage belongs to the name, as in "2% milk".
-    if (tokens[at + 1]?.word === '%') return null;
+    const word = tokens[index]?.word ?? '';
+    const next = index + 1;
+    if (!/[\d¼-¾⅓-⅞]/.test(word)) return phraseAt(tokens, index, numbers);
+    // A percentage is part of the food's name, as in "2% milk".
+    if (tokens[next]?.word === '%') return null;
     const range = RANGE.exec(word);
-    if (range) return { meaning: (Number(range[1]) + Number(range[2])) / 2, next: at + 1 };
-    const [above = '', below] = word.normalize('NFKD').split(/[/⁄]/);
-    const value =
-        below === undefined ? parseNumber(above, decimalMark) : Number(above) / Number(below);
-    return value === null ? null : { meaning: value, next: at + 1 };
+    if (range) return { meaning: (Number(range[1]) + Number(range[2])) / 2, next };
+
+    const [numerator = '', denominator] = word.normalize('NFKD').split(/[/⁄]/);
+    if (denominator === undefined) {
+        const value = parseNumber(numerator, decimalMark);
+        return value === null ? null : { meaning: value, next };
+    }
+    // So is a lean-to-fat ratio, as in "93/7 ground beef".
+    const isRatio = Number(numerator) + Number(denominator) === 100;
+    return isRatio ? null : { meaning: Number(numerator) / Number(denominator), next };
 };
 
 const isFraction = (value: number) => value > 0 && value < 1;
@@ -33,7 +39,7 @@ const multiplied = (first: Read<number>, tokens: Token[], vocabulary: Vocabulary
     const secondAt = isFraction(first.meaning)
         ? skip(tokens, first.next, vocabulary.roles, 'of')
         : first.next;
-    const second = isSpelled(tokens[secondAt]) ? numeralAt(tokens, secondAt, vocabulary) : null;
+    const second = isSpelled(tokens[secondAt]) ? parseNumeral(tokens, secondAt, vocabulary) : null;
     const isProduct =
         second && (isFraction(first.meaning) ? second.meaning === 1 : isFraction(second.meaning));
 
@@ -47,7 +53,7 @@ const multiplied = (first: Read<number>, tokens: Token[], vocabulary: Vocabulary
 };
 
 const productAt = (tokens: Token[], at: number, vocabulary: Vocabulary): Read<number> | null => {
-    const numeral = numeralAt(tokens, at, vocabulary);
+    const numeral = parseNumeral(tokens, at, vocabulary);
     return numeral && multiplied(numeral, tokens, vocabulary);
 };
 

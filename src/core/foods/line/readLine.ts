@@ -3,7 +3,8 @@ import type { Matcher } from '../search/matcher';
 import { createDivider } from './divide';
 import { withFood, type LineItem } from './item';
 import { createMentionReader, type Mention } from './mentions';
-import { tokenise, withIdiomsSpelledOut, wordsOf, type Token } from './tokens';
+import { quantitiesAt } from './quantity';
+import { skip, tokeniseLine, withIdiomsSpelledOut, wordsOf, type Token } from './tokens';
 import type { Vocabulary } from './vocabulary';
 
 const LINE_MAX_LENGTH = 2000;
@@ -17,9 +18,11 @@ const spanOf = (line: string, tokens: Token[]) => {
 export const createLineReader = (matcher: Matcher, vocabulary: Vocabulary) => {
     const divide = createDivider(createMentionReader(matcher, vocabulary), vocabulary);
 
-    const toItem = (line: string, { tokens, name, quantity, match }: Mention): LineItem => {
+    const createLineItem = (line: string, { tokens, name, quantity, match }: Mention): LineItem => {
         const span = spanOf(line, tokens);
-        const typedName = spanOf(line, name).text;
+        const nameStartIndex = skip(name, 0, vocabulary.roles, 'of');
+        const isOnlyPreposition = nameStartIndex === name.length;
+        const typedName = spanOf(line, isOnlyPreposition ? name : name.slice(nameStartIndex)).text;
         const typed = { ...span, typedName, quantity, alternatives: [] };
         const { count, measure, size } = quantity;
         if (count !== undefined && (measure?.kind === 'kcal' || !(measure ?? size ?? typedName))) {
@@ -28,11 +31,10 @@ export const createLineReader = (matcher: Matcher, vocabulary: Vocabulary) => {
                 ? { ...span, kind: 'quickAdd', name: typedName || null, kcal }
                 : { ...typed, kind: 'unread', problem: 'amountOutOfRange', food: null };
         }
-        const found = matcher.search(wordsOf(name));
-        const alternatives = (found.length > 0 ? found : matcher.suggest(wordsOf(name))).slice(
-            0,
-            MOST_ALTERNATIVES,
-        );
+        const searchResults = matcher.search(wordsOf(name));
+        const alternatives = (
+            searchResults.length > 0 ? searchResults : matcher.suggest(wordsOf(name))
+        ).slice(0, MOST_ALTERNATIVES);
         if (!match)
             return { ...typed, alternatives, kind: 'unread', problem: 'unknownFood', food: null };
         const item = withFood({ ...typed, alternatives }, match.food);
@@ -42,19 +44,23 @@ export const createLineReader = (matcher: Matcher, vocabulary: Vocabulary) => {
     };
 
     /** The comma of "chicken, cooked". */
-    const isCommaInName = (tokens: Token[], at: number) =>
-        tokens[at]?.word === ',' &&
-        matcher.saysOnlyCooking(tokens[at + 1]?.word ?? '') &&
-        /^[,\d]/.test(tokens[at + 2]?.word ?? ',');
+    const isCommaInName = (tokens: Token[], index: number) => {
+        if (tokens[index]?.word !== ',' || !matcher.saysOnlyCooking(tokens[index + 1]?.word ?? ''))
+            return false;
+        const followingWord = tokens[index + 2]?.word ?? ',';
+        const isQuantity =
+            /^\d/.test(followingWord) && quantitiesAt(tokens, index + 2, vocabulary).length > 0;
+        return followingWord === ',' || isQuantity;
+    };
 
     return (line: string): LineItem[] => {
         if (line.length > LINE_MAX_LENGTH) {
             const whole = { start: 0, end: line.length, text: line, typedName: '', quantity: {} };
             return [{ ...whole, kind: 'unread', problem: 'tooLong', food: null, alternatives: [] }];
         }
-        const tokens = withIdiomsSpelledOut(tokenise(line), vocabulary.idioms);
+        const tokens = withIdiomsSpelledOut(tokeniseLine(line), vocabulary.idioms);
         return divide(tokens.filter((_, at) => !isCommaInName(tokens, at))).map((mention) =>
-            toItem(line, mention),
+            createLineItem(line, mention),
         );
     };
 };

@@ -16,14 +16,34 @@ export interface Read<T> {
 
 // A minus sign counts only where it is neither a bullet nor a hyphen.
 const TOKEN =
-    /\d+(?:[-–]| (?:or|to|o|ou|a) )\d+(?![\d/⁄.,])|\d+ ?[/⁄] ?\d+|(?:\B[-.])?\d+(?:[.,]\d+)*|[\p{L}\p{M}]+(?:['’]\p{L}+)?|[\u{1f300}-\u{1faff}¼-¾⅓-⅞%&×*,;+\n]/gu;
+    /\d+(?:[-–]| (?:or|to|o|ou|a) )\d+(?![\d/⁄.,])|\d+ ?[/⁄] ?\d+|(?:\B[-.])?\d+(?:[.,]\d+)*|[\p{L}\p{M}]+(?:['’]\p{L}+)?|[\u{1f300}-\u{1faff}¼-¾⅓-⅞%&×*,;+|•./\n]/gu;
 
-export const tokenise = (line: string): Token[] =>
-    [...line.matchAll(TOKEN)].map(({ 0: text, index }) => ({
-        word: /^[;+\n]$/.test(text) ? ',' : foldText(text),
-        start: index,
-        end: index + text.length,
-    }));
+const SEPARATOR = /^[;+|•./\n]$/;
+/** A full stop or slash after one of these is not a separator: "2 tbsp. oil", "toast w/ jam". */
+const ABBREVIATION =
+    /^([a-z]{1,2}|[\d.,]+|(gr|gm|kg|lb|ml|lt|pc|ud|tsp|tbsp?|cda|cdi?ta|pza)s?|tbl|med|app?rox|col|xic|uni?d)$/;
+
+const LIST_MARKER = /(^|\s)\d{1,2}[.)](?=\s)/g;
+
+/** Replaces the markers of "1. eggs 2. toast" with commas of equal length, preserving offsets. */
+const replaceListMarkers = (line: string): string =>
+    /^\s*1[.)]\s/.test(line)
+        ? line.replace(LIST_MARKER, (marker) => ','.padEnd(marker.length))
+        : line;
+
+export const tokeniseLine = (line: string): Token[] => {
+    const tokens: Token[] = [];
+    for (const { 0: text, index } of replaceListMarkers(line).matchAll(TOKEN)) {
+        const endsAbbreviation =
+            (text === '.' || text === '/') &&
+            ABBREVIATION.test(tokens.at(-1)?.word ?? '') &&
+            tokens.at(-1)?.end === index;
+        if (endsAbbreviation) continue;
+        const word = SEPARATOR.test(text) ? ',' : foldText(text);
+        tokens.push({ word, start: index, end: index + text.length });
+    }
+    return tokens;
+};
 
 export const wordsOf = (tokens: Token[]): string => tokens.map(({ word }) => word).join(' ');
 

@@ -97,7 +97,7 @@ const UNIT_ALIASES: Entry<ServingUnit>[] = [
     ['fillet', 'filet,filets', 'lomo,lomos', 'posta,postas'],
     ['square', '', 'cuadro,cuadros,cuadradito,cuadraditos', 'quadrado,quadrados'],
     ['bar', '', 'tableta,tabletas', 'tablete,tabletes'],
-    ['cup', '', 'tacita,tacitas,pocillo,tz', 'xic,chavena,chavenas,xicara de cha,xicaras de cha'],
+    ['cup', 'c', 'tacita,tacitas,pocillo,tz', 'xic,chavena,chavenas,xicara de cha,xicaras de cha'],
     [
         'tbsp',
         'tbsp,tbsps,tbs,tbl,spoon,spoons,spoonful,spoonfuls',

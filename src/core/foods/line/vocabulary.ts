@@ -15,7 +15,7 @@ const ROLES: Entry<Role>[] = [
     ],
     ['and', 'and,&,n,plus,then', 'y,e,&,mas', 'e,&,mais'],
     ['with', 'with,w,on,in,over,topped with', 'con,c', 'com,c'],
-    ['without', 'without,no,with no', 'sin', 'sem'],
+    ['without', 'without,no,with no,w o', 'sin,s', 'sem,s'],
     ['of', 'of', 'de,del', 'de,do,da'],
     ['times', 'x,×,*', 'x,×,*', 'x,×,*'],
     ['each', 'each', 'cada uno,cada una', 'cada,cada um,cada uma'],

@@ -110,9 +110,11 @@ const byUnit = (count: number, unit: ServingUnit, food: Edible): Weighed | null 
     return typical && { ...typical, doubt: 'typicalSize' };
 };
 
-const byCount = (count: number, food: Edible): Weighed => {
-    const piece = pieceOf(food);
-    const amount = servingsOf(piece ?? food.servings[0], count);
+const weighByCount = (count: number, food: Edible): Weighed => {
+    // The "medium" serving of a drink is a cup size, which "a latte" does not imply.
+    const piece = isDrink(food) ? undefined : pieceOf(food);
+    const slice = food.servings[0].unit === 'serving' ? servingIn(food, ['slice']) : undefined;
+    const amount = servingsOf(piece ?? slice ?? food.servings[0], count);
     const isWeight =
         food.isWeighed &&
         count > MOST_COUNTED.count &&
@@ -139,7 +141,7 @@ export const weigh = (quantity: Quantity, food: Edible): Weighed | null => {
     if (!measure) {
         const sized = size && servingIn(food, [size]);
         if (sized) return { amount: servingsOf(sized, count) };
-        if (size || quantity.count !== undefined) return resized(byCount(count, food), size);
+        if (size || quantity.count !== undefined) return resized(weighByCount(count, food), size);
         const little = isAddition ? servingIn(food, ['splash']) : undefined;
         return { amount: servingsOf(little ?? food.servings[0], 1), isAssumed: true };
     }

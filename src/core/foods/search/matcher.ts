@@ -23,7 +23,7 @@ const asMatches = (foods: Edible[], doubt: Match['doubt']): Match[] =>
 
 /** Finds foods by name alone. It remembers its answers, as a line is read anew at each key. */
 export const createMatcher = (
-    { under, starting, spelledLike, isPersonal }: Shelves,
+    { under, starting, findByWholeWord, spelledLike, isPersonal }: Shelves,
     reader: TermReader,
 ) => {
     const termsOf = memoize((text: string) => reader.termsOf(text));
@@ -56,10 +56,15 @@ export const createMatcher = (
 
     const nearest = (terms: string[]) => under(nearKey(withoutState(reader.generalise(terms))));
 
-    const holdingAll = (terms: string[]): Edible[] => {
-        const [first = [], ...others] = uniq(terms).filter(isWord).map(starting);
-        return others.reduce((found, foods) => intersection(found, foods), first);
+    const intersectResults = (
+        terms: string[],
+        findByTerm: (term: string) => Edible[],
+    ): Edible[] => {
+        const [first = [], ...others] = uniq(terms).filter(isWord).map(findByTerm);
+        return others.reduce((results, foods) => intersection(results, foods), first);
     };
+    const findByPrefixes = (terms: string[]) => intersectResults(terms, starting);
+    const findByWholeWords = (terms: string[]) => intersectResults(terms, findByWholeWord);
 
     /** Prefers the spelling that goes with the other words. */
     const respelled = memoize((text: string): string[] => {
@@ -69,7 +74,7 @@ export const createMatcher = (
         return terms.map((term) => {
             const spellings = spellingsOf(term);
             return (
-                spellings.find((word) => holdingAll([word, ...known]).length > 0) ??
+                spellings.find((word) => findByPrefixes([word, ...known]).length > 0) ??
                 spellings[0] ??
                 term
             );
@@ -83,8 +88,10 @@ export const createMatcher = (
         if (!terms.some(isWord)) return starting(foldText(text).trim());
         const isUnfinished = reader.startsSmallWord(terms.at(-1) ?? '');
         const found = uniq([
-            ...[named, reworded, nearest, holdingAll].flatMap((find) => find(terms)),
-            ...(isUnfinished ? holdingAll(terms.slice(0, -1)) : []),
+            ...[named, reworded, nearest, findByWholeWords, findByPrefixes].flatMap((find) =>
+                find(terms),
+            ),
+            ...(isUnfinished ? findByPrefixes(terms.slice(0, -1)) : []),
         ]);
         return partition(found, isPersonal).flat();
     });

@@ -53,6 +53,10 @@ export const createShelves = (
         ranked(({ words }) => words.search(word, { prefix: true }).map(({ id }) => id as number)),
     );
 
+    const findByWholeWord = memoize((word: string): Edible[] =>
+        ranked(({ words }) => words.search(word).map(({ id }) => id as number)),
+    );
+
     /** Known words within so many slips of the word, those of the commonest foods first. */
     const spelledLike = (word: string, slips: number): string[] =>
         shelves.flatMap(({ index }) =>
@@ -64,7 +68,7 @@ export const createShelves = (
 
     const isPersonal = (food: Edible) => personalRanks.has(food);
 
-    return { byId, personal, isPersonal, under, starting, spelledLike };
+    return { byId, personal, isPersonal, under, starting, findByWholeWord, spelledLike };
 };
 
 export type Shelves = ReturnType<typeof createShelves>;

@@ -25,7 +25,11 @@ const WORDING: Record<Language, Wording> = {
         filler: 'a an the of some my fresh homemade organic ripe sliced chopped diced regular leftover weight',
         cooked: 'cooked boiled steamed grilled baked roasted roast broiled poached seared',
         raw: 'raw uncooked dry',
-        stem: (word) => word.replace(/e?s$|e$/, '').replace(/(..)y/g, '$1i'),
+        stem: (word) =>
+            word
+                .replace(/^yogh/, 'yog')
+                .replace(/e?s$|e$/, '')
+                .replace(/(..)y/g, '$1i'),
     },
     es: {
         and: 'y e &',
@@ -33,7 +37,11 @@ const WORDING: Record<Language, Wording> = {
         filler: 'de del el la los las al a en mi unos unas casero casera organico organica ecologico picado troceado troceada pesado pesada',
         cooked: 'cocido cocida cocinado cocinada hervido hervida vapor plancha parrilla horno horneado horneada asado asada',
         raw: 'crudo cruda',
-        stem: (word) => word.replace(/(ue|i)ces$/, '$1z').replace(/(es)+$|[se]$/, ''),
+        stem: (word) =>
+            word
+                .replace(/^yogh?urth?/, 'yogur')
+                .replace(/(ue|i)ces$/, '$1z')
+                .replace(/(es)+$|[se]$/, ''),
     },
     pt: {
         and: 'e &',
