@@ -1,4 +1,5 @@
 import { button, shown } from '../support/browser';
+import { prerenderClips } from '../support/clips';
 import { anItem, aRoutine } from '../support/records';
 import type { Tours } from '../support/tour';
 
@@ -8,6 +9,7 @@ const launch = { sampleDays: 0, records: { routine: [routine] } };
 
 export const tours: Tours = {
     routineVideos: async ({ page, t, open, go, stop }) => {
+        await prerenderClips(EXERCISE_IDS);
         await open(launch);
         await go('Routines');
         await button(page, t('common.optionsFor', { name: routine.name })).click();
@@ -24,6 +26,7 @@ export const tours: Tours = {
     },
 
     recordReference: async ({ page, t, open, go, stop }) => {
+        await prerenderClips(EXERCISE_IDS);
         await open(launch);
         await go('Exercises');
         await page.getByTestId('exercise-row').first().click();
