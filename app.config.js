@@ -61,11 +61,16 @@ module.exports = {
             backgroundColor: '#F2A541',
         },
         permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.VIBRATE'],
+        // Libraries declare these for features that the app does not use.
         blockedPermissions: [
             'android.permission.RECORD_AUDIO',
             'android.permission.SYSTEM_ALERT_WINDOW',
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.WRITE_EXTERNAL_STORAGE',
+            'android.permission.ACCESS_WIFI_STATE',
+            'android.permission.USE_BIOMETRIC',
+            'android.permission.USE_FINGERPRINT',
+            'com.google.android.c2dm.permission.RECEIVE',
         ],
         // Chat apps hand a file over with no name, so packages are matched by type, not extension.
         intentFilters: [
@@ -86,6 +91,7 @@ module.exports = {
     plugins: [
         ['expo-audio', { recordAudioAndroid: false, enableBackgroundPlayback: true }],
         ['expo-camera', { recordAudioAndroid: false }],
+        ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
         ['expo-localization', { supportedLocales: ['en', 'es', 'pt'] }],
         [
             'expo-notifications',
