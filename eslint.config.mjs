@@ -4,6 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { existsSync, readdirSync } from 'node:fs';
 import tseslint from 'typescript-eslint';
+import hermesMissingApis from './scripts/hermesMissingApis.js';
 
 /** What each folder of `src` may import besides itself and `core`. */
 const layers = {
@@ -63,6 +64,32 @@ const wholeLibraries = [
     { name: '@expo/vector-icons', message: 'Use the Icon component.' },
 ];
 
+const HERMES_MESSAGE = 'Hermes, the JavaScript engine on phones, does not implement this.';
+const hermesRules = {
+    'no-restricted-globals': [
+        'error',
+        ...hermesMissingApis.globals.map((name) => ({ name, message: HERMES_MESSAGE })),
+    ],
+    'no-restricted-properties': [
+        'error',
+        ...Object.entries(hermesMissingApis.staticMembers).flatMap(([object, properties]) =>
+            properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+        ),
+        ...Object.values(hermesMissingApis.methods)
+            .flat()
+            .map((property) => ({ property, message: HERMES_MESSAGE })),
+    ],
+    'no-restricted-syntax': [
+        'error',
+        {
+            // Matches map.values().filter(…), but not Object.values(record).filter(…).
+            selector:
+                'MemberExpression[property.name!=next] > CallExpression.object:matches([callee.property.name=/^(keys|values|entries)$/][arguments.length=0], [callee.property.name=matchAll])',
+            message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+        },
+    ],
+};
+
 export default defineConfig(
     globalIgnores(['**/dist', '**/.expo', '.cache', 'ios', 'android', 'drizzle', 'test-results']),
     tseslint.configs.recommended,
@@ -104,6 +131,11 @@ export default defineConfig(
             'react-hooks/exhaustive-deps': 'error',
             'react-hooks/rules-of-hooks': 'error',
         },
+    },
+    {
+        files: ['{src,dev}/**/*.{ts,tsx}'],
+        ignores: ['**/*.web.*', 'dev/server/**'],
+        rules: hermesRules,
     },
     {
         files: ['src/core/**'],
