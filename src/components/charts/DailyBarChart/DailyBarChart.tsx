@@ -1,6 +1,5 @@
-import { chunk } from 'es-toolkit';
 import { BarChart } from 'react-native-gifted-charts';
-import type { LocalDate } from '@src/core/time/localDate';
+import { noonOf, type LocalDate } from '@src/core/time/localDate';
 import { useFormat } from '@src/i18n/format';
 import type { ColorName } from '@src/theme/colors';
 import { useTheme } from '@src/theme/theme';
@@ -36,9 +35,7 @@ export const DailyBarChart = ({ bars, target, summary }: DailyBarChartProps) => 
 
     const isWeek = bars.length <= WEEK_DAY_COUNT;
     const barsPerLabel = isWeek ? 1 : WEEK_DAY_COUNT;
-    const labelledBars = chunk(bars, barsPerLabel).flatMap((group) =>
-        group.length === barsPerLabel ? group.slice(0, 1) : [],
-    );
+    const labelledBars = bars.filter((_, index) => index % barsPerLabel === 0);
 
     return (
         <ChartFrame summary={summary}>
@@ -53,10 +50,10 @@ export const DailyBarChart = ({ bars, target, summary }: DailyBarChartProps) => 
                 barBorderTopLeftRadius={barWidth / 4}
                 barBorderTopRightRadius={barWidth / 4}
                 spacing={spacing}
-                initialSpacing={spacing / 2}
+                initialSpacing={0}
                 endSpacing={0}
             />
-            <Row gap="none" style={{ paddingLeft: axisWidth }}>
+            <Row gap="none" style={{ paddingLeft: axisWidth - spacing / 2 }}>
                 {labelledBars.map(({ date }) => (
                     <Text
                         key={date}
@@ -65,9 +62,9 @@ export const DailyBarChart = ({ bars, target, summary }: DailyBarChartProps) => 
                         align={isWeek ? 'center' : 'left'}
                         maxScale={1}
                         numberOfLines={1}
-                        style={{ width: slotWidth * barsPerLabel }}
+                        style={{ width: slotWidth * barsPerLabel, flexShrink: 0 }}
                     >
-                        {format.date(date, isWeek ? 'shortDay' : 'short')}
+                        {isWeek ? format.date(date, 'shortDay') : noonOf(date).getDate()}
                     </Text>
                 ))}
             </Row>

@@ -1,7 +1,8 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { PeriodUnit } from '@src/core/progress/periods';
-import { shiftDate } from '@src/core/time/localDate';
+import { noonOf, shiftDate } from '@src/core/time/localDate';
 import { useFormat } from '@src/i18n/format';
 import { Segments } from '../../fields/Segments/Segments';
 import { Row, Stack } from '../../layout/Stack/Stack';
@@ -23,9 +24,10 @@ export const PeriodPicker = ({ selection, units }: PeriodPickerProps) => {
     const { today, period, selectUnit, selectDate } = selection;
     const { unit, from, to } = period;
     const isPast = to < today;
+    const isCurrentYear = isSameYear(noonOf(to), noonOf(today));
     const titles = {
         day: formatDay(from, today),
-        week: `${format.date(from, 'short')} – ${format.date(to)}`,
+        week: `${format.date(from, 'short')} – ${format.date(to, isCurrentYear ? 'short' : 'medium')}`,
         month: upperFirst(format.date(from, 'month')),
     };
 

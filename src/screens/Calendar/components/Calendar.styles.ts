@@ -2,7 +2,7 @@ import { themed } from '@src/theme/theme';
 
 const MARK_SIZE = 18;
 
-export const useStyles = themed(({ colors, space, radius }) => ({
+export const useStyles = themed(({ space, radius }) => ({
     // Seven 44-point targets need 308 points, which exceeds the padded width of a 320-point screen.
     narrowGrid: { marginHorizontal: -(space.small + space.hair) },
     column: { flex: 1 },
@@ -13,7 +13,6 @@ export const useStyles = themed(({ colors, space, radius }) => ({
         paddingVertical: space.hair,
         borderRadius: radius.small,
         borderWidth: 2,
-        borderColor: 'transparent',
     },
     row: {
         flexDirection: 'row',
@@ -23,9 +22,7 @@ export const useStyles = themed(({ colors, space, radius }) => ({
         paddingVertical: space.tight + space.hair,
         borderRadius: radius.card,
         borderWidth: 2,
-        borderColor: 'transparent',
     },
-    today: { borderColor: colors.text },
     marks: { height: MARK_SIZE },
     mark: {
         width: MARK_SIZE,

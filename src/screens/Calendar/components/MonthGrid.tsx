@@ -15,7 +15,7 @@ import { DayMarks } from './DayMarks';
 export const MonthGrid = ({ days, today, onOpenDay }: CalendarViewProps) => {
     const format = useFormat();
     const styles = useStyles();
-    const { describeDay, getBackgroundColor } = useDayPresentation(today);
+    const { describeDay, getDayColors } = useDayPresentation(today);
     const isNarrow = useWindowDimensions().width < 7 * TARGET_SIZE + 2 * space.page;
 
     const leadingCellCount = getWeekdayIndex(days[0]?.date ?? today, format.firstWeekday);
@@ -32,13 +32,7 @@ export const MonthGrid = ({ days, today, onOpenDay }: CalendarViewProps) => {
             onPress={() => onOpenDay(day.date)}
             style={styles.column}
         >
-            <View
-                style={[
-                    styles.cell,
-                    { backgroundColor: getBackgroundColor(day) },
-                    day.date === today && styles.today,
-                ]}
-            >
+            <View style={[styles.cell, getDayColors(day)]}>
                 <Text variant="button" color={day.date > today ? 'muted' : 'text'} maxScale={1.5}>
                     {noonOf(day.date).getDate()}
                 </Text>

@@ -14,7 +14,7 @@ export const WeekList = ({ days, today, onOpenDay }: CalendarViewProps) => {
     const { t } = useTranslation();
     const format = useFormat();
     const styles = useStyles();
-    const { describeDay, getBackgroundColor } = useDayPresentation(today);
+    const { describeDay, getDayColors } = useDayPresentation(today);
 
     const renderDay = (day: DayTotals) => {
         const details = joinDetails([
@@ -30,11 +30,7 @@ export const WeekList = ({ days, today, onOpenDay }: CalendarViewProps) => {
                 key={day.date}
                 aria-label={describeDay(day)}
                 onPress={() => onOpenDay(day.date)}
-                style={[
-                    styles.row,
-                    { backgroundColor: getBackgroundColor(day) },
-                    day.date === today && styles.today,
-                ]}
+                style={[styles.row, getDayColors(day)]}
             >
                 <Stack gap="none" grows>
                     <Text variant="strong" color={day.date > today ? 'muted' : 'text'}>

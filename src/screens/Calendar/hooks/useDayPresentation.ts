@@ -12,7 +12,7 @@ export interface CalendarViewProps {
     onOpenDay: (date: LocalDate) => void;
 }
 
-/** The label and colour of a day, shared by the week and month views. */
+/** The label and colours of a day, shared by the week and month views. */
 export const useDayPresentation = (today: LocalDate) => {
     const { t } = useTranslation();
     const format = useFormat();
@@ -30,10 +30,13 @@ export const useDayPresentation = (today: LocalDate) => {
             ]).join('. ');
         },
 
-        getBackgroundColor: (day: DayTotals) => {
+        getDayColors: (day: DayTotals) => {
             const adherence = getAdherence(day);
-            if (adherence) return colors[DAY_MARKS[adherence].fill];
-            return day.date > today ? colors.page : colors.card;
+            const fill = colors[adherence ? DAY_MARKS[adherence].fill : 'card'];
+            return {
+                backgroundColor: day.date > today ? colors.page : fill,
+                borderColor: day.date === today ? colors.text : fill,
+            };
         },
     };
 };

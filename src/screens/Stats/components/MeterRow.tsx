@@ -12,11 +12,11 @@ interface MeterRowProps extends ComponentProps<typeof Meter> {
 export const MeterRow = ({ valueText, change, ...meter }: MeterRowProps) => (
     <Stack gap="tight" testID="meter-row">
         <Row wraps justify="space-between" style={{ rowGap: 0 }}>
-            <Text variant="label">{meter.label}</Text>
             <Row>
+                <Text variant="label">{meter.label}</Text>
                 <Change {...change} />
-                <Text variant="label">{valueText}</Text>
             </Row>
+            <Text variant="label">{valueText}</Text>
         </Row>
         <Meter {...meter} />
     </Stack>

@@ -43,7 +43,7 @@ export const StatsChart = ({
 
     const heading = unitSymbol === undefined ? title : `${title} (${unitSymbol})`;
     return (
-        <Stack gap="none">
+        <Stack gap="small">
             <Row aria-hidden justify="space-between">
                 <Text variant="caption" color="muted">
                     {heading}
