@@ -19,13 +19,14 @@ export const putRows = async <Table extends SQLiteTable>(
 ): Promise<void> => {
     const fields = Object.keys(getTableColumns(table));
     const names = sql.raw(fields.map((field) => `"${field}"`).join());
-    const values = sql.raw(fields.map((_, position) => `value ->> ${position}`).join());
+    const values = sql.raw(fields.map((_, index) => `value ->> ${index}`).join());
     for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
         const tuples = rows
             .slice(start, start + ROWS_PER_STATEMENT)
             .map((row: Record<string, unknown>) => fields.map((field) => row[field]));
-        await db.run(
-            sql`insert or replace into ${table} (${names}) select ${values} from json_each(${JSON.stringify(tuples)})`,
-        );
+        // Without `materialized`, SQLite serialises `value` again for each column.
+        await db.run(sql`insert or replace into ${table} (${names})
+            with tuples as materialized (select value from json_each(${JSON.stringify(tuples)}))
+            select ${values} from tuples`);
     }
 };

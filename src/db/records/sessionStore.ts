@@ -6,14 +6,16 @@ import { rebuildDayStreaks } from '../repositories/dayStreaks';
 import { sessionExercises, sessions } from '../schema/training';
 import type { RecordStore } from './store';
 
-const exerciseRowsOf = (session: Session) =>
-    session.exercises.map((exercise, position) => ({
-        ...exercise,
-        ...bestsOf(exercise.sets),
+const buildExerciseRows = (session: Session) =>
+    session.exercises.map(({ exerciseId, blockId, sets }, index) => ({
         sessionId: session.id,
-        position,
+        position: index,
         startedAt: session.startedAt,
-        workSets: exercise.sets.filter((set) => set.kind !== 'warmup').length,
+        exerciseId,
+        blockId,
+        sets,
+        workSets: sets.filter((set) => set.kind !== 'warmup').length,
+        ...bestsOf(sets),
     }));
 
 /** Returns the dates of the deleted sessions. */
@@ -62,7 +64,7 @@ export const sessionStore: RecordStore<Session> = {
             volumeKg: volumeOf(session.exercises),
         }));
         await putRows(db, sessions, sessionRows);
-        await putRows(db, sessionExercises, records.flatMap(exerciseRowsOf));
+        await putRows(db, sessionExercises, records.flatMap(buildExerciseRows));
         await rebuildDayStreaks(db, [...previousDates, ...records.map(({ date }) => date)]);
     },
 
