@@ -108,3 +108,13 @@ test('a backup made offline restores a new phone from onboarding', async ({
     await openDrawerScreen(newPhone, 'History');
     await expect(shown(newPhone, 'Monday push')).toBeVisible();
 });
+
+test('a blank password is rejected beside its field', async ({ page }) => {
+    await openApp(page);
+    await openDrawerScreen(page, 'Settings');
+    await clickRow(page, 'Back up and export');
+    await page.getByRole('switch', { name: 'Protect with a password' }).click();
+    await field(page, 'Password').fill('  ');
+    await button(page, 'Save a backup').click();
+    await expect(field(page, 'Password')).toHaveAttribute('aria-invalid', 'true');
+});

@@ -4,9 +4,10 @@ import { chunk } from 'es-toolkit';
 const CONSONANTS = 'bdfgjklmnprstvxz';
 const VOWELS = 'aiou';
 
-export const PASSPHRASE_SYLLABLES = 12;
+/** A longer passphrase is clipped in the field on a small phone, and then copied incompletely. */
+export const PASSPHRASE_SYLLABLES = 9;
 
-/** Four words such as "bakomi", from one random byte per syllable: 72 bits in all. */
+/** Three words such as "bakomi", from one random byte per syllable: 54 bits in all. */
 export const passphraseFrom = (randomBytes: Uint8Array): string => {
     const syllables = [...randomBytes].map(
         (byte) => CONSONANTS.charAt(byte % 16) + VOWELS.charAt((byte >> 4) % 4),

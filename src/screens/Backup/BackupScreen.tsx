@@ -41,6 +41,15 @@ export const BackupScreen = () => {
             title={t('transfer.backup.shortTitle')}
             job={job}
             doing={t('transfer.share.working')}
+            footer={
+                <Button
+                    grows
+                    submits
+                    icon="share-outline"
+                    label={t('transfer.backup.create')}
+                    onPress={() => job.start(packing)}
+                />
+            }
         >
             <Loaded query={holdings}>
                 {({ counts, videos }) => (
@@ -56,16 +65,11 @@ export const BackupScreen = () => {
                                 passwordHint={t('transfer.backup.passwordHint')}
                                 suggestPassword={suggestPassword}
                             />
-                            <Button
-                                submits
-                                icon="share-outline"
-                                label={t('transfer.backup.create')}
-                                isDisabled={job.isRunning}
-                                onPress={() => job.start(packing)}
-                            />
-                            <Button
-                                variant="secondary"
-                                label={t('transfer.backup.restore')}
+                        </Card>
+                        <Card>
+                            <ListRow
+                                icon="folder-open-outline"
+                                title={t('transfer.backup.restore')}
                                 isDisabled={job.isRunning}
                                 onPress={pickFile}
                             />

@@ -110,6 +110,11 @@ export const skipped = defineStrings({
 });
 
 export const log = defineStrings({
+    answerFirst: [
+        'Answer to see what will be imported.',
+        'Responde para ver lo que se importará.',
+        'Responda para ver o que será importado.',
+    ],
     nothingNew: [
         'Nothing new to import',
         'No hay nada nuevo que importar',

@@ -4,6 +4,7 @@ import { EmptyState } from '@src/components/layout/EmptyState/EmptyState';
 import { useDiscardGuard } from '@src/components/modals/Confirm/useDiscardGuard';
 import { JobPage } from '@src/components/transfer/JobPage/JobPage';
 import { Button } from '@src/components/ui/Button/Button';
+import { Text } from '@src/components/ui/Text/Text';
 import type { Answers } from '@src/core/imports/conventions';
 import type { Choices } from '@src/core/imports/names/resolve';
 import { summaryOf, type ImportPlan } from '@src/core/imports/plan';
@@ -61,6 +62,11 @@ export const LogPreview = ({ table }: { table: Table }) => {
                     onChange={setAnswers}
                 />
             ))}
+            {plan && !settled && (
+                <Text variant="small" color="muted" align="center">
+                    {t('transfer.log.answerFirst')}
+                </Text>
+            )}
             {isEmpty && (
                 <EmptyState
                     icon="file-tray-outline"

@@ -76,6 +76,14 @@ export const NameReview = ({ names, choices, onChange }: NameReviewProps) => {
 
     return (
         <>
+            {doubtful.length > 0 && (
+                <Card label={t('transfer.names.review')} gap="small">
+                    <Text variant="small" color="muted">
+                        {t('transfer.names.reviewHint')}
+                    </Text>
+                    <Paged items={doubtful}>{doubtfulRow}</Paged>
+                </Card>
+            )}
             <Card label={t('transfer.names.title')} gap="small">
                 <Text variant="small" color="muted">
                     {tally}
@@ -101,14 +109,6 @@ export const NameReview = ({ names, choices, onChange }: NameReviewProps) => {
                         </Fragment>
                     ))}
             </Card>
-            {doubtful.length > 0 && (
-                <Card label={t('transfer.names.review')} gap="small">
-                    <Text variant="small" color="muted">
-                        {t('transfer.names.reviewHint')}
-                    </Text>
-                    <Paged items={doubtful}>{doubtfulRow}</Paged>
-                </Card>
-            )}
             {edited && (
                 <NameSheet
                     name={edited}

@@ -72,14 +72,6 @@ export const PackagePreview = ({
                     </Paged>
                 </Card>
             )}
-            {mealPlans.map(({ id, name }) => (
-                <Card key={id} label={t('common.drawer.MealPlan')}>
-                    <ListRow
-                        title={name}
-                        detail={hasOwnPlan ? t('transfer.adopt.replacesPlan') : undefined}
-                    />
-                </Card>
-            ))}
             {clashes.length > 0 && (
                 <Card label={t('transfer.adopt.weekdays')}>
                     <Text variant="small" color="muted">
@@ -102,6 +94,14 @@ export const PackagePreview = ({
                     </Stack>
                 </Card>
             )}
+            {mealPlans.map(({ id, name }) => (
+                <Card key={id} label={t('common.drawer.MealPlan')}>
+                    <ListRow
+                        title={name}
+                        detail={hasOwnPlan ? t('transfer.adopt.replacesPlan') : undefined}
+                    />
+                </Card>
+            ))}
             {extras.length > 0 && (
                 <Card label={t('transfer.adopt.also')}>
                     <Figures figures={extras} />

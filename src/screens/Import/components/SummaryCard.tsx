@@ -28,10 +28,13 @@ export const SummaryCard = ({ app, summary }: { app: SourceApp; summary: ImportS
     const { t } = useTranslation();
     const format = useFormat();
     const figures = useSummaryFigures()(summary);
-    const dates = uniq(compact([summary.firstDate, summary.lastDate]));
+    // No-break spaces make a long range wrap between its dates.
+    const dates = uniq(compact([summary.firstDate, summary.lastDate])).map((date) =>
+        format.date(date).replaceAll(' ', '\u00a0'),
+    );
     return (
         <Card label={t(`transfer.app.${app}`)}>
-            <Text variant="strong">{dates.map((date) => format.date(date)).join(' – ')}</Text>
+            <Text variant="strong">{dates.join(' – ')}</Text>
             <Figures figures={figures} />
         </Card>
     );
