@@ -19,6 +19,7 @@ import { useUndoToast } from '@src/components/nutrition/useUndoToast';
 import { Button } from '@src/components/ui/Button/Button';
 import { sumMacros } from '@src/core/nutrition/macros';
 import { MOMENTS, type Moment, type Portion } from '@src/core/nutrition/records';
+import { shiftDate } from '@src/core/time/localDate';
 import { useToday } from '@src/data/device';
 import { useLogPortions, useNutritionDay } from '@src/data/nutrition/foodLog';
 import { useFoodLibrary, useSetFavouriteFood } from '@src/data/nutrition/foods';
@@ -33,6 +34,8 @@ export const AddFoodScreen = ({ route: { params } }: ScreenProps<'AddFood'>) => 
     const navigator = useNavigator();
     const today = useToday();
     const [slot, setSlot] = useState(params);
+    // Queried before the library, so that the repeat row does not shift the suggestions later.
+    const previousDay = useNutritionDay(shiftDate(slot.date, -1)).data;
     const libraryQuery = useFoodLibrary(slot.moment);
     const line = useFoodLine(libraryQuery.data);
     const day = useNutritionDay(slot.date).data;
@@ -82,7 +85,7 @@ export const AddFoodScreen = ({ route: { params } }: ScreenProps<'AddFood'>) => 
             }
             actions={[
                 {
-                    icon: MOMENT_ICONS[slot.moment],
+                    icon: 'chevron-down',
                     label: t('nutrition.add.changeMoment'),
                     onPress: openMomentMenu,
                 },
@@ -109,7 +112,10 @@ export const AddFoodScreen = ({ route: { params } }: ScreenProps<'AddFood'>) => 
                         </>
                     ) : (
                         <>
-                            <RepeatMeal slot={slot} />
+                            <RepeatMeal
+                                slot={slot}
+                                previousDayEntries={previousDay?.entries ?? []}
+                            />
                             <FoodSuggestions
                                 library={library}
                                 addedPortions={loggedEntries}

@@ -1,9 +1,11 @@
 import { themed } from '@src/theme/theme';
 
 export const useStyles = themed(({ colors, space, radius }) => ({
+    scroller: { flexGrow: 0, marginHorizontal: -space.page },
+    tiles: { flexGrow: 1, gap: space.small, paddingHorizontal: space.page },
     tile: {
         flexGrow: 1,
-        flexShrink: 1,
+        minWidth: 60,
         alignItems: 'center',
         gap: space.hair,
         padding: space.small,

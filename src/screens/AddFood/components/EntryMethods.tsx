@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Row } from '@src/components/layout/Stack/Stack';
+import { ScrollView } from 'react-native';
 import { Icon } from '@src/components/ui/Icon/Icon';
 import type { IconButtonProps } from '@src/components/ui/IconButton/IconButton';
 import { Text } from '@src/components/ui/Text/Text';
@@ -41,7 +41,13 @@ export const EntryMethods = ({ slot }: { slot: MealSlot }) => {
         },
     ];
     return (
-        <Row wraps align="stretch">
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="always"
+            style={styles.scroller}
+            contentContainerStyle={styles.tiles}
+        >
             {methods.map(({ icon, label, onPress }) => (
                 <Touchable key={icon} aria-label={label} onPress={onPress} style={styles.tile}>
                     <Icon name={icon} color="accentText" />
@@ -50,6 +56,6 @@ export const EntryMethods = ({ slot }: { slot: MealSlot }) => {
                     </Text>
                 </Touchable>
             ))}
-        </Row>
+        </ScrollView>
     );
 };
