@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button/Button';
 import { Text } from '../../ui/Text/Text';
 import { Sheet } from '../Sheet/Sheet';
+import { useActionSheet } from '../Sheet/useActionSheet';
 
 interface Question {
     title: string;
@@ -16,29 +17,25 @@ interface Question {
 /** A yes-or-no dialog. Render the element (inside a sheet, if one is open), and call the function to ask. */
 export const useConfirm = (): [ReactNode, (question: Question) => void] => {
     const { t } = useTranslation();
-    const [question, setQuestion] = useState<Question | null>(null);
-    const close = () => setQuestion(null);
+    const { content: question, sheetProps, openSheet, closeAndRun } = useActionSheet<Question>();
 
     const element = question && (
         <Sheet
             title={question.title}
-            onClose={close}
+            {...sheetProps}
             footer={
                 <>
                     <Button
                         grows
                         variant="secondary"
                         label={question.cancelLabel ?? t('common.cancel')}
-                        onPress={close}
+                        onPress={sheetProps.onClose}
                     />
                     <Button
                         grows
                         variant={question.isDestructive ? 'danger' : 'primary'}
                         label={question.confirmLabel}
-                        onPress={() => {
-                            close();
-                            question.onConfirm();
-                        }}
+                        onPress={() => closeAndRun(question.onConfirm)}
                     />
                 </>
             }
@@ -47,5 +44,5 @@ export const useConfirm = (): [ReactNode, (question: Question) => void] => {
         </Sheet>
     );
 
-    return [element, setQuestion];
+    return [element, openSheet];
 };

@@ -1,9 +1,9 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import type { ReactNode } from 'react';
 import { Stack } from '../../layout/Stack/Stack';
 import type { IconName } from '../../ui/Icon/Icon';
 import { ListRow } from '../../ui/ListRow/ListRow';
 import { Sheet } from '../Sheet/Sheet';
+import { useActionSheet } from '../Sheet/useActionSheet';
 
 export interface MenuItem {
     label: string;
@@ -22,24 +22,10 @@ interface Menu {
 
 /** A sheet of actions. Render the element, and call the function to open it. */
 export const useMenu = (): [ReactNode, (menu: Menu) => void] => {
-    const [menu, setMenu] = useState<Menu & { isOpen: boolean }>();
-    const chosen = useRef<MenuItem>(null);
-
-    const runChosen = () => {
-        const item = chosen.current;
-        chosen.current = null;
-        item?.onPress();
-    };
-    const close = () => setMenu((shown) => shown && { ...shown, isOpen: false });
-    const choose = (item: MenuItem) => {
-        chosen.current = item;
-        close();
-        // iOS cannot present a dialog or the share sheet until this one has gone.
-        if (Platform.OS !== 'ios') runChosen();
-    };
+    const { content: menu, sheetProps, openSheet, closeAndRun } = useActionSheet<Menu>();
 
     const element = menu && (
-        <Sheet title={menu.title} isOpen={menu.isOpen} onClose={close} onGone={runChosen}>
+        <Sheet title={menu.title} {...sheetProps}>
             <Stack gap="tight">
                 {menu.items
                     .filter((item) => !!item)
@@ -52,12 +38,12 @@ export const useMenu = (): [ReactNode, (menu: Menu) => void] => {
                             color={item.isDestructive ? 'danger' : undefined}
                             isDisabled={item.isDisabled}
                             trailing={null}
-                            onPress={() => choose(item)}
+                            onPress={() => closeAndRun(item.onPress)}
                         />
                     ))}
             </Stack>
         </Sheet>
     );
 
-    return [element, (next) => setMenu({ ...next, isOpen: true })];
+    return [element, openSheet];
 };

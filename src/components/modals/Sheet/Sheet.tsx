@@ -7,6 +7,7 @@ import { Row } from '../../layout/Stack/Stack';
 import { Appear } from '../../ui/Appear/Appear';
 import { IconButton } from '../../ui/IconButton/IconButton';
 import { Text } from '../../ui/Text/Text';
+import { ModalToasts } from '../Toasts/Toasts';
 import { useStyles } from './Sheet.styles';
 
 interface SheetProps {
@@ -14,14 +15,21 @@ interface SheetProps {
     onClose: () => void;
     /** Usually left out: render the sheet only while it is open, and its state starts afresh. */
     isOpen?: boolean;
-    /** iOS only: the sheet has gone after `isOpen` turned false. */
-    onGone?: () => void;
+    /** iOS only: called when the dismissal that follows `isOpen: false` is complete. */
+    onDismiss?: () => void;
     footer?: ReactNode;
     children?: ReactNode;
 }
 
 /** A dialog at the bottom of the screen, within the thumb's reach. */
-export const Sheet = ({ title, onClose, isOpen = true, onGone, footer, children }: SheetProps) => {
+export const Sheet = ({
+    title,
+    onClose,
+    isOpen = true,
+    onDismiss,
+    footer,
+    children,
+}: SheetProps) => {
     const { t } = useTranslation();
     const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
@@ -32,7 +40,7 @@ export const Sheet = ({ title, onClose, isOpen = true, onGone, footer, children 
             navigationBarTranslucent
             visible={isOpen}
             onRequestClose={onClose}
-            onDismiss={onGone}
+            onDismiss={onDismiss}
             aria-label={title}
         >
             <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top }]}>
@@ -66,6 +74,7 @@ export const Sheet = ({ title, onClose, isOpen = true, onGone, footer, children 
                     </Form>
                 </Appear>
             </KeyboardAvoidingView>
+            <ModalToasts />
         </Modal>
     );
 };

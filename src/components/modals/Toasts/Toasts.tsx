@@ -1,6 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { Row } from '../../layout/Stack/Stack';
 import { Text } from '../../ui/Text/Text';
 import { Touchable } from '../../ui/Touchable/Touchable';
@@ -11,19 +12,27 @@ const EDGE_OFFSET = 76;
 
 interface ToastOptions {
     action?: { label: string; onPress: () => void };
-    /** Shown at the top, where an open sheet does not cover it. */
+    /** Positioned at the top, where it does not cover an open sheet. */
     isError?: boolean;
 }
 
+let visibleToast: ToastShowParams | null = null;
+
 export const showToast = (message: string, options: ToastOptions = {}): void => {
-    AccessibilityInfo.announceForAccessibility(message);
-    Toast.show({
+    const toast: ToastShowParams = {
         type: 'notice',
         text1: message,
         props: options,
-        position: options.isError ? 'top' : 'bottom',
+        // The library avoids the keyboard only on iOS, and Android does not resize an edge-to-edge window.
+        position: options.isError || Keyboard.isVisible() ? 'top' : 'bottom',
         visibilityTime: options.action ? 7000 : 3500,
-    });
+        onHide: () => {
+            if (visibleToast === toast) visibleToast = null;
+        },
+    };
+    visibleToast = toast;
+    AccessibilityInfo.announceForAccessibility(message);
+    Toast.show(toast);
 };
 
 const ToastBody = ({ text1, props: { action }, isVisible }: ToastConfigParams<ToastOptions>) => {
@@ -64,4 +73,15 @@ export const Toasts = () => {
             keyboardOffset={EDGE_OFFSET}
         />
     );
+};
+
+/** For a Modal, which covers the root's toasts. On unmount, a visible toast moves to the host below. */
+export const ModalToasts = () => {
+    useEffect(
+        () => () => {
+            if (visibleToast) Toast.show(visibleToast);
+        },
+        [],
+    );
+    return <Toasts />;
 };
