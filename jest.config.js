@@ -1,1 +1,10 @@
-module.exports = { projects: ['<rootDir>/test/*/jest.config.js'], testTimeout: 60_000 };
+const createNativeProject = require('./test/native/createProject');
+
+module.exports = {
+    projects: [
+        '<rootDir>/test/*/jest.config.js',
+        createNativeProject('ios'),
+        createNativeProject('android'),
+    ],
+    testTimeout: 60_000,
+};
