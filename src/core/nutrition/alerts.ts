@@ -5,7 +5,7 @@ import { fastingWindowAt } from './fasting';
 import type { FastingPlan, Moment, Reminder } from './records';
 
 /** iOS holds 64 pending notifications, and a workout may need 48. */
-export const NUTRITION_ALERTS_MAX = 16;
+const NUTRITION_ALERTS_MAX = 16;
 
 export type NutritionAlert =
     | { kind: 'dailyMeal'; moment: Moment; time: string }

@@ -1,7 +1,7 @@
 /** The symbologies on food, as the camera names them. */
 export const BARCODE_TYPES = ['ean13', 'ean8', 'upc_a', 'upc_e'] as const;
 
-export type BarcodeResult =
+type BarcodeResult =
     /** The codes that the product may be filed under, likeliest first. */
     | { kind: 'valid'; codes: [string, ...string[]] }
     | { kind: 'invalid'; reason: 'length' | 'checkDigit' };

@@ -9,13 +9,13 @@ export interface Body {
 }
 
 const BODY_FACTS = ['sex', 'birthYear', 'heightCm', 'weightKg'] as const;
-export type BodyFact = (typeof BODY_FACTS)[number];
+type BodyFact = (typeof BODY_FACTS)[number];
 
 export type BodyFacts = Pick<Profile, 'sex' | 'birthYear' | 'heightCm'> & {
     weightKg: number | null;
 };
 
-export type BodyResult = { kind: 'known'; body: Body } | { kind: 'missing'; facts: BodyFact[] };
+type BodyResult = { kind: 'known'; body: Body } | { kind: 'missing'; facts: BodyFact[] };
 
 /** The energy in a kilogram of body weight gained or lost. */
 export const KCAL_PER_KG = 7700;

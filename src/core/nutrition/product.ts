@@ -15,7 +15,7 @@ export interface Product
     brand: string | null;
 }
 
-export type ProductReply =
+type ProductReply =
     { kind: 'found'; product: Product } | { kind: 'notFound' } | { kind: 'unreadable' };
 
 export const PRODUCT_FIELDS = [

@@ -11,7 +11,7 @@ export interface ShoppingItem extends Omit<Need, 'foodId'> {
     key: string;
 }
 
-export interface ShoppingSection {
+interface ShoppingSection {
     aisle: Aisle | 'other';
     items: ShoppingItem[];
 }
