@@ -33,13 +33,12 @@ test('at 08:00, moving a 16:8 start to 20:00 yesterday gives 12 h elapsed and an
     ]);
 });
 
-test('a reminder that falls within a fast is next due on the following day', async () => {
+test('starting a fast cancels the meal reminders', async () => {
     await phone.seed({ reminder: [BREAKFAST_REMINDER] });
     await rescheduleAlerts();
     await fasting.startFast(getInstant(6, 20));
 
-    const mealAlerts = (await rescheduleAlerts()).filter(({ title }) => title !== 'fastEnd');
-    expect(Math.min(...mealAlerts.map(({ when }) => when.at))).toBe(getInstant(8, 9));
+    expect(await rescheduleAlerts()).toMatchObject([{ title: 'fastEnd' }]);
 });
 
 test('ending a fast cancels its alert and restores the daily reminder', async () => {
