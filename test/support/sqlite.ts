@@ -1,8 +1,9 @@
 import Sqlite from 'better-sqlite3';
 import type { RunSql } from '@src/core/sql';
 
-export const sqliteAt = (file = ':memory:'): RunSql => {
-    const connection = new Sqlite(file);
+/** `source` is a file path, or a serialised database to open in memory. */
+export const sqliteAt = (source: string | Buffer = ':memory:'): RunSql => {
+    const connection = new Sqlite(source);
     return async (sql, params) => {
         const statement = connection.prepare(sql);
         if (statement.reader) return statement.raw().all(params) as unknown[][];
