@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Row, Stack } from '@src/components/layout/Stack/Stack';
 import { Icon } from '@src/components/ui/Icon/Icon';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import type { ColorName } from '@src/theme/colors';
+import { useTheme } from '@src/theme/theme';
+
+/** On a narrower screen, a thumbnail and a chevron together would break long words in the title. */
+const MIN_WIDTH_FOR_CHEVRON = 360;
 
 interface ExpandableRowProps {
     title: string;
@@ -26,6 +31,9 @@ export const ExpandableRow = ({
     ...rowProps
 }: ExpandableRowProps) => {
     const { t } = useTranslation();
+    const { width } = useWindowDimensions();
+    const { fontScale } = useTheme();
+    const hasChevron = !thumbnail || width / fontScale >= MIN_WIDTH_FOR_CHEVRON;
     return (
         <Stack>
             <Row gap="row">
@@ -35,11 +43,13 @@ export const ExpandableRow = ({
                         {...rowProps}
                         onPress={onToggle}
                         trailing={
-                            <Icon
-                                name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                                size={18}
-                                color="muted"
-                            />
+                            hasChevron && (
+                                <Icon
+                                    name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                                    size={18}
+                                    color="muted"
+                                />
+                            )
                         }
                         actions={[
                             {
