@@ -26,6 +26,7 @@ export const serializeSnapshot = ({ body, shapes }: Snapshot) =>
         ...partsOf(body).map(({ centre }) => centre),
         ...SIDES.map((side) => scale(body[side].grip.x, 5 + body[side].fist)),
         scale(body.head.x, 10),
+        scale(body.waist.x, body.abdomenCm),
     ]) + shapes.map(serializeShape).join();
 
 /** Equal for two scenes with the same equipment, key poses and pauses, whatever their speed. */

@@ -30,12 +30,16 @@ export const VIEWS = {
     highBack: [122, 30],
 } as const satisfies Record<string, ViewAngles>;
 
+export type CloseUp = 'neck' | 'upperBody' | 'forearms' | 'rightHand' | 'lowerLegs';
+
 export interface Motion {
     /** A loop: the last key leads back to the first. */
     keys: readonly Key[];
     props?: readonly Prop[];
     /** `quarter` unless given. */
     view?: keyof typeof VIEWS | ViewAngles;
+    /** Frames only this part of the figure, for a movement too small to see on the whole body. */
+    closeUp?: CloseUp;
     /** The loop ends on the first key moved this far. The camera and fixed props keep pace. */
     travel?: Vec;
     /** Which key the poster shows. The one least like plain standing unless given. */

@@ -11,6 +11,7 @@ import {
     reachFaults,
     slideFaults,
 } from './contacts';
+import { findPenetrationFaults } from './penetration';
 import { rangeFaults, type Fault } from './ranges';
 
 const SHORTEST_LOOP_S = 0.3;
@@ -54,7 +55,12 @@ export const findFaults = (scene: Scene, moves = sampleMoves(scene)): string[] =
     const atKeys = spans.flatMap(({ from }, index) =>
         located(`key ${index}`, [
             ...keyFaults(from),
-            ...(moves[index] ?? []).slice(0, 1).flatMap(snapshotFaults),
+            ...(moves[index] ?? [])
+                .slice(0, 1)
+                .flatMap((snapshot) => [
+                    ...snapshotFaults(snapshot),
+                    ...findPenetrationFaults(snapshot, scene.furniture),
+                ]),
         ]),
     );
     const onTheWay = spans.flatMap((span, index) => {

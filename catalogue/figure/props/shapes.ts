@@ -15,7 +15,17 @@ import {
 
 /** The figure shows through `plate`, `frame` and `wall` where they would hide it. */
 export type Material =
-    'steel' | 'iron' | 'plate' | 'frame' | 'pad' | 'wood' | 'band' | 'rope' | 'rubber' | 'wall';
+    | 'steel'
+    | 'iron'
+    | 'plate'
+    | 'frame'
+    | 'pad'
+    | 'wood'
+    | 'band'
+    | 'rope'
+    | 'rubber'
+    | 'wall'
+    | 'marker';
 
 export type Shape = { material: Material } & (
     | { kind: 'rod'; from: Vec; to: Vec; radius: number }

@@ -32,8 +32,8 @@ export const forSide = (point: Vec, side: Side) => (side === 'left' ? otherSide(
 
 /** A fixed bar across two uprights: high for pull-ups, low for inverted rows. */
 export const fixedBar = (heightCm = BAR_HEIGHT_CM, x = 0): Prop => [
-    rod([x, heightCm, -62], [x, heightCm, 62], 1.6),
-    bothSides((sign) => upright([x, heightCm + 5, sign * 62])),
+    rod([x, heightCm, -72], [x, heightCm, 72], 1.6),
+    bothSides((sign) => upright([x, heightCm + 5, sign * 72])),
 ];
 
 /** Two bars running forward: dip bars, or parallettes when low. */

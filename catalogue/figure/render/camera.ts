@@ -1,9 +1,11 @@
+import { clamp } from 'es-toolkit';
 import { VIEWS } from '../motion';
 import { outlineOf, type Blob } from '../props/measure';
 import type { Shape } from '../props/shapes';
-import { partsOf, type Scene, type Snapshot } from '../scene';
+import type { Scene, Snapshot } from '../scene';
 import { localPoint, type Frame } from '../space/frame';
 import { along, between, cosDeg, cross, onFloor, sinDeg, unit, type Vec } from '../space/vector';
+import { getFramedParts } from './closeUps';
 
 /** The picture is a unit square. The frame's x is to its right, y up and z toward the viewer. */
 export interface Camera {
@@ -23,8 +25,8 @@ const { max, min } = Math;
 const DISTANCE_CM = 720;
 const MARGIN = 0.06;
 /** Tall or distant equipment is cropped sooner than shrink the figure by more than this. */
-const MOST_WIDENING = 1.3;
-const NARROWEST_VIEW_CM = 135;
+const MAX_WIDENING = 1.3;
+const MIN_VIEW_CM = 135;
 
 export const project = ({ frame, zoom, centreX, centreY }: Camera, point: Vec) => {
     const [x, y, z] = localPoint(frame, point);
@@ -47,7 +49,31 @@ export const boundsOf = (camera: Camera, blobs: readonly Blob[]) => {
 const outlines = (shapes: readonly Shape[]) =>
     shapes.filter(({ material }) => material !== 'wall').flatMap(outlineOf);
 
-/** Frames the whole movement, the floor under it and as much of the equipment as is useful. */
+type Bounds = ReturnType<typeof boundsOf>;
+
+const getLongerSide = ({ left, right, top, bottom }: Bounds) => max(right - left, bottom - top);
+
+/** Centres a square of `side` on `preferred`, as far as `required` stays inside it. */
+const fitCamera = (frame: Frame, side: number, required: Bounds, preferred: Bounds): Framing => {
+    const zoom = (1 - 2 * MARGIN) / side;
+    const findCentre = (start: keyof Bounds, end: keyof Bounds) =>
+        max(
+            required[end] - side / 2,
+            min(required[start] + side / 2, (preferred[start] + preferred[end]) / 2),
+        );
+    return {
+        frame,
+        zoom,
+        usedWidth: min(1, zoom * (preferred.right - preferred.left) + MARGIN),
+        centreX: 0.5 - zoom * findCentre('left', 'right'),
+        centreY: 0.5 - zoom * findCentre('top', 'bottom'),
+    };
+};
+
+/**
+ * Frames the motion's `closeUp`, or else the whole movement, the floor under it and as much of the
+ * equipment as is useful.
+ */
 export const frameScene = (
     { motion, furniture }: Scene,
     snapshots: readonly Snapshot[],
@@ -56,34 +82,32 @@ export const frameScene = (
     const [around, above] = typeof view === 'string' ? VIEWS[view] : view;
     const z: Vec = [cosDeg(around) * cosDeg(above), sinDeg(above), sinDeg(around) * cosDeg(above)];
     const x = unit(cross([0, 1, 0], z));
-    const figure = snapshots.flatMap(({ body }) => partsOf(body));
-    const middle = figure.reduce<Vec>(
+    const parts = snapshots.flatMap(({ body }) => getFramedParts(motion, body));
+    const centroid = parts.reduce<Vec>(
         (mean, { centre }, index) => between(mean, centre, 1 / (index + 1)),
         [0, 0, 0],
     );
-    const frame = { origin: along(middle, z, DISTANCE_CM), x, y: cross(z, x), z };
+    const frame = { origin: along(centroid, z, DISTANCE_CM), x, y: cross(z, x), z };
+    const unitCamera = { frame, zoom: 1, centreX: 0, centreY: 0 };
 
-    const plain = { frame, zoom: 1, centreX: 0, centreY: 0 };
-    const needed = boundsOf(plain, [
-        ...figure,
+    if (motion.closeUp) {
+        const bounds = boundsOf(unitCamera, parts);
+        return { ...fitCamera(frame, getLongerSide(bounds), bounds, bounds), usedWidth: 1 };
+    }
+
+    const required = boundsOf(unitCamera, [
+        ...parts,
         ...snapshots.map(({ body }) => ({ centre: body.loose, radius: 12 })),
     ]);
-    const wanted = boundsOf(plain, [
-        ...figure,
-        { centre: onFloor(middle), radius: 8 },
+    const preferred = boundsOf(unitCamera, [
+        ...parts,
+        { centre: onFloor(centroid), radius: 8 },
         ...outlines([...furniture, ...snapshots.flatMap(({ shapes }) => shapes)]),
     ]);
-    const sideOf = ({ left, right, top, bottom }: typeof needed) =>
-        max(right - left, bottom - top, NARROWEST_VIEW_CM / DISTANCE_CM);
-    const side = min(sideOf(wanted), MOST_WIDENING * max(sideOf(needed), 180 / DISTANCE_CM));
-    const centred = (wish: number, least: number, most: number) =>
-        max(most - side / 2, min(least + side / 2, wish));
-    const zoom = (1 - 2 * MARGIN) / side;
-    return {
-        frame,
-        zoom,
-        usedWidth: min(1, zoom * (wanted.right - wanted.left) + MARGIN),
-        centreX: 0.5 - zoom * centred((wanted.left + wanted.right) / 2, needed.left, needed.right),
-        centreY: 0.5 - zoom * centred((wanted.top + wanted.bottom) / 2, needed.top, needed.bottom),
-    };
+    const side = clamp(
+        getLongerSide(preferred),
+        MIN_VIEW_CM / DISTANCE_CM,
+        MAX_WIDENING * max(getLongerSide(required), 180 / DISTANCE_CM),
+    );
+    return fitCamera(frame, side, required, preferred);
 };

@@ -2,6 +2,7 @@ import type { ExerciseFacts } from '@src/core/exercises/exercise';
 import type { Shape } from '../props/shapes';
 import { SIDES } from '../rig/pose';
 import { sampleMoves, type Scene } from '../scene';
+import { displaceAbdomen } from '../skin/abdomen';
 import type { Region } from '../skin/anatomy';
 import { deformSkin } from '../skin/deform';
 import { handShapes } from '../skin/hands';
@@ -79,6 +80,7 @@ export const createPainter = (scene: Scene, worked: Worked, sizePx: number) => {
     const paint = (timeS: number) => {
         const { body, shapes } = scene.snapshotAt(timeS);
         deformSkin(skin, body, posed);
+        displaceAbdomen(posed, body);
         rasterise(layers.figure, light(posed, SKIN, tints), posed.triangles, 1);
         floor.castPoints(posed);
         const props = [...scene.furniture, ...shapes];

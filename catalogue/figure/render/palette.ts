@@ -31,5 +31,6 @@ export const FINISHES: Record<Material, Finish> = {
     band: { colour: [72, 184, 172], gloss: 0.15, cover: 1 },
     rope: { colour: [146, 140, 126], gloss: 0.04, cover: 1 },
     rubber: { colour: [74, 116, 142], gloss: 0.2, cover: 1 },
-    wall: { colour: createGrey(56), gloss: 0, cover: 0.35 },
+    wall: { colour: createGrey(78), gloss: 0, cover: 0.35 },
+    marker: { colour: ACCENT, gloss: 0, cover: 1 },
 };

@@ -42,6 +42,7 @@ export interface Body extends Record<Side, BodySide> {
     hands: Vec;
     loose: Vec;
     dial: number;
+    abdomenCm: number;
     /** How much of the loop has passed, from 0 to 1. */
     phase: number;
 }
@@ -54,7 +55,7 @@ const toesOf = (leg: Limb, bend: number) => {
     return pitched(ball, Math.max(bend, isSoleUp ? 0 : droop - room));
 };
 
-interface Moment extends Pick<Pose, 'loose' | 'dial'> {
+interface Moment extends Pick<Pose, 'loose' | 'dial' | 'abdomenCm'> {
     phase?: number;
     /** Moves everything, to keep a travelling figure before the camera. */
     drift?: Vec;
@@ -62,7 +63,7 @@ interface Moment extends Pick<Pose, 'loose' | 'dial'> {
 
 export const fleshOut = (
     { skeleton, goals }: SolvedPose,
-    { loose, dial = 0, phase = 0, drift }: Moment,
+    { loose, dial = 0, abdomenCm = 0, phase = 0, drift }: Moment,
 ): Body => {
     const point = (at: Vec) => (drift ? add(at, drift) : at);
     const frame = (at: Frame) => (drift ? placed(at, point(at.origin)) : at);
@@ -103,6 +104,7 @@ export const fleshOut = (
         hands,
         loose: loose ? point(loose) : hands,
         dial,
+        abdomenCm,
         phase,
     };
 };

@@ -150,4 +150,6 @@ export interface Pose extends Partial<TrunkAngles> {
     loose?: Vec;
     /** A free number that is interpolated for props to read. */
     dial?: number;
+    /** How far the abdominal wall expands; negative draws it in. */
+    abdomenCm?: number;
 }

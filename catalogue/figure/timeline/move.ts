@@ -13,6 +13,7 @@ export interface SolvedKey extends SolvedPose {
 export interface Instant extends SolvedPose {
     loose?: Vec;
     dial?: number;
+    abdomenCm?: number;
 }
 
 const { hypot, min } = Math;
@@ -71,6 +72,7 @@ export const planMove = (before: SolvedKey, from: SolvedKey, to: SolvedKey, afte
         );
     });
     const dialAt = follow(({ key }) => key.dial ?? 0);
+    const getAbdomenCm = follow(({ key }) => key.abdomenCm ?? 0);
     const looseAt =
         (from.key.loose ?? to.key.loose) &&
         follow(({ key, skeleton }) => key.loose ?? landmarkOf(skeleton, 'hands'));
@@ -81,6 +83,7 @@ export const planMove = (before: SolvedKey, from: SolvedKey, to: SolvedKey, afte
             goals,
             skeleton: solveSkeleton(goals),
             dial: dialAt(share),
+            abdomenCm: getAbdomenCm(share),
             loose: looseAt?.(share),
         };
     };

@@ -55,8 +55,9 @@ export const buildTimeline = ({ keys, travel }: Motion): Timeline => {
 
     const bodyAt = (timeS: number, instant = instantAt(timeS)) => {
         const phase = timeS / durationS;
-        const { loose, dial } = instant;
-        return fleshOut(instant, { loose, dial, phase, drift: travel && scale(travel, -phase) });
+        const { loose, dial, abdomenCm } = instant;
+        const drift = travel && scale(travel, -phase);
+        return fleshOut(instant, { loose, dial, abdomenCm, phase, drift });
     };
 
     return { durationS, spans, instantAt, bodyAt };

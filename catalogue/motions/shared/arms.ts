@@ -63,7 +63,7 @@ export const atChest = (handOut = 8): ArmReach => ({
 });
 
 export const HANDS_ON_HIPS: ArmReach = {
-    hand: [4, 10, 15],
+    hand: [0, 10, 15],
     from: 'hips',
     elbowTo: [-0.4, 0, 1],
     grip: 60,

@@ -109,7 +109,7 @@ export const plank = (
         pin: isOnKnees ? 'knees' : 'toes',
         at: [0, baseCm, 0],
         lean: 70,
-        level: ['shoulders', handsCm + armCm - Math.max(0, handsCm - feetCm) / 16],
+        level: ['shoulders', handsCm + armCm - Math.max(0, handsCm - feetCm) / 40],
         legs: isOnKnees ? { hip: 0, knee: lerp(50, 32, depth), point: 50 } : { hip: 0, point: -4 },
     };
     const aheadCm = 5 + Math.max(0, handsCm - feetCm) * 0.3 + (isOnKnees ? 2 : 0);

@@ -3,9 +3,10 @@ import { catalogueEntries } from '@catalogue/exercises/entries';
 import { findFaults } from '@catalogue/figure/checks/faults';
 import { fingerprintScene } from '@catalogue/figure/fingerprint';
 import { boundsOf, frameScene } from '@catalogue/figure/render/camera';
+import { getFramedParts } from '@catalogue/figure/render/closeUps';
 import type { Body } from '@catalogue/figure/rig/body';
 import { SIZE } from '@catalogue/figure/rig/proportions';
-import { buildScene, partsOf, sampleMoves } from '@catalogue/figure/scene';
+import { buildScene, sampleMoves } from '@catalogue/figure/scene';
 import { distance } from '@catalogue/figure/space/vector';
 import { groupBy } from 'es-toolkit';
 
@@ -37,7 +38,10 @@ const measurements = [...demonstrations.values()].map(({ id, motion }) => {
         faults: findFaults(scene, moves),
         fingerprint: fingerprintScene(scene, moves),
         boneErrorCm: Math.max(...bodies.map(measureBoneErrorCm)),
-        bounds: boundsOf(frameScene(scene, moves.flat()), bodies.flatMap(partsOf)),
+        bounds: boundsOf(
+            frameScene(scene, moves.flat()),
+            bodies.flatMap((body) => getFramedParts(motion, body)),
+        ),
     };
 });
 
@@ -58,7 +62,7 @@ test('no motion has a joint range, floor, foot or grip fault', () => {
     ).toEqual([]);
 });
 
-test('the whole figure stays in frame', () => {
+test('the whole figure, or the part in a close-up, stays in frame', () => {
     const failures = measurements.filter(
         ({ bounds }) => !Object.values(bounds).every((edge) => edge >= 0 && edge <= 1),
     );

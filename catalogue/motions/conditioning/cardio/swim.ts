@@ -137,9 +137,9 @@ export const swimMotions: Motions = {
             ...kickFlutter(360 * phase),
             bend: -14,
             nod: -40,
-            arms: { hand: [114, WATER_CM + 3, 14], grip: 80 },
+            arms: { hand: [117, WATER_CM + 3, 14], grip: 80 },
         })),
         1,
-        block([126, WATER_CM, 0], [44, 4, 30], 'band', 2),
+        block([129, WATER_CM, 0], [44, 4, 30], 'band', 2),
     ),
 };

@@ -3,7 +3,7 @@ import { inHands } from '@catalogue/figure/props/mounts';
 import { sphere } from '@catalogue/figure/props/shapes';
 import { dumbbell } from '@catalogue/figure/props/weights';
 import type { Arm } from '@catalogue/figure/rig/pose';
-import { HANDS_ON_HIPS } from '@catalogue/motions/shared/arms';
+import { ARMS_CROSSED, HANDS_ON_HIPS } from '@catalogue/motions/shared/arms';
 import { supine } from '@catalogue/motions/shared/floor';
 import { standing } from '@catalogue/motions/shared/standing';
 import { buildFloorMotion, curlPelvis, TABLETOP, TABLETOP_LEGS } from '../common/lying';
@@ -14,7 +14,7 @@ const DEAD_BUG: Posture = { ...TABLETOP, arms: { raise: 90 } };
 const DEAD_BUG_REACH: PoseOverrides = { leftArm: { raise: 174 }, rightLeg: extendLegs(8) };
 const SLOW = { outS: 1.3, backS: 1.1, holdS: 0.3 };
 
-const ON_BELLY: Arm = { hand: [14, 16, 3], from: 'hips', elbowTo: [-0.4, 0, 1], palmTo: 'back' };
+const ON_BELLY: Arm = { hand: [11, 16, 3], from: 'hips', elbowTo: [-0.4, 0, 1], palmTo: 'back' };
 
 export const bracingMotions: Motions = {
     'dead-bug': buildFloorMotion(buildAlternatingReps(DEAD_BUG, DEAD_BUG_REACH, SLOW)),
@@ -40,11 +40,12 @@ export const bracingMotions: Motions = {
     ),
     'pelvic-tilt': {
         keys: buildRep(
-            { ...curlPelvis(supine('bent'), 0), lean: -72, bend: -26, nod: 2, arms: HANDS_ON_HIPS },
+            { ...curlPelvis(supine('bent'), 0), lean: -72, bend: -26, nod: 2, ...ARMS_CROSSED },
             { lean: -102, bend: 15, nod: -10 },
             SLOW,
         ),
-        view: [86, 8],
+        view: [88, 2],
+        closeUp: 'upperBody',
     },
     'double-leg-abdominal-press': buildFloorMotion(
         buildHold(TABLETOP, {
@@ -54,10 +55,11 @@ export const bracingMotions: Motions = {
             arms: { hand: [-13, 50, 10], elbowTo: 'out', grip: 90, wrist: -50 },
         }),
     ),
-    'diaphragmatic-breathing': buildFloorMotion(
-        buildRep(
+    'diaphragmatic-breathing': {
+        keys: buildRep(
             {
                 ...supine('bent'),
+                abdomenCm: -2,
                 rightArm: ON_BELLY,
                 leftArm: {
                     hand: [14, -8, 2],
@@ -66,14 +68,20 @@ export const bracingMotions: Motions = {
                     palmTo: 'back',
                 },
             },
-            { lean: -84, bend: -9, rightArm: { ...ON_BELLY, hand: [16, 16, 3] } },
+            { abdomenCm: 5, rightArm: { ...ON_BELLY, hand: [17, 16, 3] } },
             { outS: 2.5, backS: 3.5 },
         ),
-    ),
+        view: [-84, 12],
+        closeUp: 'upperBody',
+        posterKey: 1,
+    },
     'stomach-vacuum': {
         keys: buildHold(
-            { ...standing(), lean: 10, bend: 8, arms: HANDS_ON_HIPS },
-            { lean: -9, bend: 10, arms: { ...HANDS_ON_HIPS, shrug: 2.5 } },
+            { ...standing(), abdomenCm: 2.5, bend: 8, arms: HANDS_ON_HIPS },
+            { abdomenCm: -5.5, bend: -3, arms: { ...HANDS_ON_HIPS, shrug: 1.5 } },
         ),
+        view: [52, 6],
+        closeUp: 'upperBody',
+        posterKey: 1,
     },
 };

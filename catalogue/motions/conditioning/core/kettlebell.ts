@@ -41,11 +41,20 @@ const WINDMILL_TOP: Posture = {
     rightLeg: { foot: [0, 0, 24], turn: -25 },
     leftLeg: { foot: [4, 0, 28], turn: 45 },
     rightArm: { raise: 180, plane: 90, isPlumb: true },
-    leftArm: { raise: 6, out: 6, isPlumb: true },
+    leftArm: { raise: 18, out: 2, isPlumb: true },
 };
 const WINDMILL = buildRep(
     WINDMILL_TOP,
-    { at: [-14, 92, 16], turn: -48, lean: 62, roll: 35, twist: 45, sideBend: -8, look: 55 },
+    {
+        at: [-14, 92, 16],
+        turn: -48,
+        lean: 62,
+        roll: 35,
+        twist: 45,
+        sideBend: -8,
+        look: 55,
+        leftArm: { raise: 0, isPlumb: true },
+    },
     { outS: 2, backS: 1.6 },
 );
 

@@ -96,8 +96,10 @@ export const plankMotions: Motions = {
         buildHold(REVERSE_PLANK_SEAT, { at: [4, 39, 0], lean: -69, nod: 8 }),
     ),
     'abdominal-draw-in': {
-        keys: buildHold({ ...ALL_FOURS, bend: -12 }, { bend: 4 }),
-        view: 'side',
+        keys: buildHold({ ...ALL_FOURS, abdomenCm: 4.5 }, { abdomenCm: -4 }),
+        view: [88, 4],
+        closeUp: 'upperBody',
+        posterKey: 1,
     },
     'body-saw': buildFloorMotion(rep(createBodySaw(-10), createBodySaw(36)), sliders()),
 };

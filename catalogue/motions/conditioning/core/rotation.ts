@@ -103,7 +103,7 @@ const ROTATION_MACHINE: Prop = [
     ],
 ];
 
-const LANDMINE_TOP: Posture = { ...BRACED, arms: { hand: [52, 152, 3], grip: 'neutral' } };
+const LANDMINE_TOP: Posture = { ...BRACED, arms: { hand: [59, 160, 3], grip: 'neutral' } };
 
 export const rotationMotions: Motions = {
     'pallof-press': buildPallofPress(BRACED, drawCableToHands),

@@ -68,7 +68,19 @@ export const sideBendMotions: Motions = {
         view: [84, 10],
     },
     'weighted-stability-ball-side-bend': {
-        keys: buildRep({ ...SIDEWAYS_ON_BALL, ...PLATE_ON_CHEST.pose }, { sideBend: 20 }),
+        keys: buildRep(
+            {
+                ...SIDEWAYS_ON_BALL,
+                ...PLATE_ON_CHEST.pose,
+                leftArm: {
+                    hand: [18, -5, -8],
+                    from: 'chest',
+                    elbowTo: [1, -0.7, 0],
+                    palmTo: 'back',
+                },
+            },
+            { sideBend: 20 },
+        ),
         props: PLATE_ON_CHEST.props,
         view: [85, 10],
     },

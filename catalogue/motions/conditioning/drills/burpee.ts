@@ -39,7 +39,7 @@ const LOADED: Posture = {
     at: [STAND_X - 16, 70, 0],
     lean: 35,
     nod: -15,
-    arms: { raise: 15, elbow: 20 },
+    arms: { raise: 15, out: 12, elbow: 20 },
     legs: FEET,
 };
 
@@ -118,6 +118,18 @@ const LOCKOUT: Posture = { ...UPRIGHT, arms: armsOverhead(24, 'neutral') };
 const RACKED: Arm = { raise: 35, elbow: 135, handOut: 24, isPlumb: true, grip: 'neutral' };
 const LOWERED: Posture = { ...LOADED, arms: armsHanging(28, 'neutral', 10) };
 
+/** Wide enough for two dumbbells to swing between the knees. */
+const WIDE_FEET: LegPlant = { foot: [STAND_X, 0, 38], turn: 25 };
+const WIDE_CROUCH: Posture = { ...CROUCH, legs: { ...WIDE_FEET, heel: 20 } };
+const DEVIL_PRESS_SWING = [
+    passPose({ at: [-70, 66, 0], lean: 62, arms: armsHanging(8, 'neutral', 12) }, 0.35),
+    stopAtPose({ at: [-72, 76, 0], lean: 68, arms: armsHanging(8, 'neutral', -28) }, 0.3),
+    passPose({ ...UPRIGHT, arms: { ...armsHanging(12, 'neutral', 75), elbow: 35 } }, 0.4),
+    stopAtPose(LOCKOUT, 0.4, 0.3),
+    passPose({ ...UPRIGHT, arms: RACKED }, 0.5),
+    passPose({ ...LOADED, lean: 50, arms: armsHanging(18, 'neutral', 22) }, 0.5),
+].map((key): Key => ({ ...key, legs: WIDE_FEET }));
+
 const SIDE_VIEW: ViewAngles = [68, 10];
 
 export const burpeeMotions: Motions = {
@@ -177,18 +189,17 @@ export const burpeeMotions: Motions = {
     },
     'devil-press': {
         keys: [
-            ...FLOOR_PHASE.map(gripDumbbells),
-            stopAtPose(
-                { ...LOADED, at: [-72, 78, 0], lean: 68, arms: armsHanging(8, 'neutral', -28) },
-                0.55,
-            ),
-            passPose({ ...UPRIGHT, arms: { ...armsHanging(16, 'neutral', 75), elbow: 35 } }, 0.4),
-            stopAtPose(LOCKOUT, 0.4, 0.3),
-            passPose({ ...UPRIGHT, arms: RACKED }, 0.5),
-            passPose(LOWERED, 0.5),
+            ...[
+                stopAtPose(WIDE_CROUCH, 0.55),
+                ...JUMP_BACK,
+                ...PUSH_UP,
+                passPose(KICK, 0.22),
+                stopAtPose(WIDE_CROUCH, 0.22),
+            ].map(gripDumbbells),
+            ...DEVIL_PRESS_SWING,
         ],
         props: LEVEL_DUMBBELLS,
-        posterKey: 9,
+        posterKey: 10,
     },
     'man-maker': {
         keys: [

@@ -69,6 +69,7 @@ export const lowerBodyMobilityMotions: Motions = {
                 rotate: -8 * sinDeg(360 * phase),
             },
         })),
+        closeUp: 'lowerLegs',
     },
     'knee-to-wall-ankle-rocks': {
         keys: buildRep(

@@ -165,16 +165,18 @@ export const rollingMotions: Motions = {
     'foam-roll-lats': buildRolling(createLatRoll(-5), createLatRoll(14)),
     'massage-ball-chest-release': {
         keys: cycle(2.6, (phase) => ({
-            at: [8, 89 + 2 * cosDeg(360 * phase), 3 * sinDeg(360 * phase)],
+            at: [10, 89 + 2 * cosDeg(360 * phase), 3 * sinDeg(360 * phase)],
             lean: 11,
             nod: -16,
-            look: 35,
+            look: 60,
+            arms: { raise: -8, out: 8, protract: -3 },
             legs: STANCES.hip,
         })),
         props: [
-            wall(36),
-            ({ chest }) => sphere([32, chest.origin[1] - 6, chest.origin[2] + 13], 4, 'band'),
+            wall(35),
+            ({ chest }) => sphere([30.5, chest.origin[1] - 8, chest.origin[2] + 8], 4.5, 'band'),
         ],
         view: [92, 6],
+        closeUp: 'upperBody',
     },
 };

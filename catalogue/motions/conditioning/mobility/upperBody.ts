@@ -87,6 +87,7 @@ export const upperBodyMobilityMotions: Motions = {
                 protract: 5.5 * cosDeg(360 * phase),
             },
         })),
+        closeUp: 'upperBody',
     },
     'cross-body-arm-swings': {
         keys: alternate([
@@ -145,11 +146,13 @@ export const upperBodyMobilityMotions: Motions = {
     'neck-half-circles': {
         keys: buildSideToSide({ ...STANDING, headTilt: 40 }, 2.6, { ...STANDING, nod: 55 }),
         view: 'front',
+        closeUp: 'neck',
     },
     'neck-rotation': {
         keys: buildAlternatingReps(STANDING, { look: 72 }, { outS: 1.2, backS: 1.1, holdS: 0.5 }),
         view: 'front',
         posterKey: 1,
+        closeUp: 'neck',
     },
     'chin-tuck': {
         keys: buildRep(
@@ -158,6 +161,7 @@ export const upperBodyMobilityMotions: Motions = {
             { holdS: 2, backS: 1 },
         ),
         view: 'side',
+        closeUp: 'neck',
     },
     'wrist-circles': {
         keys: cycle(1.6, (phase) => ({
@@ -170,6 +174,7 @@ export const upperBodyMobilityMotions: Motions = {
                 wrist: 58 * cosDeg(360 * phase),
             },
         })),
+        closeUp: 'upperBody',
     },
     'elbow-circles': {
         keys: cycle(1.6, (phase) => ({

@@ -107,9 +107,9 @@ export const advancedPushUpMotions: Motions = {
     'hindu-push-up': {
         keys: [
             stopAtPose(createDownwardDog({ foot: [-128, 0, 14], heel: 22 }), 1.2, 0.2),
-            passPose(createDivePose([-56, 54, 0], 122, -10, 50), 0.8),
-            passPose(createDivePose([-39, 28, 0], 100, -20, 72), 0.5),
-            stopAtPose(createDivePose([-35, 22, 0], 68, -48, 78), 0.7, 0.3),
+            passPose(createDivePose([-50, 56, 0], 122, -10, 50), 0.8),
+            passPose(createDivePose([-39, 28, 0], 100, -20, 56), 0.5),
+            stopAtPose(createDivePose([-35, 22, 0], 68, -48, 68), 0.7, 0.3),
         ],
         view: 'side',
     },

@@ -39,7 +39,7 @@ const KNEE_BAND = band(
 const buildBenchDip = (legs: Leg, topX: number, ...props: Prop[]): Motion => ({
     keys: buildRep(
         {
-            at: [topX, 49, 0],
+            at: [topX, 49 + 0.3 * topX, 0],
             lean: -12 - topX,
             nod: 10,
             arms: { palm: [-18, BENCH_HEIGHT_CM, 24], turn: 15, elbowTo: [-1, 0, 0.1] },

@@ -28,9 +28,15 @@ const createBottomPose = (handsCm = 0): Posture => ({
 
 const AT_WALL: SceneOptions = { props: [wall(36, 'x', 235)], view: [118, 10] };
 
+/** From the palms to the shoulders on straight arms. */
+const LOCKOUT_CM = 62;
+
 const buildPikePushUp = (legs: LegPlant, topX: number, ...props: Prop[]): Motion => ({
     keys: rep(
-        { ...createPikePose(legs, [topX, 61, 0]), arms: plantPressingPalms() },
+        {
+            ...createPikePose(legs, [topX, Math.sqrt(LOCKOUT_CM ** 2 - topX ** 2), 0]),
+            arms: plantPressingPalms(),
+        },
         {
             ...createPikePose({ ...legs, heel: (legs.heel ?? 0) + 18 }, [6, 30, 0]),
             arms: plantPressingPalms(),

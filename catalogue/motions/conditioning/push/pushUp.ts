@@ -47,7 +47,7 @@ const ON_WALL: Arm = { palm: [72, 134, 27], slope: 90, elbowTo: [-0.3, -1, 0.6] 
 
 const createKneelingIncline = (lean: number): Posture => ({
     ...kneeling(),
-    at: [-80, KNEE_CM, 0],
+    at: [-86, KNEE_CM, 0],
     lean,
     legs: kneelingLeg(-lean),
     arms: plantPalms(0, 25, BENCH_HEIGHT_CM),
@@ -124,7 +124,7 @@ export const pushUpMotions: Motions = {
         },
     ),
     'kneeling-incline-push-up': {
-        keys: rep(createKneelingIncline(30), createKneelingIncline(52), LOWER_FIRST),
+        keys: rep(createKneelingIncline(28), createKneelingIncline(52), LOWER_FIRST),
         props: BENCH,
         view: FLOOR_VIEW,
     },

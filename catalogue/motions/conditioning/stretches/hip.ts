@@ -105,7 +105,7 @@ export const hipStretchMotions: Motions = {
         [-32, 38],
     ),
     'seated-spinal-twist': buildStretch(
-        SEATED_CROSSED,
+        { ...SEATED_CROSSED, leftArm: { hand: [30, 52, -4], elbowTo: [0.5, -0.8, 0.8] } },
         { twist: 58, look: 45, leftArm: { hand: [16, 36, -14], elbowTo: [0.5, -0.8, 0.8] } },
         [48, 14],
     ),

@@ -1,17 +1,18 @@
-import type { Motions } from '@catalogue/figure/motion';
+import type { Motion, Motions } from '@catalogue/figure/motion';
 import { HANDS_BEHIND_HEAD } from '@catalogue/motions/shared/arms';
 import { standing } from '@catalogue/motions/shared/standing';
+import { mapValues } from 'es-toolkit';
 import { buildStretch } from '../common/stretching';
 
 const STANDING = standing();
 
-export const neckStretchMotions: Motions = {
+const NECK_STRETCHES: Motions = {
     'side-neck-stretch': buildStretch(
-        STANDING,
         {
-            headTilt: 40,
+            ...STANDING,
             rightArm: { hand: [0, 11, -4], from: 'head', elbowTo: [0.2, 0.3, 1], palmTo: 'down' },
         },
+        { headTilt: 40 },
         'front',
     ),
     'levator-scapulae-stretch': buildStretch(
@@ -42,3 +43,8 @@ export const neckStretchMotions: Motions = {
         [68, 8],
     ),
 };
+
+export const neckStretchMotions: Motions = mapValues(NECK_STRETCHES, (motion): Motion => ({
+    ...motion,
+    closeUp: 'neck',
+}));

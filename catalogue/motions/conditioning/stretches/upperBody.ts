@@ -1,4 +1,4 @@
-import type { Motions, Posture } from '@catalogue/figure/motion';
+import type { Motion, Motions, Posture } from '@catalogue/figure/motion';
 import { bench, BENCH_HEIGHT_CM, post, wall } from '@catalogue/figure/props/furniture';
 import { beam, bothSides, type Prop } from '@catalogue/figure/props/shapes';
 import type { Arm, Heading } from '@catalogue/figure/rig/pose';
@@ -25,6 +25,11 @@ const createWristStretch = (wrist: number) =>
         ({ right }) => pointIn(right.wrist, [0, -11, wrist > 0 ? 3 : -3]),
         { protract: 5, palmTo: 'back' },
     );
+
+const buildWristStretch = (startWrist: number, endWrist: number): Motion => ({
+    ...buildStretch(createWristStretch(startWrist), createWristStretch(endWrist), [72, 8]),
+    closeUp: 'upperBody',
+});
 
 const createSleeperStretch = (rotate: number) =>
     placeHand(
@@ -90,11 +95,10 @@ export const upperBodyStretchMotions: Motions = {
         },
         'back',
     ),
-    'sleeper-stretch': buildStretch(
-        createSleeperStretch(-90),
-        createSleeperStretch(-148),
-        [68, 28],
-    ),
+    'sleeper-stretch': {
+        ...buildStretch(createSleeperStretch(-90), createSleeperStretch(-148), [68, 28]),
+        closeUp: 'upperBody',
+    },
     'wall-biceps-stretch': buildStretch(
         {
             ...STANDING,
@@ -105,8 +109,8 @@ export const upperBodyStretchMotions: Motions = {
         [-108, 12],
         wall(50, 'z'),
     ),
-    'wrist-flexor-stretch': buildStretch(createWristStretch(-15), createWristStretch(-82), [72, 8]),
-    'wrist-extensor-stretch': buildStretch(createWristStretch(15), createWristStretch(80), [72, 8]),
+    'wrist-flexor-stretch': buildWristStretch(-15, -82),
+    'wrist-extensor-stretch': buildWristStretch(15, 80),
     'kneeling-forearm-stretch': buildStretch(
         createForearmStretch(12),
         createForearmStretch(34),

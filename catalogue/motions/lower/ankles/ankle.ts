@@ -44,6 +44,7 @@ const createBandRep = (
         keys: rep(poseFoot(start), poseFoot(end), { holdS: 0.5 }),
         props: [prop, FOREFOOT_LOOP],
         view,
+        closeUp: 'lowerLegs',
     };
 };
 

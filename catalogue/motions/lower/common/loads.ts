@@ -156,7 +156,7 @@ export const MEDICINE_BALL = createLoad({ arms: ON_BALL }, medicineBall(), IN_FR
 export const PLATE_ON_CHEST = plate(onTrunk('chest', [15, -12, 0]));
 
 export const SANDBAG_ON_BACK = createLoad(
-    { arms: { hand: [3, 14, 30], from: 'chest', elbowTo: [0.6, -1, 0.5], isFist: true } },
+    { arms: { hand: [-4, 18, 27], from: 'chest', elbowTo: [0.6, -1, 0.5], isFist: true } },
     sandbag(onTrunk('chest', [-15, 10, 0])),
 );
 export const SANDBAG_RACKED = createLoad(

@@ -24,7 +24,7 @@ const poseHipThrust = (lift: number): Posture => ({
     lean: lerp(-42, -90, lift),
     nod: lerp(8, 35, lift),
     dial: lift,
-    arms: { hand: [-52, BENCH_TOP_CM + 5, 79], elbowTo: 'back', palmTo: 'back' },
+    arms: { hand: [-52, BENCH_TOP_CM + 5, 79], elbowTo: [-0.25, -1, 0], palmTo: 'back' },
     legs: { foot: [47, 0, 14], turn: 8 },
     furniture: bench([-56, BENCH_TOP_CM, 0], 'z', 150),
 });

@@ -68,8 +68,16 @@ const createAlternatingSwing = () => {
     );
 };
 
+/** A hand target, so that the pull from here follows a straight line. */
+const HIGH_PULL_FLOAT = poseStanding('shoulder', {
+    hand: [56, -28, 8],
+    from: 'shoulders',
+    elbowTo: [-0.3, -0.4, 1],
+    grip: 'overhand',
+});
+
 const HIGH_PULL_KEYS = [
-    passThrough(poseStanding('shoulder', poseFloat(BETWEEN_LEGS, 62)), 0.2),
+    passThrough(HIGH_PULL_FLOAT, 0.2),
     stopAt(
         poseStanding('shoulder', {
             hand: [24, 4, 24],
@@ -79,7 +87,7 @@ const HIGH_PULL_KEYS = [
         }),
         0.26,
     ),
-    passThrough(poseStanding('shoulder', poseFloat(BETWEEN_LEGS, 70)), 0.26),
+    passThrough(HIGH_PULL_FLOAT, 0.26),
 ];
 
 /** A snatch swings the kettlebell farther from the body than a clean does. */

@@ -30,7 +30,7 @@ const createLateralLunge = (load: Load, lowArms: Arms = {}) => {
             createRoundTrip(
                 [
                     { ...standing(), legs: plantFootOut(11) },
-                    { at: [-10, 82, 36], lean: 14, ...feet },
+                    { at: [-10, 82, 36], lean: 14, ...feet, ...lowArms },
                     { ...poseLateralBottom(62), ...feet, ...lowArms },
                 ],
                 1.3,
@@ -75,8 +75,8 @@ const poseSliderLegs = (cm: number) => ({
 export const lateralLungeMotions: Motions = {
     'lateral-lunge': createLateralLunge(HANDS_CLASPED),
     'dumbbell-lateral-lunge': createLateralLunge(DUMBBELLS, {
-        rightArm: armsHanging(38, 'neutral', 6),
-        leftArm: armsHanging(6, 'neutral', 6),
+        rightArm: armsHanging(44, 'neutral', 10),
+        leftArm: armsHanging(6, 'neutral', 20),
     }),
     'barbell-lateral-lunge': createLateralLunge(BAR_ON_BACK),
     'goblet-lateral-lunge': createLateralLunge(KETTLEBELL_GOBLET),

@@ -3,8 +3,10 @@ import { box } from '@catalogue/figure/props/furniture';
 import type { LegPlant } from '@catalogue/figure/rig/pose';
 import type { Vec } from '@catalogue/figure/space/vector';
 import { movePose } from '@catalogue/figure/timeline/movePose';
+import { armsHanging } from '../../shared/arms';
 import { STANCES, standing } from '../../shared/standing';
-import { createMotion, type Load } from '../common/load';
+import { mirror } from '../../shared/tempo';
+import { createLoad, createMotion, type Load } from '../common/load';
 import {
     BAR_ON_BACK,
     DUMBBELL_OVERHEAD,
@@ -44,7 +46,7 @@ const createStepUp = (load: Load, top = ON_TOP) =>
         posterKey: 1,
     });
 
-/** Performs `ascentKeys`, steps off the far side, turns, and repeats in the opposite direction. */
+/** Performs `ascentKeys`, steps off the far side, turns, and returns with the other leg leading. */
 export const createBoxCrossing = (ascentKeys: readonly Key[], trailingFoot: LegPlant): Key[] => {
     const crossing: Key[] = [
         { ...movePose(standing(), [-BOX_DISTANCE_CM, 0, 0]), moveS: 0.3 },
@@ -77,7 +79,7 @@ export const createBoxCrossing = (ascentKeys: readonly Key[], trailingFoot: LegP
     return [
         ...crossing,
         ...translateKeys(createTurnKeys(false), [BOX_DISTANCE_CM, 0, 0]),
-        ...crossing.map((key) => rotateKey(key, 180)),
+        ...crossing.map((key) => rotateKey(mirror(key), 180)),
         ...translateKeys(createTurnKeys(true), [-BOX_DISTANCE_CM, 0, 0]),
     ];
 };
@@ -136,7 +138,12 @@ export const stepUpMotions: Motions = {
         leftLeg: liftFoot([26, BOX_HEIGHT_CM + 40, 11]),
     }),
     'lateral-step-up': createLateralStepUp(HANDS_AT_HIPS),
-    'dumbbell-lateral-step-up': createLateralStepUp(DUMBBELLS),
+    'dumbbell-lateral-step-up': createLateralStepUp(
+        createLoad(
+            { arms: armsHanging(29), rightArm: armsHanging(41, 'neutral', -14) },
+            DUMBBELLS.prop,
+        ),
+    ),
     'crossover-step-up': createCrossoverStepUp(),
     'dumbbell-box-step-over': createMotion(
         DUMBBELLS,

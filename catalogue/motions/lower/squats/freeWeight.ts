@@ -31,7 +31,7 @@ import {
 import { createBoxSquat, createHeelsElevatedSquat, createSquat } from './squat';
 
 const createSuitcaseSquat = (load: Load) =>
-    createSquat(load, { stance: 'hip', depth: 0.82, bottom: { lean: 32 } });
+    createSquat(load, { stance: 'hip', depth: 0.93, bottom: { lean: 30 } });
 
 const createSumoSquat = (prop: Prop, depth = 0.85, raisedCm = 0) =>
     createSquat(createLoad({ arms: armsHanging(5, 'overhand', 4) }, prop), {
@@ -92,7 +92,7 @@ export const freeWeightSquatMotions: Motions = {
         18,
     ),
     'kettlebell-suitcase-squat': createSuitcaseSquat(ONE_KETTLEBELL),
-    'trap-bar-squat': createSquat(TRAP_BAR, { stance: 'hip', depth: 0.8, bottom: { lean: 28 } }),
+    'trap-bar-squat': createSquat(TRAP_BAR, { stance: 'hip', depth: 0.86, bottom: { lean: 23 } }),
     'barbell-hack-squat': createSquat(createLoad({}, barbell(), { view: [120, 10] }), {
         stance: 'hip',
         top: gripBehindLegs(-17, 80),

@@ -84,7 +84,7 @@ export const DUMBBELL_PAIR: Implement = {
     highPull: { ...reachFromShoulders([12, -28, 28], [-1, 0.2, 0.7], 'neutral'), shrug: 3 },
     turnover: reachFromShoulders([27, -8, 25], [0, -1, 0.3], 'neutral'),
     rack: DUMBBELL_RACK,
-    press: reachFromShoulders([10, 34, 23], [1, -0.6, 0.4], 'neutral'),
+    press: reachFromShoulders([16, 36, 27], [1, -0.6, 0.6], 'neutral'),
     lockout: poseLockout(),
 };
 

@@ -1,4 +1,5 @@
 import type { Motions } from '@catalogue/figure/motion';
+import type { ArmAngles } from '@catalogue/figure/rig/pose';
 import { PULLEY_CM } from '@catalogue/figure/props/cables';
 import { stabilityBall } from '@catalogue/figure/props/furniture';
 import { kettlebell } from '@catalogue/figure/props/weights';
@@ -38,7 +39,7 @@ import {
     SUPINATED,
 } from './curl';
 
-const SUPINATING_CURL: Rep = { ...CURL, start: HAMMER_CURL.start, view: 'frontQuarter' };
+const SUPINATING_CURL: Rep<ArmAngles> = { ...CURL, start: HAMMER_CURL.start, view: 'frontQuarter' };
 const INNER_CURL: Rep = {
     ...adjustRep(CURL, { rotate: 55, out: 14 }, { raise: 4 }),
     view: [20, 10],
@@ -102,7 +103,7 @@ export const standingCurlMotions: Motions = {
     ),
     'seated-alternating-dumbbell-curl': buildMotion(
         SEATED,
-        SUPINATING_CURL,
+        adjustRep(SUPINATING_CURL, { out: 14, rotate: 20 }),
         DUMBBELLS,
         ALTERNATING,
     ),

@@ -24,7 +24,7 @@ import { createBarCurl, createZottmanCurl, CURL, SUPINATED } from './curl';
 
 const CURL_BENCH = onBench(52);
 const INCLINE_CURL: Rep<ArmAngles> = {
-    ...adjustRep(CURL, { raise: 0, out: 14 }, { raise: 5, out: 12 }),
+    ...adjustRep(CURL, { raise: 0, out: 14, rotate: 20 }, { raise: 5, out: 12 }),
     view: [60, 12],
 };
 const INCLINE_HAMMER_CURL = adjustRep(INCLINE_CURL, { grip: 0 }, { elbow: 128 });

@@ -32,7 +32,11 @@ export const createLyingPress = ({
     gapCm = 0,
     flare = 0.55,
 }: LyingPress = {}): Rep<ArmReach> => ({
-    start: reachFromShoulders(getLockout(178, lockoutOut), [-0.3, -0.6, 1.6 * flare], grip),
+    start: {
+        ...reachFromShoulders(getLockout(178, lockoutOut), [-0.3, -0.6, 1.6 * flare], grip),
+        // On an incline the shoulders would otherwise rise and leave the elbows bent.
+        shrug: -2,
+    },
     end: {
         ...reachFromChest([14.5 + gapCm, -touchCm, handOut], [-1, -0.5, flare], grip),
         protract: -2,

@@ -35,6 +35,7 @@ const PRESENTED_ARM: ArmAngles = { raise: 38, elbow: 70, grip: -15 };
 /** `dial` runs from 0 with the hand open to 1 with it closed. */
 const SQUEEZE: Rep = {
     ...createJointRep(PRESENTED_ARM, { isFist: true }, [-62, 16]),
+    closeUp: 'rightHand',
     endPose: { dial: 1 },
     tempo: SHORT_RANGE,
 };

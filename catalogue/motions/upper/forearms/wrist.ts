@@ -41,12 +41,15 @@ const WRIST_TEMPO = { outS: 0.8, backS: 1.1, holdS: 0.3 };
 
 const createWristRep = (start: Partial<ArmAngles>, change: Partial<ArmAngles>): Rep => ({
     ...createJointRep({ ...FOREARM_ON_KNEE, ...start }, change, [66, 12]),
+    closeUp: 'forearms',
     tempo: WRIST_TEMPO,
 });
 
 const WRIST_CURL = createWristRep({ grip: SUPINATED, wrist: -55 }, { wrist: 55 });
 const REVERSE_WRIST_CURL = createWristRep({ grip: PRONATED, wrist: 55 }, { wrist: -50 });
 const BAR_VIEW: Setup = { view: [46, 16] };
+/** From the side, a dumbbell's head hides the wrist. */
+const DUMBBELL_VIEW: Setup = { view: [32, 18] };
 const CABLE_BAR = createCableBar([112, PULLEY_CM.low, 0]);
 
 const FINGER_ROLL_CM = 5;
@@ -61,6 +64,7 @@ const FINGER_CURL: Rep = {
 };
 const REAR_WRIST_CURL: Rep = {
     ...createJointRep({ raise: -17, out: 4, elbow: 4, grip: PRONATED }, { wrist: 65 }, [132, 10]),
+    closeUp: 'forearms',
     startPose: { dial: 1 },
     tempo: WRIST_TEMPO,
 };
@@ -75,7 +79,8 @@ const createOffsetDumbbell = (offsetCm: number): Setup => ({
 });
 
 const createDeviation = (from: number, to: number): Rep => ({
-    ...createJointRep({ raise: 0, out: 9, elbow: 5, deviation: from }, { deviation: to }, 'side'),
+    ...createJointRep({ raise: 0, out: 9, elbow: 5, deviation: from }, { deviation: to }, [94, 9]),
+    closeUp: 'forearms',
     tempo: WRIST_TEMPO,
 });
 
@@ -133,8 +138,13 @@ export const wristMotions: Motions = {
     ),
 
     'barbell-wrist-curl': buildMotion(FOREARMS_ON_THIGHS, WRIST_CURL, LIGHT_BARBELL, BAR_VIEW),
-    'dumbbell-wrist-curl': buildMotion(FOREARMS_ON_THIGHS, WRIST_CURL, DUMBBELLS),
-    'one-arm-dumbbell-wrist-curl': buildMotion(FOREARMS_ON_THIGHS, WRIST_CURL, ONE_DUMBBELL),
+    'dumbbell-wrist-curl': buildMotion(FOREARMS_ON_THIGHS, WRIST_CURL, DUMBBELLS, DUMBBELL_VIEW),
+    'one-arm-dumbbell-wrist-curl': buildMotion(
+        FOREARMS_ON_THIGHS,
+        WRIST_CURL,
+        ONE_DUMBBELL,
+        DUMBBELL_VIEW,
+    ),
     'cable-wrist-curl': buildMotion(FOREARMS_ON_THIGHS, WRIST_CURL, CABLE_BAR),
     'band-wrist-curl': buildMotion(FOREARMS_ON_THIGHS, WRIST_CURL, BAND_UNDER_ONE_FOOT),
     'behind-the-back-barbell-wrist-curl': buildMotion(STANDING, REAR_WRIST_CURL, ROLLING_BARBELL),
@@ -145,11 +155,17 @@ export const wristMotions: Motions = {
         LIGHT_BARBELL,
         BAR_VIEW,
     ),
-    'dumbbell-reverse-wrist-curl': buildMotion(FOREARMS_ON_THIGHS, REVERSE_WRIST_CURL, DUMBBELLS),
+    'dumbbell-reverse-wrist-curl': buildMotion(
+        FOREARMS_ON_THIGHS,
+        REVERSE_WRIST_CURL,
+        DUMBBELLS,
+        DUMBBELL_VIEW,
+    ),
     'one-arm-dumbbell-reverse-wrist-curl': buildMotion(
         FOREARMS_ON_THIGHS,
         REVERSE_WRIST_CURL,
         ONE_DUMBBELL,
+        DUMBBELL_VIEW,
     ),
     'cable-reverse-wrist-curl': buildMotion(FOREARMS_ON_THIGHS, REVERSE_WRIST_CURL, CABLE_BAR),
     'band-reverse-wrist-curl': buildMotion(

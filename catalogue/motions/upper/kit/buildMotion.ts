@@ -11,7 +11,7 @@ export interface Position extends Posture, Pick<Motion, 'view'> {
 }
 
 /** The working arm moves from `start` to `end` and back. */
-export interface Rep<ArmPose extends Arm = Arm> extends Pick<Motion, 'view'> {
+export interface Rep<ArmPose extends Arm = Arm> extends Pick<Motion, 'view' | 'closeUp'> {
     start: ArmPose;
     end: ArmPose;
     via?: ArmPose;
@@ -27,7 +27,7 @@ export interface ArmKey extends Partial<Key> {
 }
 
 /** A movement with more phases than a `Rep` has. */
-export interface Sequence extends Pick<Motion, 'view'> {
+export interface Sequence extends Pick<Motion, 'view' | 'closeUp'> {
     keys: readonly ArmKey[];
 }
 
@@ -73,5 +73,6 @@ export const buildMotion = (position: Position, movement: Movement, ...setups: S
             fitProp?.(bodyIn(startKey), bodyIn(endKey)) ?? [],
         ]),
         view: setups.findLast((setup) => setup.view)?.view ?? position.view ?? movement.view,
+        closeUp: movement.closeUp,
     };
 };

@@ -23,7 +23,7 @@ import {
     type Pose,
 } from '@catalogue/figure/rig/pose';
 import { placed, pointIn, WORLD } from '@catalogue/figure/space/frame';
-import { add, distance, onFloor, type Vec } from '@catalogue/figure/space/vector';
+import { add, along, distance, onFloor, type Vec } from '@catalogue/figure/space/vector';
 import { HANDS_BEHIND_HEAD, HANDS_ON_HIPS } from '../../shared/arms';
 import { seated } from '../../shared/furnished';
 import { staggered } from '../../shared/standing';
@@ -45,7 +45,15 @@ const createNeckRep = (
     startPose: Partial<Pose>,
     endPose: Partial<Pose>,
     view: Motion['view'] = 'side',
-): Rep => ({ start: arm, end: arm, startPose, endPose, view, tempo: NECK_TEMPO });
+): Rep => ({
+    start: arm,
+    end: arm,
+    startPose,
+    endPose,
+    view,
+    closeUp: 'upperBody',
+    tempo: NECK_TEMPO,
+});
 
 const reachToHead = (hand: Vec, elbowTo: Heading, palmTo: Heading): ArmReach => ({
     hand,
@@ -108,15 +116,36 @@ const SIDE_ON_BENCH: Position = {
     ...SIDE_LYING,
     at: [0, BENCH_HEIGHT_CM + 16, 0],
     freeArm: { raise: 70, out: 25, elbow: 30, rotate: 60 },
-    furniture: bench([-14, BENCH_HEIGHT_CM, 4], 'x', 136),
+    furniture: bench([-24, BENCH_HEIGHT_CM, 2], 'x', 120),
 };
 
 /** The hands move into position and the head then stays still against them. */
 const createIsometricRep = (arm: ArmReach, releasedHand: Vec, view: Motion['view']): Rep => ({
     start: { ...arm, hand: releasedHand },
     end: arm,
+    endPose: { dial: 1 },
     tempo: STATIC_HOLD,
     view,
+    closeUp: 'neck',
+});
+
+const ARROW_LENGTH_CM = 18;
+
+/** An arrow above the head along `heading`, in which the head pushes. It grows with `dial`. */
+const createEffortArrow = (heading: Vec): Setup => ({
+    prop: ({ head, dial }) => {
+        if (dial === 0) return [];
+        const lengthCm = ARROW_LENGTH_CM * dial;
+        const centre = pointIn(head, [0, 18, 0]);
+        const tip = along(centre, heading, lengthCm / 2);
+        const barbBase = along(tip, heading, -0.25 * lengthCm);
+        const lineEnds = [
+            along(tip, heading, -lengthCm),
+            along(barbBase, WORLD.y, 0.2 * lengthCm),
+            along(barbBase, WORLD.y, -0.2 * lengthCm),
+        ];
+        return lineEnds.map((end) => tube([tip, end], 0.9 * dial, 'marker'));
+    },
 });
 
 export const neckMotions: Motions = {
@@ -184,19 +213,23 @@ export const neckMotions: Motions = {
     'isometric-neck-flexion': buildMotion(
         STANDING,
         createIsometricRep(reachToHead([10, 5, 4], [0.6, -1, 0.5], 'back'), [24, -8, 9], [62, 8]),
+        createEffortArrow([1, 0, 0]),
     ),
     'isometric-neck-extension': buildMotion(
         STANDING,
         createIsometricRep(HANDS_BEHIND_HEAD, [-15, 2, 7], 'backQuarter'),
+        createEffortArrow([-1, 0, 0]),
     ),
     'isometric-lateral-neck-flexion': buildMotion(
         STANDING,
         createIsometricRep(reachToHead([0, 5, 8.5], [0.2, -0.3, 1], 'in'), [4, 0, 26], 'front'),
+        createEffortArrow([0, 0, 1]),
         { side: 'one' },
     ),
     'isometric-neck-rotation': buildMotion(
         STANDING,
         createIsometricRep(reachToHead([6, 0, 7.5], [0.7, -1, 0.4], 'in'), [16, -8, 20], [26, 8]),
+        createEffortArrow([-0.6, 0, 0.8]),
         { side: 'one' },
     ),
 };

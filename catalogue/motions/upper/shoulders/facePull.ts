@@ -14,7 +14,7 @@ import { reachOverhead } from './overheadPress';
 import { SUPPORTED_FLY } from './rearDelt';
 
 const createFacePull = (raise: number, startOut = 8): Rep<ArmReach> => ({
-    start: { ...reachFromChest(getLockout(raise, startOut), [0, -0.4, 1], -35), protract: 2 },
+    start: reachFromChest(getLockout(raise, startOut), [0, -0.4, 1], -35),
     end: { ...reachFromChest([9, 21, 30], [-0.2, -0.3, 1], -45), protract: -3 },
     view: [118, 16],
 });

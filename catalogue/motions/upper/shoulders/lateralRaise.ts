@@ -107,9 +107,9 @@ const drawLateralRaiseMachine = (start: Body): Prop => {
 
 const LANDMINE_RAISE: Rep = {
     start: reachFromChest([20, -54, -6], [0, 0, 1], 20),
-    via: reachFromChest([54, -14, 26], [0, -0.3, 1], 20),
+    via: reachFromChest([60, -14, 26], [0, -0.3, 1], 20),
     end: reachFromChest([30, 22, 69], [-1, -0.3, 0.5], 10),
-    view: [10, 10],
+    view: [-28, 10],
 };
 
 export const lateralRaiseMotions: Motions = {
