@@ -8,7 +8,7 @@ import type { Log, SkippedRow, Sourced, Workout } from './log';
 import { chosenFor, countMatchedSets, type Choices, type ResolvedName } from './names/resolve';
 
 /** What the phone already has of the things in a log. */
-export interface Present {
+interface Present {
     sessions: Pick<Session, 'id' | 'startedAt' | 'volumeKg'>[];
     mealIds: ReadonlySet<string>;
     weighInIds: ReadonlySet<string>;
