@@ -34,7 +34,7 @@ const LETTERS = {
             'Você já tem uma conta do Repique',
         ],
         body: [
-            'This address already has an account, so you need no code. Sign in with your password, or tap “Forgot password?” in the app.',
+            'This address already has an account, so no code is needed. Sign in with your password, or tap “Forgot password?” in the app.',
             'Esta dirección ya tiene una cuenta, así que no necesitas un código. Inicia sesión con tu contraseña o toca “¿Olvidaste tu contraseña?” en la app.',
             'Este endereço já tem uma conta, então você não precisa de código. Entre com sua senha ou toque em “Esqueceu a senha?” no app.',
         ],
@@ -54,13 +54,13 @@ const LETTERS = {
 } satisfies Record<string, { subject: Translated; body: Translated }>;
 
 const CODE_LIFE: Translated = [
-    `It works once, for ${MAILED_CODE.lifeMinutes} minutes.`,
-    `Sirve una sola vez, durante ${MAILED_CODE.lifeMinutes} minutos.`,
-    `Ele vale uma única vez, por ${MAILED_CODE.lifeMinutes} minutos.`,
+    `It works once and expires in ${MAILED_CODE.lifeMinutes} minutes.`,
+    `Sirve una sola vez y vence en ${MAILED_CODE.lifeMinutes} minutos.`,
+    `Ele vale uma única vez e expira em ${MAILED_CODE.lifeMinutes} minutos.`,
 ];
 
 const NOT_YOU: Translated = [
-    'If you didn’t ask for this, you can ignore it.',
+    "If you didn't ask for this, you can ignore this email.",
     'Si no lo pediste, puedes ignorar este mensaje.',
     'Se você não pediu isso, pode ignorar esta mensagem.',
 ];

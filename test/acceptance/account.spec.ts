@@ -98,6 +98,6 @@ test('the paywall reports that buying is unavailable when the build cannot sell 
     await openDrawerScreen(page, 'Settings');
     await clickRow(page, 'Repique Pro');
 
-    await expect(shown(page, 'Buying is unavailable')).toBeVisible();
+    await expect(shown(page, 'Purchases are unavailable')).toBeVisible();
     await expect(page.getByRole('button', { name: 'subscribe' })).toHaveCount(0);
 });

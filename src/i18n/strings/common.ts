@@ -22,7 +22,7 @@ export const common = defineStrings({
     openMenu: ['Open menu', 'Abrir menú', 'Abrir menu'],
     closeMenu: ['Close menu', 'Cerrar menú', 'Fechar menu'],
     openSettings: ['Open settings', 'Abrir ajustes', 'Abrir ajustes'],
-    allowCamera: ['Allow the camera', 'Permitir la cámara', 'Permitir a câmera'],
+    allowCamera: ['Allow the camera', 'Permitir cámara', 'Permitir câmera'],
     moreOptions: ['More options', 'Más opciones', 'Mais opções'],
     optionsFor: ['Options for {{name}}', 'Opciones de {{name}}', 'Opções de {{name}}'],
     loading: ['Loading', 'Cargando', 'Carregando'],
@@ -34,14 +34,10 @@ export const common = defineStrings({
     ],
     saveFailed: [
         "Couldn't save. Check that the phone has free space.",
-        'No se pudo guardar. Comprueba que el teléfono tenga espacio libre.',
-        'Não foi possível salvar. Veja se o celular tem espaço livre.',
+        'No se pudo guardar. Revisa que el teléfono tenga espacio libre.',
+        'Não foi possível salvar. Confira se o celular tem espaço livre.',
     ],
-    needsConnection: [
-        'This needs a connection',
-        'Esto necesita conexión',
-        'Isto precisa de conexão',
-    ],
+    needsConnection: ['This needs a connection', 'Se necesita conexión', 'É preciso ter conexão'],
     field: {
         required: ['Fill this in', 'Completa este campo', 'Preencha este campo'],
         range: [
@@ -60,11 +56,7 @@ export const common = defineStrings({
     },
     discard: {
         title: ['Discard your changes?', '¿Descartar los cambios?', 'Descartar as alterações?'],
-        message: [
-            "They haven't been saved.",
-            'Aún no se han guardado.',
-            'Elas ainda não foram salvas.',
-        ],
+        message: ["They haven't been saved.", 'Aún no se han guardado.', 'Ainda não foram salvas.'],
         confirm: ['Discard', 'Descartar', 'Descartar'],
         cancel: ['Keep editing', 'Seguir editando', 'Continuar editando'],
     },

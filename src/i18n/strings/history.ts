@@ -8,7 +8,7 @@ export const history = defineStrings({
         'Os treinos concluídos aparecem aqui. Você também pode trazer os seus do Strong, Hevy ou FitNotes.',
     ],
     import: ['Import', 'Importar', 'Importar'],
-    addPast: ['Add a past workout', 'Añadir un entreno pasado', 'Incluir um treino passado'],
+    addPast: ['Add a past workout', 'Añadir un entreno pasado', 'Adicionar treino passado'],
     abandoned: ['Abandoned', 'Abandonado', 'Abandonado'],
     figures: {
         duration: ['Time', 'Tiempo', 'Tempo'],
@@ -34,7 +34,7 @@ export const history = defineStrings({
         addSetTo: [
             'Add a set: {{name}}',
             'Añadir una serie: {{name}}',
-            'Incluir uma série: {{name}}',
+            'Adicionar série: {{name}}',
         ],
         removeNamed: ['Remove {{name}}', 'Quitar {{name}}', 'Remover {{name}}'],
     },
@@ -43,14 +43,14 @@ export const history = defineStrings({
         link: ['Your progress', 'Tu progreso', 'Sua evolução'],
         linkHint: [
             'Chart, records and past sets',
-            'Gráfica, récords y series anteriores',
+            'Gráfico, récords y series anteriores',
             'Gráfico, recordes e séries anteriores',
         ],
-        emptyTitle: ['Not trained yet', 'Aún sin entrenar', 'Ainda sem treinos'],
+        emptyTitle: ['Not trained yet', 'Aún sin registros', 'Ainda sem registros'],
         emptyHint: [
             'Do this exercise in a workout to start its chart.',
-            'Haz este ejercicio en un entrenamiento para empezar su gráfica.',
-            'Faça este exercício em um treino para começar o gráfico.',
+            'Haz este ejercicio en un entrenamiento para ver su gráfico.',
+            'Faça este exercício em um treino para ver o gráfico.',
         ],
         metric: ['Measure', 'Medida', 'Medida'],
         period: ['Period', 'Periodo', 'Período'],

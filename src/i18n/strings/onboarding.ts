@@ -4,7 +4,7 @@ export const onboarding = defineStrings({
     welcome: ['Welcome', 'Hola', 'Boas-vindas'],
     tagline: [
         'Talks you through every set, even with the screen off. Plans your week and tracks what you eat.',
-        'Te guía serie a serie, incluso con la pantalla apagada. Planifica tu semana y registra lo que comes.',
+        'Te guía serie a serie, incluso con la pantalla apagada. Planea tu semana y registra lo que comes.',
         'Guia você série a série, mesmo com a tela apagada. Planeja sua semana e registra o que você come.',
     ],
     step: [
@@ -20,7 +20,7 @@ export const onboarding = defineStrings({
         'O Repique não substitui a orientação de um profissional de saúde.',
     ],
     askFirst: [
-        'Talk to a doctor before changing how you train or eat, above all if you are pregnant, injured, under 18 or have a medical condition.',
+        'Talk to a doctor before changing how you train or eat, especially if you are pregnant, injured, under 18 or have a medical condition.',
         'Consulta a un médico antes de cambiar tu entrenamiento o tu dieta, sobre todo en caso de embarazo, lesión o enfermedad, o si tienes menos de 18 años.',
         'Fale com um médico antes de mudar seu treino ou sua dieta, principalmente em caso de gravidez, lesão ou doença, ou se tiver menos de 18 anos.',
     ],

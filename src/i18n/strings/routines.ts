@@ -34,7 +34,7 @@ export const routines = defineStrings({
     roundCount_other: ['{{count}} rounds', '{{count}} rondas', '{{count}} rodadas'],
     repCount_one: ['{{count}} rep', '{{count}} rep', '{{count}} rep'],
     repCount_other: ['{{count}} reps', '{{count}} reps', '{{count}} reps'],
-    perSide: ['each side', 'por lado', 'cada lado'],
+    perSide: ['each side', 'por lado', 'por lado'],
     interval: ['Interval', 'Intervalo', 'Intervalo'],
     unknownExercise: ['Unknown exercise', 'Ejercicio desconocido', 'Exercício desconhecido'],
     fields: {
@@ -78,7 +78,7 @@ export const routines = defineStrings({
         cap: ['Length (min)', 'Duración (min)', 'Duração (min)'],
         pace: ['Pace', 'Ritmo', 'Ritmo'],
         oneSided: ['One side at a time', 'Un lado a la vez', 'Um lado de cada vez'],
-        perSet: ['Plan each set', 'Planificar cada serie', 'Planejar cada série'],
+        perSet: ['Plan each set', 'Planear cada serie', 'Planejar cada série'],
         perSetHint: [
             'Warm-ups, pyramids and drop sets',
             'Calentamiento, pirámides y descendentes',
@@ -106,9 +106,9 @@ export const routines = defineStrings({
     },
     paceHint: {
         timed: [
-            'The clock ends each set.',
-            'El reloj termina cada serie.',
-            'O relógio encerra cada série.',
+            'The timer ends each set.',
+            'Cada serie termina por tiempo.',
+            'O timer encerra cada série.',
         ],
         selfPaced: [
             'Tap Done, and the rest starts.',
@@ -116,9 +116,9 @@ export const routines = defineStrings({
             'Toque em Feito e o descanso começa.',
         ],
         distance: [
-            'The clock runs until you tap Done.',
-            'El reloj corre hasta que tocas Hecho.',
-            'O relógio corre até você tocar em Feito.',
+            'The timer runs until you tap Done.',
+            'El tiempo corre hasta que tocas Hecho.',
+            'O tempo corre até você tocar em Feito.',
         ],
     },
     setKind: {
@@ -134,13 +134,13 @@ export const routines = defineStrings({
         tabata: ['Tabata', 'Tabata', 'Tabata'],
         emom: ['EMOM', 'EMOM', 'EMOM'],
         amrap: ['AMRAP', 'AMRAP', 'AMRAP'],
-        forTime: ['For time', 'Contrarreloj', 'Contra o relógio'],
+        forTime: ['For time', 'Por tiempo', 'Por tempo'],
     },
     blockHint: {
         superset: [
             'One set of each, back to back, then rest.',
-            'Una serie de cada uno, seguidas, y luego descanso.',
-            'Uma série de cada, em sequência, e depois descanso.',
+            'Haz una serie de cada uno sin parar y descansa.',
+            'Faça uma série de cada sem parar e descanse.',
         ],
         circuit: [
             'Work and rest in turn, for several rounds.',
@@ -149,11 +149,11 @@ export const routines = defineStrings({
         ],
         tabata: [
             '20 seconds all out, 10 seconds of rest.',
-            '20 segundos a tope y 10 de descanso.',
-            '20 segundos no máximo e 10 de descanso.',
+            '20 segundos al máximo y 10 de descanso.',
+            '20 segundos com tudo e 10 de descanso.',
         ],
         emom: [
-            'Start on every bell, and rest for the time that is left.',
+            'Start on every bell, then rest until the next one.',
             'Empieza con cada campana y descansa el tiempo que sobre.',
             'Comece a cada sinal e descanse o tempo que sobrar.',
         ],
@@ -174,11 +174,11 @@ export const routines = defineStrings({
         defaultName: ['Routine {{number}}', 'Rutina {{number}}', 'Rotina {{number}}'],
         weekdays: ['Days', 'Días', 'Dias'],
         exercises: ['Exercises', 'Ejercicios', 'Exercícios'],
-        addExercises: ['Add exercises', 'Añadir ejercicios', 'Incluir exercícios'],
+        addExercises: ['Add exercises', 'Añadir ejercicios', 'Adicionar exercícios'],
         emptyTitle: [
             'Add your first exercise',
             'Añade tu primer ejercicio',
-            'Inclua o primeiro exercício',
+            'Adicione o primeiro exercício',
         ],
         emptyHint: [
             'Each one comes with sets and rests that you can change.',
@@ -201,11 +201,11 @@ export const routines = defineStrings({
             'Crear circuito, EMOM o AMRAP',
             'Criar circuito, EMOM ou AMRAP',
         ],
-        addToBlock: ['Add to this block', 'Añadir a este bloque', 'Incluir neste bloco'],
+        addToBlock: ['Add to this block', 'Añadir a este bloque', 'Adicionar ao bloco'],
         includeNext: [
-            'Take in the next exercise',
+            'Include the next exercise',
             'Incluir el siguiente ejercicio',
-            'Juntar o próximo exercício',
+            'Incluir o próximo exercício',
         ],
         splitBlock: [
             'Split into single exercises',

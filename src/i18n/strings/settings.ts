@@ -29,7 +29,7 @@ export const settings = defineStrings({
         light: ['Light', 'Claro', 'Claro'],
         dark: ['Dark', 'Oscuro', 'Escuro'],
     },
-    accentColor: ['Accent colour', 'Color de acento', 'Cor de destaque'],
+    accentColor: ['Accent colour', 'Color de realce', 'Cor de destaque'],
     accent: {
         bronze: ['Bronze', 'Bronce', 'Bronze'],
         coral: ['Coral', 'Coral', 'Coral'],
@@ -66,13 +66,13 @@ export const settings = defineStrings({
     ],
     off: ['Off', 'No', 'Não'],
     notificationsDenied: [
-        'Notifications are off. The timer still works, but it cannot alert you if the phone puts Repique to sleep.',
-        'Las notificaciones están desactivadas. El temporizador funciona, pero no podrá avisarte si el teléfono suspende Repique.',
+        "Notifications are off. The timer still works, but it can't alert you if the phone puts Repique to sleep.",
+        'Las notificaciones están desactivadas. El timer funciona, pero no podrá avisarte si el teléfono suspende Repique.',
         'As notificações estão desativadas. O timer funciona, mas não poderá avisar se o celular suspender o Repique.',
     ],
     exactAlarms: ['Alerts on time', 'Avisos puntuales', 'Avisos na hora certa'],
     exactAlarmsHint: [
-        'Allow alarms so that Android does not delay them',
+        "Allow alarms so that Android doesn't delay them",
         'Permite las alarmas para que Android no los retrase',
         'Permita os alarmes para o Android não atrasá-los',
     ],
@@ -82,7 +82,7 @@ export const settings = defineStrings({
         privacy: ['Privacy', 'Privacidad', 'Privacidade'],
         privacyText: [
             'Your records live on this phone. They reach our server only if you sign in and sync. Meal photos are not kept, and Repique never uploads your own videos, though a phone backup may hold them.',
-            'Tus registros viven en este teléfono. Solo llegan a nuestro servidor si inicias sesión y sincronizas. Las fotos de comida no se guardan y Repique nunca sube tus videos, aunque una copia del teléfono puede incluirlos.',
+            'Tus registros se quedan en este teléfono. Solo llegan a nuestro servidor si inicias sesión y sincronizas. Las fotos de comida no se guardan y Repique nunca sube tus videos, aunque una copia de seguridad del teléfono puede incluirlos.',
             'Seus registros ficam neste celular. Eles só chegam ao nosso servidor se você entrar e sincronizar. As fotos de refeições não são guardadas e o Repique nunca envia seus vídeos, mas um backup do celular pode incluí-los.',
         ],
         credits: ['Sources', 'Fuentes', 'Fontes'],
@@ -103,8 +103,8 @@ export const settings = defineStrings({
         ],
         modelWritten: [
             'Exercise instructions, demonstrations, food names and translations were written by an AI model and have not been reviewed by a coach or dietitian.',
-            'Las instrucciones, demostraciones, nombres de alimentos y traducciones fueron escritos por un modelo de IA y no los ha revisado un entrenador ni un nutricionista.',
-            'As instruções, demonstrações, nomes de alimentos e traduções foram escritos por um modelo de IA e não foram revisados por treinador ou nutricionista.',
+            'Un modelo de IA creó las instrucciones, las demostraciones, los nombres de alimentos y las traducciones. Ningún entrenador ni nutricionista los ha revisado.',
+            'Um modelo de IA criou as instruções, as demonstrações, os nomes de alimentos e as traduções. Nenhum treinador ou nutricionista os revisou.',
         ],
     },
 });

@@ -22,7 +22,7 @@ export const starters = defineStrings({
         fiveByFiveB: ['5×5 B', '5×5 B', '5×5 B'],
         noEquipment: ['No equipment', 'Sin equipo', 'Sem equipamento'],
         dumbbells: ['Dumbbells only', 'Solo mancuernas', 'Só halteres'],
-        core: ['Core', 'Abdomen', 'Abdômen'],
+        core: ['Core', 'Core', 'Core'],
         mobility: ['Mobility', 'Movilidad', 'Mobilidade'],
         tabata: ['Tabata', 'Tabata', 'Tabata'],
         hyrox: ['Hyrox simulation', 'Simulacro de Hyrox', 'Simulado de Hyrox'],

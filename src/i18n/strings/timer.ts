@@ -29,9 +29,9 @@ export const timer = defineStrings({
         'Ronda {{number}}/{{total}}',
         'Rodada {{number}}/{{total}}',
     ],
-    next: ['Next', 'Sigue', 'A seguir'],
+    next: ['Next', 'Luego', 'A seguir'],
     nothingNext: ['End of the workout', 'Fin del entrenamiento', 'Fim do treino'],
-    openEndedNext: ['Add more, or finish', 'Añade más o termina', 'Inclua mais ou encerre'],
+    openEndedNext: ['Add more, or finish', 'Añade más o finaliza', 'Adicione ou conclua'],
     lastTime: ['Last time: {{set}}', 'Última vez: {{set}}', 'Última vez: {{set}}'],
     totalTime: ['Total {{time}}', 'Total {{time}}', 'Total {{time}}'],
     pause: ['Pause', 'Pausar', 'Pausar'],
@@ -44,7 +44,7 @@ export const timer = defineStrings({
     addTime: [
         'Add {{seconds}} seconds',
         'Añadir {{seconds}} segundos',
-        'Somar {{seconds}} segundos',
+        'Adicionar {{seconds}} segundos',
     ],
     removeTime: [
         'Take off {{seconds}} seconds',
@@ -65,14 +65,14 @@ export const timer = defineStrings({
     plates: {
         title: ['Plates', 'Discos', 'Anilhas'],
         bar: ['Bar', 'Barra', 'Barra'],
-        perSide: ['Each side: {{plates}}', 'Por lado: {{plates}}', 'Cada lado: {{plates}}'],
+        perSide: ['Each side: {{plates}}', 'Por lado: {{plates}}', 'Por lado: {{plates}}'],
         emptyBar: ['Just the bar', 'Solo la barra', 'Só a barra'],
         total: ['makes {{weight}}', 'suma {{weight}}', 'dá {{weight}}'],
     },
     endSheet: {
         title: ['End this workout?', '¿Terminar el entrenamiento?', 'Encerrar o treino?'],
         hint_zero: [
-            'No set is done yet, so nothing will be saved.',
+            'No sets done yet, so nothing will be saved.',
             'Aún no has hecho ninguna serie, así que no se guardará nada.',
             'Nenhuma série foi feita, então nada será salvo.',
         ],
@@ -104,25 +104,25 @@ export const timer = defineStrings({
         'Seu treino ainda não foi salvo',
     ],
     nothingSaved: [
-        'No set was done, so nothing was saved',
+        'No sets were done, so nothing was saved',
         'No hiciste ninguna serie, así que no se guardó nada',
         'Nenhuma série foi feita, então nada foi salvo',
     ],
     plan: {
         title: ['This workout', 'Este entreno', 'Este treino'],
-        addSet: ['Add a set', 'Añadir una serie', 'Incluir uma série'],
-        addRound: ['Add a round', 'Añadir una ronda', 'Incluir uma rodada'],
-        backToTimer: ['Back to timer', 'Volver al reloj', 'Voltar ao timer'],
+        addSet: ['Add a set', 'Añadir una serie', 'Adicionar série'],
+        addRound: ['Add a round', 'Añadir una ronda', 'Adicionar rodada'],
+        backToTimer: ['Back to timer', 'Volver al timer', 'Voltar ao timer'],
     },
     quick: {
-        title: ['Quick timer', 'Reloj rápido', 'Timer rápido'],
-        kind: ['Type of timer', 'Tipo de reloj', 'Tipo de timer'],
+        title: ['Quick timer', 'Timer rápido', 'Timer rápido'],
+        kind: ['Type of timer', 'Tipo de timer', 'Tipo de timer'],
         intervals: ['Intervals', 'Intervalos', 'Intervalado'],
     },
     summary: {
         title: ['Summary', 'Resumen', 'Resumo'],
         headline: ['Workout complete', 'Entrenamiento terminado', 'Treino concluído'],
-        keepTitle: ['Keep the changes?', '¿Conservar los cambios?', 'Manter as mudanças?'],
+        keepTitle: ['Keep the changes?', '¿Conservar los cambios?', 'Manter alterações?'],
         keepHint: [
             "Today's exercises or weights differ from {{name}}.",
             'Los ejercicios o pesos de hoy no son los de {{name}}.',
@@ -147,7 +147,7 @@ export const timer = defineStrings({
         accept: ['Use {{weight}}', 'Usar {{weight}}', 'Usar {{weight}}'],
     },
     notification: {
-        topic: ['Workout timer', 'Temporizador de entrenamiento', 'Timer de treino'],
+        topic: ['Workout timer', 'Timer de entrenamiento', 'Timer de treino'],
         reopenHint: [
             'Open Repique to keep the alerts coming.',
             'Abre Repique para seguir recibiendo avisos.',

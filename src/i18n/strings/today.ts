@@ -22,14 +22,14 @@ export const today = defineStrings({
     noRoutineHint: [
         'Create one, and Repique will talk you through it.',
         'Crea una y Repique te guiará serie a serie.',
-        'Crie uma e o Repique guia você série por série.',
+        'Crie uma e o Repique guia você série a série.',
     ],
     nextRoutine: [
         'Next: {{name}} · {{day}}',
         'Próxima: {{name}} · {{day}}',
         'Próxima: {{name}} · {{day}}',
     ],
-    assign: ['Assign', 'Asignar', 'Atribuir'],
+    assign: ['Assign', 'Asignar', 'Agendar'],
     assignTitle: ['Routine for {{day}}', 'Rutina del {{day}}', 'Rotina de {{day}}'],
     startersHint: [
         'Ready to train, yours to change',

@@ -44,7 +44,7 @@ export const videos = defineStrings({
         unavailableTitle: [
             "The camera didn't start",
             'La cámara no se inició',
-            'A câmera não iniciou',
+            'A câmera não abriu',
         ],
         unavailableMessage: [
             'Close any other app that is using it, then try again.',
@@ -53,15 +53,11 @@ export const videos = defineStrings({
         ],
     },
     recorder: {
-        permissionTitle: [
-            'Camera access is off',
-            'La cámara no tiene permiso',
-            'A câmera está sem permissão',
-        ],
+        permissionTitle: ['Camera access is off', 'Sin acceso a la cámara', 'Sem acesso à câmera'],
         permissionReason: [
-            'Repique needs the camera to film your reference video. It records no sound and never uploads it. Allow the camera in your settings.',
-            'Repique necesita la cámara para grabar tu video de referencia. No graba sonido ni lo sube a internet. Permite la cámara en los ajustes.',
-            'O Repique precisa da câmera para gravar seu vídeo de referência. Ele não grava som nem envia o vídeo. Permita a câmera nos ajustes.',
+            'Repique needs the camera to record your reference video. The video has no sound and is never uploaded. Allow the camera in your settings.',
+            'Repique necesita la cámara para grabar tu video de referencia. No graba sonido ni sube el video. Permite el acceso en los ajustes.',
+            'O Repique precisa da câmera para gravar seu vídeo de referência. Ele não grava som nem envia o vídeo. Permita o acesso nos ajustes.',
         ],
         start: ['Start recording', 'Empezar a grabar', 'Começar a gravar'],
         stop: ['Stop recording', 'Detener la grabación', 'Parar a gravação'],
@@ -75,8 +71,8 @@ export const videos = defineStrings({
         progress: ['Recording time', 'Tiempo de grabación', 'Tempo de gravação'],
         failed: [
             "Couldn't record. Check that the phone has free space.",
-            'No se pudo grabar. Comprueba que el teléfono tenga espacio libre.',
-            'Não foi possível gravar. Veja se o celular tem espaço livre.',
+            'No se pudo grabar. Revisa que el teléfono tenga espacio libre.',
+            'Não foi possível gravar. Confira se o celular tem espaço livre.',
         ],
         keep: ['Keep', 'Guardar', 'Salvar'],
         retake: ['Retake', 'Repetir', 'Refazer'],
@@ -123,7 +119,7 @@ export const videos = defineStrings({
         failed: [
             "Some videos didn't download. Check your connection and try again.",
             'Algunos videos no se descargaron. Revisa tu conexión y vuelve a intentarlo.',
-            'Alguns vídeos não foram baixados. Verifique a conexão e tente de novo.',
+            'Alguns vídeos não foram baixados. Confira sua conexão e tente de novo.',
         ],
         cached: ['On this phone', 'En este teléfono', 'Neste celular'],
         notCached: ['Not downloaded', 'Sin descargar', 'Não baixado'],

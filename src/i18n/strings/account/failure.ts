@@ -2,9 +2,9 @@ import { defineStrings } from '../../defineStrings';
 
 export const failure = defineStrings({
     offline: [
-        'This needs a connection. Check yours and try again.',
-        'Esto necesita conexión. Revisa la tuya y vuelve a intentarlo.',
-        'Isto precisa de conexão. Verifique a sua e tente de novo.',
+        'This needs a connection. Go online and try again.',
+        'Se necesita conexión. Conéctate y vuelve a intentarlo.',
+        'É preciso ter conexão. Conecte-se e tente de novo.',
     ],
     noServer: [
         'Accounts, sync and AI are unavailable in this version.',
@@ -14,7 +14,7 @@ export const failure = defineStrings({
     wrongCredentials: [
         'The email or password is incorrect.',
         'El correo o la contraseña no son correctos.',
-        'O e-mail ou a senha estão incorretos.',
+        'E-mail ou senha incorretos.',
     ],
     wrongCode: [
         'That code is incorrect or has expired. Check it, or ask for a new one.',
@@ -28,7 +28,7 @@ export const failure = defineStrings({
     ],
     tooManyRequests: [
         'Too many attempts. Try again later.',
-        'Demasiados intentos. Prueba más tarde.',
+        'Demasiados intentos. Vuelve a intentarlo más tarde.',
         'Muitas tentativas. Tente mais tarde.',
     ],
     retryAt: [
@@ -52,13 +52,13 @@ export const failure = defineStrings({
         'Essa assinatura é de outra conta do Repique. Entre nela para usá-la.',
     ],
     storeUnavailable: [
-        "The store isn't answering. Try again in a moment.",
+        "The store isn't responding. Try again in a moment.",
         'La tienda no responde. Vuelve a intentarlo en un momento.',
         'A loja não está respondendo. Tente de novo em instantes.',
     ],
     serverError: [
         'Something went wrong on our side. Try again in a moment.',
-        'Algo falló de nuestro lado. Vuelve a intentarlo en un momento.',
-        'Algo deu errado do nosso lado. Tente de novo em instantes.',
+        'Tuvimos un problema. Vuelve a intentarlo en un momento.',
+        'Tivemos um problema. Tente de novo em instantes.',
     ],
 });

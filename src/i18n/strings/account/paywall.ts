@@ -34,7 +34,7 @@ export const paywall = defineStrings({
         noAds: ['No ads', 'Sin anuncios', 'Sem anúncios'],
         essentials: [
             'Timer, exercise guide, own videos, food log, sharing',
-            'Temporizador, ejercicios, videos propios, comidas y compartir',
+            'Timer, ejercicios, videos propios, comidas y compartir',
             'Timer, exercícios, vídeos próprios, refeições e compartilhar',
         ],
     },
@@ -58,7 +58,7 @@ export const paywall = defineStrings({
     ],
     terms: [
         'Renews until you cancel it in your app store.',
-        'Se renueva hasta que la canceles en tu tienda de apps.',
+        'Se renueva hasta que canceles en tu tienda de apps.',
         'Renova até você cancelar na loja de apps.',
     ],
     restore: ['Restore purchase', 'Restaurar compra', 'Restaurar compra'],
@@ -73,7 +73,7 @@ export const paywall = defineStrings({
         'Sua compra está garantida, mas ainda não conseguimos confirmá-la. Toque em Restaurar compra em instantes.',
     ],
     unavailable: [
-        'Buying is unavailable in this version of Repique.',
+        'Purchases are unavailable in this version of Repique.',
         'Las compras no están disponibles en esta versión de Repique.',
         'As compras não estão disponíveis nesta versão do Repique.',
     ],

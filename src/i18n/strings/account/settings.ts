@@ -10,7 +10,7 @@ export const settings = defineStrings({
     signInHint: [
         'Only needed for AI features and sync',
         'Solo hace falta para la IA y la sincronización',
-        'Só é preciso para a IA e a sincronização',
+        'Só é necessária para a IA e a sincronização',
     ],
     signInAgain: ['Sign in again', 'Volver a iniciar sesión', 'Entrar de novo'],
     freePlan: ['Free plan', 'Plan gratis', 'Plano grátis'],
@@ -40,9 +40,9 @@ export const deletion = defineStrings({
         ],
         title: ['Delete your account?', '¿Eliminar tu cuenta?', 'Excluir sua conta?'],
         message: [
-            'This erases your account, its cloud copy, and the routines, workouts, meals, videos and settings on this phone. It cannot be undone.',
+            "This erases your account, its cloud copy, and the routines, workouts, meals, videos and settings on this phone. It can't be undone.",
             'Se borrarán tu cuenta, su copia en la nube y las rutinas, entrenamientos, comidas, videos y ajustes de este teléfono. No se puede deshacer.',
-            'Isto apaga sua conta, a cópia na nuvem e as rotinas, treinos, refeições, vídeos e ajustes deste celular. Não dá para desfazer.',
+            'Isto apaga sua conta, a cópia na nuvem e as rotinas, treinos, refeições, vídeos e ajustes deste celular. Não é possível desfazer.',
         ],
     },
     phone: {
@@ -58,9 +58,9 @@ export const deletion = defineStrings({
             'Excluir todos os seus dados?',
         ],
         message: [
-            'This erases the routines, workouts, meals, videos and settings on this phone. It cannot be undone.',
+            "This erases the routines, workouts, meals, videos and settings on this phone. It can't be undone.",
             'Se borrarán las rutinas, entrenamientos, comidas, videos y ajustes de este teléfono. No se puede deshacer.',
-            'Isto apaga as rotinas, treinos, refeições, vídeos e ajustes deste celular. Não dá para desfazer.',
+            'Isto apaga as rotinas, treinos, refeições, vídeos e ajustes deste celular. Não é possível desfazer.',
         ],
     },
     subscriptionContinues: [
@@ -75,8 +75,8 @@ export const deletion = defineStrings({
     ],
     offline: [
         'Deleting your account needs a connection. Nothing on this phone was deleted.',
-        'Para eliminar tu cuenta hace falta conexión. No se borró nada de este teléfono.',
-        'Excluir sua conta precisa de conexão. Nada foi apagado deste celular.',
+        'Se necesita conexión para eliminar tu cuenta. No se borró nada de este teléfono.',
+        'É preciso ter conexão para excluir sua conta. Nada foi apagado deste celular.',
     ],
     confirm: ['Delete everything', 'Eliminar todo', 'Excluir tudo'],
 });

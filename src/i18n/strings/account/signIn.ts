@@ -8,17 +8,17 @@ export const signIn = defineStrings({
     },
     heading: {
         signIn: ['Welcome back', 'Hola de nuevo', 'Que bom ver você'],
-        signUp: ['Get more from Repique', 'Saca más de Repique', 'Aproveite mais o Repique'],
+        signUp: ['Get more from Repique', 'Aprovecha Repique', 'Aproveite mais o Repique'],
         reset: ['Forgot your password?', '¿Olvidaste tu contraseña?', 'Esqueceu a senha?'],
     },
     intro: {
         signIn: [
-            'Sign in for AI features and sync. What is on this phone stays.',
+            'Sign in for AI features and sync. Everything on this phone stays.',
             'Inicia sesión para usar la IA y sincronizar. Lo que hay en este teléfono se conserva.',
             'Entre para usar a IA e sincronizar. O que está neste celular continua aqui.',
         ],
         signUp: [
-            'A free account adds photo estimates and AI recipes. What is on this phone stays.',
+            'A free account adds photo estimates and AI recipes. Everything on this phone stays.',
             'Una cuenta gratis añade estimaciones por foto y recetas con IA. Lo que hay en este teléfono se conserva.',
             'Uma conta grátis traz estimativas por foto e receitas com IA. O que está neste celular continua aqui.',
         ],
@@ -55,15 +55,15 @@ export const signIn = defineStrings({
     ],
     checkEmail: ['Check your email', 'Revisa tu correo', 'Confira seu e-mail'],
     codeSent: [
-        'We wrote to {{email}}. Enter the {{digits}} digits from that email.',
-        'Enviamos un correo a {{email}}. Escribe su código de {{digits}} dígitos.',
-        'Escrevemos para {{email}}. Digite o código de {{digits}} dígitos desse e-mail.',
+        'We sent an email to {{email}}. Enter its {{digits}}-digit code.',
+        'Enviamos un correo a {{email}}. Escribe el código de {{digits}} dígitos.',
+        'Enviamos um e-mail para {{email}}. Digite o código de {{digits}} dígitos.',
     ],
     code: ['Code', 'Código', 'Código'],
     codeHint: [
-        'It works for {{minutes}} minutes. Look in spam too.',
-        'Sirve durante {{minutes}} minutos. Mira también en el correo no deseado.',
-        'Ele vale por {{minutes}} minutos. Veja também o spam.',
+        'It works for {{minutes}} minutes. Check your spam too.',
+        'Sirve durante {{minutes}} minutos. Revisa también el correo no deseado.',
+        'Ele vale por {{minutes}} minutos. Confira também o spam.',
     ],
     invalidCode: [
         'Enter all {{digits}} digits',

@@ -6,8 +6,8 @@ export const sync = defineStrings({
         syncing: ['Syncing…', 'Sincronizando…', 'Sincronizando…'],
         offline: [
             'Sync needs a connection',
-            'Para sincronizar hace falta conexión',
-            'Sincronizar precisa de conexão',
+            'Conéctate para sincronizar',
+            'Conecte-se para sincronizar',
         ],
         storage: [
             "Couldn't sync. Free up space on this phone",
@@ -63,7 +63,7 @@ export const restore = defineStrings({
         'Puedes usar Repique mientras tanto.',
         'Você pode usar o Repique enquanto isso.',
     ],
-    done: ['Your data is back', 'Tus datos están de vuelta', 'Seus dados estão de volta'],
+    done: ['Your data is back', 'Recuperaste tus datos', 'Seus dados estão de volta'],
     doneHint: [
         'Routines, workouts and meals are on this phone.',
         'Tus rutinas, entrenamientos y comidas ya están en este teléfono.',
@@ -71,8 +71,8 @@ export const restore = defineStrings({
     ],
     ownVideos: [
         'Your own videos are not included: they stay on the phone that recorded them. To move them, save a backup with videos there.',
-        'Tus videos propios no se incluyen: se quedan en el teléfono que los grabó. Para traerlos, guarda allí una copia con videos.',
-        'Seus vídeos próprios não estão incluídos: eles ficam no celular que os gravou. Para trazê-los, salve lá um backup com vídeos.',
+        'Tus videos no se incluyen: se quedan en el teléfono que los grabó. Para traerlos, guarda allí una copia con videos.',
+        'Seus vídeos não estão incluídos: eles ficam no celular que os gravou. Para trazê-los, salve lá um backup com vídeos.',
     ],
     hide: ['Continue in the background', 'Seguir en segundo plano', 'Continuar em segundo plano'],
 });

@@ -55,7 +55,7 @@ export const exercises = defineStrings({
         steps: ['How to do it', 'Cómo se hace', 'Como fazer'],
         cue: ['Key cue', 'La clave', 'Dica principal'],
         mistake: ['Common mistake', 'Error frecuente', 'Erro comum'],
-        muscles: ['Muscles worked', 'Músculos implicados', 'Músculos trabalhados'],
+        muscles: ['Muscles worked', 'Músculos trabajados', 'Músculos trabalhados'],
         mainMuscles: ['Main', 'Principales', 'Principais'],
         secondaryMuscles: ['Secondary', 'Secundarios', 'Secundários'],
         front: ['Front', 'De frente', 'De frente'],
@@ -63,7 +63,7 @@ export const exercises = defineStrings({
         defaults: ['A good start', 'Para empezar', 'Para começar'],
         sets: ['Sets', 'Series', 'Séries'],
         rest: ['Rest', 'Descanso', 'Descanso'],
-        oneSided: ['One side at a time', 'Un lado cada vez', 'Um lado de cada vez'],
+        oneSided: ['One side at a time', 'Un lado a la vez', 'Um lado de cada vez'],
         unknown: ['Exercise not available', 'Ejercicio no disponible', 'Exercício indisponível'],
         unknownHint: [
             'It may come from a newer version of Repique. Update the app to see it.',
@@ -82,7 +82,7 @@ export const exercises = defineStrings({
         ],
         full: [
             'Full: {{max}} exercises at most',
-            'Completa: {{max}} ejercicios como máximo',
+            'Llena: {{max}} ejercicios como máximo',
             'Cheia: no máximo {{max}} exercícios',
         ],
     },
@@ -100,7 +100,7 @@ export const exercises = defineStrings({
         moreEquipment: ['More', 'Más', 'Mais'],
         instructions: ['Instructions', 'Instrucciones', 'Instruções'],
         instructionsHint: [
-            'Optional. One step on each line.',
+            'Optional. One step per line.',
             'Opcional. Un paso por línea.',
             'Opcional. Um passo por linha.',
         ],

@@ -18,8 +18,8 @@ export const add = defineStrings({
     matches: ['Matches for “{{name}}”', 'Resultados para «{{name}}»', 'Resultados para “{{name}}”'],
     enterManually: [
         'Enter “{{name}}” by hand',
-        'Escribir «{{name}}» a mano',
-        'Informar “{{name}}” à mão',
+        'Registrar «{{name}}» a mano',
+        'Registrar “{{name}}” à mão',
     ],
     changeMoment: ['Change meal', 'Cambiar de comida', 'Trocar de refeição'],
     changeFood: [
@@ -39,7 +39,7 @@ export const add = defineStrings({
     suggestions: {
         favourite: ['Favourites', 'Favoritos', 'Favoritos'],
         recent: ['Recent', 'Recientes', 'Recentes'],
-        common: ['Everyday foods', 'Alimentos de siempre', 'Alimentos do dia a dia'],
+        common: ['Everyday foods', 'Alimentos comunes', 'Alimentos do dia a dia'],
     },
     assumptions: {
         respelled: [
@@ -52,16 +52,16 @@ export const add = defineStrings({
             'Lo más parecido a «{{name}}»',
             'O mais próximo de “{{name}}”',
         ],
-        typicalSize: ['Typical size', 'Tamaño habitual', 'Tamanho típico'],
-        assumedGrams: ['Taken as grams', 'Tomado como gramos', 'Entendido como gramas'],
-        assumedAmount: ['Amount assumed', 'Cantidad supuesta', 'Quantidade presumida'],
+        typicalSize: ['Typical size', 'Tamaño habitual', 'Tamanho comum'],
+        assumedGrams: ['Taken as grams', 'Leído como gramos', 'Lido como gramas'],
+        assumedAmount: ['Amount assumed', 'Cantidad estimada', 'Quantidade estimada'],
         lastAmount: ['Your last amount', 'Tu última cantidad', 'Sua última quantidade'],
     },
     problems: {
         unknownFood: [
             "Not recognised, so it won't be added",
             'No se reconoce y no se añadirá',
-            'Não reconhecido, não será adicionado',
+            'Não reconhecido: não será adicionado',
         ],
         unknownUnit: [
             "That measure doesn't fit this food. Tap to set the amount.",

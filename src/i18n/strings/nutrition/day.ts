@@ -12,7 +12,7 @@ export const day = defineStrings({
     plannedAt: ['{{meal}}: from your plan', '{{meal}}: según tu plan', '{{meal}}: do seu plano'],
     frequentAt: ['{{meal}}: your usual', '{{meal}}: lo de siempre', '{{meal}}: o de sempre'],
     noTargets: [
-        'These are general targets. Set your own from your body and goal.',
+        'These are general targets. Set your own to suit your body and goal.',
         'Estos objetivos son generales. Define los tuyos según tu cuerpo y tu meta.',
         'Estas metas são genéricas. Defina as suas conforme seu corpo e objetivo.',
     ],
@@ -40,5 +40,5 @@ export const water = defineStrings({
         'Añadiste {{amount}} de agua',
         'Você adicionou {{amount}} de água',
     ],
-    goal: ['Daily goal', 'Objetivo diario', 'Meta diária'],
+    goal: ['Daily target', 'Objetivo diario', 'Meta diária'],
 });

@@ -11,7 +11,7 @@ export const barcode = defineStrings({
     torchOff: ['Turn the torch off', 'Apagar la linterna', 'Desligar a lanterna'],
     denied: [
         'Scanning needs the camera. Allow it, or type the digits below.',
-        'Para escanear hace falta la cámara. Permítela o escribe los dígitos abajo.',
+        'Para escanear hace falta la cámara. Permite el acceso o escribe los dígitos abajo.',
         'Para escanear é preciso usar a câmera. Permita o acesso ou digite os números abaixo.',
     ],
     product: ['Product', 'Producto', 'Produto'],
@@ -38,11 +38,11 @@ export const barcode = defineStrings({
         'Os produtos que você já escaneou funcionam sem conexão.',
     ],
     unavailable: [
-        "Open Food Facts didn't answer. Check your connection, or try again in a minute.",
-        'Open Food Facts no respondió. Revisa tu conexión o reinténtalo en un minuto.',
+        "Open Food Facts didn't respond. Check your connection, or try again in a minute.",
+        'Open Food Facts no respondió. Revisa tu conexión o vuelve a intentarlo en un minuto.',
         'O Open Food Facts não respondeu. Confira sua conexão ou tente de novo em um minuto.',
     ],
-    enterManually: ['Enter it by hand', 'Escribirlo a mano', 'Informar à mão'],
+    enterManually: ['Enter it by hand', 'Registrar a mano', 'Registrar à mão'],
     correct: ['Correct this product', 'Corregir este producto', 'Corrigir este produto'],
     scanAnother: ['Scan another', 'Escanear otro', 'Escanear outro'],
     credit: [
@@ -61,7 +61,7 @@ export const form = defineStrings({
         'Produto não encontrado. Copie o rótulo uma vez e a próxima leitura vai reconhecê-lo.',
     ],
     incomplete: [
-        'Open Food Facts lacks some of this product. Fill in the blanks from its label.',
+        'Open Food Facts is missing figures for this product. Fill in the blanks from its label.',
         'A Open Food Facts le faltan datos de este producto. Complétalos con su etiqueta.',
         'Faltam dados deste produto no Open Food Facts. Complete com o rótulo.',
     ],
@@ -100,7 +100,7 @@ export const form = defineStrings({
         'Estos macros suman {{kcal}}. Revisa los valores.',
         'Estes macros somam {{kcal}}. Confira os valores.',
     ],
-    saveFood: ['Keep in My foods', 'Guardar en Mis alimentos', 'Salvar em Meus alimentos'],
+    saveFood: ['Save to My foods', 'Guardar en Mis alimentos', 'Salvar em Meus alimentos'],
 });
 
 export const myFoods = defineStrings({
@@ -156,9 +156,9 @@ export const recipe = defineStrings({
         'Uma receita aceita até {{max}} passos',
     ],
     tooLarge: [
-        'One serving would be too large. Share it among more.',
-        'Una porción sería demasiado grande. Reparte en más.',
-        'Uma porção ficaria grande demais. Divida em mais.',
+        'One serving would be too large. Add more servings.',
+        'Una porción sería demasiado grande. Añade más porciones.',
+        'Uma porção ficaria grande demais. Divida em mais porções.',
     ],
     steps: [
         'Steps, one per line (optional)',

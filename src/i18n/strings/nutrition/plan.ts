@@ -8,7 +8,7 @@ export const plan = defineStrings({
     ],
     emptyHint: [
         'Plan a week once. Then log each meal in one tap, and shop from one list.',
-        'Planifica una semana. Luego registra cada comida con un toque y compra con una sola lista.',
+        'Planea una semana. Luego registra cada comida con un toque y compra con una sola lista.',
         'Planeje uma semana. Depois registre cada refeição com um toque e compre com uma lista só.',
     ],
     create: ['Start a plan', 'Crear un plan', 'Criar um plano'],
@@ -34,8 +34,8 @@ export const plan = defineStrings({
     ],
     replaces: [
         'It replaces what is planned there.',
-        'Reemplaza lo que haya planeado allí.',
-        'Substitui o que estiver planejado lá.',
+        'Reemplaza lo que ya esté planeado.',
+        'Substitui o que já estiver planejado.',
     ],
     fromLog: ['Replace with what I ate', 'Reemplazar con lo que comí', 'Substituir pelo que comi'],
     rename: ['Rename', 'Cambiar nombre', 'Renomear'],

@@ -20,7 +20,7 @@ export const targets = defineStrings({
     proposed: ['Proposed', 'Propuesta', 'Proposta'],
     useProposal: ['Use the proposal', 'Usar la propuesta', 'Usar a proposta'],
     floor: [
-        'That pace would take you below a safe minimum, so the proposal stays at it.',
+        'That pace would take you below a safe minimum, so the proposal goes no lower.',
         'Ese ritmo te dejaría por debajo de un mínimo seguro, así que la propuesta no baja de ahí.',
         'Esse ritmo ficaria abaixo de um mínimo seguro, então a proposta não desce mais.',
     ],
@@ -30,9 +30,9 @@ export const targets = defineStrings({
         'Com sua idade ou seu peso, nenhum déficit é proposto. Fale antes com um profissional de saúde.',
     ],
     low: [
-        'That is very little. Eat this low only under medical care.',
-        'Es muy poco. Come tan poco solo con supervisión médica.',
-        'É muito pouco. Só coma tão pouco com acompanhamento médico.',
+        'That is very little. Eat this little only under medical supervision.',
+        'Es muy poco. Hazlo solo con supervisión médica.',
+        'É muito pouco. Só faça isso com acompanhamento médico.',
     ],
     daily: ['Each day', 'Cada día', 'Por dia'],
     mismatch: [
@@ -41,7 +41,7 @@ export const targets = defineStrings({
         'Estes macros somam {{kcal}}.',
     ],
     fit: ['Fit them to the calories', 'Ajustarlos a las calorías', 'Ajustar às calorias'],
-    from: ['In force from', 'En vigor desde', 'Em vigor desde'],
+    from: ['Applies from', 'A partir de', 'A partir de'],
     fromHint: [
         'Earlier days keep the targets they had.',
         'Los días anteriores conservan sus objetivos.',
