@@ -1,16 +1,23 @@
 import { range } from 'es-toolkit';
+import { sampleModel } from '@dev/server/sampleModel';
 import { accountApi } from '@src/core/account/endpoints';
 import type { Endpoint } from '@src/core/backend/endpoint';
+import { aiApi } from '@src/core/ai/endpoints';
 import { syncApi } from '@src/core/sync/endpoints';
+import { createPhotoRequest, createPlanRequest, createRecipeRequest } from './ai/support';
 import { startCloud, type Cloud } from './support/cloud';
 import { rowsMentioning } from './support/database';
 import { callAt } from './support/http';
 
 let cloud: Cloud;
-beforeAll(async () => void (cloud = await startCloud()));
+beforeAll(async () => void (cloud = await startCloud({ model: sampleModel })));
 afterAll(() => cloud?.stop());
 
-const endpoints: Endpoint[] = [...Object.values(accountApi), ...Object.values(syncApi)];
+const endpoints: Endpoint[] = [
+    ...Object.values(accountApi),
+    ...Object.values(syncApi),
+    ...Object.values(aiApi),
+];
 
 const noteSaying = (text: string, updatedAt: number) => ({
     kind: 'routine',
@@ -52,7 +59,12 @@ describe('every route', () => {
                 });
             const before = await rowsMentioning(cloud.db, other.id);
             const { status, body } = await caller.call(endpoint, {
+                ...createPhotoRequest(),
+                ...createRecipeRequest(),
+                ...createPlanRequest(),
                 ...other.receipt,
+                feature: 'photo',
+                ticketId: other.id,
                 id: other.id,
                 userId: other.id,
                 email: other.email,

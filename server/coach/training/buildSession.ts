@@ -18,7 +18,7 @@ import {
 } from './template';
 
 /** Exercise ids by movement. */
-export type ExerciseChoices = Partial<Record<Movement, string>>;
+type ExerciseChoices = Partial<Record<Movement, string>>;
 
 type Assignments = Map<Movement, ExerciseFacts>;
 

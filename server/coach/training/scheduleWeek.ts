@@ -1,4 +1,4 @@
-import { compact, minBy, sumBy, zip } from 'es-toolkit';
+import { compact, zip } from 'es-toolkit';
 import { fitsInMinutes } from '@src/core/coach/plan';
 import { listStyles, type BaseStyle, type Questionnaire } from '@src/core/coach/questionnaire';
 import type { Level } from '@src/core/exercises/taxonomy';
@@ -8,6 +8,7 @@ import { weekdaysFrom } from '@src/core/time/localDate';
 import { buildSession } from './buildSession';
 import { listCandidateTiers } from './candidates';
 import { mergeSessions } from './mergeSessions';
+import { orderForRecovery, selectHardDays } from './recovery';
 import { listBodybuildingSplits } from './styles/bodybuilding';
 import { listCrossfitSplits } from './styles/crossfit';
 import { LOW_STRAIN_SESSION, RECOVERY_SESSION } from './styles/general';
@@ -32,23 +33,6 @@ export interface ScheduledSession {
     name: string;
     template: SessionTemplate;
 }
-
-const listCombinations = (values: number[], size: number): number[][] =>
-    size === 0
-        ? [[]]
-        : values.flatMap((value, index) =>
-              listCombinations(values.slice(index + 1), size - 1).map((rest) => [value, ...rest]),
-          );
-
-/** The `count` of `weekdays` that are spread most evenly over the week. */
-const selectHardDays = (weekdays: number[], count: number): number[] => {
-    const sumSquaredGaps = (days: number[]) =>
-        sumBy(
-            zip(days, [...days.slice(1), ...days.slice(0, 1)]),
-            ([day, nextDay]) => ((nextDay - day + 7) % 7) ** 2,
-        );
-    return minBy(listCombinations(weekdays, count), sumSquaredGaps) ?? [];
-};
 
 /** Alternates the user's styles over at most `dayCount` sessions. */
 const listHardSessions = (questionnaire: Questionnaire, dayCount: number): SessionTemplate[] => {
@@ -84,9 +68,14 @@ export const scheduleWeek = (questionnaire: Questionnaire): ScheduledSession[] =
         Math.min(weekdays.length, MAX_HARD_SESSIONS[questionnaire.level]),
     );
     const hardDays = selectHardDays(weekdays, hardSessions.length);
+    // A single style's split is already in order.
+    const orderedSessions =
+        questionnaire.style === 'hybrid'
+            ? orderForRecovery(hardSessions, hardDays, questionnaire)
+            : hardSessions;
 
     const sessions = weekdays.map((weekday) => {
-        const planned = hardSessions[hardDays.indexOf(weekday)] ?? RECOVERY_SESSION;
+        const planned = orderedSessions[hardDays.indexOf(weekday)] ?? RECOVERY_SESSION;
         const template = isViable(planned, questionnaire) ? planned : LOW_STRAIN_SESSION;
         return { weekday, template, name: inLanguage(template.name, questionnaire.language) };
     });

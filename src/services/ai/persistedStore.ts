@@ -4,14 +4,16 @@ import { createStore } from 'zustand/vanilla';
 import { createWipeService } from '../account/wipe';
 import type { ServiceContext } from '../context';
 
+type Hydratable<State> = State & { isHydrated: boolean };
+
 /** A store that is saved under `name` and reset by a wipe. Each field of `schema` needs a `catch` default. */
 export const createPersistedStore = <State extends object>(
     { storage, resolve }: ServiceContext,
     name: string,
     schema: z.ZodType<State>,
 ) => {
-    const store = createStore<State & { isHydrated: boolean }>()(
-        persist(() => ({ ...schema.parse({}), isHydrated: false as boolean }), {
+    const store = createStore<Hydratable<State>>()(
+        persist((): Hydratable<State> => ({ ...schema.parse({}), isHydrated: false }), {
             name,
             storage: createJSONStorage(() => storage),
             merge: (saved, current) => ({ ...current, ...schema.parse(saved ?? {}) }),

@@ -135,6 +135,12 @@ export const STRENGTH_MOVEMENTS = {
         'dumbbell-bench-press dumbbell-floor-press',
         'close-grip-push-up hand-release-push-up',
     ],
+    freeWeightSquat: [
+        'barbell-back-squat barbell-front-squat',
+        'goblet-squat kettlebell-goblet-squat',
+        'pistol-squat',
+        'split-squat bodyweight-squat',
+    ],
     strictPress: [
         'barbell-overhead-press standing-dumbbell-shoulder-press one-arm-kettlebell-press',
         'handstand-push-up pike-push-up',
@@ -148,7 +154,7 @@ export const STRENGTH_MOVEMENTS = {
     olympicLift: [
         'power-clean hang-power-clean power-snatch',
         'dumbbell-clean-and-press kettlebell-clean',
-        'dumbbell-deadlift kettlebell-deadlift',
+        'medicine-ball-slam',
         'broad-jump vertical-jump',
     ],
 };

@@ -11,7 +11,7 @@ import {
 import type { Segment, SessionPart, SessionTemplate, Slot, ListSplits } from '../template';
 
 /** Seconds of work per station. It stays under 45 s, so that each EMOM minute includes rest. */
-const STATION_WORK_S: Record<Level, number> = { beginner: 20, intermediate: 25, advanced: 35 };
+const STATION_WORK_S: Record<Level, number> = { beginner: 25, intermediate: 30, advanced: 35 };
 /** Beginners use only this many of a workout's sizes. */
 const BEGINNER_SIZE_COUNT = 3;
 
@@ -73,7 +73,7 @@ export const listCrossfitSplits: ListSplits = ({ level }) => {
     const sessions = [
         createSession(
             AMRAP_NAME,
-            createLift('squat', strength),
+            createLift('freeWeightSquat', strength),
             createMetcon(AMRAP_BLOCKS, createStations('metconPull', 'metconPush', 'metconHinge')),
             ['trunkStability'],
         ),

@@ -38,7 +38,7 @@ export const ai = defineStrings({
         ],
         planInfeasible: [
             'Too few foods are left to meet your targets. Leave out fewer foods or change the calories. No use was spent.',
-            'Quedan muy pocos alimentos para tus metas. Excluye menos o cambia las calorías. No gastaste ningún uso.',
+            'Quedan muy pocos alimentos para tus objetivos. Excluye menos o cambia las calorías. No gastaste ningún uso.',
             'Restam poucos alimentos para suas metas. Exclua menos ou mude as calorias. Nenhum uso foi gasto.',
         ],
     },

@@ -63,17 +63,17 @@ export const review = defineStrings({
     swapDish: ['Swap this dish', 'Cambiar este plato', 'Trocar este prato'],
     dishSwapHint: [
         "The day's portions adjust to stay on target.",
-        'Las porciones del día se ajustan para cumplir tu meta.',
+        'Las porciones del día se ajustan para cumplir tu objetivo.',
         'As porções do dia se ajustam para manter sua meta.',
     ],
     noDishSwaps: [
         'No other dish keeps this day on target. You can edit the meal plan freely once you adopt it.',
-        'Ningún otro plato mantiene la meta de este día. Podrás editar el plan cuando lo adoptes.',
+        'Ningún otro plato mantiene el objetivo de este día. Podrás editar el plan cuando lo adoptes.',
         'Nenhum outro prato mantém a meta deste dia. Você poderá editar o plano depois de adotá-lo.',
     ],
     targets: [
         'This plan sets your daily target to {{kcal}} and {{protein}} of protein.',
-        'Este plan fija tu meta diaria en {{kcal}} y {{protein}} de proteína.',
+        'Este plan fija tu objetivo diario en {{kcal}} y {{protein}} de proteína.',
         'Este plano define sua meta diária em {{kcal}} e {{protein}} de proteína.',
     ],
     checkLabels: [
@@ -93,7 +93,7 @@ export const review = defineStrings({
     undoTitle: ['Undo this plan?', '¿Deshacer este plan?', 'Desfazer este plano?'],
     undoMessage: [
         'Its routines and menus are removed, with any edits to them. Your earlier days and targets come back, and logged workouts and meals stay.',
-        'Se quitan sus rutinas y menús, con los cambios que les hiciste. Vuelven tus días y metas anteriores, y se conserva lo que registraste.',
+        'Se quitan sus rutinas y menús, con los cambios que les hiciste. Vuelven tus días y objetivos anteriores, y se conserva lo que registraste.',
         'As rotinas e os cardápios são removidos, com as edições feitas neles. Seus dias e metas anteriores voltam, e o que você registrou fica.',
     ],
     undoConfirm: ['Undo plan', 'Deshacer plan', 'Desfazer plano'],

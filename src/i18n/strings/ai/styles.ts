@@ -44,9 +44,9 @@ export const styles = defineStrings({
     hybrid: {
         name: ['Custom hybrid', 'Híbrido a tu medida', 'Híbrido personalizado'],
         detail: [
-            'Mix two or three of these. They take turns through your week.',
-            'Combina dos o tres de estos estilos. Se alternan en tu semana.',
-            'Combine dois ou três destes estilos. Eles se alternam na semana.',
+            'Mix two or three of these, spread across your week.',
+            'Combina dos o tres de estos estilos. Se reparten en tu semana.',
+            'Combine dois ou três destes estilos. Eles se dividem pela semana.',
         ],
     },
     mix: ['Styles to mix', 'Estilos para combinar', 'Estilos para combinar'],

@@ -53,6 +53,7 @@ export const CapturePage = ({ quota, hasFoundNoFood, onPhoto, children }: Captur
                 <>
                     {quota && <QuotaLine quota={quota} />}
                     <Button
+                        grows
                         variant="secondary"
                         icon="images-outline"
                         label={t('ai.photo.pick')}
