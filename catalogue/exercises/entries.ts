@@ -1,7 +1,7 @@
 import type { Exercise } from '@src/core/exercises/exercise';
 import { inLanguage, type Language } from '@src/core/language';
 import { conditioningFamilies } from './conditioning';
-import type { Family, Variant } from './family';
+import type { Advice, Family, Variant } from './family';
 import { lowerFamilies } from './lower';
 import { upperFamilies } from './upper';
 import { switchSides } from './upper/phrases/sides';
@@ -16,14 +16,21 @@ const resolveSteps = (family: Pick<Family, 'steps' | 'side'>, variant: Variant) 
     return isOneSided && !endsWithSideChange ? [...steps, switchSides] : steps;
 };
 
-const resolveVariant = ({ id, variants, steps, ...traits }: Family, variant: Variant) => ({
-    side: 'both' as const,
-    commonness: 3 as const,
-    ...traits,
-    ...variant,
-    familyId: id,
-    steps: resolveSteps({ steps, side: traits.side }, variant),
-});
+const resolveAdvice = (advice: Advice, side: Family['side']) => {
+    if (!('oneArm' in advice)) return advice;
+    return side === 'one' ? advice.oneArm : advice.bothArms;
+};
+
+const resolveVariant = ({ id, variants, steps, ...traits }: Family, variant: Variant) => {
+    const merged = { side: 'both' as const, commonness: 3 as const, ...traits, ...variant };
+    return {
+        ...merged,
+        familyId: id,
+        steps: resolveSteps({ steps, side: traits.side }, variant),
+        cue: resolveAdvice(merged.cue, merged.side),
+        mistake: resolveAdvice(merged.mistake, merged.side),
+    };
+};
 
 /** A variant with everything it inherits from its family, in all languages. */
 export type CatalogueEntry = ReturnType<typeof resolveVariant>;

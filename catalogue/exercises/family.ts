@@ -28,6 +28,9 @@ type Stance = 'narrow' | 'wide' | 'staggered' | 'split' | 'singleLeg';
 /** `one` is done for a whole set on each side; `alternating` changes side at every rep. */
 type Side = 'both' | 'one' | 'alternating';
 
+/** A cue or mistake. `oneArm` applies when `side` is `one`; `bothArms` applies otherwise. */
+export type Advice = Translated | { oneArm: Translated; bothArms: Translated };
+
 /** Set by the family; any variant may override them. */
 interface Traits extends Pick<
     ExerciseFacts,
@@ -44,8 +47,8 @@ interface Traits extends Pick<
     grip?: Grip;
     stance?: Stance;
     side?: Side;
-    cue: Translated;
-    mistake: Translated;
+    cue: Advice;
+    mistake: Advice;
 }
 
 export interface Variant<Step extends string = string> extends Partial<Traits> {

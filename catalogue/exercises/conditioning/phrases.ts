@@ -175,7 +175,7 @@ export const LIFT_HIPS_OFF_FLOOR: Translated = [
 ];
 
 export const KICK_UP_TO_WALL: Translated = [
-    'Place your hands a palm’s length from a wall and kick up to a handstand.',
+    "Place your hands a palm's length from a wall and kick up to a handstand.",
     'Apoya las manos a un palmo de la pared y sube a la parada de manos.',
     'Apoie as mãos a um palmo da parede e suba para a parada de mãos.',
 ];

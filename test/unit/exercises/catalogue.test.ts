@@ -85,6 +85,13 @@ test('every one-sided exercise ends with a side change', () => {
     expect(listIds(invalid)).toEqual([]);
 });
 
+test.each([
+    ['one-arm-dumbbell-row', 'Pull with the elbow; the hand is only a hook.'],
+    ['barbell-row', 'Pull with your elbows; your hands are only hooks.'],
+])('the shared cue of %s agrees in number with the working arms', (exerciseId, expectedCue) => {
+    expect(catalogue.find(({ id }) => id === exerciseId).cue).toBe(expectedCue);
+});
+
 test('no muscle is both main and secondary', () => {
     const invalid = catalogue.filter(
         ({ mainMuscles, secondaryMuscles }) =>

@@ -134,10 +134,10 @@ export const run = defineFamily({
         },
         {
             id: 'jog-in-place',
-            name: ['Jog in place', 'Trote en el sitio', 'Corrida estacionária'],
+            name: ['Jog in place', 'Trote en el lugar', 'Corrida estacionária'],
             aka: [
                 'Running in place; Jogging on the spot',
-                'Correr en el lugar',
+                'Correr en el lugar; Trote en el sitio',
                 'Corrida no lugar; Corrida parada',
             ],
             equipment: ['bodyweight'],

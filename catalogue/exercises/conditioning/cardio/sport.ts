@@ -36,12 +36,8 @@ export const sport = defineFamily({
     variants: [
         {
             id: 'aerobics',
-            name: ['Aerobics', 'Aeróbic', 'Aeróbica'],
-            aka: [
-                'Step touch; Dance cardio; Zumba',
-                'Aeróbicos; Baile',
-                'Ginástica aeróbica; Dança',
-            ],
+            name: ['Aerobics', 'Aeróbicos', 'Aeróbica'],
+            aka: ['Step touch; Dance cardio; Zumba', 'Baile; Aeróbic', 'Ginástica aeróbica; Dança'],
             equipment: ['bodyweight'],
             mainMuscles: ['quads', 'calves'],
             secondaryMuscles: ['abductors', 'frontDelts'],

@@ -50,11 +50,11 @@ export const swim = defineFamily({
     variants: [
         {
             id: 'freestyle-swim',
-            name: ['Freestyle swim', 'Natación estilo libre', 'Natação crawl'],
+            name: ['Freestyle swim', 'Natación estilo libre', 'Nado crawl'],
             aka: [
                 'Swim; Swimming; Front crawl',
                 'Natación; Nadar; Crol',
-                'Natação; Nadar; Nado livre',
+                'Natação; Nadar; Nado livre; Natação crawl',
             ],
             equipment: ['bodyweight'],
             commonness: 2,

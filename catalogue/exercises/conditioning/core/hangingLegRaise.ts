@@ -123,8 +123,12 @@ export const hangingLegRaise = defineFamily({
         },
         {
             id: 'toes-to-bar',
-            name: ['Toes-to-bar', 'Pies a la barra', 'Pés na barra'],
-            aka: ['T2B; TTB; Kipping toes to bar', 'Toes to bar; Puntas a la barra', 'Toes to bar'],
+            name: ['Toes-to-bar', 'Pies a la barra', 'Toes to bar'],
+            aka: [
+                'T2B; TTB; Kipping toes to bar',
+                'Toes to bar; Puntas a la barra',
+                'Pés na barra',
+            ],
             equipment: ['pullUpBar'],
             commonness: 2,
             pattern: 'gymnastics',
@@ -150,8 +154,8 @@ export const hangingLegRaise = defineFamily({
         },
         {
             id: 'strict-toes-to-bar',
-            name: ['Strict toes-to-bar', 'Pies a la barra estrictos', 'Pés na barra sem balanço'],
-            aka: ['Hanging pike; Strict T2B', 'Toes to bar estricto', 'Toes to bar estrito'],
+            name: ['Strict toes-to-bar', 'Pies a la barra estrictos', 'Toes to bar estrito'],
+            aka: ['Hanging pike; Strict T2B', 'Toes to bar estricto', ''],
             equipment: ['pullUpBar'],
             level: 'advanced',
             defaults: { sets: 3, reps: 6, workS: 30, restS: 90 },
@@ -208,12 +212,12 @@ export const hangingLegRaise = defineFamily({
         {
             id: 'captains-chair-knee-raise',
             name: [
-                'Captain’s chair knee raise',
+                "Captain's chair knee raise",
                 'Elevación de rodillas en silla romana',
                 'Elevação de joelhos na cadeira romana',
             ],
             aka: [
-                'Vertical knee raise; Knee raise (captain’s chair)',
+                "Vertical knee raise; Knee raise (captain's chair)",
                 'Rodillas al pecho en silla de capitán',
                 'Abdominal infra no apoio',
             ],
@@ -228,7 +232,7 @@ export const hangingLegRaise = defineFamily({
         {
             id: 'captains-chair-leg-raise',
             name: [
-                'Captain’s chair leg raise',
+                "Captain's chair leg raise",
                 'Elevación de piernas en silla romana',
                 'Elevação de pernas na cadeira romana',
             ],

@@ -208,8 +208,8 @@ export const lyingLegRaise = defineFamily({
         },
         {
             id: 'dragon-flag',
-            name: ['Dragon flag', 'Bandera del dragón', 'Bandeira do dragão'],
-            aka: ['', 'Dragon flag', 'Dragon flag'],
+            name: ['Dragon flag', 'Bandera del dragón', 'Dragon flag'],
+            aka: ['', 'Dragon flag', 'Bandeira do dragão'],
             equipment: ['bodyweight', 'bench'],
             pattern: 'trunkStability',
             mainMuscles: ['abs'],

@@ -75,8 +75,12 @@ export const movingPlank = defineFamily({
         },
         {
             id: 'plank-reach',
-            name: ['Plank reach', 'Plancha con alcance al frente', 'Prancha com elevação de braço'],
-            aka: ['Plank arm raise', 'Plancha con elevación de brazo', ''],
+            name: [
+                'Plank reach',
+                'Plancha con elevación de brazo',
+                'Prancha com elevação de braço',
+            ],
+            aka: ['Plank arm raise', '', ''],
             equipment: ['bodyweight'],
             defaults: { sets: 3, reps: 12, workS: 35, restS: 45 },
             steps: {

@@ -106,8 +106,8 @@ export const pallofPress = defineFamily({
                 ],
             },
             mistake: [
-                'Letting the cable snap you back.',
-                'Dejar que el cable te devuelva de golpe.',
+                'Letting the cable yank you back.',
+                'Dejarse arrastrar por el cable al volver.',
                 'Deixar o cabo puxar você de volta no tranco.',
             ],
         },

@@ -65,14 +65,18 @@ export const rollout = defineFamily({
         },
         {
             id: 'barbell-rollout',
-            name: ['Barbell rollout', 'Rollout con barra', 'Rolamento abdominal com barra'],
-            aka: ['Kneeling barbell ab rollout', 'Rueda abdominal con barra', 'Rollout com barra'],
+            name: ['Barbell rollout', 'Rollout con barra', 'Rollout com barra'],
+            aka: [
+                'Kneeling barbell ab rollout',
+                'Rueda abdominal con barra',
+                'Rolamento abdominal com barra',
+            ],
             equipment: ['barbell'],
             steps: {
                 setup: [
-                    'Kneel and grip a barbell with round plates under your shoulders.',
-                    'Arrodíllate y agarra una barra con discos redondos, bajo los hombros.',
-                    'Ajoelhe-se e segure uma barra com anilhas redondas, sob os ombros.',
+                    'Load a barbell with round plates, kneel and grip it with your hands under your shoulders.',
+                    'Carga una barra con discos redondos, arrodíllate y agárrala con las manos bajo los hombros.',
+                    'Monte uma barra com anilhas redondas, ajoelhe-se e segure-a com as mãos sob os ombros.',
                 ],
             },
         },
@@ -81,9 +85,9 @@ export const rollout = defineFamily({
             name: [
                 'Standing barbell rollout',
                 'Rollout de pie con barra',
-                'Rolamento abdominal em pé com barra',
+                'Rollout em pé com barra',
             ],
-            aka: ['Barbell ab rollout', '', ''],
+            aka: ['Barbell ab rollout', '', 'Rolamento abdominal em pé com barra'],
             equipment: ['barbell'],
             commonness: 4,
             level: 'advanced',
@@ -99,12 +103,8 @@ export const rollout = defineFamily({
         },
         {
             id: 'stability-ball-rollout',
-            name: [
-                'Stability ball rollout',
-                'Rollout con fitball',
-                'Rolamento abdominal na bola suíça',
-            ],
-            aka: ['Swiss ball rollout', '', 'Rollout na bola'],
+            name: ['Stability ball rollout', 'Rollout con fitball', 'Rollout na bola suíça'],
+            aka: ['Swiss ball rollout', '', 'Rollout na bola; Rolamento abdominal na bola suíça'],
             equipment: ['stabilityBall'],
             level: 'beginner',
             steps: {

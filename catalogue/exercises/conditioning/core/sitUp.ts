@@ -21,8 +21,8 @@ const ARMS_OVERHEAD: Translated = [
 
 const SIT_UP_UNDER_WEIGHT: Translated = [
     'Sit up, pushing the weight to the ceiling so that it ends overhead.',
-    'Siéntate empujando el peso hacia el techo hasta dejarlo sobre la cabeza.',
-    'Sente-se empurrando o peso para o teto até ele ficar acima da cabeça.',
+    'Incorpórate empujando el peso hacia el techo hasta dejarlo sobre la cabeza.',
+    'Suba o tronco empurrando o peso para o teto até ele ficar acima da cabeça.',
 ];
 
 export const sitUp = defineFamily({

@@ -220,7 +220,7 @@ export const burpee = defineFamily({
             id: 'devil-press',
             name: ['Devil press', 'Devil press', 'Devil press'],
             aka: [
-                'Devil’s press; Dumbbell burpee snatch',
+                "Devil's press; Dumbbell burpee snatch",
                 'Press del diablo',
                 'Burpee com arranco de halteres',
             ],

@@ -70,11 +70,11 @@ export const footwork = defineFamily({
         },
         {
             id: 'fast-feet',
-            name: ['Fast feet', 'Pies rápidos', 'Sapateado rápido'],
+            name: ['Fast feet', 'Pies rápidos', 'Pés rápidos'],
             aka: [
                 'Quick feet; Football run',
                 'Repiqueteo; Skipping bajo',
-                'Pés rápidos; Skipping baixo',
+                'Skipping baixo; Sapateado rápido',
             ],
             equipment: ['bodyweight'],
             mainMuscles: ['calves', 'quads'],

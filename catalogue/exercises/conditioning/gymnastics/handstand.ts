@@ -92,8 +92,8 @@ export const handstand = defineFamily({
         },
         {
             id: 'wall-walk',
-            name: ['Wall walk', 'Subida por la pared', 'Escalada na parede'],
-            aka: ['Wall climb', 'Wall walk; Caminata en pared', 'Wall walk'],
+            name: ['Wall walk', 'Wall walk', 'Wall walk'],
+            aka: ['Wall climb', 'Caminata en pared; Subida por la pared', ''],
             equipment: ['bodyweight'],
             level: 'intermediate',
             measure: 'reps',

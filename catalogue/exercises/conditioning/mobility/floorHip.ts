@@ -27,7 +27,7 @@ export const floorHipMobility = defineFamily({
         {
             id: 'worlds-greatest-stretch',
             name: [
-                'World’s greatest stretch',
+                "World's greatest stretch",
                 'El mejor estiramiento del mundo',
                 'Melhor alongamento do mundo',
             ],

@@ -186,8 +186,8 @@ export const walk = defineFamily({
         },
         {
             id: 'march-in-place',
-            name: ['March in place', 'Marcha en el sitio', 'Marcha estacionária'],
-            aka: ['Marching on the spot', 'Marcha en el lugar', 'Marcha no lugar'],
+            name: ['March in place', 'Marcha en el lugar', 'Marcha estacionária'],
+            aka: ['Marching on the spot', 'Marcha en el sitio', 'Marcha no lugar'],
             equipment: ['bodyweight'],
             mainMuscles: ['hipFlexors', 'quads'],
             secondaryMuscles: ['calves', 'abs'],

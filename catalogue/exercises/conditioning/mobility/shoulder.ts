@@ -107,10 +107,14 @@ export const shoulderMobility = defineFamily({
         },
         {
             id: 'shoulder-dislocates',
-            name: ['Shoulder dislocates', 'Dislocaciones de hombro con palo', 'Passagem de bastão'],
+            name: [
+                'Shoulder dislocates',
+                'Dislocaciones de hombro con bastón',
+                'Passagem de bastão',
+            ],
             aka: [
                 'PVC pass-through; Shoulder pass-through',
-                'Dislocaciones con pica',
+                'Dislocaciones con pica; Dislocaciones de hombro con palo',
                 'Mobilidade de ombros com bastão',
             ],
             equipment: ['other'],

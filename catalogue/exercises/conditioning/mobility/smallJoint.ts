@@ -181,7 +181,7 @@ export const smallJointMobility = defineFamily({
             side: 'one',
             steps: {
                 setup: [
-                    'Kneel on one knee with your front toes a hand’s width from a wall.',
+                    "Kneel on one knee with your front toes a hand's width from a wall.",
                     'Apoya una rodilla y deja el pie adelantado a unos diez centímetros de la pared.',
                     'Apoie um joelho e deixe o pé da frente a uns dez centímetros da parede.',
                 ],

@@ -88,7 +88,7 @@ export const spineMobility = defineFamily({
         },
         {
             id: 'thread-the-needle',
-            name: ['Thread the needle', 'Enhebrar la aguja', 'Passar a linha na agulha'],
+            name: ['Thread the needle', 'Enhebrar la aguja', 'Linha na agulha'],
             aka: ['', 'Postura de la aguja', 'Postura da agulha'],
             equipment: ['bodyweight'],
             mainMuscles: ['upperBack', 'rearDelts'],

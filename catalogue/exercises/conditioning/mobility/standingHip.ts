@@ -140,7 +140,11 @@ export const standingHipMobility = defineFamily({
         },
         {
             id: 'hamstring-sweep',
-            name: ['Hamstring sweep', 'Barrido de isquiotibiales', 'Varredura para posteriores'],
+            name: [
+                'Hamstring sweep',
+                'Barrido de isquiotibiales',
+                'Alongamento dinâmico de posteriores',
+            ],
             aka: ['Hamstring scoops; Floor sweep', '', ''],
             equipment: ['bodyweight'],
             mainMuscles: ['hamstrings'],

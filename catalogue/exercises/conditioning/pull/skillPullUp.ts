@@ -78,8 +78,12 @@ export const skillPullUp = defineFamily({
         },
         {
             id: 'chest-to-bar-pull-up',
-            name: ['Chest-to-bar pull-up', 'Dominadas al pecho', 'Barra fixa até o peito'],
-            aka: ['C2B; CTB; High pull-up', 'Dominadas pecho a la barra', 'Peito na barra'],
+            name: ['Chest-to-bar pull-up', 'Dominadas al pecho', 'Chest to bar'],
+            aka: [
+                'C2B; CTB; High pull-up',
+                'Dominadas pecho a la barra',
+                'Peito na barra; Barra fixa até o peito',
+            ],
             equipment: ['pullUpBar'],
             steps: {
                 pull: [
@@ -128,11 +132,7 @@ export const skillPullUp = defineFamily({
         },
         {
             id: 'typewriter-pull-up',
-            name: [
-                'Typewriter pull-up',
-                'Dominadas máquina de escribir',
-                'Barra fixa máquina de escrever',
-            ],
+            name: ['Typewriter pull-up', 'Dominadas máquina de escribir', 'Barra fixa typewriter'],
             aka: ['Side-to-side chin', 'Dominadas de lado a lado', 'Barra typewriter'],
             equipment: ['pullUpBar'],
             commonness: 4,

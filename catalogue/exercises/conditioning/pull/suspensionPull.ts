@@ -1,14 +1,20 @@
-import type { Translated } from '@src/core/language';
-import { defineFamily } from '../../family';
+import { defineFamily, type Advice } from '../../family';
 import { HIPS_SAG } from '../advice';
 import { RETURN_SLOWLY } from '../phrases';
 import { HANDS_TO_RIBS } from './phrases';
 
-const CURL_BECOMES_ROW: Translated = [
-    'Dropping the elbow line and turning the curl into a row.',
-    'Bajar el codo y convertir el curl en un remo.',
-    'Baixar o cotovelo e transformar a rosca em remada.',
-];
+const CURL_BECOMES_ROW: Advice = {
+    oneArm: [
+        'Dropping the elbow and turning the curl into a row.',
+        'Bajar el codo y convertir el curl en un remo.',
+        'Baixar o cotovelo e transformar a rosca em remada.',
+    ],
+    bothArms: [
+        'Dropping the elbows and turning the curl into a row.',
+        'Bajar los codos y convertir el curl en un remo.',
+        'Baixar os cotovelos e transformar a rosca em remada.',
+    ],
+};
 
 export const suspensionPull = defineFamily({
     id: 'suspension-pull',

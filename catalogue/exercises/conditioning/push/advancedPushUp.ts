@@ -223,7 +223,7 @@ export const advancedPushUp = defineFamily({
                 'Desenhe um arco contínuo com o peito.',
             ],
             mistake: [
-                'Dumping into the lower back at the end of the arc.',
+                'Letting the lower back collapse at the end of the arc.',
                 'Cargar la zona lumbar al final del arco.',
                 'Sobrecarregar a lombar no fim do arco.',
             ],

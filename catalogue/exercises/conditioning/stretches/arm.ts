@@ -93,7 +93,7 @@ export const armStretch = defineFamily({
         },
         {
             id: 'sleeper-stretch',
-            name: ['Sleeper stretch', 'Estiramiento del durmiente', 'Alongamento do dorminhoco'],
+            name: ['Sleeper stretch', 'Estiramiento del durmiente', 'Alongamento sleeper'],
             aka: [
                 'Shoulder internal rotation stretch',
                 'Estiramiento de rotadores del hombro',

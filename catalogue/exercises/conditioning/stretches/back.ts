@@ -217,7 +217,7 @@ export const backStretch = defineFamily({
                 'Alongamento de dorsais no banco',
             ],
             aka: [
-                'Butcher’s block stretch; Elevated prayer stretch; Bench thoracic stretch',
+                "Butcher's block stretch; Elevated prayer stretch; Bench thoracic stretch",
                 '',
                 '',
             ],

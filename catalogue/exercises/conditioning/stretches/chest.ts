@@ -111,7 +111,7 @@ export const chestStretch = defineFamily({
                 enter: [
                     'Open your arms wide and let them hang.',
                     'Abre los brazos en cruz y déjalos caer.',
-                    'Abra os braços em cruz e deixe-os pesar.',
+                    'Abra os braços em cruz e deixe-os pender.',
                 ],
             },
         },

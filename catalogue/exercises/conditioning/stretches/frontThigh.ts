@@ -182,7 +182,7 @@ export const frontThighStretch = defineFamily({
         {
             id: 'runners-lunge-stretch',
             name: [
-                'Runner’s lunge stretch',
+                "Runner's lunge stretch",
                 'Estiramiento del corredor',
                 'Alongamento do corredor',
             ],

@@ -29,9 +29,9 @@ export const hamstringStretch = defineFamily({
         hold: STRETCH_THEN_SWITCH,
     },
     cue: [
-        'Feel it in the back of the thigh, not behind the knee.',
-        'Debes notarlo detrás del muslo, no detrás de la rodilla.',
-        'Sinta atrás da coxa, não atrás do joelho.',
+        'Feel the stretch in your hamstrings, not behind the knee.',
+        'Siente el estiramiento en los isquiotibiales, no detrás de la rodilla.',
+        'Sinta o alongamento nos posteriores de coxa, não atrás do joelho.',
     ],
     mistake: BOUNCING_IN_STRETCH,
     variants: [

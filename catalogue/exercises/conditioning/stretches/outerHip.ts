@@ -35,8 +35,8 @@ export const outerHipStretch = defineFamily({
             id: 'figure-four-stretch',
             name: [
                 'Figure-four stretch',
-                'Estiramiento de glúteo en cuatro',
-                'Alongamento de glúteo em quatro',
+                'Estiramiento de glúteo en figura 4',
+                'Alongamento de glúteo em figura 4',
             ],
             aka: [
                 'Piriformis stretch; Lying glute stretch; Lying pretzel stretch',
@@ -125,7 +125,7 @@ export const outerHipStretch = defineFamily({
                     'Em pé, cruze uma perna por trás da outra.',
                 ],
                 enter: [
-                    'Raise the arm on the back leg’s side and lean the other way.',
+                    "Raise the arm on the back leg's side and lean the other way.",
                     'Sube el brazo del lado de la pierna de atrás e inclínate hacia el otro.',
                     'Eleve o braço do lado da perna de trás e incline-se para o outro.',
                 ],

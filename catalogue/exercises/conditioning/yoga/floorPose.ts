@@ -31,7 +31,7 @@ export const floorPose = defineFamily({
     variants: [
         {
             id: 'childs-pose',
-            name: ['Child’s pose', 'Postura del niño', 'Postura da criança'],
+            name: ["Child's pose", 'Postura del niño', 'Postura da criança'],
             aka: [
                 'Balasana; Child pose',
                 'Balasana; Estiramiento del niño',

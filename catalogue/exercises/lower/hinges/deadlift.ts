@@ -71,12 +71,12 @@ export const deadlift = defineFamily({
             name: [
                 'Snatch-grip deadlift',
                 'Peso muerto con agarre de arranque',
-                'Levantamento terra com pegada de arranco',
+                'Levantamento terra com pegada de snatch',
             ],
             aka: [
                 'Wide-grip deadlift; Snatch deadlift',
                 'Peso muerto con agarre ancho; Peso muerto de arrancada',
-                'Terra com pegada aberta',
+                'Terra com pegada aberta; Levantamento terra com pegada de arranco',
             ],
             equipment: ['barbell'],
             secondaryMuscles: ['upperBack', 'traps', 'quads', 'forearms'],

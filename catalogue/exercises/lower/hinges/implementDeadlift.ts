@@ -119,7 +119,7 @@ export const implementDeadlift = defineFamily({
             name: [
                 'Barbell suitcase deadlift',
                 'Peso muerto maleta con barra',
-                'Levantamento terra mala com barra',
+                'Levantamento terra suitcase com barra',
             ],
             aka: [
                 'One-arm side deadlift',

@@ -81,7 +81,7 @@ export const kettlebellDeadlift = defineFamily({
             name: [
                 'Kettlebell suitcase deadlift',
                 'Peso muerto maleta con pesa rusa',
-                'Levantamento terra mala com kettlebell',
+                'Levantamento terra suitcase com kettlebell',
             ],
             aka: [
                 'Suitcase deadlift; Single-arm deadlift',

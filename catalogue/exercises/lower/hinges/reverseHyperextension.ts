@@ -85,7 +85,7 @@ export const reverseHyperextension = defineFamily({
             name: [
                 'Stability ball reverse hyperextension',
                 'Hiperextensión inversa en fitball',
-                'Hiperextensão reversa na bola',
+                'Hiperextensão reversa na bola suíça',
             ],
             equipment: ['stabilityBall'],
             commonness: 4,

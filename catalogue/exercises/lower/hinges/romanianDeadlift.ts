@@ -172,7 +172,7 @@ export const romanianDeadlift = defineFamily({
             name: [
                 'Snatch-grip Romanian deadlift',
                 'Peso muerto rumano con agarre de arranque',
-                'Levantamento terra romeno com pegada de arranco',
+                'Levantamento terra romeno com pegada de snatch',
             ],
             aka: ['Wide-grip RDL', 'Rumano con agarre ancho', 'RDL com pegada aberta'],
             equipment: ['barbell'],

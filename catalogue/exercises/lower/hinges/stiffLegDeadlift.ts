@@ -42,7 +42,7 @@ export const stiffLegDeadlift = defineFamily({
             id: 'barbell-stiff-leg-deadlift',
             name: [
                 'Barbell stiff-leg deadlift',
-                'Peso muerto con piernas rígidas con barra',
+                'Peso muerto piernas rígidas con barra',
                 'Stiff com barra',
             ],
             aka: [
@@ -60,7 +60,7 @@ export const stiffLegDeadlift = defineFamily({
             id: 'dumbbell-stiff-leg-deadlift',
             name: [
                 'Dumbbell stiff-leg deadlift',
-                'Peso muerto con piernas rígidas con mancuernas',
+                'Peso muerto piernas rígidas con mancuernas',
                 'Stiff com halteres',
             ],
             aka: [
@@ -76,7 +76,7 @@ export const stiffLegDeadlift = defineFamily({
             id: 'smith-machine-stiff-leg-deadlift',
             name: [
                 'Smith machine stiff-leg deadlift',
-                'Peso muerto con piernas rígidas en máquina Smith',
+                'Peso muerto piernas rígidas en máquina Smith',
                 'Stiff no Smith',
             ],
             equipment: ['smith'],

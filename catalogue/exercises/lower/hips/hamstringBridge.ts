@@ -125,7 +125,7 @@ export const hamstringBridge = defineFamily({
             name: [
                 'Stability ball glute bridge',
                 'Puente de glúteos en fitball',
-                'Ponte de glúteos na bola',
+                'Ponte de glúteos na bola suíça',
             ],
             aka: [
                 'Swiss ball hip bridge; Physioball hip raise',

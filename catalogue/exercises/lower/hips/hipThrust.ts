@@ -50,7 +50,7 @@ export const hipThrust = defineFamily({
     },
     cue: [
         'Chin tucked, ribs down.',
-        'Mentón recogido y costillas abajo.',
+        'Recoge el mentón y no saques las costillas.',
         'Queixo recolhido e costelas para baixo.',
     ],
     mistake: ARCHING_FOR_HEIGHT,

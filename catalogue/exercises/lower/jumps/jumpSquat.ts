@@ -44,8 +44,8 @@ export const jumpSquat = defineFamily({
             id: 'dumbbell-jump-squat',
             name: [
                 'Dumbbell jump squat',
-                'Sentadilla con salto con mancuernas',
-                'Agachamento com salto com halteres',
+                'Sentadilla con salto y mancuernas',
+                'Agachamento com salto e halteres',
             ],
             aka: ['Weighted jump squat', 'Salto con mancuernas', 'Salto com halteres'],
             equipment: ['dumbbell'],
@@ -55,8 +55,8 @@ export const jumpSquat = defineFamily({
             id: 'barbell-jump-squat',
             name: [
                 'Barbell jump squat',
-                'Sentadilla con salto con barra',
-                'Agachamento com salto com barra',
+                'Sentadilla con salto y barra',
+                'Agachamento com salto e barra',
             ],
             equipment: ['barbell', 'rack'],
             strains: ['knee', 'ankle', 'lowerBack'],
@@ -99,11 +99,7 @@ export const jumpSquat = defineFamily({
         },
         {
             id: 'pop-squat',
-            name: [
-                'Pop squat',
-                'Sentadilla abriendo y cerrando con salto',
-                'Agachamento abre e fecha',
-            ],
+            name: ['Pop squat', 'Sentadilla abre y cierra', 'Agachamento abre e fecha'],
             aka: [
                 'Squat jack; In-and-out squat',
                 'Sentadilla jack; Pop squat',

@@ -157,10 +157,10 @@ export const longJump = defineFamily({
         },
         {
             id: 'bounding',
-            name: ['Bounding', 'Zancadas saltadas', 'Saltos alternados em progressão'],
+            name: ['Bounding', 'Multisaltos alternos', 'Saltos alternados em progressão'],
             aka: [
                 'Alternate-leg bound; Power bounds',
-                'Segundos de triple; Multisaltos alternos',
+                'Segundos de triple',
                 'Passadas saltadas; Bounding',
             ],
             equipment: ['bodyweight'],

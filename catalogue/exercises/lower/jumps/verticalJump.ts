@@ -226,12 +226,8 @@ export const verticalJump = defineFamily({
         },
         {
             id: 'snap-down',
-            name: [
-                'Snap-down',
-                'Caída rápida a posición atlética',
-                'Queda rápida em posição atlética',
-            ],
-            aka: ['Drop squat; Landing drill', 'Snap down', 'Snap down'],
+            name: ['Snap-down', 'Snap down', 'Snap down'],
+            aka: ['Drop squat; Landing drill', '', ''],
             equipment: ['bodyweight'],
             commonness: 4,
             level: 'beginner',

@@ -54,11 +54,18 @@ export const kettlebellClean = defineFamily({
         'Afloja el agarre para que el asa pueda girar.',
         'Alivie a pegada para a alça poder girar.',
     ],
-    mistake: [
-        'Letting the weight flip over and bang the forearm.',
-        'Dejar que el peso dé la vuelta y golpee el antebrazo.',
-        'Deixar o peso virar por cima e bater no antebraço.',
-    ],
+    mistake: {
+        oneArm: [
+            'Letting the weight flip over and bang the forearm.',
+            'Dejar que el peso dé la vuelta y golpee el antebrazo.',
+            'Deixar o peso virar por cima e bater no antebraço.',
+        ],
+        bothArms: [
+            'Letting the weights flip over and bang the forearms.',
+            'Dejar que las pesas den la vuelta y golpeen los antebrazos.',
+            'Deixar os kettlebells virarem por cima e baterem nos antebraços.',
+        ],
+    },
     variants: [
         {
             id: 'kettlebell-clean',

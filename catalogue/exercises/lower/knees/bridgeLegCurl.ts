@@ -54,7 +54,7 @@ export const bridgeLegCurl = defineFamily({
             name: [
                 'Stability ball leg curl',
                 'Curl femoral en fitball',
-                'Flexão de joelhos na bola',
+                'Flexão de joelhos na bola suíça',
             ],
             aka: [
                 'Swiss ball hamstring curl; Ball leg curl',
@@ -70,7 +70,7 @@ export const bridgeLegCurl = defineFamily({
             name: [
                 'Single-leg stability ball leg curl',
                 'Curl femoral en fitball a una pierna',
-                'Flexão de joelho unilateral na bola',
+                'Flexão de joelho unilateral na bola suíça',
             ],
             equipment: ['stabilityBall'],
             level: 'advanced',
@@ -111,12 +111,12 @@ export const bridgeLegCurl = defineFamily({
         },
         {
             id: 'suspension-leg-curl',
-            name: [
-                'Suspension leg curl',
+            name: ['Suspension leg curl', 'Curl femoral en TRX', 'Flexão de joelhos no TRX'],
+            aka: [
+                'TRX hamstring curl',
                 'Curl femoral en suspensión',
-                'Flexão de joelhos na fita de suspensão',
+                'Flexora no TRX; Flexão de joelhos na fita de suspensão',
             ],
-            aka: ['TRX hamstring curl', 'Curl femoral en TRX', 'Flexora no TRX'],
             equipment: ['suspension'],
             steps: {
                 setup: [

@@ -194,13 +194,13 @@ export const bulgarianSplitSquat = defineFamily({
             id: 'suspension-split-squat',
             name: [
                 'Suspension split squat',
-                'Sentadilla búlgara en suspensión',
-                'Agachamento búlgaro na fita de suspensão',
+                'Sentadilla búlgara en TRX',
+                'Agachamento búlgaro no TRX',
             ],
             aka: [
                 'TRX lunge; Suspended split squat',
-                'Zancada en TRX; Búlgara en TRX',
-                'Afundo no TRX; Búlgaro no TRX',
+                'Zancada en TRX; Búlgara en TRX; Sentadilla búlgara en suspensión',
+                'Afundo no TRX; Búlgaro no TRX; Agachamento búlgaro na fita de suspensão',
             ],
             equipment: ['suspension'],
             steps: {

@@ -200,13 +200,13 @@ export const reverseLunge = defineFamily({
             id: 'suspension-reverse-lunge',
             name: [
                 'Suspension reverse lunge',
-                'Zancada hacia atrás en suspensión',
-                'Afundo reverso na fita de suspensão',
+                'Zancada hacia atrás en TRX',
+                'Afundo reverso no TRX',
             ],
             aka: [
                 'TRX reverse lunge; Assisted lunge',
-                'Zancada asistida en TRX',
-                'Afundo assistido no TRX',
+                'Zancada asistida en TRX; Zancada hacia atrás en suspensión',
+                'Afundo assistido no TRX; Afundo reverso na fita de suspensão',
             ],
             equipment: ['suspension'],
             steps: { hold: HOLD_STRAPS },

@@ -21,7 +21,7 @@ export const BIG_TOE: Translated = [
 export const SHORT_BOUNCES: Translated = [
     'Bouncing through short, fast reps.',
     'Rebotar con repeticiones cortas y rápidas.',
-    'Quicar em repetições curtas e rápidas.',
+    'Fazer repetições curtas e rápidas, no embalo.',
 ];
 
 export const BALLS_ON_EDGE: Translated = [

@@ -116,8 +116,8 @@ export const STACK_SLAMS: Translated = [
 
 export const PELVIS_ROLLS_BACK: Translated = [
     'Letting the pelvis roll backwards.',
-    'Dejar que la pelvis ruede hacia atrás.',
-    'Deixar o quadril rolar para trás.',
+    'Dejar que la pelvis gire hacia atrás.',
+    'Deixar o quadril girar para trás.',
 ];
 
 export const BAND_SNAPS_BACK: Translated = [

@@ -13,7 +13,7 @@ export const LEGS_THEN_ARMS: Translated = [
 ];
 
 export const PRESSING_EARLY: Translated = [
-    'Pressing before the hips have opened.',
+    'Pressing before the hips have extended.',
     'Empujar con los brazos antes de extender la cadera.',
     'Empurrar com os braços antes de estender o quadril.',
 ];
@@ -49,7 +49,7 @@ export const BAR_CLOSE: Translated = [
 ];
 
 export const EARLY_ARM_BEND: Translated = [
-    'Pulling with the arms before the hips have opened.',
+    'Pulling with the arms before the hips have extended.',
     'Tirar con los brazos antes de extender la cadera.',
     'Puxar com os braços antes de estender o quadril.',
 ];
@@ -175,7 +175,7 @@ export const DOWN_IN_STAGES: Translated = [
 ];
 
 export const RESET_BREATH: Translated = [
-    'Reset your breath before going overhead.',
+    'Take a fresh breath before going overhead.',
     'Vuelve a tomar aire antes de llevar el peso arriba.',
     'Respire de novo antes de levar o peso ao alto.',
 ];

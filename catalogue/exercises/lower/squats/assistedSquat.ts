@@ -136,15 +136,11 @@ export const assistedSquat = defineFamily({
         },
         {
             id: 'suspension-squat',
-            name: [
-                'Suspension squat',
-                'Sentadilla en suspensión',
-                'Agachamento na fita de suspensão',
-            ],
+            name: ['Suspension squat', 'Sentadilla en TRX', 'Agachamento no TRX'],
             aka: [
                 'TRX squat; Assisted squat',
-                'Sentadilla en TRX; Sentadilla asistida',
-                'Agachamento no TRX; Agachamento assistido',
+                'Sentadilla asistida; Sentadilla en suspensión',
+                'Agachamento assistido; Agachamento na fita de suspensão',
             ],
             equipment: ['suspension'],
             steps: { hold: HOLD_STRAPS },

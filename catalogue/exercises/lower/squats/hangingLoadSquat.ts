@@ -143,7 +143,7 @@ export const hangingLoadSquat = defineFamily({
             name: [
                 'Kettlebell suitcase squat',
                 'Sentadilla maleta con pesa rusa',
-                'Agachamento mala com kettlebell',
+                'Agachamento suitcase com kettlebell',
             ],
             equipment: ['kettlebell'],
             commonness: 4,

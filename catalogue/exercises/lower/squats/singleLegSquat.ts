@@ -66,13 +66,13 @@ export const singleLegSquat = defineFamily({
             id: 'suspension-pistol-squat',
             name: [
                 'Suspension pistol squat',
-                'Sentadilla pistol en suspensión',
-                'Agachamento pistol na fita de suspensão',
+                'Sentadilla pistol en TRX',
+                'Agachamento pistol no TRX',
             ],
             aka: [
                 'Assisted pistol squat; TRX pistol squat',
-                'Pistol asistida; Pistol en TRX',
-                'Pistol assistido; Pistol no TRX',
+                'Pistol asistida; Pistol en TRX; Sentadilla pistol en suspensión',
+                'Pistol assistido; Pistol no TRX; Agachamento pistol na fita de suspensão',
             ],
             equipment: ['suspension'],
             level: 'intermediate',

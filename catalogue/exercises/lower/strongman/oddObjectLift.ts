@@ -118,9 +118,9 @@ export const oddObjectLift = defineFamily({
         },
         {
             id: 'tire-flip',
-            name: ['Tire flip', 'Volteo de neumático', 'Virada de pneu'],
+            name: ['Tyre flip', 'Volteo de neumático', 'Virada de pneu'],
             aka: [
-                'Tyre flip',
+                'Tire flip',
                 'Volteo de llanta; Volteo de rueda',
                 'Tombamento de pneu; Virar pneu',
             ],

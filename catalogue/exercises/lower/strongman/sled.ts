@@ -46,9 +46,9 @@ export const sled = defineFamily({
     },
     cue: ['Keep the sled moving.', 'Que el trineo no se detenga.', 'Não deixe o trenó parar.'],
     mistake: [
-        'Standing too upright to push the floor back.',
-        'Ir con el cuerpo tan vertical que se pierda el empuje.',
-        'Ficar com o corpo tão vertical que a passada perca força.',
+        'Standing so upright that the legs lose their drive.',
+        'Erguirse tanto que las piernas pierdan empuje.',
+        'Erguer tanto o tronco que as pernas percam força.',
     ],
     variants: [
         {

@@ -135,14 +135,10 @@ export const groundToOverhead = defineFamily({
             id: 'plate-ground-to-overhead',
             name: [
                 'Plate ground to overhead',
-                'Disco del suelo a sobre la cabeza',
-                'Anilha do chão até acima da cabeça',
-            ],
-            aka: [
-                'Plate snatch; Plate GTOH',
                 'Ground to overhead con disco',
                 'Ground to overhead com anilha',
             ],
+            aka: ['Plate snatch; Plate GTOH', '', ''],
             equipment: ['plate'],
             strains: ['lowerBack', 'shoulder'],
             level: 'beginner',
@@ -193,10 +189,10 @@ export const groundToOverhead = defineFamily({
         },
         {
             id: 'log-clean-and-press',
-            name: ['Log clean and press', 'Cargada y press con tronco', 'Log lift'],
+            name: ['Log clean and press', 'Log lift', 'Log lift'],
             aka: [
                 'Log lift; Log press',
-                'Log press; Levantamiento de tronco',
+                'Log press; Levantamiento de tronco; Cargada y press con tronco',
                 'Log press; Levantamento de tora',
             ],
             equipment: ['other'],

@@ -148,10 +148,14 @@ export const olympicPull = defineFamily({
             id: 'kettlebell-sumo-high-pull',
             name: [
                 'Kettlebell sumo high pull',
-                'Sumo con tirón alto con pesa rusa',
-                'Terra sumô com remada alta com kettlebell',
+                'Tirón alto sumo con pesa rusa',
+                'High pull sumô com kettlebell',
             ],
-            aka: ['Kettlebell SDHP', 'Sentadilla sumo con remo al mentón', 'Sumô com puxada alta'],
+            aka: [
+                'Kettlebell SDHP',
+                'Sentadilla sumo con remo al mentón',
+                'Sumô com puxada alta; Terra sumô com remada alta com kettlebell',
+            ],
             equipment: ['kettlebell'],
             secondaryMuscles: ['quads', 'adductors', 'sideDelts', 'biceps'],
             strains: ['lowerBack', 'shoulder'],

@@ -60,7 +60,7 @@ export const barbellRow = defineFamily({
             id: 'underhand-barbell-row',
             name: [
                 'Underhand barbell row',
-                'Remo con barra con agarre supino',
+                'Remo con barra y agarre supino',
                 'Remada curvada supinada',
             ],
             aka: [

@@ -95,7 +95,7 @@ export const dumbbellRow = defineFamily({
             id: 'underhand-dumbbell-row',
             name: [
                 'Underhand dumbbell row',
-                'Remo con mancuernas con agarre supino',
+                'Remo con mancuernas y agarre supino',
                 'Remada supinada com halteres',
             ],
             aka: [

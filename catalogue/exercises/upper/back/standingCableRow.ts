@@ -171,7 +171,7 @@ export const standingCableRow = defineFamily({
         },
         {
             id: 'shotgun-row',
-            name: ['Shotgun row', 'Remo escopeta en polea', 'Remada shotgun na polia'],
+            name: ['Shotgun row', 'Remo shotgun en polea', 'Remada shotgun na polia'],
             aka: [
                 'Split-stance low cable row',
                 'Remo en polea baja en zancada',

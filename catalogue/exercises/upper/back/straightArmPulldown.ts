@@ -17,16 +17,30 @@ export const straightArmPulldown = defineFamily({
     position: 'standing',
     grip: 'overhand',
     measure: 'reps',
-    cue: [
-        'Squeeze your armpit shut as the arm comes down.',
-        'Contrae el dorsal a medida que baja el brazo.',
-        'Contraia o dorsal conforme o braço desce.',
-    ],
-    mistake: [
-        'Bending the elbow and turning it into a triceps pushdown.',
-        'Flexionar el codo y convertirlo en una extensión de tríceps.',
-        'Dobrar o cotovelo e transformar o movimento em exercício de tríceps.',
-    ],
+    cue: {
+        oneArm: [
+            'Squeeze your lat as the arm comes down.',
+            'Contrae el dorsal a medida que baja el brazo.',
+            'Contraia o dorsal conforme o braço desce.',
+        ],
+        bothArms: [
+            'Squeeze your lats as your arms come down.',
+            'Contrae los dorsales a medida que bajas los brazos.',
+            'Contraia os dorsais conforme os braços descem.',
+        ],
+    },
+    mistake: {
+        oneArm: [
+            'Bending the elbow and turning it into a triceps pushdown.',
+            'Flexionar el codo y convertirlo en una extensión de tríceps.',
+            'Dobrar o cotovelo e transformar o movimento em exercício de tríceps.',
+        ],
+        bothArms: [
+            'Bending the elbows and turning it into a triceps pushdown.',
+            'Flexionar los codos y convertirlo en una extensión de tríceps.',
+            'Dobrar os cotovelos e transformar o movimento em exercício de tríceps.',
+        ],
+    },
     steps: {
         setup: faceHighPulley,
         hold: [
@@ -40,7 +54,7 @@ export const straightArmPulldown = defineFamily({
             'Dê um passo para trás e incline-se a partir do quadril até alongar os dorsais.',
         ],
         pull: [
-            'Sweep your almost straight arms down in an arc to your thighs.',
+            'With your elbows slightly bent, sweep your arms down in an arc to your thighs.',
             'Baja los brazos casi extendidos en arco hasta los muslos.',
             'Desça os braços quase estendidos em arco até as coxas.',
         ],
@@ -108,7 +122,7 @@ export const straightArmPulldown = defineFamily({
                     'Segure um puxador com uma mão, com a palma para baixo.',
                 ],
                 pull: [
-                    'Sweep your almost straight arm down in an arc to your hip.',
+                    'With the elbow slightly bent, sweep your arm down in an arc to your hip.',
                     'Baja el brazo casi extendido en arco hasta la cadera.',
                     'Desça o braço quase estendido em arco até o quadril.',
                 ],

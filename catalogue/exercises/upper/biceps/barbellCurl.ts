@@ -73,7 +73,7 @@ export const barbellCurl = defineFamily({
             id: 'close-grip-barbell-curl',
             name: [
                 'Close-grip barbell curl',
-                'Curl con barra con agarre cerrado',
+                'Curl con barra y agarre cerrado',
                 'Rosca direta com pegada fechada',
             ],
             aka: [
@@ -95,7 +95,7 @@ export const barbellCurl = defineFamily({
             id: 'wide-grip-barbell-curl',
             name: [
                 'Wide-grip barbell curl',
-                'Curl con barra con agarre ancho',
+                'Curl con barra y agarre ancho',
                 'Rosca direta com pegada aberta',
             ],
             aka: [
@@ -117,7 +117,7 @@ export const barbellCurl = defineFamily({
             id: 'close-grip-ez-bar-curl',
             name: [
                 'Close-grip EZ bar curl',
-                'Curl con barra Z con agarre cerrado',
+                'Curl con barra Z y agarre cerrado',
                 'Rosca com barra W e pegada fechada',
             ],
             equipment: ['ezBar'],
@@ -232,7 +232,7 @@ export const barbellCurl = defineFamily({
         },
         {
             id: 'barbell-cheat-curl',
-            name: ['Barbell cheat curl', 'Curl con impulso con barra', 'Rosca roubada'],
+            name: ['Barbell cheat curl', 'Curl con barra e impulso', 'Rosca roubada'],
             aka: ['Power curl', 'Curl con trampa', 'Rosca com impulso'],
             equipment: ['barbell'],
             commonness: 4,

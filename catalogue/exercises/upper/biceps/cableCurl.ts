@@ -1,5 +1,5 @@
 import type { Translated } from '@src/core/language';
-import { defineFamily } from '../../family';
+import { defineFamily, type Advice } from '../../family';
 import { standOnBand } from '../phrases/bands';
 import { backToLowPulley, betweenLowPulleys, faceLowPulley } from '../phrases/cables';
 import { bandSnapsBack, onlyForearmMoves, swingingWeight } from '../phrases/coaching';
@@ -28,11 +28,18 @@ const palmsForward: Translated = [
     'Deixe os braços soltos com as palmas para a frente.',
 ];
 
-const droppingElbow: Translated = [
-    'Letting the elbow drop as the hand comes in.',
-    'Dejar caer el codo al acercar la mano.',
-    'Deixar o cotovelo cair ao aproximar a mão.',
-];
+const droppingElbow: Advice = {
+    oneArm: [
+        'Letting the elbow drop as the hand comes in.',
+        'Dejar caer el codo al acercar la mano.',
+        'Deixar o cotovelo cair ao aproximar a mão.',
+    ],
+    bothArms: [
+        'Letting the elbows drop as the hands come in.',
+        'Dejar caer los codos al acercar las manos.',
+        'Deixar os cotovelos caírem ao aproximar as mãos.',
+    ],
+};
 
 export const cableCurl = defineFamily({
     id: 'cable-curl',

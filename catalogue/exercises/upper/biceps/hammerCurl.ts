@@ -30,9 +30,9 @@ export const hammerCurl = defineFamily({
     grip: 'neutral',
     measure: 'reps',
     cue: [
-        'Keep the wrist firm, as if holding a hammer.',
-        'Mantén la muñeca firme, como si sujetaras un martillo.',
-        'Mantenha o punho firme, como se segurasse um martelo.',
+        'Keep your wrists firm, as if holding a hammer.',
+        'Mantén las muñecas firmes, como si sujetaras un martillo.',
+        'Mantenha os punhos firmes, como se segurasse um martelo.',
     ],
     mistake: swingingWeight,
     steps: {

@@ -25,14 +25,14 @@ export const inclineCurl = defineFamily({
     grip: 'underhand',
     measure: 'reps',
     cue: [
-        'Keep the elbow pointing at the floor.',
-        'Mantén el codo apuntando al suelo.',
-        'Mantenha o cotovelo apontando para o chão.',
+        'Keep your elbows pointing at the floor.',
+        'Mantén los codos apuntando al suelo.',
+        'Mantenha os cotovelos apontando para o chão.',
     ],
     mistake: [
-        'Swinging the elbow forward and losing the stretch.',
-        'Adelantar el codo y perder el estiramiento.',
-        'Levar o cotovelo para a frente e perder o alongamento.',
+        'Swinging the elbows forward and losing the stretch.',
+        'Adelantar los codos y perder el estiramiento.',
+        'Levar os cotovelos para a frente e perder o alongamento.',
     ],
     steps: {
         setup: [

@@ -48,15 +48,22 @@ export const preacherCurl = defineFamily({
     position: 'seated',
     grip: 'underhand',
     measure: 'reps',
-    cue: [
-        'Keep the armpit snug against the top of the pad.',
-        'Mantén la axila pegada al borde superior del cojín.',
-        'Mantenha a axila encaixada no alto da almofada.',
-    ],
+    cue: {
+        oneArm: [
+            'Keep the armpit snug against the top of the pad.',
+            'Mantén la axila pegada al borde superior del cojín.',
+            'Mantenha a axila encaixada no alto da almofada.',
+        ],
+        bothArms: [
+            'Keep your armpits snug against the top of the pad.',
+            'Mantén las axilas pegadas al borde superior del apoyo.',
+            'Mantenha as axilas encaixadas no topo do apoio.',
+        ],
+    },
     mistake: [
-        'Dropping fast into a locked elbow at the bottom.',
-        'Dejar caer el peso hasta bloquear el codo de golpe.',
-        'Deixar o peso cair até travar o cotovelo de uma vez.',
+        'Letting the weight drop at the bottom of the rep.',
+        'Dejar caer el peso de golpe al final de la bajada.',
+        'Deixar o peso despencar no fim da descida.',
     ],
     steps: {
         setup: [

@@ -76,7 +76,11 @@ export const spiderCurl = defineFamily({
         },
         {
             id: 'spider-hammer-curl',
-            name: ['Spider hammer curl', 'Curl araña martillo', 'Rosca aranha martelo'],
+            name: [
+                'Spider hammer curl',
+                'Curl araña con agarre martillo',
+                'Rosca aranha com pegada martelo',
+            ],
             equipment: ['dumbbell', 'bench'],
             commonness: 4,
             grip: 'neutral',

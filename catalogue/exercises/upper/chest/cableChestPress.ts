@@ -51,16 +51,30 @@ export const cableChestPress = defineFamily({
     position: 'standing',
     grip: 'overhand',
     measure: 'reps',
-    cue: [
-        'Keep the forearm in line with the pull.',
-        'Mantén el antebrazo alineado con la resistencia.',
-        'Mantenha o antebraço alinhado com a resistência.',
-    ],
-    mistake: [
-        'Letting the elbow be dragged far behind the body.',
-        'Dejar que la resistencia arrastre el codo muy por detrás del cuerpo.',
-        'Deixar a resistência puxar o cotovelo muito para trás do corpo.',
-    ],
+    cue: {
+        oneArm: [
+            'Keep the forearm in line with the resistance.',
+            'Mantén el antebrazo alineado con la resistencia.',
+            'Mantenha o antebraço alinhado com a resistência.',
+        ],
+        bothArms: [
+            'Keep your forearms in line with the resistance.',
+            'Mantén los antebrazos alineados con la resistencia.',
+            'Mantenha os antebraços alinhados com a resistência.',
+        ],
+    },
+    mistake: {
+        oneArm: [
+            'Letting the elbow be dragged far behind the body.',
+            'Dejar que la resistencia arrastre el codo muy por detrás del cuerpo.',
+            'Deixar a resistência puxar o cotovelo muito para trás do corpo.',
+        ],
+        bothArms: [
+            'Letting the elbows be dragged far behind the body.',
+            'Dejar que la resistencia arrastre los codos muy por detrás del cuerpo.',
+            'Deixar a resistência puxar os cotovelos muito para trás do corpo.',
+        ],
+    },
     steps: {
         rig: null,
         setup: betweenMidPulleys,

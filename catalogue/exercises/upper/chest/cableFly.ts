@@ -74,11 +74,18 @@ export const cableFly = defineFamily({
         'Imagina que abrazas un árbol muy ancho.',
         'Imagine que está abraçando uma árvore bem larga.',
     ],
-    mistake: [
-        'Bending the elbow so much that it becomes a press.',
-        'Flexionar tanto el codo que se convierta en un press.',
-        'Dobrar tanto o cotovelo que o movimento vire um supino.',
-    ],
+    mistake: {
+        oneArm: [
+            'Bending the elbow so much that it becomes a press.',
+            'Flexionar tanto el codo que se convierta en un press.',
+            'Dobrar tanto o cotovelo que o movimento vire um supino.',
+        ],
+        bothArms: [
+            'Bending the elbows so much that it becomes a press.',
+            'Flexionar tanto los codos que se convierta en un press.',
+            'Dobrar tanto os cotovelos que o movimento vire um supino.',
+        ],
+    },
     steps: {
         rig: null,
         setup: betweenMidPulleys,

@@ -57,16 +57,30 @@ export const dumbbellBenchPress = defineFamily({
     position: 'flatBench',
     grip: 'overhand',
     measure: 'reps',
-    cue: [
-        'Keep the wrist stacked over the elbow all the way.',
-        'Mantén la muñeca alineada sobre el codo en todo el recorrido.',
-        'Mantenha o punho alinhado sobre o cotovelo em todo o movimento.',
-    ],
-    mistake: [
-        'Letting the shoulder roll forward at the top.',
-        'Dejar que el hombro se adelante al llegar arriba.',
-        'Deixar o ombro ir para a frente no topo.',
-    ],
+    cue: {
+        oneArm: [
+            'Keep the wrist stacked over the elbow all the way.',
+            'Mantén la muñeca alineada sobre el codo en todo el recorrido.',
+            'Mantenha o punho alinhado sobre o cotovelo em todo o movimento.',
+        ],
+        bothArms: [
+            'Keep your wrists stacked over your elbows all the way.',
+            'Mantén las muñecas alineadas sobre los codos en todo el recorrido.',
+            'Mantenha os punhos alinhados sobre os cotovelos em todo o movimento.',
+        ],
+    },
+    mistake: {
+        oneArm: [
+            'Letting the shoulder roll forward at the top.',
+            'Dejar que el hombro se adelante al llegar arriba.',
+            'Deixar o ombro ir para a frente no topo.',
+        ],
+        bothArms: [
+            'Letting the shoulders roll forward at the top.',
+            'Dejar que los hombros se adelanten al llegar arriba.',
+            'Deixar os ombros irem para a frente no topo.',
+        ],
+    },
     steps: {
         setup: lieFlat,
         hold: [
@@ -151,7 +165,7 @@ export const dumbbellBenchPress = defineFamily({
             id: 'neutral-grip-dumbbell-bench-press',
             name: [
                 'Neutral-grip dumbbell bench press',
-                'Press con mancuernas con agarre neutro',
+                'Press con mancuernas y agarre neutro',
                 'Supino com halteres e pegada neutra',
             ],
             aka: [
@@ -167,7 +181,7 @@ export const dumbbellBenchPress = defineFamily({
             id: 'neutral-grip-incline-dumbbell-bench-press',
             name: [
                 'Neutral-grip incline dumbbell bench press',
-                'Press inclinado con mancuernas con agarre neutro',
+                'Press inclinado con mancuernas y agarre neutro',
                 'Supino inclinado com halteres e pegada neutra',
             ],
             aka: [
@@ -184,7 +198,7 @@ export const dumbbellBenchPress = defineFamily({
             id: 'reverse-grip-dumbbell-bench-press',
             name: [
                 'Reverse-grip dumbbell bench press',
-                'Press con mancuernas con agarre supino',
+                'Press con mancuernas y agarre supino',
                 'Supino com halteres e pegada invertida',
             ],
             aka: [

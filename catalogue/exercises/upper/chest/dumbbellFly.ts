@@ -43,15 +43,22 @@ export const dumbbellFly = defineFamily({
     position: 'flatBench',
     grip: 'neutral',
     measure: 'reps',
-    cue: [
-        'Fix the elbow angle and move only at the shoulder.',
-        'Fija el ángulo del codo y mueve solo el hombro.',
-        'Trave o ângulo do cotovelo e mova só o ombro.',
-    ],
+    cue: {
+        oneArm: [
+            'Fix the elbow angle and move only at the shoulder.',
+            'Fija el ángulo del codo y mueve solo el hombro.',
+            'Trave o ângulo do cotovelo e mova só o ombro.',
+        ],
+        bothArms: [
+            'Keep the same bend in your elbows and move only at the shoulders.',
+            'Fija el ángulo de los codos y mueve solo los hombros.',
+            'Trave o ângulo dos cotovelos e mova só os ombros.',
+        ],
+    },
     mistake: [
-        'Going so deep that the front of the shoulder takes the strain.',
-        'Bajar tanto que la tensión pase a la parte delantera del hombro.',
-        'Descer tanto que a tensão passe para a frente do ombro.',
+        'Going so deep that the shoulder joint takes the strain.',
+        'Bajar tanto que la tensión pase a la articulación del hombro.',
+        'Descer tanto que a tensão passe para a articulação do ombro.',
     ],
     steps: {
         setup: lieFlat,

@@ -47,11 +47,18 @@ export const floorPress = defineFamily({
         'Toca el suelo con suavidad, sin perder la tensión.',
         'Toque o chão de leve, sem perder a tensão.',
     ],
-    mistake: [
-        'Slamming the elbow into the floor.',
-        'Golpear el suelo con el codo.',
-        'Bater o cotovelo no chão.',
-    ],
+    mistake: {
+        oneArm: [
+            'Slamming the elbow into the floor.',
+            'Golpear el suelo con el codo.',
+            'Bater o cotovelo no chão.',
+        ],
+        bothArms: [
+            'Slamming the elbows into the floor.',
+            'Golpear el suelo con los codos.',
+            'Bater os cotovelos no chão.',
+        ],
+    },
     steps: {
         setup: lieOnFloor,
         hold: [

@@ -62,10 +62,10 @@ export const machineFly = defineFamily({
         },
         {
             id: 'pec-deck',
-            name: ['Pec deck', 'Contractor de pecho', 'Voador'],
+            name: ['Pec deck', 'Pec deck', 'Voador'],
             aka: [
                 'Butterfly; Butterfly machine; Pec deck machine',
-                'Peck deck; Mariposa; Contractora',
+                'Peck deck; Mariposa; Contractora; Contractor de pecho',
                 'Peck deck; Voador peitoral; Crucifixo no voador',
             ],
             equipment: ['machine'],

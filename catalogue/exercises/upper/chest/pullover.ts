@@ -31,8 +31,8 @@ export const pullover = defineFamily({
     measure: 'reps',
     cue: [
         'Keep your ribs down as your arms go back.',
-        'Mantén las costillas abajo mientras los brazos van hacia atrás.',
-        'Mantenha as costelas baixas enquanto os braços vão para trás.',
+        'No saques las costillas al llevar los brazos hacia atrás.',
+        'Mantenha as costelas fechadas enquanto os braços vão para trás.',
     ],
     mistake: [
         'Arching the lower back to reach further.',
@@ -160,7 +160,7 @@ export const pullover = defineFamily({
             name: [
                 'Barbell front raise and pullover',
                 'Elevación frontal y pullover con barra',
-                'Elevação frontal com pullover na barra',
+                'Elevação frontal e pullover com barra',
             ],
             equipment: ['barbell', 'bench'],
             commonness: 4,
@@ -217,7 +217,7 @@ export const pullover = defineFamily({
                     'Pegue a barra de uma polia baixa atrás da sua cabeça e leve-a acima do peito.',
                 ],
                 lower: [
-                    'Let the cable draw your almost straight arms back beside your ears.',
+                    'Let the cable draw your arms back beside your ears, elbows slightly bent.',
                     'Deja que el cable lleve los brazos, casi extendidos, hasta los lados de las orejas.',
                     'Deixe o cabo levar os braços, quase estendidos, até o lado das orelhas.',
                 ],

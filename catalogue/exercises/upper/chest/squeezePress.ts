@@ -115,7 +115,7 @@ export const squeezePress = defineFamily({
             id: 'kettlebell-crush-press',
             name: [
                 'Kettlebell crush press',
-                'Press de compresión con pesa rusa',
+                'Press cerrado con pesa rusa',
                 'Supino fechado com kettlebell',
             ],
             equipment: ['kettlebell'],

@@ -27,15 +27,22 @@ export const gripHold = defineFamily({
     measure: 'time',
     position: 'standing',
     grip: 'neutral',
-    cue: [
-        'Keep the wrist straight and use every finger.',
-        'Mantén la muñeca recta y usa todos los dedos.',
-        'Mantenha o punho reto e use todos os dedos.',
-    ],
+    cue: {
+        oneArm: [
+            'Keep the wrist straight and use every finger.',
+            'Mantén la muñeca recta y usa todos los dedos.',
+            'Mantenha o punho reto e use todos os dedos.',
+        ],
+        bothArms: [
+            'Keep your wrists straight and use every finger.',
+            'Mantén las muñecas rectas y usa todos los dedos.',
+            'Mantenha os punhos retos e use todos os dedos.',
+        ],
+    },
     mistake: [
-        'Resting the weight against the thigh.',
-        'Apoyar el peso en el muslo.',
-        'Apoiar o peso na coxa.',
+        'Resting the weight against the body.',
+        'Apoyar el peso en el cuerpo.',
+        'Apoiar o peso no corpo.',
     ],
     steps: {
         hold: null,
@@ -107,11 +114,11 @@ export const gripHold = defineFamily({
         },
         {
             id: 'farmers-hold',
-            name: ["Farmer's hold", 'Agarre del granjero estático', 'Sustentação do fazendeiro'],
+            name: ["Farmer's hold", 'Paseo del granjero isométrico', 'Farmer hold'],
             aka: [
                 'Dumbbell static hold; Farmer hold',
                 'Aguante con mancuernas',
-                'Isometria de pegada com halteres',
+                'Isometria de pegada com halteres; Sustentação do fazendeiro',
             ],
             equipment: ['dumbbell'],
             steps: {
@@ -126,8 +133,8 @@ export const gripHold = defineFamily({
             id: 'hex-dumbbell-hold',
             name: [
                 'Hex dumbbell hold',
-                'Agarre de mancuerna por la cabeza',
-                'Sustentação de halter pela cabeça',
+                'Pinza con mancuernas hexagonales',
+                'Pinça com halteres sextavados',
             ],
             aka: [
                 'Dumbbell claw hold',
@@ -209,12 +216,12 @@ export const gripHold = defineFamily({
             id: 'band-finger-extension',
             name: [
                 'Band finger extension',
-                'Extensión de dedos con goma',
+                'Extensión de dedos con banda',
                 'Extensão de dedos com elástico',
             ],
             aka: [
                 'Rubber band finger spread',
-                'Apertura de dedos con liga',
+                'Apertura de dedos con liga; Extensión de dedos con goma',
                 'Abertura de dedos com elástico',
             ],
             equipment: ['other'],

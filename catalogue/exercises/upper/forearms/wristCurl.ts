@@ -54,15 +54,22 @@ export const wristCurl = defineFamily({
     grip: 'underhand',
     measure: 'reps',
     cue: [
-        'Move slowly through the whole range of the wrist.',
-        'Recorre despacio todo el rango de la muñeca.',
-        'Percorra devagar toda a amplitude do punho.',
+        'Move slowly through the whole range.',
+        'Haz todo el recorrido despacio.',
+        'Faça o movimento completo, devagar.',
     ],
-    mistake: [
-        'Bending the elbow to help the weight up.',
-        'Flexionar el codo para ayudar a subir el peso.',
-        'Dobrar o cotovelo para ajudar a subir o peso.',
-    ],
+    mistake: {
+        oneArm: [
+            'Bending the elbow to help the weight up.',
+            'Flexionar el codo para ayudar a subir el peso.',
+            'Dobrar o cotovelo para ajudar a subir o peso.',
+        ],
+        bothArms: [
+            'Bending the elbows to help the weight up.',
+            'Flexionar los codos para ayudar a subir el peso.',
+            'Dobrar os cotovelos para ajudar a subir o peso.',
+        ],
+    },
     steps: {
         setup: [
             'Sit on a bench and rest your forearms on your thighs, with your hands past your knees.',

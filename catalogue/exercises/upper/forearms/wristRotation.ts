@@ -21,11 +21,18 @@ export const wristRotation = defineFamily({
         'Ve despacio: aquí basta con muy poco peso.',
         'Vá devagar: aqui pouca carga já basta.',
     ],
-    mistake: [
-        'Moving the whole arm instead of the hand.',
-        'Mover todo el brazo en lugar de la mano.',
-        'Mover o braço inteiro em vez da mão.',
-    ],
+    mistake: {
+        oneArm: [
+            'Moving the whole arm instead of the hand.',
+            'Mover todo el brazo en lugar de la mano.',
+            'Mover o braço inteiro em vez da mão.',
+        ],
+        bothArms: [
+            'Moving the arms instead of the hands.',
+            'Mover los brazos en lugar de las manos.',
+            'Mover os braços em vez das mãos.',
+        ],
+    },
     steps: {
         setup: standTall,
         hold: null,

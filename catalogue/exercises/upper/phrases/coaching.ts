@@ -1,34 +1,63 @@
 import type { Translated } from '@src/core/language';
+import type { Advice } from '../../family';
 
-export const forearmVertical: Translated = [
-    'Keep the forearm vertical under the weight.',
-    'Mantén el antebrazo vertical bajo el peso.',
-    'Mantenha o antebraço na vertical, embaixo da carga.',
-];
+export const forearmVertical: Advice = {
+    oneArm: [
+        'Keep the forearm vertical under the weight.',
+        'Mantén el antebrazo vertical bajo el peso.',
+        'Mantenha o antebraço na vertical, embaixo da carga.',
+    ],
+    bothArms: [
+        'Keep your forearms vertical under the weight.',
+        'Mantén los antebrazos verticales bajo el peso.',
+        'Mantenha os antebraços na vertical, embaixo da carga.',
+    ],
+};
 
-export const leadWithElbow: Translated = [
-    'Lead with the elbow, not the hand.',
-    'Guía el movimiento con el codo, no con la mano.',
-    'Conduza o movimento com o cotovelo, não com a mão.',
-];
+export const leadWithElbow: Advice = {
+    oneArm: [
+        'Lead with the elbow, not the hand.',
+        'Guía el movimiento con el codo, no con la mano.',
+        'Conduza o movimento com o cotovelo, não com a mão.',
+    ],
+    bothArms: [
+        'Lead with your elbows, not your hands.',
+        'Guía el movimiento con los codos, no con las manos.',
+        'Conduza o movimento com os cotovelos, não com as mãos.',
+    ],
+};
 
-export const pullWithElbow: Translated = [
-    'Pull with the elbow; the hand is only a hook.',
-    'Tira con el codo; la mano es solo un gancho.',
-    'Puxe com o cotovelo; a mão é só um gancho.',
-];
+export const pullWithElbow: Advice = {
+    oneArm: [
+        'Pull with the elbow; the hand is only a hook.',
+        'Tira con el codo; la mano es solo un gancho.',
+        'Puxe com o cotovelo; a mão é só um gancho.',
+    ],
+    bothArms: [
+        'Pull with your elbows; your hands are only hooks.',
+        'Tira con los codos; las manos son solo ganchos.',
+        'Puxe com os cotovelos; as mãos são só ganchos.',
+    ],
+};
 
 export const shoulderDownFirst: Translated = [
-    'Draw the shoulder blade down before the elbow bends.',
-    'Baja el omóplato antes de flexionar el codo.',
-    'Abaixe a escápula antes de dobrar o cotovelo.',
+    'Draw your shoulder blades down before your elbows bend.',
+    'Baja los omóplatos antes de flexionar los codos.',
+    'Abaixe as escápulas antes de dobrar os cotovelos.',
 ];
 
-export const onlyForearmMoves: Translated = [
-    'The elbow is a hinge: only the forearm moves.',
-    'El codo es una bisagra: solo se mueve el antebrazo.',
-    'O cotovelo é uma dobradiça: só o antebraço se move.',
-];
+export const onlyForearmMoves: Advice = {
+    oneArm: [
+        'The elbow is a hinge: only the forearm moves.',
+        'El codo es una bisagra: solo se mueve el antebrazo.',
+        'O cotovelo é uma dobradiça: só o antebraço se move.',
+    ],
+    bothArms: [
+        'Your elbows are hinges: only your forearms move.',
+        'Los codos son bisagras: solo se mueven los antebrazos.',
+        'Os cotovelos são dobradiças: só os antebraços se movem.',
+    ],
+};
 
 export const archingBack: Translated = [
     'Arching the lower back to finish the rep.',
@@ -116,8 +145,8 @@ export const chestOffPad: Translated = [
 
 export const reachForward: Translated = [
     'Reach forward rather than up, and keep your torso still.',
-    'Piensa en alargar el movimiento hacia delante y mantén el torso quieto.',
-    'Pense em alongar o movimento para a frente e mantenha o tronco parado.',
+    'Busca llegar lejos, más que alto, y mantén el torso quieto.',
+    'Tente chegar longe, em vez de alto, e mantenha o tronco parado.',
 ];
 
 export const reachWide: Translated = [
@@ -132,17 +161,31 @@ export const turningIntoRow: Translated = [
     'Dobrar os cotovelos e transformar o movimento em remada.',
 ];
 
-export const turnAroundUpperArm: Translated = [
-    'Go light: the upper arm turns on the spot, like an axle.',
-    'Usa poca carga: el brazo gira sobre sí mismo, como un eje.',
-    'Use pouca carga: o braço gira no lugar, como um eixo.',
-];
+export const turnAroundUpperArm: Advice = {
+    oneArm: [
+        'Go light: the upper arm turns on the spot, like an axle.',
+        'Usa poca carga: el brazo gira sobre sí mismo, como un eje.',
+        'Use pouca carga: o braço gira no lugar, como um eixo.',
+    ],
+    bothArms: [
+        'Go light: your upper arms turn on the spot, like axles.',
+        'Usa poca carga: los brazos giran sobre su propio eje.',
+        'Use pouca carga: os braços giram no próprio eixo.',
+    ],
+};
 
-export const wanderingElbow: Translated = [
-    'Moving the elbow instead of rotating the shoulder.',
-    'Desplazar el codo en lugar de rotar el hombro.',
-    'Deslocar o cotovelo em vez de girar o ombro.',
-];
+export const wanderingElbow: Advice = {
+    oneArm: [
+        'Moving the elbow instead of rotating the shoulder.',
+        'Desplazar el codo en lugar de rotar el hombro.',
+        'Deslocar o cotovelo em vez de girar o ombro.',
+    ],
+    bothArms: [
+        'Moving the elbows instead of rotating the shoulders.',
+        'Desplazar los codos en lugar de rotar los hombros.',
+        'Deslocar os cotovelos em vez de girar os ombros.',
+    ],
+};
 
 export const roundingBack: Translated = [
     'Letting the lower back round.',
@@ -156,14 +199,28 @@ export const elbowsBackShouldersDown: Translated = [
     'Os cotovelos vão para trás e os ombros ficam baixos.',
 ];
 
-export const elbowToCeiling: Translated = [
-    'Keep the elbow pointing at the ceiling.',
-    'Mantén el codo apuntando al techo.',
-    'Mantenha o cotovelo apontando para o teto.',
-];
+export const elbowToCeiling: Advice = {
+    oneArm: [
+        'Keep the elbow pointing at the ceiling.',
+        'Mantén el codo apuntando al techo.',
+        'Mantenha o cotovelo apontando para o teto.',
+    ],
+    bothArms: [
+        'Keep your elbows pointing at the ceiling.',
+        'Mantén los codos apuntando al techo.',
+        'Mantenha os cotovelos apontando para o teto.',
+    ],
+};
 
-export const movingUpperArm: Translated = [
-    'Swinging from the shoulder instead of hinging at the elbow.',
-    'Mover el brazo desde el hombro en lugar de usar solo el codo.',
-    'Mover o braço a partir do ombro em vez de usar só o cotovelo.',
-];
+export const movingUpperArm: Advice = {
+    oneArm: [
+        'Swinging from the shoulder instead of hinging at the elbow.',
+        'Mover el brazo desde el hombro en lugar de usar solo el codo.',
+        'Mover o braço a partir do ombro em vez de usar só o cotovelo.',
+    ],
+    bothArms: [
+        'Swinging from the shoulders instead of hinging at the elbows.',
+        'Mover los brazos desde los hombros en lugar de usar solo los codos.',
+        'Mover os braços a partir dos ombros em vez de usar só os cotovelos.',
+    ],
+};

@@ -79,13 +79,13 @@ export const lowerToStraightArm: Translated = [
 ];
 
 export const raiseArmsForward: Translated = [
-    'Raise your almost straight arms in front of you to shoulder height.',
+    'With your elbows slightly bent, raise your arms in front of you to shoulder height.',
     'Eleva los brazos casi extendidos al frente hasta la altura de los hombros.',
     'Eleve os braços quase estendidos à frente até a altura dos ombros.',
 ];
 
 export const raiseArmForward: Translated = [
-    'Raise one almost straight arm in front of you to shoulder height.',
+    'With the elbow slightly bent, raise one arm in front of you to shoulder height.',
     'Eleva un brazo casi extendido al frente hasta la altura del hombro.',
     'Eleve um braço quase estendido à frente até a altura do ombro.',
 ];

@@ -33,11 +33,18 @@ export const arnoldPress = defineFamily({
         'Gira y empuja en un solo movimiento fluido.',
         'Gire e empurre em um só movimento contínuo.',
     ],
-    mistake: [
-        'Twisting only the wrist instead of opening the elbow.',
-        'Girar solo la muñeca en lugar de abrir el codo.',
-        'Girar só o punho em vez de abrir o cotovelo.',
-    ],
+    mistake: {
+        oneArm: [
+            'Twisting only the wrist instead of opening the elbow.',
+            'Girar solo la muñeca en lugar de abrir el codo.',
+            'Girar só o punho em vez de abrir o cotovelo.',
+        ],
+        bothArms: [
+            'Twisting only the wrists instead of opening the elbows.',
+            'Girar solo las muñecas en lugar de abrir los codos.',
+            'Girar só os punhos em vez de abrir os cotovelos.',
+        ],
+    },
     steps: {
         setup: sitBackSupported,
         hold: [

@@ -188,7 +188,7 @@ export const cableLateralRaise = defineFamily({
                     'Segure a ponta com pegada pronada, à frente do lado oposto do quadril.',
                 ],
                 raise: [
-                    'Sweep your almost straight arm up and out until your hand is above shoulder height.',
+                    'With the elbow slightly bent, sweep your arm up and out until your hand is above shoulder height.',
                     'Eleva el brazo casi extendido en diagonal hasta que la mano supere la altura del hombro.',
                     'Eleve o braço quase estendido na diagonal até a mão passar da altura do ombro.',
                 ],

@@ -227,11 +227,11 @@ export const cableReverseFly = defineFamily({
         },
         {
             id: 'band-pull-apart',
-            name: ['Band pull-apart', 'Separaciones con banda', 'Abertura de elástico'],
+            name: ['Band pull-apart', 'Pull-apart con banda', 'Pull-apart com elástico'],
             aka: [
                 'Band pullaparts; Resistance band pull apart',
-                'Pull apart con banda',
-                'Pull apart com elástico',
+                'Pull apart con banda; Separaciones con banda',
+                'Pull apart com elástico; Abertura de elástico',
             ],
             equipment: ['band'],
             commonness: 2,
@@ -258,8 +258,8 @@ export const cableReverseFly = defineFamily({
             id: 'overhead-band-pull-apart',
             name: [
                 'Overhead band pull-apart',
-                'Separaciones con banda sobre la cabeza',
-                'Abertura de elástico acima da cabeça',
+                'Pull-apart con banda sobre la cabeza',
+                'Pull-apart com elástico acima da cabeça',
             ],
             equipment: ['band'],
             grip: 'overhand',
@@ -285,8 +285,8 @@ export const cableReverseFly = defineFamily({
             id: 'diagonal-band-pull-apart',
             name: [
                 'Diagonal band pull-apart',
-                'Separaciones diagonales con banda',
-                'Abertura diagonal de elástico',
+                'Pull-apart diagonal con banda',
+                'Pull-apart diagonal com elástico',
             ],
             equipment: ['band'],
             commonness: 4,

@@ -31,8 +31,8 @@ export const cableShoulderPress = defineFamily({
     measure: 'reps',
     cue: [
         'Squeeze your glutes and keep your ribs down.',
-        'Aprieta los glúteos y mantén las costillas abajo.',
-        'Contraia os glúteos e mantenha as costelas baixas.',
+        'Aprieta los glúteos y no saques las costillas.',
+        'Contraia os glúteos e mantenha as costelas fechadas.',
     ],
     mistake: archingBack,
     steps: {

@@ -178,7 +178,7 @@ export const dumbbellShoulderPress = defineFamily({
             id: 'half-kneeling-dumbbell-shoulder-press',
             name: [
                 'Half-kneeling dumbbell shoulder press',
-                'Press de hombro con mancuerna con una rodilla apoyada',
+                'Press de hombro con mancuerna y una rodilla apoyada',
                 'Desenvolvimento semiajoelhado com halter',
             ],
             aka: [

@@ -14,7 +14,7 @@ import { alternateArms, switchSides } from '../phrases/sides';
 import { isolationSets, oneArmSets, timedSets } from '../sets';
 
 const raiseOverhead: Translated = [
-    'Raise your almost straight arms in front of you and carry on until they are overhead.',
+    'With your elbows slightly bent, raise your arms in front of you and carry on until they are overhead.',
     'Eleva los brazos casi extendidos al frente y continúa hasta llevarlos sobre la cabeza.',
     'Eleve os braços quase estendidos à frente e continue até ficarem acima da cabeça.',
 ];

@@ -15,8 +15,8 @@ export const halo = defineFamily({
     measure: 'reps',
     cue: [
         'Keep the circle tight and your ribs down.',
-        'Haz el círculo pequeño y mantén las costillas abajo.',
-        'Faça o círculo pequeno e mantenha as costelas baixas.',
+        'Haz el círculo pequeño y no saques las costillas.',
+        'Faça o círculo pequeno e mantenha as costelas fechadas.',
     ],
     mistake: [
         'Ducking the head instead of moving the arms.',

@@ -42,11 +42,18 @@ export const kettlebellPress = defineFamily({
     grip: 'neutral',
     measure: 'reps',
     cue: forearmVertical,
-    mistake: [
-        'Letting the weight bend the wrist back.',
-        'Dejar que el peso doble la muñeca hacia atrás.',
-        'Deixar o peso dobrar o punho para trás.',
-    ],
+    mistake: {
+        oneArm: [
+            'Letting the weight bend the wrist back.',
+            'Dejar que el peso doble la muñeca hacia atrás.',
+            'Deixar o peso dobrar o punho para trás.',
+        ],
+        bothArms: [
+            'Letting the weight bend the wrists back.',
+            'Dejar que el peso doble las muñecas hacia atrás.',
+            'Deixar o peso dobrar os punhos para trás.',
+        ],
+    },
     steps: {
         setup: standTall,
         hold: [
@@ -113,7 +120,7 @@ export const kettlebellPress = defineFamily({
             id: 'kettlebell-seesaw-press',
             name: [
                 'Kettlebell seesaw press',
-                'Press en balancín con pesas rusas',
+                'Press seesaw con pesas rusas',
                 'Desenvolvimento gangorra com kettlebells',
             ],
             equipment: ['kettlebell'],
@@ -151,7 +158,7 @@ export const kettlebellPress = defineFamily({
             id: 'half-kneeling-kettlebell-press',
             name: [
                 'Half-kneeling kettlebell press',
-                'Press con pesa rusa con una rodilla apoyada',
+                'Press con pesa rusa y una rodilla apoyada',
                 'Desenvolvimento semiajoelhado com kettlebell',
             ],
             equipment: ['kettlebell'],
@@ -164,7 +171,7 @@ export const kettlebellPress = defineFamily({
             id: 'half-kneeling-bottoms-up-kettlebell-press',
             name: [
                 'Half-kneeling bottoms-up kettlebell press',
-                'Press con pesa rusa invertida con una rodilla apoyada',
+                'Press con pesa rusa invertida y una rodilla apoyada',
                 'Desenvolvimento semiajoelhado com kettlebell invertido',
             ],
             equipment: ['kettlebell'],

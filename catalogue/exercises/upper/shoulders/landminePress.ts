@@ -36,9 +36,9 @@ export const landminePress = defineFamily({
     grip: 'neutral',
     measure: 'reps',
     cue: [
-        'Lean in slightly and reach long at the top.',
-        'Inclínate un poco hacia la barra y alarga el empuje al final.',
-        'Incline-se um pouco em direção à barra e alongue o empurrão no final.',
+        'Lean in towards the bar as you finish the press.',
+        'Inclínate un poco hacia la barra al terminar el empuje.',
+        'Incline-se um pouco em direção à barra ao terminar de empurrar.',
     ],
     mistake: archingBack,
     steps: {

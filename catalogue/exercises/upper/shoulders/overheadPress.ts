@@ -44,7 +44,7 @@ export const overheadPress = defineFamily({
     cue: [
         'Keep your ribs down and finish with the weight stacked over your shoulders.',
         'Mantén las costillas abajo y termina con el peso justo sobre los hombros.',
-        'Mantenha as costelas baixas e termine com a carga alinhada sobre os ombros.',
+        'Mantenha as costelas fechadas e termine com a carga alinhada sobre os ombros.',
     ],
     mistake: archingBack,
     steps: {

@@ -34,15 +34,22 @@ export const uprightRow = defineFamily({
     position: 'standing',
     grip: 'overhand',
     measure: 'reps',
-    cue: [
-        'The elbow stays higher than the hand.',
-        'El codo va siempre más alto que la mano.',
-        'O cotovelo fica sempre mais alto que a mão.',
-    ],
+    cue: {
+        oneArm: [
+            'The elbow stays higher than the hand.',
+            'El codo va siempre más alto que la mano.',
+            'O cotovelo fica sempre mais alto que a mão.',
+        ],
+        bothArms: [
+            'Your elbows stay higher than your hands.',
+            'Los codos van siempre más altos que las manos.',
+            'Os cotovelos ficam sempre mais altos que as mãos.',
+        ],
+    },
     mistake: [
-        'Pulling so high that the shoulder pinches.',
-        'Subir tanto que se sienta un pinzamiento en el hombro.',
-        'Subir tanto a ponto de sentir o ombro pinçar.',
+        'Pulling so high that you feel a pinch.',
+        'Subir hasta sentir un pinzamiento.',
+        'Subir a ponto de sentir um pinçamento.',
     ],
     steps: {
         setup: standTall,

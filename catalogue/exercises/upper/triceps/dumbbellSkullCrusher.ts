@@ -199,7 +199,7 @@ export const dumbbellSkullCrusher = defineFamily({
             id: 'rolling-dumbbell-triceps-extension',
             name: [
                 'Rolling dumbbell triceps extension',
-                'Extensión de tríceps rodante con mancuernas',
+                'Extensión de tríceps rolling con mancuernas',
                 'Tríceps testa com rolamento',
             ],
             equipment: ['dumbbell', 'bench'],

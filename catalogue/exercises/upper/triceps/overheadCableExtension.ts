@@ -36,11 +36,18 @@ export const overheadCableExtension = defineFamily({
     position: 'standing',
     grip: 'neutral',
     measure: 'reps',
-    cue: [
-        'Keep the upper arm beside your ear.',
-        'Mantén el brazo junto a la oreja.',
-        'Mantenha o braço ao lado da orelha.',
-    ],
+    cue: {
+        oneArm: [
+            'Keep the upper arm beside your ear.',
+            'Mantén el brazo junto a la oreja.',
+            'Mantenha o braço ao lado da orelha.',
+        ],
+        bothArms: [
+            'Keep your upper arms beside your ears.',
+            'Mantén los brazos junto a las orejas.',
+            'Mantenha os braços ao lado das orelhas.',
+        ],
+    },
     mistake: movingUpperArm,
     steps: {
         setup: backToLowPulley,

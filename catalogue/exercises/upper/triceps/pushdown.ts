@@ -39,9 +39,9 @@ export const pushdown = defineFamily({
     measure: 'reps',
     cue: onlyForearmMoves,
     mistake: [
-        'Leaning over the weight and pushing with the shoulder.',
-        'Echarse encima del peso y empujar con el hombro.',
-        'Jogar o corpo sobre a carga e empurrar com o ombro.',
+        'Leaning over the cable and pushing with your body weight.',
+        'Inclinarse sobre el cable y empujar con el peso del cuerpo.',
+        'Inclinar-se sobre o cabo e empurrar com o peso do corpo.',
     ],
     steps: {
         setup: faceHighPulley,
@@ -255,7 +255,7 @@ export const pushdown = defineFamily({
         },
         {
             id: 'drag-pushdown',
-            name: ['Drag pushdown', 'Extensión de tríceps de arrastre', 'Tríceps drag na polia'],
+            name: ['Drag pushdown', 'Extensión de tríceps drag en polea', 'Tríceps drag na polia'],
             equipment: ['cable'],
             commonness: 4,
             level: 'intermediate',

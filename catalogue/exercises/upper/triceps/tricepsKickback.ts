@@ -35,11 +35,18 @@ export const tricepsKickback = defineFamily({
     position: 'bentOver',
     grip: 'neutral',
     measure: 'reps',
-    cue: [
-        'Keep the elbow high and still.',
-        'Mantén el codo alto y quieto.',
-        'Mantenha o cotovelo alto e parado.',
-    ],
+    cue: {
+        oneArm: [
+            'Keep the elbow high and still.',
+            'Mantén el codo alto y quieto.',
+            'Mantenha o cotovelo alto e parado.',
+        ],
+        bothArms: [
+            'Keep your elbows high and still.',
+            'Mantén los codos altos y quietos.',
+            'Mantenha os cotovelos altos e parados.',
+        ],
+    },
     mistake: movingUpperArm,
     steps: {
         setup: handOnBench,
