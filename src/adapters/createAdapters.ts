@@ -1,15 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { AppConfig, Dependencies } from '@src/ports/dependencies';
-import { createAccountAdapters } from './account';
-import { aiAdapters } from './ai';
+import { createHttpBackend } from './account/httpBackend';
+import { secrets } from './account/secrets';
+import { mealPhotos } from './ai/mealPhotos';
+import { deviceCipher } from './cipher/deviceCipher';
 import { createDevice } from './device';
+import { deviceFiles } from './files/deviceFiles';
 import { createNutritionAdapters } from './nutrition';
 import { packs } from './packs';
+import { posterCache } from './posterCache';
 import { createSignals } from './signals';
 import { openSql } from './sqlite';
-import { createTransferAdapters } from './transfer';
-import { createVideosAdapters } from './videos';
 
 export const createAdapters = (config: AppConfig): Omit<Dependencies, 'notifier'> => ({
     ...config,
@@ -20,9 +22,13 @@ export const createAdapters = (config: AppConfig): Omit<Dependencies, 'notifier'
     packs,
     device: createDevice(),
     signals: createSignals(),
-    ...createAccountAdapters(config),
-    ...aiAdapters,
+    callBackend: createHttpBackend(config.serverUrl),
+    secrets,
+    files: deviceFiles,
+    cipher: deviceCipher,
+    mealPhotos,
+    posterCache,
+    billing: null,
+    adGate: null,
     ...createNutritionAdapters(config),
-    ...createTransferAdapters(config),
-    ...createVideosAdapters(),
 });

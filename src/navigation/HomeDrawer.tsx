@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@src/data/account';
 import { useTheme } from '@src/theme/theme';
 import { DrawerMenu } from './DrawerMenu/DrawerMenu';
-import { screensIn } from './screens';
+import { listScreens } from './screens';
 
 const Drawer = createDrawerNavigator();
 
@@ -11,7 +11,7 @@ export const HomeDrawer = () => {
     const { t } = useTranslation();
     const { colors } = useTheme();
     const { hasLapsed } = useAccount();
-    const screens = screensIn('drawer').filter(([name]) => name !== 'Coach' || !hasLapsed);
+    const screens = listScreens('drawer').filter(([name]) => name !== 'Coach' || !hasLapsed);
     return (
         <Drawer.Navigator
             initialRouteName="Today"

@@ -5,7 +5,7 @@ import { useProfile } from '@src/data/profile';
 import { OnboardingScreen } from '@src/screens/Onboarding/OnboardingScreen';
 import { useTheme } from '@src/theme/theme';
 import { HomeDrawer } from './HomeDrawer';
-import { screensIn } from './screens';
+import { listScreens } from './screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -45,7 +45,7 @@ export const Navigation = ({ children }: { children: ReactNode }) => {
                 )}
                 {/* The key closes every open screen when onboarding ends, or the data is erased. */}
                 <Stack.Group navigationKey={String(disclaimerAccepted)}>
-                    {screensIn('stack').map(([name, screen]) => (
+                    {listScreens('stack').map(([name, screen]) => (
                         <Stack.Screen key={name} name={name} getComponent={screen} />
                     ))}
                 </Stack.Group>

@@ -11,7 +11,7 @@ import {
 import { partition } from 'es-toolkit';
 import { seedIfEmpty } from '@dev/seedIfEmpty';
 import { MILESTONES } from '@src/core/progress/milestones';
-import { screensIn } from '@src/navigation/screens';
+import { listScreens } from '@src/navigation/screens';
 import { createApp } from '@src/root/createApp';
 import { TodayScreen } from '@src/screens/Today/TodayScreen';
 import { aRoutine, aSession } from '../support/records';
@@ -70,7 +70,7 @@ jest.setTimeout(TEST_TIMEOUT_MS);
 jest.useFakeTimers({ now: new Date(2027, 0, 7, 10) });
 const consoleError = jest.spyOn(console, 'error');
 
-const [workoutRoutes, otherStackRoutes] = partition(screensIn('stack'), ([routeName]) =>
+const [workoutRoutes, otherStackRoutes] = partition(listScreens('stack'), ([routeName]) =>
     WORKOUT_ROUTES.includes(routeName),
 );
 let navigation;
@@ -93,10 +93,13 @@ describe('with sample data', () => {
         await expectLoadedScreen(getScreen());
     });
 
-    test.each(screensIn('drawer'))('the %s drawer screen renders', async (routeName, getScreen) => {
-        await act(async () => navigation.navigate(routeName));
-        await expectLoadedScreen(getScreen());
-    });
+    test.each(listScreens('drawer'))(
+        'the %s drawer screen renders',
+        async (routeName, getScreen) => {
+            await act(async () => navigation.navigate(routeName));
+            await expectLoadedScreen(getScreen());
+        },
+    );
 });
 
 describe('during a workout', () => {

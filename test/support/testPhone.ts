@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createStore } from 'zustand/vanilla';
+import { localAdGate } from '@dev/adGate';
 import { saveRecordSet } from '@dev/seedIfEmpty';
 import { openDatabase } from '@src/db/database';
 import type { RecordSet } from '@src/db/records/kinds';
 import { createServiceContext } from '@src/services/context';
-import { accountStandIns } from '../stand-ins/ports/account';
-import { createAiStandIns } from '../stand-ins/ports/ai';
-import { nutritionStandIns } from '../stand-ins/ports/nutrition';
-import { transferStandIns } from '../stand-ins/ports/transfer';
-import { createVideosStandIns } from '../stand-ins/ports/videos';
+import { memoryFiles } from '../stand-ins/memoryFiles';
+import { createMemoryPosterCache } from '../stand-ins/memoryPosterCache';
+import { memoryStorage } from '../stand-ins/memoryStorage';
+import { nodeCipher } from '../stand-ins/nodeCipher';
 import { recordingNotifier } from '../stand-ins/recordingNotifier';
 import { recordingSignals } from '../stand-ins/recordingSignals';
 import { sqliteAt } from './sqlite';
@@ -17,16 +17,6 @@ import { sqliteAt } from './sqlite';
 const switchable = () => {
     const store = createStore(() => true);
     return { get: store.getState, subscribe: store.subscribe, set: store.setState };
-};
-
-const memoryStorage = () => {
-    const items = new Map<string, string>();
-    return {
-        getItem: async (key: string) => items.get(key) ?? null,
-        setItem: async (key: string, value: string) => void items.set(key, value),
-        removeItem: async (key: string) => void items.delete(key),
-        clear: async () => items.clear(),
-    };
 };
 
 /** Real SQLite and the real packs, with stand-ins for the device. Move time through `clock.now`. */
@@ -54,11 +44,15 @@ export const testDependencies = (overrides = {}) => {
         },
         notifier: recordingNotifier(now),
         signals: recordingSignals(),
-        ...accountStandIns(),
-        ...createAiStandIns(),
-        ...nutritionStandIns(),
-        ...transferStandIns(),
-        ...createVideosStandIns(),
+        callBackend: async () => ({ status: 'noServer' }),
+        secrets: memoryStorage(),
+        files: memoryFiles(),
+        cipher: nodeCipher,
+        posterCache: createMemoryPosterCache(),
+        billing: null,
+        adGate: localAdGate,
+        products: { findProduct: async () => ({ kind: 'unavailable' as const }) },
+        prepareBarcodeDecoder: () => undefined,
         ...overrides,
     };
 };

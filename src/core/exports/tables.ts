@@ -13,7 +13,7 @@ export interface ExportTable<T> {
     rowsOf: (record: T) => Cell[][];
 }
 
-export const workoutsTable = (
+export const createSessionExportTable = (
     unit: WeightUnit,
     nameOf: (exerciseId: string) => string,
 ): ExportTable<Session> => ({
@@ -47,7 +47,7 @@ export const foodTable: ExportTable<FoodEntry> = {
     ],
 };
 
-export const weightTable = (unit: WeightUnit): ExportTable<WeightLog> => ({
+export const createWeightExportTable = (unit: WeightUnit): ExportTable<WeightLog> => ({
     headings: ['Date', `Weight (${unit})`],
     rowsOf: ({ date, kg }) => [[date, fromKg(kg, unit)]],
 });

@@ -4,7 +4,7 @@ import type { Exercise } from '@src/core/exercises/exercise';
 import { itemFor } from '@src/core/routines/defaults';
 import { PLAN_LIMITS, type Programme, type RoutineItem } from '@src/core/routines/routine';
 import { useNewId } from '@src/data/device';
-import { useExercisePicker } from '../params/useExercisePicker';
+import { useExercisePicker } from './useExercisePicker';
 
 /** Opens the exercise picker, and converts the selection to as many items as `programme` has room for. */
 export const useItemPicker = (programme: Programme) => {

@@ -3,8 +3,8 @@ import type { Exercise } from '@src/core/exercises/exercise';
 import { BYTE_ORDER_MARK, csvLines } from '@src/core/exports/csv';
 import {
     foodTable,
-    weightTable,
-    workoutsTable,
+    createWeightExportTable,
+    createSessionExportTable,
     type ExportSubject,
     type ExportTable,
 } from '@src/core/exports/tables';
@@ -81,8 +81,13 @@ export const createCsvExportService = ({ database, files, packs, now }: ServiceC
 
             return orRefusal(async (): Promise<ReadyFile> => {
                 if (subject === 'food') await write('foodEntry', foodTable);
-                else if (subject === 'weight') await write('weightLog', weightTable(unit));
-                else await write('session', workoutsTable(unit, await exerciseNamer(language)));
+                else if (subject === 'weight')
+                    await write('weightLog', createWeightExportTable(unit));
+                else
+                    await write(
+                        'session',
+                        createSessionExportTable(unit, await exerciseNamer(language)),
+                    );
                 return { status: 'ready', name, mimeType: 'text/csv' };
             });
         },

@@ -18,7 +18,7 @@ import type { Programme, RoutineItem } from '@src/core/routines/routine';
 import { useNewId } from '@src/data/device';
 import { useItemPicker } from '@src/navigation/hooks/useItemPicker';
 import { useNavigator } from '@src/navigation/params';
-import { useExercisePicker } from '@src/navigation/params/useExercisePicker';
+import { useExercisePicker } from '@src/navigation/hooks/useExercisePicker';
 
 /** The editor's structural actions. `onExpand` receives the id of an item or block to expand. */
 export const useProgrammeActions = (

@@ -22,7 +22,7 @@ import { useToday } from '@src/data/device';
 import { useSaveSession } from '@src/data/history';
 import { useTrainingText } from '@src/i18n/trainingText';
 import { useNavigator } from '@src/navigation/params';
-import { useExercisePicker } from '@src/navigation/params/useExercisePicker';
+import { useExercisePicker } from '@src/navigation/hooks/useExercisePicker';
 import { ExerciseSetsCard } from './ExerciseSetsCard';
 
 const DURATION_RANGE_MINUTES = { min: 0, max: LOG_LIMITS.durationS.max / 60 };

@@ -8,7 +8,7 @@ import type { GroupStatus } from '@src/core/timer/groupStatus';
 import { namesOf } from '@src/core/timer/liveSession';
 import { useWorkoutControls } from '@src/data/workout';
 import { useNavigator } from '@src/navigation/params';
-import { useExercisePicker } from '@src/navigation/params/useExercisePicker';
+import { useExercisePicker } from '@src/navigation/hooks/useExercisePicker';
 
 export const useLiveItemMenu = (groups: GroupStatus[]) => {
     const { t } = useTranslation();

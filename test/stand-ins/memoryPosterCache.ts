@@ -1,4 +1,4 @@
-const createMemoryPosterCache = () => {
+export const createMemoryPosterCache = () => {
     const urls = new Set<string>();
     return {
         urls,
@@ -6,5 +6,3 @@ const createMemoryPosterCache = () => {
         clear: async () => urls.clear(),
     };
 };
-
-export const createVideosStandIns = () => ({ posterCache: createMemoryPosterCache() });

@@ -1,6 +1,6 @@
 import type { Exercise } from '@src/core/exercises/exercise';
 import { useExercisePick } from '@src/data/exercisePick';
-import { useNavigator } from './index';
+import { useNavigator } from '../params';
 
 export const useExercisePicker = () => {
     const navigator = useNavigator();

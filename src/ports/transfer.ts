@@ -1,7 +1,0 @@
-import type { Cipher } from './cipher';
-import type { Files } from './files';
-
-export interface TransferPorts {
-    files: Files;
-    cipher: Cipher;
-}

@@ -1,7 +1,0 @@
-import { memoryStorage } from '../memoryStorage';
-
-export const accountStandIns = () => ({
-    callBackend: async () => ({ status: 'noServer' }),
-    secrets: memoryStorage(),
-    billing: null,
-});

@@ -1,3 +1,0 @@
-import { localAdGate } from '@dev/adGate';
-
-export const createAiStandIns = () => ({ adGate: localAdGate });

@@ -1,4 +1,0 @@
-export const nutritionStandIns = () => ({
-    products: { findProduct: async () => ({ kind: 'unavailable' as const }) },
-    prepareBarcodeDecoder: () => undefined,
-});
