@@ -21,7 +21,7 @@ interface DailyIntake {
     kcal: number;
 }
 
-export interface Expenditure {
+interface Expenditure {
     /** Days with logged food between the first and the last weigh-in. */
     dayCount: number;
     /** `null` without a slope, or when `dayCount` is below `MIN_MEASURED_DAY_COUNT`. */

@@ -14,7 +14,7 @@ export interface WeightGoal {
     startKg: number;
 }
 
-export type GoalForecast =
+type GoalForecast =
     | { status: 'reached' | 'tooLittleData' | 'movingAway' | 'flat' }
     | { status: 'onTrack'; date: LocalDate; dayCount: number; remainingKg: number };
 
