@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { isAssistedExercise } from '@src/core/lifting/assistance';
 import { proposeWeight } from '@src/core/lifting/progression';
 import { groupsOf, targetsOf } from '@src/core/routines/groups';
 import type { Programme } from '@src/core/routines/routine';
@@ -25,14 +26,14 @@ export const useCompletedOn = (date: LocalDate) => {
 };
 
 export const useRecentSets = ({ items, blocks }: Programme) => {
-    const { recentSets } = useService(createTrainingService);
+    const { getRecentSets } = useService(createTrainingService);
     return useQuery({
         queryKey: [
             'recentSets',
             items.map(({ id, exerciseId, sets }) => [id, exerciseId, sets]),
             blocks,
         ],
-        queryFn: () => recentSets({ items, blocks }),
+        queryFn: () => getRecentSets({ items, blocks }),
         placeholderData: keepPreviousData,
         meta,
     });
@@ -50,6 +51,7 @@ export const useProposals = (programme: Programme) => {
                 const exercise = library?.byId.get(item.exerciseId);
                 const proposal =
                     exercise &&
+                    !isAssistedExercise(exercise.id) &&
                     proposeWeight(
                         targetsOf(item, block),
                         recent?.[item.id] ?? [],

@@ -1,4 +1,4 @@
-import { recentByItem, type Recent } from '@src/core/lifting/lastTime';
+import { groupRecentSetsByItem, type ExerciseEntries } from '@src/core/lifting/lastTime';
 import { MISSES_BEFORE_DELOAD } from '@src/core/lifting/progression';
 import type { Programme } from '@src/core/routines/routine';
 import type { LocalDate } from '@src/core/time/localDate';
@@ -10,12 +10,12 @@ import type { ServiceContext } from './context';
 export const createTrainingService = ({ database }: ServiceContext) => ({
     getCurrentStreak: (today: LocalDate) => database.read((db) => readCurrentDayStreak(db, today)),
     completedOn: (date: LocalDate) => database.read((db) => listCompletedOn(db, date)),
-    recentSets: (programme: Programme) =>
+    getRecentSets: (programme: Programme) =>
         database.read(async (db) => {
-            const byExercise = new Map<string, Recent>();
+            const workoutsByExerciseId = new Map<string, ExerciseEntries[]>();
             for (const id of new Set(programme.items.map(({ exerciseId }) => exerciseId))) {
-                byExercise.set(id, await listRecentSets(db, id, MISSES_BEFORE_DELOAD));
+                workoutsByExerciseId.set(id, await listRecentSets(db, id, MISSES_BEFORE_DELOAD));
             }
-            return recentByItem(programme, byExercise);
+            return groupRecentSetsByItem(programme, workoutsByExerciseId);
         }),
 });

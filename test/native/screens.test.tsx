@@ -29,7 +29,7 @@ const ROUTE_PARAMS = {
     exerciseId: 'barbell-bench-press',
     routineId: routine.id,
     sessionId: session.id,
-    changedProgramme: null,
+    programmeChange: null,
     date: '2027-01-06',
     moment: 'lunch',
     milestone: MILESTONES[0],

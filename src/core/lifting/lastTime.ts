@@ -1,29 +1,46 @@
 import { groupsOf, targetsOf } from '../routines/groups';
 import type { Programme } from '../routines/routine';
 import type { LoggedSet } from '../sessions/session';
+import type { PlannedSet } from '../timer/plan';
 
-/** An exercise's sets in each of its latest workouts, newest first. */
-export type Recent = LoggedSet[][];
+/** An exercise's sets in one workout, with one entry for each time that the workout lists it. */
+export type ExerciseEntries = LoggedSet[][];
 
-/** By item id. Items that repeat an exercise, such as a heavy and a light bench, take its sets in turn. */
-export const recentByItem = (
-    programme: Programme,
-    byExercise: ReadonlyMap<string, Recent>,
-): Record<string, Recent> => {
-    const taken = new Map<string, number>();
-    const entries = groupsOf(programme).flatMap(({ block, items }) =>
-        items.map((item) => {
-            const from = taken.get(item.exerciseId) ?? 0;
-            const isLast =
-                programme.items.findLast(({ exerciseId }) => exerciseId === item.exerciseId) ===
-                item;
-            const to = isLast ? Infinity : from + targetsOf(item, block).length;
-            taken.set(item.exerciseId, to);
-            return [
-                item.id,
-                (byExercise.get(item.exerciseId) ?? []).map((sets) => sets.slice(from, to)),
-            ] as const;
-        }),
+/** Divides `entries` among the items that repeat one exercise, such as a heavy and a light bench. */
+const splitEntries = (entries: ExerciseEntries, plannedSetCounts: number[]): LoggedSet[][] => {
+    if (entries.length === plannedSetCounts.length) return entries;
+    const remainingSets = entries.flat();
+    return plannedSetCounts.map((setCount, index) =>
+        index === plannedSetCounts.length - 1 ? remainingSets : remainingSets.splice(0, setCount),
     );
-    return Object.fromEntries(entries);
+};
+
+/** By item id, the item's sets in each workout of `workoutsByExerciseId`, in the same order. */
+export const groupRecentSetsByItem = (
+    programme: Programme,
+    workoutsByExerciseId: ReadonlyMap<string, ExerciseEntries[]>,
+): Record<string, LoggedSet[][]> => {
+    const items = groupsOf(programme).flatMap((group) =>
+        group.items.map((item) => ({ ...item, sets: targetsOf(item, group.block).length })),
+    );
+    const recentSetsByItemId: Record<string, LoggedSet[][]> = {};
+    for (const [exerciseId, workouts] of workoutsByExerciseId) {
+        const exerciseItems = items.filter((item) => item.exerciseId === exerciseId);
+        const plannedSetCounts = exerciseItems.map(({ sets }) => sets);
+        const splitWorkouts = workouts.map((entries) => splitEntries(entries, plannedSetCounts));
+        for (const [index, { id }] of exerciseItems.entries())
+            recentSetsByItemId[id] = splitWorkouts.map((setsByItem) => setsByItem[index] ?? []);
+    }
+    return recentSetsByItemId;
+};
+
+/** The counterpart of `set` in `previousSets`. Warm-ups and other sets are counted separately. */
+export const findPreviousSet = (
+    { item, block, setIdx, target }: PlannedSet,
+    previousSets: readonly LoggedSet[],
+): LoggedSet | undefined => {
+    const isComparable = ({ kind }: Pick<LoggedSet, 'kind'>) =>
+        (kind === 'warmup') === (target.kind === 'warmup');
+    const index = targetsOf(item, block).slice(0, setIdx).filter(isComparable).length;
+    return previousSets.filter(isComparable)[index];
 };

@@ -1,5 +1,5 @@
 import type { Equipment } from '../exercises/taxonomy';
-import { retarget, type Edit } from '../routines/edits';
+import { updateTargets, type Edit } from '../routines/edits';
 import { PLAN_LIMITS, type SetTarget } from '../routines/routine';
 import type { LoggedSet } from '../sessions/session';
 import { fromKg, toKg, type WeightUnit } from '../units';
@@ -75,7 +75,7 @@ export const proposeWeight = (
 
 /** Every work set moves by the same amount; warm-ups and drop sets stay. */
 export const acceptProposal = (itemId: string, proposal: Proposal): Edit =>
-    retarget(itemId, (target) =>
+    updateTargets(itemId, (target) =>
         isWork(target) && target.weightKg
             ? {
                   ...target,

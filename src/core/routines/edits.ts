@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { produce } from 'immer';
 import type { Exercise } from '../exercises/exercise';
 import { clamp } from '../fields';
@@ -88,38 +88,42 @@ export const addSet = (itemId: string): Edit =>
         else Object.assign(item, withSetCount(item, clamp(item.sets + 1, PLAN_LIMITS.sets)));
     });
 
-/** Keeps sets and rests where they still make sense, but never the other exercise's weight. */
+/** Keeps the set count, and the other fields that still apply, but never the previous weight. */
 export const swapExercise = (itemId: string, exercise: Exercise): Edit =>
-    at(itemId, ({ item }) => {
-        const fresh = itemFor(exercise, item.id);
-        const measuresAlike =
-            (item.reps === null) === (fresh.reps === null) &&
-            (item.distanceM === null) === (fresh.distanceM === null);
-        const { exerciseId, oneSided } = fresh;
-        const setTargets =
-            item.setTargets?.map((target) => ({ ...target, weightKg: null })) ?? null;
-        Object.assign(
-            item,
-            measuresAlike
-                ? {
-                      exerciseId,
-                      oneSided,
-                      setTargets,
-                      weightKg: null,
-                      note: '',
-                      perSideS: item.perSideS ?? fresh.perSideS,
-                  }
-                : { ...fresh, sets: item.sets },
-        );
+    at(itemId, ({ item, group: { block } }) => {
+        const defaultItem = itemFor(exercise, item.id);
+        const hasSameMeasure =
+            (item.reps === null) === (defaultItem.reps === null) &&
+            (item.distanceM === null) === (defaultItem.distanceM === null);
+        // Any exercise can fill a station that is done for time, as in a Tabata.
+        const isTimedStation = block !== null && item.pace === 'timed' && item.reps === null;
+
+        if (!hasSameMeasure && !isTimedStation) {
+            const blockRests = block && pick(item, ['shortRestS', 'longRestS']);
+            Object.assign(item, { ...defaultItem, ...blockRests, sets: item.sets });
+            return;
+        }
+        Object.assign(item, {
+            exerciseId: defaultItem.exerciseId,
+            oneSided: defaultItem.oneSided,
+            setTargets: item.setTargets?.map((target) => ({ ...target, weightKg: null })) ?? null,
+            weightKg: null,
+            note: '',
+            perSideS: item.perSideS ?? (isTimedStation ? null : defaultItem.perSideS),
+        });
     });
 
-export const retarget = (
+/** Leaves the item untouched if `updateTarget` changes none of its targets. */
+export const updateTargets = (
     itemId: string,
-    change: (target: SetTarget, setIdx: number) => SetTarget,
+    updateTarget: (target: SetTarget, setIndex: number) => SetTarget,
 ): Edit =>
-    at(itemId, ({ item, group }) =>
-        Object.assign(item, withTargets(item, targetsOf(item, group.block).map(change))),
-    );
+    at(itemId, ({ item, group }) => {
+        const targets = targetsOf(item, group.block);
+        const updatedTargets = targets.map(updateTarget);
+        if (!isEqual(targets, updatedTargets))
+            Object.assign(item, withTargets(item, updatedTargets));
+    });
 
 const asStation = (item: RoutineItem, kind: BlockKind) => ({ ...item, ...STATION_DEFAULTS[kind] });
 

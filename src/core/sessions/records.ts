@@ -1,3 +1,4 @@
+import { isAssistedExercise } from '../lifting/assistance';
 import type { Bests, RecordMetric } from './figures';
 
 export interface NewRecord {
@@ -18,12 +19,13 @@ const CELEBRATED_METRICS: RecordMetric[] = [
 /** Ignores the rounding difference between a weight typed in pounds and the same in kilograms. */
 const MIN_IMPROVEMENT = 0.01;
 
-/** A first performance sets no record, and neither do more reps with a lighter weight. */
+/** A first performance sets no record, nor do more reps with a lighter weight or more assistance. */
 export const findNewRecord = (
     exerciseId: string,
     bests: Bests,
     previousBests: Bests,
 ): NewRecord | null => {
+    if (isAssistedExercise(exerciseId) && bests.topWeightKg > 0) return null;
     const metric = CELEBRATED_METRICS.find((candidate) => {
         if (candidate === 'topReps' && bests.topWeightKg > 0) return false;
         return (

@@ -1,8 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { clamp } from '../fields';
-import { retarget, type Edit } from '../routines/edits';
-import { groupsOf, targetsOf } from '../routines/groups';
-import { PLAN_LIMITS, type Programme, type SetTarget } from '../routines/routine';
+import { updateTargets, type Edit } from '../routines/edits';
+import { groupsOf } from '../routines/groups';
+import type { ProgrammeChange } from '../routines/merge';
+import { PLAN_LIMITS, type SetTarget } from '../routines/routine';
 import type { LoggedSet } from '../sessions/session';
 import { clampToTarget } from '../sessions/toRoutine';
 import type { LiveSession } from './liveSession';
@@ -18,35 +19,32 @@ const mergeLoggedSet = (target: SetTarget, loggedSet: LoggedSet): SetTarget => {
     return target.weightKg === null ? { ...loggedTarget, reps: target.reps } : loggedTarget;
 };
 
-const listTargets = (programme: Programme) =>
-    groupsOf(programme).flatMap(({ block, items }) => items.map((item) => targetsOf(item, block)));
-
-/** The routine as it was trained, or `null` if neither its structure nor a weight changed. */
-export const getChangedProgramme = ({
+/** How the workout departed from its plan, or `null` if neither its structure nor a weight did. */
+export const getProgrammeChange = ({
+    initialProgramme,
     programme,
     cursor,
-    isEdited,
-}: LiveSession): Programme | null => {
+}: LiveSession): ProgrammeChange | null => {
     const entriesByKey = new Map(cursor.log.map((entry) => [entry.key, entry]));
-    let changedProgramme = programme;
+    let edited = programme;
 
     for (const item of programme.items) {
-        const applyLog = retarget(item.id, (target, setIndex) => {
+        const applyLog = updateTargets(item.id, (target, setIndex) => {
             const entry = entriesByKey.get(setKey(item.id, setIndex));
             // After a swap, earlier entries belong to the replaced exercise.
             return entry?.exerciseId === item.exerciseId
                 ? mergeLoggedSet(target, entry.set)
                 : target;
         });
-        changedProgramme = applyLog(changedProgramme);
+        edited = applyLog(edited);
     }
-    const hasNewTargets = !isEqual(listTargets(programme), listTargets(changedProgramme));
-    return isEdited || hasNewTargets ? changedProgramme : null;
+    const isUnchanged = isEqual(groupsOf(initialProgramme), groupsOf(edited));
+    return isUnchanged ? null : { base: initialProgramme, edited };
 };
 
 /** Sets `weightKg` on the item's later sets that were planned at the same weight as `set`. */
 export const applyWeightToLaterSets = (set: PlannedSet, weightKg: number): Edit =>
-    retarget(set.item.id, (target, setIndex) =>
+    updateTargets(set.item.id, (target, setIndex) =>
         setIndex >= set.setIdx && target.weightKg === set.target.weightKg
             ? { ...target, weightKg: clamp(weightKg, PLAN_LIMITS.weightKg) }
             : target,

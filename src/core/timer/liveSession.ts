@@ -17,7 +17,8 @@ export interface LiveSession {
     startedAt: number;
     /** A snapshot of the routine, with any changes made in the gym. */
     programme: Programme;
-    isEdited: boolean;
+    /** `programme` as it was at the start. */
+    initialProgramme: Programme;
     options: PlanOptions;
     /** By exercise id, so that resuming and notifications need no catalogue. */
     names: Record<string, string>;

@@ -1,5 +1,5 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
-import type { LoggedSet } from '@src/core/sessions/session';
+import type { ExerciseEntries } from '@src/core/lifting/lastTime';
 import type { LocalDate } from '@src/core/time/localDate';
 import type { Db } from '../database';
 import { sessionExercises, sessions } from '../schema/training';
@@ -15,19 +15,19 @@ export const listCompletedOn = (db: Db, day: LocalDate) => {
         .orderBy(startedAt);
 };
 
-/** The exercise's sets in each of its latest workouts, newest first. */
+/** The exercise's entries in each of its latest `workoutCount` workouts, newest first. */
 export const listRecentSets = async (
     db: Db,
     id: string,
-    workouts: number,
-): Promise<LoggedSet[][]> => {
+    workoutCount: number,
+): Promise<ExerciseEntries[]> => {
     const { exerciseId, startedAt, position, sets } = sessionExercises;
     const latest = db
         .selectDistinct({ startedAt })
         .from(sessionExercises)
         .where(eq(exerciseId, id))
         .orderBy(desc(startedAt))
-        .limit(workouts);
+        .limit(workoutCount);
     const rows = await db
         .select({ startedAt, sets })
         .from(sessionExercises)
@@ -35,6 +35,6 @@ export const listRecentSets = async (
         .orderBy(desc(startedAt), position);
     const starts = [...new Set(rows.map((row) => row.startedAt))];
     return starts.map((start) =>
-        rows.filter((row) => row.startedAt === start).flatMap((row) => row.sets),
+        rows.filter((row) => row.startedAt === start).map((row) => row.sets),
     );
 };

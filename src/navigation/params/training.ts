@@ -1,4 +1,4 @@
-import type { Programme } from '@src/core/routines/routine';
+import type { ProgrammeChange } from '@src/core/routines/merge';
 
 export interface TrainingParams {
     /** Without `routineId` it creates a routine, prefilled with `weekday` and `exerciseId`. */
@@ -8,5 +8,5 @@ export interface TrainingParams {
     QuickTimer: undefined;
     Timer: undefined;
     WorkoutPlan: undefined;
-    Summary: { sessionId: string; changedProgramme: Programme | null };
+    Summary: { sessionId: string; programmeChange: ProgrammeChange | null };
 }

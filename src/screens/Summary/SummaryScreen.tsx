@@ -11,7 +11,7 @@ import { RoutineUpdates } from './components/RoutineUpdates';
 import { SaveAsRoutineButton } from './components/SaveAsRoutineButton';
 
 export const SummaryScreen = ({ route }: ScreenProps<'Summary'>) => {
-    const { sessionId, changedProgramme } = route.params;
+    const { sessionId, programmeChange } = route.params;
     const { t } = useTranslation();
     const navigator = useNavigator();
     const detailsQuery = useSessionDetails(sessionId);
@@ -60,9 +60,9 @@ export const SummaryScreen = ({ route }: ScreenProps<'Summary'>) => {
                     }
                 >
                     {routine && (
-                        <RoutineUpdates routine={routine} changedProgramme={changedProgramme} />
+                        <RoutineUpdates routine={routine} programmeChange={programmeChange} />
                     )}
-                    {!routine && details && changedProgramme && (
+                    {!routine && details && programmeChange && (
                         <SaveAsRoutineButton session={details.session} />
                     )}
                 </SessionReport>

@@ -18,7 +18,7 @@ export const TimerScreen = () => {
     useLeaveWhenFinished();
 
     const phase = workout && phaseOf(workout.plan, workout.session.cursor);
-    if (workout && phase) return <RunningWorkout workout={workout} phase={phase} />;
+    if (workout && phase && !isUnsaved) return <RunningWorkout workout={workout} phase={phase} />;
 
     return (
         <Page title={workout?.session.name ?? t('timer.summary.title')}>

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Edit } from '@src/core/routines/edits';
-import type { Programme } from '@src/core/routines/routine';
-import { getChangedProgramme } from '@src/core/timer/changes';
+import type { ProgrammeChange } from '@src/core/routines/merge';
+import { getProgrammeChange } from '@src/core/timer/changes';
 import type { Session } from '@src/core/sessions/session';
 import { localDateOf } from '@src/core/time/localDate';
 import { catchUp, pause, resume, type Command } from '@src/core/timer/clock';
@@ -24,7 +24,7 @@ export interface WorkoutState {
     /** The workout is over but could not be written. It is kept until it can be. */
     isUnsaved: boolean;
     /** The last workout that was finished; its `session` is `null` if no set was done. */
-    finished: { session: Session | null; changedProgramme: Programme | null } | null;
+    finished: { session: Session | null; programmeChange: ProgrammeChange | null } | null;
 }
 
 export type WorkoutStart = Pick<
@@ -55,7 +55,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
         if (session) await context.resolve(createStreakService).saveEndedSession(session);
         if (store.getState().workout?.session.id !== live.id) return;
         await discard(
-            state === 'completed' ? { session, changedProgramme: getChangedProgramme(live) } : null,
+            state === 'completed' ? { session, programmeChange: getProgrammeChange(live) } : null,
         );
     };
 
@@ -136,7 +136,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
                     id: newId(),
                     startedAt,
                     date: localDateOf(startedAt),
-                    isEdited: false,
+                    initialProgramme: request.programme,
                     cursor: runFrom(startedAt),
                 },
             });
@@ -156,7 +156,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
                     ...session,
                     programme,
                     cursor,
-                    isEdited: true,
+
                     names: { ...session.names, ...names },
                 },
             });

@@ -54,7 +54,7 @@ test('records and "last time" include imported sets at once', async () => {
     const { bests } = await phone
         .resolve(createHistoryService)
         .getExerciseProgress('barbell-bench-press');
-    const [lastSets] = await phone.database.read((db) =>
+    const [[lastSets]] = await phone.database.read((db) =>
         listRecentSets(db, 'barbell-bench-press', 1),
     );
     expect(bests.topWeightKg).toBe(63.75);

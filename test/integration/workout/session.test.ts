@@ -137,7 +137,7 @@ describe('editing the live workout', () => {
         const phone = await startPhone(routine);
         for (const command of [complete, correctLastSet({ weightKg: 65 }), end])
             await phone.sendCommand(command);
-        expect(phone.runner.store.getState().finished.changedProgramme.items).toEqual([
+        expect(phone.runner.store.getState().finished.programmeChange.edited.items).toEqual([
             { ...bench, weightKg: 65 },
             row,
         ]);
@@ -147,6 +147,6 @@ describe('editing the live workout', () => {
         const phone = await startPhone(routine);
         for (const command of [complete, correctLastSet({ reps: 6 }), end])
             await phone.sendCommand(command);
-        expect(phone.runner.store.getState().finished.changedProgramme).toBeNull();
+        expect(phone.runner.store.getState().finished.programmeChange).toBeNull();
     });
 });

@@ -32,7 +32,8 @@ export const AddToRoutine = ({ exercise }: { exercise: Exercise }) => {
         setIsOpen(false);
         const action = {
             label: t('common.edit'),
-            onPress: () => navigator.navigate('RoutineEditor', { routineId: routine.id }),
+            // The toast outlives this screen, and `navigate` would reuse another routine's editor.
+            onPress: () => navigator.push('RoutineEditor', { routineId: routine.id }),
         };
         updateRoutine.mutate(
             { routine, edit: ({ items }) => ({ items: [...items, itemFor(exercise, newId())] }) },

@@ -11,6 +11,7 @@ import { ProposalsCard } from '@src/components/training/ProposalsCard/ProposalsC
 import { Button } from '@src/components/ui/Button/Button';
 import { Text } from '@src/components/ui/Text/Text';
 import type { ExerciseLibrary } from '@src/core/exercises/library';
+import { mergeProgramme, pickChangedFields } from '@src/core/routines/merge';
 import type { Routine } from '@src/core/routines/routine';
 import { SECOND_MS } from '@src/core/time/localDate';
 import { planOf } from '@src/core/timer/plan';
@@ -41,6 +42,8 @@ export const RoutineForm = ({
     const { t } = useTranslation();
     const format = useFormat();
     const navigator = useNavigator();
+    // Sync can change or delete `routine` while the form is open.
+    const [initialRoutine] = useState(routine);
     const [store] = useState(() => createRoutineDraftStore(createDraft()));
     const { draft, setName, toggleWeekday, applyEdit } = useStore(store);
     const [discardDialog, markSaved] = useDiscardGuard(
@@ -57,8 +60,13 @@ export const RoutineForm = ({
             markSaved();
             navigator.goBack();
         };
-        if (routine) updateMutation.mutate({ routine, edit: () => namedDraft }, { onSuccess });
-        else addMutation.mutate([namedDraft], { onSuccess });
+        if (!initialRoutine) return addMutation.mutate([namedDraft], { onSuccess });
+
+        const mergeDraft = (stored: Routine) => ({
+            ...pickChangedFields<RoutineDraft>(initialRoutine, namedDraft),
+            ...mergeProgramme({ base: initialRoutine, edited: namedDraft }, stored),
+        });
+        updateMutation.mutate({ routine: initialRoutine, edit: mergeDraft }, { onSuccess });
     };
 
     const footer = draft.items.length > 0 && (

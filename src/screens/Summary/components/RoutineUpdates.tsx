@@ -6,17 +6,18 @@ import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
 import { Notice } from '@src/components/ui/Notice/Notice';
 import { Text } from '@src/components/ui/Text/Text';
-import type { Programme, Routine } from '@src/core/routines/routine';
+import { mergeProgramme, type ProgrammeChange } from '@src/core/routines/merge';
+import type { Routine } from '@src/core/routines/routine';
 import { useUpdateRoutine } from '@src/data/routines';
 import { useProposals } from '@src/data/training';
 
 interface RoutineUpdatesProps {
     routine: Routine;
-    changedProgramme: Programme | null;
+    programmeChange: ProgrammeChange | null;
 }
 
 /** Offers the changes made during the workout, then weight proposals. Each applies only on a tap. */
-export const RoutineUpdates = ({ routine, changedProgramme }: RoutineUpdatesProps) => {
+export const RoutineUpdates = ({ routine, programmeChange }: RoutineUpdatesProps) => {
     const { t } = useTranslation();
     const keepMutation = useUpdateRoutine();
     const { mutate: updateRoutine } = useUpdateRoutine();
@@ -24,7 +25,7 @@ export const RoutineUpdates = ({ routine, changedProgramme }: RoutineUpdatesProp
     const proposals = useProposals(routine);
 
     // Proposals depend on the answer, and keeping the changes would overwrite an accepted one.
-    if (changedProgramme && !isDeclined && !keepMutation.isSuccess) {
+    if (programmeChange && !isDeclined && !keepMutation.isSuccess) {
         return (
             <Card label={t('timer.summary.keepTitle')}>
                 <Text>{t('timer.summary.keepHint', { name: routine.name })}</Text>
@@ -40,7 +41,10 @@ export const RoutineUpdates = ({ routine, changedProgramme }: RoutineUpdatesProp
                         label={t('timer.summary.keep')}
                         isBusy={keepMutation.isPending}
                         onPress={() =>
-                            keepMutation.mutate({ routine, edit: () => changedProgramme })
+                            keepMutation.mutate({
+                                routine,
+                                edit: (stored) => mergeProgramme(programmeChange, stored),
+                            })
                         }
                     />
                 </Row>

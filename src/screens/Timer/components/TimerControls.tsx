@@ -3,7 +3,7 @@ import { Row } from '@src/components/layout/Stack/Stack';
 import { back, complete, end, pause, resume, skip, updateLog } from '@src/core/timer/clock';
 import { addRound } from '@src/core/timer/log';
 import { isEffort } from '@src/core/timer/plan';
-import { setOf } from '@src/core/timer/run';
+import { nextSetOf, setOf } from '@src/core/timer/run';
 import { useWorkoutControls } from '@src/data/workout';
 import { PHASE_COLORS } from '@src/theme/phaseColors';
 import type { PhaseProps } from './phaseProps';
@@ -16,6 +16,10 @@ export const TimerControls = ({ workout, phase, onEnd }: PhaseProps & { onEnd: (
     const isPaused = workout.session.cursor.pausedAt !== null;
     const isIdle = phase.kind === 'idle';
     const isCountingRounds = set?.block?.kind === 'amrap' && isEffort(phase);
+
+    // Done would start an EMOM's next interval early. Its last interval may end at any time.
+    const hasFixedInterval =
+        set?.block?.kind === 'emom' && nextSetOf(workout.plan, phase)?.block === set.block;
 
     const pauseControl: Control = isPaused
         ? { icon: 'play', label: t('timer.resume'), onPress: () => send(resume) }
@@ -33,7 +37,7 @@ export const TimerControls = ({ workout, phase, onEnd }: PhaseProps & { onEnd: (
         return {
             icon: 'checkmark',
             label: t('timer.done'),
-            isDisabled: !isEffort(phase),
+            isDisabled: !isEffort(phase) || hasFixedInterval,
             onPress: () => send(complete),
         };
     };

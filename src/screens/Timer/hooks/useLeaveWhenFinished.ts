@@ -21,7 +21,7 @@ export const useLeaveWhenFinished = (): void => {
         }
         const params = {
             sessionId: finished.session.id,
-            changedProgramme: finished.changedProgramme,
+            programmeChange: finished.programmeChange,
         };
         navigator.dispatch((state) =>
             CommonActions.reset({
