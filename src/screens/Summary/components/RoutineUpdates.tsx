@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@src/components/layout/Stack/Stack';
@@ -6,6 +7,7 @@ import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
 import { Notice } from '@src/components/ui/Notice/Notice';
 import { Text } from '@src/components/ui/Text/Text';
+import { groupsOf } from '@src/core/routines/groups';
 import { mergeProgramme, type ProgrammeChange } from '@src/core/routines/merge';
 import type { Routine } from '@src/core/routines/routine';
 import { useUpdateRoutine } from '@src/data/routines';
@@ -24,8 +26,12 @@ export const RoutineUpdates = ({ routine, programmeChange }: RoutineUpdatesProps
     const [isDeclined, setIsDeclined] = useState(false);
     const proposals = useProposals(routine);
 
+    const hasChanges =
+        programmeChange &&
+        !isEqual(groupsOf(mergeProgramme(programmeChange, routine)), groupsOf(routine));
+
     // Proposals depend on the answer, and keeping the changes would overwrite an accepted one.
-    if (programmeChange && !isDeclined && !keepMutation.isSuccess) {
+    if (hasChanges && !isDeclined && !keepMutation.isSuccess) {
         return (
             <Card label={t('timer.summary.keepTitle')}>
                 <Text>{t('timer.summary.keepHint', { name: routine.name })}</Text>
