@@ -87,7 +87,7 @@ export const MOVE_WITH_BREATH: Translated = [
 export const FORCING_RANGE: Translated = [
     'Rushing or forcing the end of the range.',
     'Ir con prisa o forzar el final del recorrido.',
-    'Ter pressa ou forçar o fim da amplitude.',
+    'Ter pressa ou forçar o limite do movimento.',
 ];
 
 export const KNEE_PAIN: Translated = [

@@ -16,7 +16,7 @@ export const cycle = defineFamily({
     steps: {
         setup: [
             'Set the seat so that your knee stays slightly bent at the far end of the stroke.',
-            'Ajusta el asiento para que la rodilla quede algo flexionada con el pedal más alejado.',
+            'Ajusta el asiento para que la rodilla quede algo flexionada con el pedal en su punto más lejano.',
             'Ajuste o banco para o joelho ficar levemente flexionado com o pedal no ponto mais distante.',
         ],
         pedal: [
@@ -69,8 +69,8 @@ export const cycle = defineFamily({
             commonness: 2,
             steps: {
                 pedal: [
-                    'Lean to the handlebar with a long back and vary resistance and cadence in blocks.',
-                    'Inclínate hacia el manillar con la espalda recta y varía resistencia y cadencia por tramos.',
+                    'Lean forward to the handlebars with a long back and vary resistance and cadence in blocks.',
+                    'Inclínate hacia el manubrio con la espalda recta y varía resistencia y cadencia por tramos.',
                     'Incline-se até o guidão com a coluna alongada e varie a carga e a cadência em blocos.',
                 ],
             },

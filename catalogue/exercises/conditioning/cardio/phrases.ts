@@ -1,7 +1,7 @@
 import type { Translated } from '@src/core/language';
 
 export const EASE_OFF: Translated = [
-    'Hold your pace, then ease off gradually to finish.',
-    'Mantén el ritmo y redúcelo poco a poco para terminar.',
-    'Mantenha o ritmo e reduza aos poucos para terminar.',
+    'Ease off gradually to finish.',
+    'Baja el ritmo poco a poco para terminar.',
+    'Reduza o ritmo aos poucos para terminar.',
 ];

@@ -122,7 +122,7 @@ export const run = defineFamily({
             steps: {
                 setup: [
                     'Warm up on the flat, then set the incline to between 4 and 8 percent.',
-                    'Calienta en llano y sube la inclinación a entre un 4 y un 8 por ciento.',
+                    'Calienta sin pendiente y ajusta la inclinación entre un 4 y un 8 por ciento.',
                     'Aqueça no plano e ajuste a inclinação entre 4 e 8 por cento.',
                 ],
                 stride: [

@@ -95,8 +95,8 @@ export const bracing = defineFamily({
             id: 'double-leg-abdominal-press',
             name: [
                 'Double-leg abdominal press',
-                'Presión isométrica de manos y rodillas',
-                'Pressão isométrica de mãos e joelhos',
+                'Abdominal isométrico con manos en las rodillas',
+                'Abdominal isométrico com mãos nos joelhos',
             ],
             equipment: ['bodyweight'],
             commonness: 4,

@@ -15,8 +15,8 @@ import {
 
 const CURL_OFF_BENCH: Translated = [
     'Breathe out and curl your upper back off the bench.',
-    'Exhala y enrolla el tronco hasta despegar la espalda alta del banco.',
-    'Solte o ar e enrole o tronco até tirar o alto das costas do banco.',
+    'Exhala y flexiona el tronco hasta despegar la espalda alta del banco.',
+    'Solte o ar e flexione o tronco até tirar o alto das costas do banco.',
 ];
 
 export const crunch = defineFamily({
@@ -35,8 +35,8 @@ export const crunch = defineFamily({
         arms: HANDS_BEHIND_HEAD,
         curl: [
             'Breathe out and curl up until your shoulder blades leave the floor.',
-            'Exhala y enrolla el tronco hasta despegar los omóplatos del suelo.',
-            'Solte o ar e enrole o tronco até tirar as escápulas do chão.',
+            'Exhala y flexiona el tronco hasta despegar los omóplatos del suelo.',
+            'Solte o ar e flexione o tronco até tirar as escápulas do chão.',
         ],
         lower: UNCURL_SLOWLY,
     },
@@ -177,8 +177,8 @@ export const crunch = defineFamily({
                 ],
                 curl: [
                     'Breathe out and curl your chest up without letting the ball roll.',
-                    'Exhala y enrolla el tronco sin que ruede la pelota.',
-                    'Solte o ar e enrole o tronco sem deixar a bola rolar.',
+                    'Exhala y flexiona el tronco sin que ruede la pelota.',
+                    'Solte o ar e flexione o tronco sem deixar a bola rolar.',
                 ],
             },
         },
@@ -196,8 +196,8 @@ export const crunch = defineFamily({
                 setup: LEGS_TO_CEILING,
                 arms: [
                     'Reach your hands towards your toes.',
-                    'Estira las manos hacia las puntas de los pies.',
-                    'Estenda as mãos em direção às pontas dos pés.',
+                    'Lleva las manos hacia las puntas de los pies.',
+                    'Leve as mãos em direção às pontas dos pés.',
                 ],
             },
         },

@@ -39,8 +39,8 @@ export const hangingLegRaise = defineFamily({
     },
     cue: [
         'Curl your pelvis up at the top.',
-        'Enrolla la pelvis al final de la subida.',
-        'Enrole a pelve no fim da subida.',
+        'Bascula la pelvis al final de la subida.',
+        'Gire a pelve para cima no fim da subida.',
     ],
     mistake: SWINGING_LEGS,
     variants: [
@@ -175,8 +175,8 @@ export const hangingLegRaise = defineFamily({
             steps: {
                 raise: [
                     'Lean back and curl up until your knees touch your elbows.',
-                    'Échate atrás y enrolla el tronco hasta tocar los codos con las rodillas.',
-                    'Incline-se para trás e enrole o corpo até os joelhos tocarem os cotovelos.',
+                    'Échate atrás y flexiona el tronco hasta tocar los codos con las rodillas.',
+                    'Incline-se para trás e flexione o tronco até os joelhos tocarem os cotovelos.',
                 ],
             },
         },

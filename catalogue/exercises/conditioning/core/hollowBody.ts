@@ -55,8 +55,8 @@ export const hollowBody = defineFamily({
                 setup: TABLETOP_LEGS,
                 lift: [
                     'Lift your shoulders and reach your hands towards your heels.',
-                    'Eleva los hombros y estira las manos hacia los talones.',
-                    'Eleve os ombros e estenda as mãos em direção aos calcanhares.',
+                    'Eleva los hombros y lleva las manos hacia los talones.',
+                    'Eleve os ombros e leve as mãos em direção aos calcanhares.',
                 ],
             },
             mistake: LEADING_WITH_NECK,
@@ -91,9 +91,9 @@ export const hollowBody = defineFamily({
                     'Eleve os ombros e estenda as pernas na diagonal.',
                 ],
                 work: [
-                    'Pump your straight arms by your sides, five beats in and five beats out.',
-                    'Bombea con los brazos estirados: cinco veces al inhalar y cinco al exhalar.',
-                    'Bombeie os braços estendidos: cinco vezes inspirando e cinco expirando.',
+                    'Pump your straight arms by your sides, breathing in for five beats and out for five.',
+                    'Sube y baja los brazos estirados con golpes cortos: cinco veces al inhalar y cinco al exhalar.',
+                    'Suba e desça os braços estendidos em batidas curtas: cinco vezes inspirando e cinco expirando.',
                 ],
             },
         },

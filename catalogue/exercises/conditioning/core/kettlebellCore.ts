@@ -134,7 +134,7 @@ export const kettlebellPass = defineFamily({
                     'Fique em meio agachamento aberto, com as costas retas e um kettlebell em uma mão.',
                 ],
                 move: [
-                    'Pass it between your legs to the other hand and round each leg in turn.',
+                    'Pass it between your legs to the other hand, circling each leg in turn.',
                     'Pásala entre las piernas a la otra mano, rodeando una pierna y luego la otra.',
                     'Passe-o entre as pernas para a outra mão, contornando uma perna de cada vez.',
                 ],

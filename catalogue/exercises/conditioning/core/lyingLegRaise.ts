@@ -185,7 +185,11 @@ export const lyingLegRaise = defineFamily({
         },
         {
             id: 'lying-toe-tap',
-            name: ['Lying toe tap', 'Toques de punta acostado', 'Toque dos pés no chão deitado'],
+            name: [
+                'Lying toe tap',
+                'Abdominales con toque de pie al suelo',
+                'Abdominal com toque de pé no chão',
+            ],
             aka: [
                 'Toe taps; Pilates toe taps; Supine march',
                 'Toques de pies de pilates',

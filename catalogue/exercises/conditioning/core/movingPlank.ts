@@ -68,8 +68,8 @@ export const movingPlank = defineFamily({
                 ],
                 finish: [
                     'Go back to your forearms and lead with the other arm next time.',
-                    'Vuelve a los antebrazos y empieza la siguiente con el otro brazo.',
-                    'Volte aos antebraços e comece a próxima com o outro braço.',
+                    'Vuelve a apoyar los antebrazos y empieza la siguiente con el otro brazo.',
+                    'Volte a apoiar os antebraços e comece a próxima com o outro braço.',
                 ],
             },
         },

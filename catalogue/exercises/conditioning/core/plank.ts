@@ -113,7 +113,7 @@ export const plank = defineFamily({
             steps: {
                 setup: [
                     'Rest your forearms on the floor with your elbows under your eyes.',
-                    'Apoya los antebrazos en el suelo con los codos a la altura de los ojos.',
+                    'Apoya los antebrazos en el suelo con los codos en línea con los ojos.',
                     'Apoie os antebraços no chão com os cotovelos na linha dos olhos.',
                 ],
             },

@@ -83,8 +83,8 @@ export const resistedCrunch = defineFamily({
             steps: {
                 curl: [
                     'Curl down and turn one elbow towards the opposite knee.',
-                    'Enrolla el tronco y gira un codo hacia la rodilla contraria.',
-                    'Enrole o tronco girando um cotovelo em direção ao joelho oposto.',
+                    'Flexiona el tronco y gira un codo hacia la rodilla contraria.',
+                    'Flexione o tronco girando um cotovelo em direção ao joelho oposto.',
                 ],
                 release: RETURN_AND_SWITCH,
             },

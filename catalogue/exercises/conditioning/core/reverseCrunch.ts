@@ -16,8 +16,8 @@ export const reverseCrunch = defineFamily({
         setup: TABLETOP_LEGS,
         curl: [
             'Curl your hips up and bring your knees towards your chest.',
-            'Enrolla la pelvis hacia arriba y acerca las rodillas al pecho.',
-            'Enrole a pelve para cima e aproxime os joelhos do peito.',
+            'Despega la cadera y acerca las rodillas al pecho.',
+            'Eleve o quadril e aproxime os joelhos do peito.',
         ],
         lower: ['Lower your hips slowly.', 'Baja la cadera despacio.', 'Desça o quadril devagar.'],
     },

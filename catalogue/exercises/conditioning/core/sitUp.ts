@@ -86,7 +86,7 @@ export const sitUp = defineFamily({
                 arms: ARMS_OVERHEAD,
                 rise: [
                     'Swing your arms forward, sit up and touch your feet.',
-                    'Lanza los brazos al frente, siéntate y tócate los pies.',
+                    'Lanza los brazos al frente, incorpórate y tócate los pies.',
                     'Lance os braços à frente, sente-se e toque os pés.',
                 ],
             },

@@ -5,8 +5,8 @@ import { ARCHING_AS_LEGS_LOWER, EXTEND_WITHOUT_TOUCHING, LIE_LONG } from './phra
 
 const KNEES_AND_CHEST_MEET: Translated = [
     'Bring your knees and chest towards each other.',
-    'Acerca las rodillas y el pecho entre sí.',
-    'Aproxime os joelhos e o peito.',
+    'Lleva las rodillas al pecho mientras subes el torso.',
+    'Traga os joelhos ao peito enquanto sobe o tronco.',
 ];
 
 export const vUp = defineFamily({
@@ -150,9 +150,9 @@ export const vUp = defineFamily({
                     'Eleve os braços e as pernas e passe a bola para os pés.',
                 ],
                 open: [
-                    'Open out, then fold again and take the ball back.',
-                    'Estírate, vuelve a cerrarte y recupera la pelota.',
-                    'Estenda o corpo, feche de novo e pegue a bola de volta.',
+                    'Lower your arms and legs, then lift them again and take the ball back.',
+                    'Baja los brazos y las piernas, vuelve a subirlos y recupera la pelota.',
+                    'Desça os braços e as pernas, suba-os de novo e pegue a bola de volta.',
                 ],
             },
         },

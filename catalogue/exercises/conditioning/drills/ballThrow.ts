@@ -53,8 +53,8 @@ export const ballThrow = defineFamily({
             id: 'supine-medicine-ball-chest-throw',
             name: [
                 'Supine medicine ball chest throw',
-                'Lanzamiento de balón acostado',
-                'Arremesso de medicine ball deitado',
+                'Pase de pecho acostado con balón medicinal',
+                'Passe de peito deitado com medicine ball',
             ],
             equipment: ['medicineBall'],
             commonness: 4,

@@ -146,7 +146,7 @@ export const battleRope = defineFamily({
             name: [
                 'Kneeling battle rope waves',
                 'Ondas de rodillas con cuerda de batalla',
-                'Ondas com corda naval ajoelhado',
+                'Ondas de joelhos com corda naval',
             ],
             equipment: ['battleRope'],
             commonness: 4,

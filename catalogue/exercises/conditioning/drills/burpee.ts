@@ -212,7 +212,7 @@ export const burpee = defineFamily({
                 finish: [
                     'Jump to the bar, pull your chin over it and drop down softly.',
                     'Salta a la barra, pasa la barbilla por encima y baja con suavidad.',
-                    'Salte até a barra, passe o queixo dela e desça com suavidade.',
+                    'Salte até a barra, passe o queixo por cima dela e desça com suavidade.',
                 ],
             },
         },

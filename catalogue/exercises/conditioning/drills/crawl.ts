@@ -130,7 +130,7 @@ export const crawl = defineFamily({
                 ],
                 move: [
                     'Crawl by reaching one hand forward as the opposite knee comes to its elbow.',
-                    'Avanza llevando una mano al frente mientras la rodilla contraria se acerca a su codo.',
+                    'Avanza llevando una mano al frente mientras la rodilla contraria se acerca al codo.',
                     'Avance levando uma mão à frente enquanto o joelho oposto se aproxima do cotovelo.',
                 ],
             },

@@ -19,7 +19,7 @@ export const footwork = defineFamily({
         setup: STAND_HIP_WIDTH,
         move: [
             'Run on the spot, driving each knee up to hip height.',
-            'Corre en el sitio subiendo cada rodilla a la altura de la cadera.',
+            'Corre en el lugar subiendo cada rodilla a la altura de la cadera.',
             'Corra no lugar subindo cada joelho até a altura do quadril.',
         ],
         finish: SWING_ARMS,
@@ -49,7 +49,7 @@ export const footwork = defineFamily({
             steps: {
                 move: [
                     'Run on the spot, flicking each heel up to your glutes.',
-                    'Corre en el sitio llevando cada talón al glúteo.',
+                    'Corre en el lugar llevando cada talón al glúteo.',
                     'Corra no lugar levando cada calcanhar ao glúteo.',
                 ],
             },

@@ -30,8 +30,8 @@ export const mountainClimber = defineFamily({
     cue: SHOULDERS_OVER_HANDS,
     mistake: [
         'Bouncing the hips high in the air.',
-        'Rebotar con la cadera muy alta.',
-        'Quicar com o quadril muito alto.',
+        'Levantar mucho la cadera en cada cambio.',
+        'Jogar o quadril para o alto a cada troca.',
     ],
     variants: [
         {

@@ -106,7 +106,7 @@ export const slam = defineFamily({
             side: 'one',
             steps: {
                 setup: [
-                    'Face a tire with one hand at the end of the handle and the other near the head.',
+                    'Face a tyre with one hand at the end of the handle and the other near the head.',
                     'Frente a un neumático, pon una mano al final del mango y la otra cerca de la cabeza del mazo.',
                     'De frente para um pneu, ponha uma mão na ponta do cabo e a outra perto da cabeça da marreta.',
                 ],
@@ -116,7 +116,7 @@ export const slam = defineFamily({
                     'Suba a marreta por cima de um ombro.',
                 ],
                 strike: [
-                    'Strike the tire, letting your top hand slide down.',
+                    'Strike the tyre, letting your top hand slide down.',
                     'Golpea el neumático dejando que la mano de arriba se deslice.',
                     'Golpeie o pneu deixando a mão de cima deslizar.',
                 ],

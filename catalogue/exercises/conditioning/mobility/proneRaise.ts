@@ -35,7 +35,7 @@ export const floorArmRaise = defineFamily({
                 ],
                 finish: [
                     'Sweep them back to your hips without touching the floor.',
-                    'Devuélvelos a la cadera sin tocar el suelo.',
+                    'Llévalos de nuevo a la cadera sin tocar el suelo.',
                     'Traga-os de volta ao quadril sem tocar o chão.',
                 ],
             },
@@ -132,7 +132,7 @@ export const walk = defineFamily({
             steps: {
                 setup: [
                     'Start the belt slowly and raise the incline to between 8 and 12 percent.',
-                    'Arranca la cinta despacio y sube la inclinación a entre un 8 y un 12 por ciento.',
+                    'Arranca la cinta despacio y ajusta la inclinación entre un 8 y un 12 por ciento.',
                     'Ligue a esteira devagar e ajuste a inclinação entre 8 e 12 por cento.',
                 ],
             },

@@ -125,7 +125,7 @@ export const shoulderMobility = defineFamily({
             steps: {
                 setup: [
                     'Hold a stick in front of your thighs with a very wide grip.',
-                    'Sujeta un palo delante de los muslos con las manos muy separadas.',
+                    'Sujeta un bastón delante de los muslos con las manos muy separadas.',
                     'Segure um bastão à frente das coxas com as mãos bem afastadas.',
                 ],
                 move: PASS_OVER,

@@ -94,7 +94,7 @@ export const smallJointMobility = defineFamily({
             secondaryMuscles: [],
             steps: {
                 move: [
-                    'With your forearms still in front of you, circle your hands slowly.',
+                    'Hold your forearms out in front of you and circle your hands slowly.',
                     'Con los antebrazos quietos al frente, gira las manos despacio.',
                     'Com os antebraços parados à frente, gire as mãos devagar.',
                 ],

@@ -12,14 +12,14 @@ import {
 
 const ROLL_DOWN: Translated = [
     'Tuck your chin and roll down one vertebra at a time.',
-    'Mete la barbilla y baja enrollando la columna vértebra a vértebra.',
+    'Mete la barbilla y baja redondeando la columna vértebra a vértebra.',
     'Recolha o queixo e desça enrolando a coluna vértebra por vértebra.',
 ];
 
 const ROLL_UP: Translated = [
     'Roll back up, letting your head arrive last.',
     'Incorpórate poco a poco y sube la cabeza al final.',
-    'Desenrole para cima, subindo a cabeça por último.',
+    'Desenrole a coluna, subindo a cabeça por último.',
 ];
 
 export const spineMobility = defineFamily({

@@ -154,7 +154,7 @@ export const standingHipMobility = defineFamily({
             steps: {
                 move: [
                     'Set one heel forward, push your hips back and sweep your hands past that foot.',
-                    'Adelanta un talón, lleva la cadera atrás y barre con las manos junto a ese pie.',
+                    'Adelanta un talón, lleva la cadera atrás y pasa las manos junto a ese pie.',
                     'Ponha um calcanhar à frente, leve o quadril para trás e passe as mãos rente a esse pé.',
                 ],
             },
@@ -175,8 +175,8 @@ export const standingHipMobility = defineFamily({
             steps: {
                 setup: [
                     'With your feet wide, bend over and hold your toes.',
-                    'Con los pies separados, inclínate y sujeta las puntas.',
-                    'Com os pés afastados, incline-se e segure as pontas deles.',
+                    'Separa los pies, inclínate y sujétalos por las puntas.',
+                    'Afaste os pés, incline-se e segure-os pelas pontas.',
                 ],
                 move: [
                     'Pull your hips down into a deep squat and lift your chest.',

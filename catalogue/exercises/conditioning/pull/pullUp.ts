@@ -89,7 +89,7 @@ export const pullUp = defineFamily({
                 setup: [
                     'Hang from parallel handles with your palms facing each other.',
                     'Cuélgate de los agarres paralelos con las palmas enfrentadas.',
-                    'Pendure-se nas pegadas paralelas com as palmas voltadas uma para a outra.',
+                    'Pendure-se nas manoplas paralelas com as palmas voltadas uma para a outra.',
                 ],
             },
         },

@@ -43,7 +43,7 @@ export const skillPullUp = defineFamily({
                 pull: [
                     'On the backswing, snap your hips up and pull your chin over the bar.',
                     'Al ir hacia atrás, impulsa la cadera y pasa la barbilla por encima de la barra.',
-                    'Na volta do balanço, impulsione o quadril e passe o queixo da barra.',
+                    'Na volta do balanço, impulsione o quadril e passe o queixo por cima da barra.',
                 ],
                 lower: [
                     'Push away from the bar into the next swing.',

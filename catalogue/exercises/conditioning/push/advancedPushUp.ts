@@ -167,7 +167,7 @@ export const advancedPushUp = defineFamily({
                 ],
                 press: [
                     'Press up as the foot goes back, then change legs.',
-                    'Sube mientras devuelves el pie atrás y cambia de pierna.',
+                    'Sube mientras llevas el pie atrás y cambia de pierna.',
                     'Suba enquanto o pé volta para trás e troque de perna.',
                 ],
             },

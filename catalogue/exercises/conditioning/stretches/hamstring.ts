@@ -161,7 +161,7 @@ export const hamstringStretch = defineFamily({
             steps: {
                 setup: [
                     'Sit with one leg straight and the other sole against that thigh.',
-                    'Siéntate con una pierna estirada y la otra planta contra ese muslo.',
+                    'Siéntate con una pierna estirada y la planta del otro pie contra ese muslo.',
                     'Sente-se com uma perna estendida e a sola do outro pé nessa coxa.',
                 ],
             },

@@ -28,8 +28,8 @@ export const backbend = defineFamily({
     },
     cue: [
         'Lengthen first and spread the curve along your whole spine.',
-        'Alárgate primero y reparte la curva por toda la columna.',
-        'Alongue-se primeiro e distribua a curva por toda a coluna.',
+        'Alarga primero la columna y reparte la curva por toda la espalda.',
+        'Alongue primeiro a coluna e distribua a curva pelas costas todas.',
     ],
     mistake: [
         'Pinching the lower back to go further.',
@@ -99,8 +99,8 @@ export const backbend = defineFamily({
                 setup: LIE_FACE_DOWN,
                 enter: [
                     'Lift your chest and legs and reach your hands towards your feet.',
-                    'Eleva el pecho y las piernas y estira las manos hacia los pies.',
-                    'Eleve o peito e as pernas e estenda as mãos em direção aos pés.',
+                    'Eleva el pecho y las piernas y lleva las manos hacia los pies.',
+                    'Eleve o peito e as pernas e leve as mãos em direção aos pés.',
                 ],
             },
         },

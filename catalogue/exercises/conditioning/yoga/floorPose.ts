@@ -108,7 +108,7 @@ export const floorPose = defineFamily({
             steps: {
                 setup: [
                     'From all fours, bring one knee behind its wrist and angle the shin across.',
-                    'En cuatro apoyos, lleva una rodilla tras su muñeca y cruza la espinilla.',
+                    'En cuatro apoyos, lleva una rodilla tras la muñeca del mismo lado y cruza la espinilla.',
                     'Em quatro apoios, leve um joelho para trás do punho e cruze a canela à frente.',
                 ],
                 enter: [
@@ -178,8 +178,8 @@ export const floorPose = defineFamily({
                 setup: LIE_SOLES_TOGETHER,
                 enter: [
                     'Rest your arms on the floor and let your knees sink.',
-                    'Descansa los brazos en el suelo y deja caer las rodillas.',
-                    'Descanse os braços no chão e deixe os joelhos descerem.',
+                    'Apoya los brazos en el suelo y deja caer las rodillas.',
+                    'Apoie os braços no chão e deixe os joelhos descerem.',
                 ],
             },
         },

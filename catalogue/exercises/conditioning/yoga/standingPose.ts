@@ -25,7 +25,7 @@ export const standingPose = defineFamily({
     },
     cue: [
         'Root down through the floor and lengthen your spine.',
-        'Afírmate contra el suelo y alarga la columna.',
+        'Pisa firme y alarga la columna.',
         'Firme-se no chão e alongue a coluna.',
     ],
     mistake: [
@@ -148,7 +148,7 @@ export const standingPose = defineFamily({
                 setup: ON_ONE_LEG,
                 enter: [
                     'Set the other sole on your inner calf or thigh and join your palms.',
-                    'Apoya la otra planta en la pantorrilla o el muslo y junta las palmas.',
+                    'Apoya la planta del otro pie en la pantorrilla o el muslo y junta las palmas.',
                     'Apoie a sola do outro pé na panturrilha ou na coxa e una as palmas.',
                 ],
             },

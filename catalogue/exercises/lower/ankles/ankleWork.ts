@@ -33,7 +33,11 @@ export const ankleWork = defineFamily({
         ],
         finish: RETURN_SLOWLY,
     },
-    cue: ['Move only at the ankle.', 'Mueve solo el tobillo.', 'Mova só o tornozelo.'],
+    cue: [
+        'Keep the rest of your body still.',
+        'Mantén quieto el resto del cuerpo.',
+        'Mantenha o resto do corpo parado.',
+    ],
     mistake: SHORT_BOUNCES,
     variants: [
         {

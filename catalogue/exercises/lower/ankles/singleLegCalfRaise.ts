@@ -94,7 +94,7 @@ export const singleLegCalfRaise = defineFamily({
                 lower: [
                     'Lift one foot and take four seconds to lower the other heel.',
                     'Levanta un pie y tarda cuatro segundos en bajar el otro talón.',
-                    'Tire um pé e leve quatro segundos para descer o outro calcanhar.',
+                    'Tire um pé do degrau e leve quatro segundos para descer o outro calcanhar.',
                 ],
             },
         },

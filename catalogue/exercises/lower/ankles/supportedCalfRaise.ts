@@ -73,9 +73,9 @@ export const supportedCalfRaise = defineFamily({
             commonness: 2,
             steps: {
                 setup: [
-                    'Sit with the pads snug on your lower thighs and release the catch.',
-                    'Siéntate con las almohadillas ajustadas cerca de las rodillas y quita el seguro.',
-                    'Sente-se com os apoios ajustados perto dos joelhos e solte a trava.',
+                    'Sit with the pads snug on your lower thighs.',
+                    'Siéntate con las almohadillas ajustadas sobre los muslos, cerca de las rodillas.',
+                    'Sente-se com os apoios ajustados sobre as coxas, perto dos joelhos.',
                 ],
             },
         },

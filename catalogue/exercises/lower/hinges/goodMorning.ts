@@ -276,8 +276,8 @@ export const goodMorning = defineFamily({
             steps: {
                 hold: [
                     'Step into a band anchored behind you, set it at your hips and walk forward.',
-                    'Métete en una banda anclada detrás de ti, colócala en la cadera y avanza hasta tensarla.',
-                    'Entre em um elástico preso atrás de você, posicione-o no quadril e avance até tensioná-lo.',
+                    'Pásate por la cadera una banda anclada detrás de ti y avanza hasta tensarla.',
+                    'Passe pelo quadril um elástico preso atrás de você e avance até tensioná-lo.',
                 ],
             },
             mistake: LEANING_BACK_AT_TOP,

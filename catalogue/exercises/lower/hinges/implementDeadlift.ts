@@ -106,7 +106,7 @@ export const implementDeadlift = defineFamily({
             steps: {
                 setup: [
                     'Stand very wide, toes out, with two dumbbells hanging between your legs.',
-                    'Abre mucho las piernas, con las puntas hacia fuera y dos mancuernas colgando entre ellas.',
+                    'Separa mucho las piernas, con las puntas hacia fuera y dos mancuernas colgando entre ellas.',
                     'Afaste bem as pernas, com as pontas dos pés para fora e dois halteres suspensos entre elas.',
                 ],
                 down: REACH_TO_SHINS,

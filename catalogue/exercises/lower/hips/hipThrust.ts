@@ -51,7 +51,7 @@ export const hipThrust = defineFamily({
     cue: [
         'Chin tucked, ribs down.',
         'Recoge el mentón y no saques las costillas.',
-        'Queixo recolhido e costelas para baixo.',
+        'Queixo recolhido e costelas fechadas.',
     ],
     mistake: ARCHING_FOR_HEIGHT,
     variants: [

@@ -53,7 +53,7 @@ export const hop = defineFamily({
             steps: {
                 jump: [
                     'Bounce on the spot, using mainly your ankles.',
-                    'Rebota en el sitio con impulso de tobillo.',
+                    'Rebota en el lugar con impulso de tobillo.',
                     'Saltite no lugar com impulso do tornozelo.',
                 ],
             },
@@ -70,7 +70,7 @@ export const hop = defineFamily({
                 setup: ON_ONE_LEG,
                 jump: [
                     'Bounce on the spot on that leg, using mainly the ankle.',
-                    'Rebota en el sitio sobre esa pierna con impulso de tobillo.',
+                    'Rebota en el lugar sobre esa pierna con impulso de tobillo.',
                     'Saltite no lugar sobre essa perna com impulso do tornozelo.',
                 ],
                 land: QUICK_CONTACTS_ONE_FOOT,

@@ -113,7 +113,7 @@ export const jumpSquat = defineFamily({
                 stance: NARROW_STANCE,
                 load: [
                     'Hop your feet wide and sink straight into a squat.',
-                    'Abre los pies de un salto y baja directamente a sentadilla.',
+                    'Separa los pies de un salto y baja directamente a sentadilla.',
                     'Afaste os pés com um salto e já desça em agachamento.',
                 ],
                 jump: [

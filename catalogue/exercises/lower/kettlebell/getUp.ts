@@ -36,7 +36,7 @@ export const getUp = defineFamily({
         ],
         finish: [
             'Retrace each step back to the floor.',
-            'Deshaz cada paso hasta volver al suelo.',
+            'Repite los pasos en orden inverso hasta volver al suelo.',
             'Refaça cada etapa ao contrário até voltar ao chão.',
         ],
     },

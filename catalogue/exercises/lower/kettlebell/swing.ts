@@ -28,7 +28,7 @@ export const swing = defineFamily({
             'Fique um passo atrás do kettlebell, leve o quadril para trás e segure a alça com uma mão.',
         ],
         hike: [
-            'Hike it back between your thighs, keeping your back flat.',
+            'Swing it back between your thighs, keeping your back flat.',
             'Balancéala hacia atrás entre los muslos, con la espalda recta.',
             'Balance-o para trás entre as coxas, com a coluna reta.',
         ],
@@ -38,9 +38,9 @@ export const swing = defineFamily({
             'Estenda o quadril com explosão e deixe o peso subir até a altura do peito.',
         ],
         finish: [
-            'Let it fall, and hinge again just before it reaches you.',
-            'Déjala caer y vuelve a llevar la cadera atrás en el último momento.',
-            'Deixe-o cair e leve o quadril para trás de novo no último instante.',
+            'Let it swing down, and hinge again just before it reaches you.',
+            'Déjala bajar y vuelve a llevar la cadera atrás en el último momento.',
+            'Deixe-o descer e leve o quadril para trás de novo no último instante.',
         ],
     },
     cue: HIPS_DO_THE_WORK,
@@ -90,9 +90,9 @@ export const swing = defineFamily({
             defaults: ALTERNATING,
             steps: {
                 finish: [
-                    'Change hands while it floats, then hinge again.',
-                    'Cambia de mano mientras flota y vuelve a llevar la cadera atrás.',
-                    'Troque de mão enquanto ele flutua e leve o quadril para trás de novo.',
+                    'Change hands at the top of the swing, then hinge again.',
+                    'Cambia de mano en el punto más alto y vuelve a llevar la cadera atrás.',
+                    'Troque de mão no ponto mais alto e leve o quadril para trás de novo.',
                 ],
             },
         },

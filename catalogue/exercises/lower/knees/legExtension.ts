@@ -97,7 +97,7 @@ export const legExtension = defineFamily({
                 lower: [
                     'Take one leg away and resist the return with the other for four seconds.',
                     'Retira una pierna y frena el regreso con la otra durante cuatro segundos.',
-                    'Tire uma perna e freie a volta com a outra por quatro segundos.',
+                    'Tire uma perna do rolo e freie a volta com a outra por quatro segundos.',
                 ],
             },
         },

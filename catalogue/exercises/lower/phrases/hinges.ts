@@ -74,7 +74,7 @@ export const PLATES_ON_BLOCKS: Translated = [
 
 export const SUMO_OVER_BAR: Translated = [
     'Stand very wide with your toes out and your shins close to the bar.',
-    'Abre mucho las piernas, con las puntas hacia fuera y las tibias junto a la barra.',
+    'Separa mucho las piernas, con las puntas hacia fuera y las tibias junto a la barra.',
     'Afaste bem as pernas, com as pontas dos pés para fora e as canelas junto à barra.',
 ];
 
@@ -110,8 +110,8 @@ export const SAME_PATH_DOWN: Translated = [
 
 export const SUMO_OVER_KETTLEBELL: Translated = [
     'Stand very wide over a kettlebell, toes turned out.',
-    'Abre mucho las piernas sobre una pesa rusa, con las puntas hacia fuera.',
-    'Afaste bem as pernas sobre um kettlebell, com as pontas dos pés para fora.',
+    'Separa mucho los pies, con las puntas hacia fuera y una pesa rusa entre ellos.',
+    'Afaste bem os pés, com as pontas para fora e um kettlebell entre eles.',
 ];
 
 export const DUMBBELLS_AT_THIGHS: Translated = [

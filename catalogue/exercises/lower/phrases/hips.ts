@@ -74,7 +74,7 @@ export const HEELS_ON_BALL: Translated = [
 
 export const LEG_BACK_SLOWLY: Translated = [
     'Squeeze the glute, then bring the leg back slowly.',
-    'Aprieta el glúteo y devuelve la pierna despacio.',
+    'Aprieta el glúteo y vuelve despacio a la posición inicial.',
     'Contraia o glúteo e traga a perna de volta devagar.',
 ];
 

@@ -1,14 +1,14 @@
 import type { Translated } from '@src/core/language';
 
 export const BAR_ON_BACK: Translated = [
-    'Take the bar from the rack on your upper back and step clear.',
+    'Set the bar on your upper back, lift it from the rack and step clear.',
     'Saca la barra del soporte sobre la parte alta de la espalda y sepárate un paso.',
     'Tire a barra do suporte apoiada no trapézio e afaste-se um passo.',
 ];
 
 export const FRONT_RACK: Translated = [
     'Rest the bar on the front of your shoulders, fingers under it and elbows high.',
-    'Apoya la barra delante de los hombros, con los dedos debajo y los codos altos.',
+    'Apoya la barra en la parte delantera de los hombros, con los dedos debajo y los codos altos.',
     'Apoie a barra na frente dos ombros, com os dedos por baixo e os cotovelos altos.',
 ];
 

@@ -7,15 +7,15 @@ export const HIPS_DO_THE_WORK: Translated = [
 ];
 
 export const BELLS_FALL: Translated = [
-    'Let them fall between your legs into the next rep.',
-    'Déjalas caer entre las piernas para enlazar la siguiente repetición.',
-    'Deixe-os cair entre as pernas para emendar a próxima repetição.',
+    'Let them swing down between your legs into the next rep.',
+    'Déjalas bajar entre las piernas para enlazar la siguiente repetición.',
+    'Deixe-os descer entre as pernas para emendar a próxima repetição.',
 ];
 
 export const BELL_FALLS: Translated = [
-    'Let the kettlebell fall between your legs into the next rep.',
-    'Deja caer la pesa entre las piernas para enlazar la siguiente repetición.',
-    'Deixe o kettlebell cair entre as pernas para emendar a próxima repetição.',
+    'Let the kettlebell swing down between your legs into the next rep.',
+    'Deja bajar la pesa entre las piernas para enlazar la siguiente repetición.',
+    'Deixe o kettlebell descer entre as pernas para emendar a próxima repetição.',
 ];
 
 export const CRUSH_HANDLE: Translated = [

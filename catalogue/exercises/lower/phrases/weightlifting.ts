@@ -2,7 +2,7 @@ import type { Translated } from '@src/core/language';
 
 export const BAR_ON_SHOULDERS: Translated = [
     'Rest the bar on the front of your shoulders with a full grip, elbows just ahead of it.',
-    'Apoya la barra delante de los hombros, con las manos cerradas y los codos algo adelantados.',
+    'Apoya la barra en la parte delantera de los hombros, con las manos cerradas y los codos algo adelantados.',
     'Apoie a barra na frente dos ombros, com as mãos fechadas e os cotovelos um pouco à frente.',
 ];
 
@@ -115,9 +115,9 @@ export const PUNCH_UNDER: Translated = [
 ];
 
 export const SOFT_ELBOWS: Translated = [
-    'Catching with bent elbows and pressing out.',
-    'Recibir el peso con los codos flexionados y terminar a fuerza de brazo.',
-    'Receber o peso com os cotovelos flexionados e terminar na força do braço.',
+    'Catching the weight short of lockout and pressing it out.',
+    'Recibir el peso sin llegar al bloqueo y terminar a fuerza de brazo.',
+    'Receber o peso sem a extensão completa e terminar na força do braço.',
 ];
 
 export const DUMBBELLS_AT_FEET: Translated = [
@@ -163,9 +163,9 @@ export const LANDMINE_AT_SHOULDER: Translated = [
 ];
 
 export const STRICT_PRESS: Translated = [
-    'Stand, brace and press overhead without using your legs.',
-    'Ponte de pie, aprieta el abdomen y empuja sobre la cabeza sin usar las piernas.',
-    'Fique em pé, contraia o abdômen e empurre acima da cabeça sem usar as pernas.',
+    'From a tall stance, brace and press overhead without using your legs.',
+    'Ya de pie, aprieta el abdomen y empuja sobre la cabeza sin usar las piernas.',
+    'Já em pé, contraia o abdômen e empurre acima da cabeça sem usar as pernas.',
 ];
 
 export const DOWN_IN_STAGES: Translated = [
@@ -187,31 +187,31 @@ export const ARCHING_OVERHEAD: Translated = [
 ];
 
 export const DIP_DRIVE_DIP: Translated = [
-    'Stand, dip at the knees and drive the weight up, then dip again to lock it out overhead.',
-    'Ponte de pie, flexiona las rodillas, impulsa el peso y vuelve a flexionarlas para fijarlo sobre la cabeza.',
-    'Fique em pé, flexione os joelhos, impulsione o peso e flexione-os de novo para travá-lo acima da cabeça.',
+    'From a tall stance, dip and drive the weight up, then dip again to lock it out overhead.',
+    'Ya de pie, impulsa el peso con las piernas y métete debajo para fijarlo sobre la cabeza.',
+    'Já em pé, impulsione o peso com as pernas e entre embaixo dele para travá-lo acima da cabeça.',
 ];
 
 export const HIKE_ONE_BELL: Translated = [
-    'Hinge, take a kettlebell in one hand and hike it back between your legs.',
+    'Hinge, take a kettlebell in one hand and swing it back between your legs.',
     'Lleva la cadera atrás, toma una pesa rusa con una mano y balancéala hacia atrás entre las piernas.',
     'Leve o quadril para trás, pegue um kettlebell com uma mão e balance-o para trás entre as pernas.',
 ];
 
 export const CLEAN_ONE_BELL: Translated = [
-    'Snap your hips and guide it, elbow close, onto your forearm at the shoulder.',
+    'Snap your hips and guide the kettlebell, elbow close, onto your forearm at the shoulder.',
     'Extiende la cadera de golpe y guía la pesa, con el codo pegado, hasta apoyarla en el antebrazo junto al hombro.',
     'Estenda o quadril com explosão e guie o kettlebell, com o cotovelo junto ao corpo, até o antebraço, perto do ombro.',
 ];
 
 export const HIKE_TWO_BELLS: Translated = [
-    'Stand wide, take a kettlebell in each hand and hike them back between your legs.',
+    'Stand wide, take a kettlebell in each hand and swing them back between your legs.',
     'Separa bien los pies, toma una pesa rusa con cada mano y balancéalas hacia atrás entre las piernas.',
     'Afaste bem os pés, pegue um kettlebell em cada mão e balance-os para trás entre as pernas.',
 ];
 
 export const CLEAN_TWO_BELLS: Translated = [
-    'Snap your hips and guide them, elbows close, onto your forearms at the shoulders.',
+    'Snap your hips and guide the kettlebells, elbows close, onto your forearms at the shoulders.',
     'Extiende la cadera de golpe y guía las pesas, con los codos pegados, hasta apoyarlas en los antebrazos.',
     'Estenda o quadril com explosão e guie os pesos, com os cotovelos junto ao corpo, até os antebraços.',
 ];

@@ -76,7 +76,7 @@ export const backSquat = defineFamily({
             commonness: 2,
             steps: {
                 hold: [
-                    'Take the bar from the rack low across your rear shoulders and lean slightly forward.',
+                    'Set the bar low across your rear shoulders, lift it from the rack and lean slightly forward.',
                     'Saca la barra del soporte apoyada sobre los deltoides posteriores e inclínate un poco.',
                     'Tire a barra do suporte apoiada nos deltoides posteriores e incline-se um pouco.',
                 ],

@@ -81,7 +81,7 @@ export const frontSquat = defineFamily({
             steps: {
                 hold: [
                     'Rest the bar on the front of your shoulders and cross your arms over it.',
-                    'Apoya la barra delante de los hombros y cruza los brazos por encima.',
+                    'Apoya la barra en la parte delantera de los hombros y cruza los brazos por encima.',
                     'Apoie a barra na frente dos ombros e cruze os braços sobre ela.',
                 ],
             },
@@ -113,7 +113,7 @@ export const frontSquat = defineFamily({
             steps: {
                 hold: [
                     'Balance the bar on the front of your shoulders with your arms straight ahead.',
-                    'Equilibra la barra delante de los hombros con los brazos estirados al frente.',
+                    'Equilibra la barra en la parte delantera de los hombros con los brazos estirados al frente.',
                     'Equilibre a barra na frente dos ombros com os braços estendidos à frente.',
                 ],
             },

@@ -206,7 +206,7 @@ export const machineSquat = defineFamily({
             steps: {
                 setup: [
                     'Rest the Smith bar on the front of your shoulders, cross your arms over it and unhook it.',
-                    'Apoya la barra de la Smith delante de los hombros, cruza los brazos por encima y libérala.',
+                    'Apoya la barra de la Smith en la parte delantera de los hombros, cruza los brazos por encima y libérala.',
                     'Apoie a barra do Smith na frente dos ombros, cruze os braços sobre ela e destrave-a.',
                 ],
             },

@@ -71,9 +71,9 @@ export const sissySquat = defineFamily({
         },
         {
             id: 'sissy-squat-bench',
-            name: ['Sissy squat bench', 'Sentadilla en banco sissy', 'Agachamento no banco sissy'],
+            name: ['Bench sissy squat', 'Sentadilla en banco sissy', 'Agachamento no banco sissy'],
             aka: [
-                'Machine sissy squat; Roman chair squat',
+                'Machine sissy squat; Roman chair squat; Sissy squat bench',
                 'Sentadilla sissy en máquina',
                 'Agachamento sissy no aparelho',
             ],
@@ -87,8 +87,8 @@ export const sissySquat = defineFamily({
                 ],
                 lower: [
                     'Sit back with an upright trunk until your thighs are level with the floor.',
-                    'Siéntate hacia atrás con el tronco erguido hasta dejar los muslos paralelos al suelo.',
-                    'Sente-se para trás com o tronco ereto até as coxas ficarem paralelas ao chão.',
+                    'Lleva la cadera atrás con el tronco erguido hasta dejar los muslos paralelos al suelo.',
+                    'Leve o quadril para trás com o tronco ereto até as coxas ficarem paralelas ao chão.',
                 ],
             },
             cue: CHEST_TALL,

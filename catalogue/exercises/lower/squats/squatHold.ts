@@ -188,8 +188,8 @@ export const squatHold = defineFamily({
                 ],
                 lower: [
                     'Sit back against the band with your trunk and shins upright.',
-                    'Siéntate hacia atrás contra la banda, con el tronco y las tibias verticales.',
-                    'Sente-se para trás contra o elástico, com o tronco e as canelas na vertical.',
+                    'Baja la cadera apoyándote en la banda, con el tronco y las tibias verticales.',
+                    'Agache apoiando-se no elástico, com o tronco e as canelas na vertical.',
                 ],
                 hold: [
                     'Pause, then straighten your knees to stand.',

@@ -27,7 +27,7 @@ export const loadedMarch = defineFamily({
         brace: STAND_BRACED,
         walk: [
             'March slowly on the spot, lifting each knee to hip height.',
-            'Marcha despacio en el sitio, subiendo cada rodilla a la altura de la cadera.',
+            'Marcha despacio en el lugar, subiendo cada rodilla a la altura de la cadera.',
             'Marche devagar no lugar, elevando cada joelho até a altura do quadril.',
         ],
         finish: SET_LOAD_DOWN,

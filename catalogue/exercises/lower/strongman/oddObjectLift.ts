@@ -75,7 +75,7 @@ export const oddObjectLift = defineFamily({
             steps: {
                 lift: [
                     'Extend explosively and roll it over one shoulder.',
-                    'Extiéndete de forma explosiva y hazla pasar por encima de un hombro.',
+                    'Extiende el cuerpo de forma explosiva y hazla pasar por encima de un hombro.',
                     'Estenda o corpo com explosão e role-a por cima de um ombro.',
                 ],
                 finish: [
@@ -129,7 +129,7 @@ export const oddObjectLift = defineFamily({
             level: 'advanced',
             steps: {
                 setup: [
-                    'Squat with your chest against the tire and your fingers under its edge.',
+                    'Squat with your chest against the tyre and your fingers under its edge.',
                     'Agáchate con el pecho contra el neumático y los dedos bajo el borde.',
                     'Agache com o peito contra o pneu e os dedos sob a borda.',
                 ],

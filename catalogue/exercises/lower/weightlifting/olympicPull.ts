@@ -169,7 +169,7 @@ export const olympicPull = defineFamily({
                     'Abaixe o quadril e segure a alça com as duas mãos, com a coluna reta.',
                 ],
                 finish: [
-                    'Straighten your arms first, then squat it back to the floor.',
+                    'Straighten your arms first, then squat to set it back on the floor.',
                     'Estira primero los brazos y luego flexiona las piernas para dejar la pesa en el suelo.',
                     'Estenda primeiro os braços e depois agache para apoiar o kettlebell no chão.',
                 ],

@@ -30,8 +30,8 @@ const POWER_OVERHEAD: Translated = [
 
 const WIDE_GRIP_OVER_BAR: Translated = [
     'Take a very wide grip, back flat and shoulders over the bar.',
-    'Toma un agarre muy ancho, con la espalda recta y los hombros sobre la barra.',
-    'Faça uma pegada bem aberta, com a coluna reta e os ombros sobre a barra.',
+    'Usa un agarre muy ancho, con la espalda recta y los hombros sobre la barra.',
+    'Use uma pegada bem aberta, com a coluna reta e os ombros sobre a barra.',
 ];
 
 export const snatch = defineFamily({
@@ -51,7 +51,7 @@ export const snatch = defineFamily({
         start: FIRST_PULL,
         pull: EXPLODE,
         receive: [
-            'Pull under the bar and catch it overhead on locked arms in a full squat.',
+            'Drop under the bar and catch it overhead on locked arms in a full squat.',
             'Métete bajo la barra y recíbela sobre la cabeza, con los codos bloqueados, en sentadilla profunda.',
             'Entre sob a barra e receba-a acima da cabeça, com os cotovelos estendidos, em agachamento completo.',
         ],

@@ -14,7 +14,7 @@ const bar = {
     pull: [
         'Row the bar up until it almost touches the underside of the bench.',
         'Rema hasta que la barra casi toque la parte inferior del banco.',
-        'Reme até a barra quase tocar a parte de baixo do banco.',
+        'Puxe até a barra quase tocar a parte de baixo do banco.',
     ],
 } as const;
 

@@ -19,7 +19,7 @@ const alternating = {
     pull: [
         'Row one weight to your ribs while the other arm hangs straight.',
         'Rema con un brazo hasta las costillas mientras el otro cuelga extendido.',
-        'Reme com um braço até as costelas enquanto o outro fica estendido.',
+        'Puxe com um braço até as costelas enquanto o outro fica estendido.',
     ],
 } as const;
 
@@ -27,7 +27,7 @@ const fromFloor = {
     pull: [
         'Push one weight into the floor and row the other to your ribs.',
         'Empuja el suelo con una mano y rema con la otra hasta las costillas.',
-        'Empurre o chão com uma mão e reme com a outra até as costelas.',
+        'Empurre o chão com uma mão e puxe com a outra até as costelas.',
     ],
     lower: [
         'Set the weight back on the floor under control.',

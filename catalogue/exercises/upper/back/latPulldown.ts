@@ -47,8 +47,8 @@ export const latPulldown = defineFamily({
     steps: {
         setup: [
             'Sit at the pulldown with your thighs locked under the pads.',
-            'Siéntate en la polea alta con los muslos fijos bajo los rodillos.',
-            'Sente-se no puxador com as coxas presas sob os apoios.',
+            'Siéntate frente a la polea alta con los muslos fijos bajo los rodillos.',
+            'Sente-se na puxada alta com as coxas presas sob os apoios.',
         ],
         hold: [
             'Take the bar overhand, a little wider than your shoulders.',

@@ -103,7 +103,7 @@ export const machineRow = defineFamily({
                 back: reachOneForward,
                 hold: [
                     'Take one handle and brace your other hand on the pad.',
-                    'Toma un solo agarre y afirma la otra mano en el apoyo.',
+                    'Toma un solo agarre y sujeta el apoyo con la otra mano.',
                     'Segure uma só manopla e firme a outra mão no apoio.',
                 ],
                 sides: switchSides,
@@ -158,8 +158,8 @@ export const machineRow = defineFamily({
                 load: loadBothArms,
                 hold: [
                     'Reach down and forward for the handles, palms facing each other.',
-                    'Toma los agarres, que quedan abajo y al frente, con las palmas enfrentadas.',
-                    'Segure as manoplas, embaixo e à frente, com pegada neutra.',
+                    'Estira los brazos hacia abajo y toma los agarres con las palmas enfrentadas.',
+                    'Estenda os braços para baixo e segure as manoplas com pegada neutra.',
                 ],
                 pull: [
                     'Pull back and up until your hands reach your waist.',

@@ -27,7 +27,7 @@ export const oneArmPulldown = defineFamily({
     steps: {
         setup: [
             'Sit at the pulldown with a single handle on the cable.',
-            'Siéntate en la polea alta con un agarre individual en el cable.',
+            'Siéntate frente a la polea alta con un agarre individual en el cable.',
             'Sente-se na puxada alta com um puxador individual no cabo.',
         ],
         hold: [

@@ -36,7 +36,7 @@ export const scapularShrug = defineFamily({
     ],
     mistake: [
         'Bending the elbows to make the movement bigger.',
-        'Flexionar los codos para agrandar el movimiento.',
+        'Flexionar los codos para ampliar el movimiento.',
         'Dobrar os cotovelos para aumentar o movimento.',
     ],
     steps: {
@@ -116,8 +116,8 @@ export const scapularShrug = defineFamily({
             steps: {
                 setup: [
                     'Sit at the pulldown and hold the bar overhead, wider than your shoulders.',
-                    'Siéntate en la polea alta y sujeta la barra sobre la cabeza con agarre ancho.',
-                    'Sente-se no puxador e segure a barra acima da cabeça com pegada aberta.',
+                    'Siéntate frente a la polea alta y sujeta la barra sobre la cabeza con agarre ancho.',
+                    'Sente-se na puxada alta e segure a barra acima da cabeça com pegada aberta.',
                 ],
                 hold: null,
                 move: [

@@ -283,7 +283,7 @@ export const benchPress = defineFamily({
             defaults: compoundSets,
             mistake: [
                 'Loading it like an ordinary bench press.',
-                'Cargarlo como un press de banca normal.',
+                'Usar el mismo peso que en el press de banca normal.',
                 'Usar a mesma carga do supino comum.',
             ],
             steps: {

@@ -21,8 +21,8 @@ const sweepDown: Translated = [
 
 const scoopUp: Translated = [
     'Scoop upwards with your upper chest, shoulders down.',
-    'Sube con la parte alta del pecho, sin encoger los hombros.',
-    'Suba em movimento de concha, sem encolher os ombros.',
+    'Sube con la fuerza de la parte alta del pecho, sin encoger los hombros.',
+    'Suba com a força da parte alta do peito, sem encolher os ombros.',
 ];
 
 const closeOverChest: Translated = [

@@ -194,7 +194,7 @@ export const loadedNeck = defineFamily({
                 move: liftHead,
                 setup: [
                     'Anchor a light band in front of you at head height and loop it round the back of your head.',
-                    'Ancla una banda ligera frente a ti a la altura de la cabeza y pásala por detrás del cráneo.',
+                    'Ancla una banda ligera frente a ti a la altura de los ojos y pásala por detrás de la cabeza.',
                     'Prenda um elástico leve à sua frente na altura dos olhos e passe-o por trás da cabeça.',
                 ],
             },

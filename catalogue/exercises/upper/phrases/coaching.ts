@@ -144,9 +144,9 @@ export const chestOffPad: Translated = [
 ];
 
 export const reachForward: Translated = [
-    'Reach forward rather than up, and keep your torso still.',
-    'Busca llegar lejos, más que alto, y mantén el torso quieto.',
-    'Tente chegar longe, em vez de alto, e mantenha o tronco parado.',
+    'Reach as far away as you can, and keep your torso still.',
+    'Busca llegar lo más lejos posible y mantén el torso quieto.',
+    'Tente chegar o mais longe possível e mantenha o tronco parado.',
 ];
 
 export const reachWide: Translated = [

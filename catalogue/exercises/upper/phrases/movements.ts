@@ -111,7 +111,7 @@ export const elbowAtSide: Translated = [
 export const rowBothToRibs: Translated = [
     'Row the weights to the sides of your ribs, squeezing your shoulder blades together.',
     'Rema hasta llevar el peso a los lados de las costillas, juntando los omóplatos.',
-    'Reme até levar os pesos às laterais das costelas, aproximando as escápulas.',
+    'Puxe até levar os pesos às laterais das costelas, aproximando as escápulas.',
 ];
 
 export const rowOneToSide: Translated = [

@@ -28,7 +28,7 @@ export const cubanPress = defineFamily({
         'Mantenha os cotovelos na mesma altura enquanto os antebraços giram.',
     ],
     mistake: [
-        'Using a weight that has to be flicked round.',
+        'Going so heavy that the weight has to be jerked up.',
         'Usar tanto peso que haya que girarlo de un tirón.',
         'Usar tanta carga que seja preciso girá-la no tranco.',
     ],

@@ -158,7 +158,7 @@ export const externalRotation = defineFamily({
                 setup: [
                     "Sit on a bench with one foot up on it and rest the same side's elbow on that knee.",
                     'Siéntate en un banco, sube un pie a él y apoya el codo del mismo lado en esa rodilla.',
-                    'Sente-se em um banco, suba um pé nele e apoie o cotovelo do mesmo lado nesse joelho.',
+                    'Sente-se em um banco, ponha um pé sobre ele e apoie o cotovelo do mesmo lado nesse joelho.',
                 ],
                 hold: [
                     'Hold a light dumbbell with the elbow at 90° and let your forearm tip inwards.',

@@ -119,9 +119,9 @@ export const facePull = defineFamily({
             secondaryMuscles: ['upperBack', 'rotatorCuff'],
             steps: {
                 back: [
-                    'From there, reach overhead, come back to your ears and let your arms straighten forward.',
-                    'Desde ahí, sube las manos sobre la cabeza, vuelve a las orejas y extiende los brazos al frente.',
-                    'Daí, suba as mãos acima da cabeça, volte às orelhas e estenda os braços à frente.',
+                    'Reach overhead, bring your hands back beside your ears and let your arms straighten forward.',
+                    'Sube las manos sobre la cabeza, bájalas junto a las orejas y extiende los brazos al frente.',
+                    'Suba as mãos acima da cabeça, desça-as até as orelhas e estenda os braços à frente.',
                 ],
             },
         },

@@ -33,12 +33,12 @@ export const halo = defineFamily({
         circle: [
             'Circle the weight past one ear, behind your neck and past the other ear.',
             'Rodea la cabeza con el peso: pasa junto a una oreja, por la nuca y junto a la otra.',
-            'Circule o peso ao redor da cabeça: passe por uma orelha, pela nuca e pela outra orelha.',
+            'Leve o peso ao redor da cabeça: passe por uma orelha, pela nuca e pela outra orelha.',
         ],
         back: [
             'Bring it back to the front and circle the other way.',
             'Vuelve al frente y gira en sentido contrario.',
-            'Volte à frente e circule no sentido contrário.',
+            'Volte à frente e gire no sentido contrário.',
         ],
     },
     variants: [

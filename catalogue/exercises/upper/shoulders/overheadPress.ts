@@ -43,7 +43,7 @@ export const overheadPress = defineFamily({
     measure: 'reps',
     cue: [
         'Keep your ribs down and finish with the weight stacked over your shoulders.',
-        'Mantén las costillas abajo y termina con el peso justo sobre los hombros.',
+        'No saques las costillas y termina con el peso justo sobre los hombros.',
         'Mantenha as costelas fechadas e termine com a carga alinhada sobre os ombros.',
     ],
     mistake: archingBack,
@@ -56,7 +56,7 @@ export const overheadPress = defineFamily({
         ],
         press: [
             'Pull your chin back and press the bar straight up until your arms lock overhead.',
-            'Retira el mentón y empuja la barra en línea recta hasta extender los brazos sobre la cabeza.',
+            'Echa el mentón atrás y empuja la barra en línea recta hasta extender los brazos sobre la cabeza.',
             'Recue o queixo e empurre a barra em linha reta até estender os braços acima da cabeça.',
         ],
         lower: [
@@ -193,7 +193,7 @@ export const overheadPress = defineFamily({
             strains: ['shoulder', 'neck', 'elbow'],
             mistake: pokingHead,
             cue: [
-                'Draw a low rainbow over your head.',
+                'Keep the bar on a low arc over your head.',
                 'Dibuja un arco bajo sobre la cabeza.',
                 'Desenhe um arco baixo sobre a cabeça.',
             ],
@@ -201,7 +201,7 @@ export const overheadPress = defineFamily({
                 press: [
                     'Press the bar just above your head, pass it over and lower it behind your neck.',
                     'Sube la barra justo por encima de la cabeza, pásala hacia atrás y bájala tras la nuca.',
-                    'Suba a barra logo acima da cabeça, passe-a para trás e desça atrás da nuca.',
+                    'Suba a barra logo acima da cabeça, passe-a para trás e desça-a até a nuca.',
                 ],
                 lower: [
                     'Press it back over to your collarbones without ever locking your elbows.',

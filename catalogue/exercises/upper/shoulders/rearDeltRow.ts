@@ -42,7 +42,7 @@ export const rearDeltRow = defineFamily({
         pull: [
             'Row towards your upper chest with your elbows flared out in line with your shoulders.',
             'Rema hacia la parte alta del pecho con los codos abiertos, en línea con los hombros.',
-            'Reme em direção à parte alta do peito com os cotovelos abertos, na linha dos ombros.',
+            'Puxe em direção à parte alta do peito com os cotovelos abertos, na linha dos ombros.',
         ],
         back: straightenArmsSlowly,
     },

@@ -24,9 +24,9 @@ export const shrug = defineFamily({
     grip: 'overhand',
     measure: 'reps',
     cue: [
-        'Straight up, straight down, eyes ahead.',
-        'Recto hacia arriba, recto hacia abajo y la vista al frente.',
-        'Reto para cima, reto para baixo e olhar à frente.',
+        'Move straight up and down, eyes ahead.',
+        'Sube y baja en línea recta, con la vista al frente.',
+        'Suba e desça em linha reta, olhando para a frente.',
     ],
     mistake: [
         'Rolling the shoulders or bending the elbows.',
