@@ -23,7 +23,7 @@ Cream liqueur; baileys | Crema de licor; baileys | Licor cremoso | fndds 9320101
 Cocktail | Cóctel | Coquetel; drinque | fndds 93301000 | 89 0 7.8 0.19 | glass~200 | 1 | 1 drinks vegetarian dairy egg
 Gin and tonic; g&t | Gin-tonic | Gim-tônica; gin tônica | fndds 93301060 | 84 0 6.57 0 | glass~220 | 1 | 1 drinks vegan
 Rum and cola; rum and coke | Cuba libre; ron con cola; cubata | Cuba-libre | fndds 93301190 | 89 0 7.8 0.19 | glass~220 | 1 | 1 drinks vegan
-Whiskey and cola; whiskey and coke | Whisky con cola | Uísque com cola | fndds 93301182 | 89 0 7.8 0.19 | glass~220 | 1 | 0 drinks vegan gluten
+Whiskey and cola; whiskey and coke | Whisky con cola | Uísque com Coca-Cola | fndds 93301182 | 89 0 7.8 0.19 | glass~220 | 1 | 0 drinks vegan gluten
 Vodka soda | Vodka con soda | Vodca com soda | fndds 93301211 | 59 0 0 0 | glass~220 | 1 | 0 drinks vegan
 Margarita | Margarita | Margarita | fndds 93301100 | 122 0.08 16.06 0.08 | glass~150 | 1 | 1 drinks vegan
 Mojito | Mojito | Mojito | fndds 93301125 | 61 0.09 2.45 0.03 | glass~220 | 1 | 1 drinks vegan
@@ -32,7 +32,7 @@ Daiquiri; ~caipirinha | Daiquirí; ~caipiriña | Daiquiri; ~caipirinha | fndds 9
 Martini | Martini | Martini | fndds 93301110 | 201 0.07 0.15 0 | glass~90 | 1 | 0 drinks vegetarian
 Michelada | Michelada | Michelada | fndds 93301113 | 33 0.66 4.05 0.15 | glass~350 | 1 | 0 drinks pescatarian gluten soy fish shellfish
 Mimosa | Mimosa | Mimosa | fndds 93301115 | 64 0.43 6.49 0.18 | wineGlass~150 | 1 | 0 drinks vegetarian
-Bloody Mary | Bloody Mary | Bloody Mary | fndds 93301030 | 73 0.67 3.8 0.23 | glass~220 | 1 | 0 drinks pescatarian gluten fish
+Bloody Mary | Bloody Mary | Bloody Mary | fndds 93301030 | 73 0.67 3.8 0.23 | glass~220 | 1 | 0 drinks pescatarian gluten soy fish
 Old fashioned | Old fashioned | Old fashioned | fndds 93301130 | 164 0.16 6.11 0.04 | glass~90 | 1 | 0 drinks vegan gluten
 Draft beer; draught beer; pilsner | Cerveza de barril; caña | Chope; chopp; imperial | taco 474 | 41 0.6 3.3 0 | glass~250 pint~473 mug~500 | 1 | 1 drinks vegan gluten
 `;

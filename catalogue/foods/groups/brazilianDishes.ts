@@ -17,7 +17,7 @@ Acarajé | Acarajé | Acarajé | taco 525 | 289 8.3 19.1 19.9 | piece~120 | - | 
 Vatapá | Vatapá | Vatapá | taco 554 | 255 6 9.7 23.2 | serving~120 heaped~35 | - | 0 prepared pescatarian gluten dairy nuts peanut fish shellfish
 Bahian shrimp stew | Camarones a la bahiana | Camarão à baiana; ~bobó de camarão; ~moqueca de camarão | taco 531 | 101 7.9 3.2 6 | serving~200 ladle~130 | - | 0 prepared pescatarian nuts shellfish
 Steak with fried egg | Bife a caballo | Bife a cavalo | taco 529 | 291 23.7 0 21.1 | steak~170 | - | 1 prepared meat egg
-Brazilian chicken salad | Salpicón de pollo | Salpicão de frango; salpicão | taco 547 | 148 13.9 4.6 7.8 | serving~130 heaped~30 | - | 1 prepared meat dairy egg
+Brazilian chicken salad | Salpicón de pollo | Salpicão de frango; salpicão | taco 547 | 148 13.9 4.6 7.8 | serving~130 heaped~30 | - | 1 prepared meat dairy egg soy
 Cuscuz paulista | Cuscús paulista | Cuscuz paulista | taco 534 | 142 2.6 22.5 4.6 | slice~100 | - | 0 prepared meat egg fish shellfish
 Dobradinha | Dobradinha | Dobradinha | taco 536 | 125 19.8 0 4.4 | serving~220 ladle~140 | - | 0 prepared meat
 Vaca atolada | Vaca atolada | Vaca atolada | taco 553 | 145 5.1 10.1 9.3 | serving~250 ladle~150 | - | 0 prepared meat

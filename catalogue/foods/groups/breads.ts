@@ -4,8 +4,8 @@ French roll; Brazilian bread roll | Pan francés; pan; marraqueta | Pão francê
 Whole wheat bread; wholemeal bread; brown bread; wheat bread; whole grain bread | Pan integral; pan de molde integral | Pão integral; pão de forma integral | fndds 51300110 | 254 12.3 43.1 3.55 | slice=36 | - | 3 bakery vegetarian gluten dairy soy
 Toast; white toast; toasted bread | Pan tostado; tostada; tostada de pan | Pão de forma torrado; pão torrado | fndds 51101010 | 293 10.36 54.07 3.94 | slice=25 piece=25 | - | 3 bakery vegetarian gluten dairy soy
 Whole wheat toast; wholemeal toast; brown toast; whole grain toast; wheat toast | Tostada integral; pan integral tostado; tostada de pan integral | Pão integral torrado; torrada integral | fndds 51300120 | 279 13.52 47.36 3.9 | slice=33 piece~30 | - | 2 bakery vegetarian gluten dairy soy
-Baguette; French bread | Pan de barra; baguette; baguete; pan | Baguete | fndds 51107010 | 272 10.75 51.88 2.42 | chunk~50 slice~30 bar~250 | - | 2 bakery vegan gluten
-Whole wheat baguette | Pan de barra integral | Pão francês integral; baguete integral | fndds 51301540 | 239 8.33 49.1 1.04 | chunk~50 slice~30 | - | 1 bakery vegan gluten
+Baguette; French bread | Baguette; pan de barra; baguete; pan | Baguete | fndds 51107010 | 272 10.75 51.88 2.42 | chunk~50 slice~30 bar~250 | - | 2 bakery vegan gluten
+Whole wheat baguette | Baguette integral; pan de barra integral | Pão francês integral; baguete integral | fndds 51301540 | 239 8.33 49.1 1.04 | chunk~50 slice~30 | - | 1 bakery vegan gluten
 Sourdough bread; sourdough | Pan de masa madre | Pão de fermentação natural | fndds 51133010 | 272 10.75 51.88 2.42 | slice~50 | - | 2 bakery vegan gluten
 Sourdough toast | Tostada de masa madre | Torrada de fermentação natural | fndds 51133020 | 299 11.81 57.01 2.66 | slice~45 | - | 1 bakery vegan gluten
 Multigrain bread; seeded bread; granary bread | Pan multicereales; pan de semillas; pan multigrano; pan de cereales | Pão multigrãos; pão de grãos | fndds 51601020 | 265 13.36 43.34 4.23 | slice=36 | - | 2 bakery vegetarian gluten dairy nuts soy sesame
@@ -42,10 +42,10 @@ Buttermilk biscuit | Bísquet | Pãozinho americano | fndds 52101000 | 370 7.08 
 Scone | Scone | Scone | fndds 52105100 | 382 6.67 48.07 18.35 | piece=70 | - | 1 bakery vegetarian gluten dairy egg
 Cornbread | Pan de maíz | Broa de milho; broa | fndds 52202060 | 287 6.55 42.87 9.8 | chunk=65 | - | 1 bakery vegetarian gluten dairy egg
 Brazilian cheese bread; pão de queijo | Pan de queso; pão de queijo | Pão de queijo; pãozinho de queijo | taco 140 | 363 5.1 34.2 24.6 | piece~40 small~20 large~80 | - | 2 bakery vegetarian dairy egg
-Crisp French bread toast | Tostadita de pan francés | Torrada | taco 63 | 377 10.5 74.6 3.3 | piece~8 | - | 2 bakery vegan gluten
-Melba toast | Biscote | Torrada fina | fndds 51187000 | 390 12.1 76.6 3.2 | piece=5 | - | 1 bakery vegetarian gluten dairy
+Crisp French bread toast | Tostada de pan francés; tostadita de pan francés | Torrada | taco 63 | 377 10.5 74.6 3.3 | piece~8 | - | 2 bakery vegan gluten
+Melba toast | Tostada Melba; biscote | Torrada fina | fndds 51187000 | 390 12.1 76.6 3.2 | piece=5 | - | 1 bakery vegetarian gluten dairy
 Breadsticks; grissini | Palitos de pan; grisines; colines; picos | Grissini | fndds 51184000 | 412 12 68.4 9.5 | serving=20 piece=5 small=5 | 0.19 | 1 bakery vegan gluten sesame
-Croutons | Picatostes; crutones | Croutons | fndds 51185000 | 465 10.8 63.5 18.3 | serving~10 | 0.17 | 0 bakery vegetarian gluten dairy
+Croutons | Crutones; picatostes | Croutons | fndds 51185000 | 465 10.8 63.5 18.3 | serving~10 | 0.17 | 0 bakery vegetarian gluten dairy
 Bruschetta | Bruschetta | Bruschetta | fndds 51136000 | 171 4.29 21.32 7.61 | piece=43 slice=43 | - | 0 bakery vegetarian gluten dairy
 Corn tortilla | Tortilla de maíz; tortilla | Tortilha de milho | fndds 52215100 | 218 5.7 44.64 2.85 | tortilla~26 small=18 large=44 | - | 3 bakery vegan
 Flour tortilla; tortilla; wrap; tortilla wrap | Tortilla de harina; tortilla de trigo; wrap | Tortilha de trigo; tortilha; wrap; rap10 | fndds 52215200 | 306 8.2 49.38 7.99 | tortilla=45 small=33 large=71 | - | 2 bakery meat gluten
@@ -59,8 +59,8 @@ Sprouted wheat bread; ezekiel bread | Pan de trigo germinado | Pão de trigo ger
 Light bread | Pan light | Pão light | fndds 51122000 | 207 8.7 44.3 2.5 | slice~23 | - | 0 bakery vegetarian gluten dairy soy
 Wheat bread with cheese | Pan de trigo con queso | Pão de trigo com queijo | fndds 51111010 | 408 10.42 44.83 20.83 | slice=28 | - | 0 bakery vegetarian gluten dairy egg
 Soda bread | Pan de soda | Pão de bicarbonato | fndds 52408000 | 301 6.48 51.07 8.96 | slice=74 | - | 0 bakery vegetarian gluten dairy egg
-Sub roll | Pan de bocadillo | Pão de sanduíche | fndds 51157000 | 279 9.77 50.12 3.91 | piece~100 small=73 large=153 | - | 0 bakery vegetarian gluten dairy soy sesame
+Sub roll | Pan para sándwich; pan de bocadillo | Pão de sanduíche | fndds 51157000 | 279 9.77 50.12 3.91 | piece~100 small=73 large=153 | - | 0 bakery vegetarian gluten dairy soy sesame
 Matzo | Pan ácimo; matzá | Pão ázimo | fndds 54307000 | 395 10 83.7 1.4 | piece=28 | - | 0 bakery vegan gluten
-Rice paper | Papel de arroz | Papel de arroz | fndds 54319500 | 323 5.91 72.26 1.11 | piece=5 small=5 | - | 0 bakery vegan
+Rice paper | Papel de arroz | Papel de arroz | fndds 54319500 | 323 5.91 72.26 1.11 | piece=5 | - | 0 bakery vegan
 Phyllo dough; filo pastry | Masa filo | Massa filo | sr28 18338 | 299 7.1 52.6 6 | leaf=19 | - | 0 bakery vegan gluten
 `;

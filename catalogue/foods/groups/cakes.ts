@@ -30,9 +30,9 @@ Custard tart | Tarta de crema; ~pastel de nata | Torta de creme; ~pastel de nata
 Apple crumble; apple crisp | Crumble de manzana | Crumble de maçã | fndds 53415100 | 215 2.81 30.18 9.59 | serving~140 | 1.06 | 0 bakery vegetarian gluten dairy nuts
 Apple strudel | Strudel de manzana | Strudel de maçã | fndds 53440000 | 281 1.96 37.18 14.08 | slice~70 | - | 0 bakery vegetarian gluten dairy egg nuts
 Baklava | Baklava | Baklava | fndds 53441110 | 440 6.58 37.55 29.34 | piece~40 | - | 0 bakery vegetarian gluten dairy nuts
-Croissant | Cruasán; croissant; medialuna; cuernito | Croissant | fndds 51166000 | 406 8.2 45.8 21 | piece=57 small=42 large=73 | - | 2 bakery vegetarian gluten dairy egg
-Chocolate croissant; pain au chocolat | Napolitana de chocolate | Croissant de chocolate | fndds 51166200 | 421 7.4 49.4 22.79 | piece~65 | - | 1 bakery vegetarian gluten dairy egg soy
-Cheese croissant; ~ham and cheese croissant | Cruasán de queso; ~croissant de jamón y queso; ~medialuna de jamón y queso | Croissant de queijo; ~croissant de presunto e queijo | fndds 51166100 | 414 9.2 47 20.9 | piece~65 | - | 0 bakery vegetarian gluten dairy egg
+Croissant | Croissant; cruasán; medialuna; cuernito | Croissant | fndds 51166000 | 406 8.2 45.8 21 | piece=57 small=42 large=73 | - | 2 bakery vegetarian gluten dairy egg
+Chocolate croissant; pain au chocolat | Croissant de chocolate; napolitana de chocolate | Croissant de chocolate | fndds 51166200 | 421 7.4 49.4 22.79 | piece~65 | - | 1 bakery vegetarian gluten dairy egg soy
+Cheese croissant; ~ham and cheese croissant | Croissant de queso; cruasán de queso; ~croissant de jamón y queso; ~medialuna de jamón y queso | Croissant de queijo; ~croissant de presunto e queijo | fndds 51166100 | 414 9.2 47 20.9 | piece~65 | - | 0 bakery vegetarian gluten dairy egg
 Muffin | Muffin; mantecada | Muffin | fndds 52301000 | 375 4.49 53 16.07 | piece=70 small=70 | - | 2 bakery vegetarian gluten dairy egg nuts soy
 Small plain muffin | Muffin pequeño; ~magdalena | Bolinho simples; queque | fndds 52306010 | 374 5.93 52.02 16.21 | piece~30 | - | 1 bakery vegetarian gluten dairy egg
 Blueberry muffin | Muffin de arándanos | Muffin de mirtilo | fndds 52302010 | 375 4.49 53 16.07 | piece~113 small=70 large=180 | - | 1 bakery vegetarian gluten dairy egg soy
@@ -43,13 +43,13 @@ Chocolate doughnut; chocolate donut | Dona de chocolate; donut de chocolate | Do
 Custard doughnut | Berlina; bola de fraile | Sonho; bola de Berlim | fndds 53521210 | 363 5.2 42.86 18.92 | piece~85 | - | 1 bakery vegetarian gluten dairy egg soy
 Cake doughnut | Rosquilla | Rosquinha frita | fndds 53520100 | 434 5.31 47.06 24.93 | piece~45 | - | 0 bakery vegetarian gluten dairy egg soy
 Churros | Churros | Churros | fndds 53520200 | 419 6.05 48.87 22.21 | serving~78 piece~26 | - | 1 bakery vegetarian gluten dairy egg
-Buñuelo | Buñuelo | Filhó | sr28 36416 | 462 8.02 48.57 26.24 | piece~60 | - | 1 bakery meat gluten dairy egg
+Buñuelo | Buñuelo | Buñuelo; filhó | sr28 36416 | 462 8.02 48.57 26.24 | piece~60 | - | 1 bakery meat gluten dairy egg
 Sweet fritters | Buñuelos de viento | Bolinho de chuva | fndds 53415110 | 378 6.56 27.46 26.93 | serving~75 piece~25 | - | 0 bakery vegetarian gluten dairy egg
 Sopaipilla | Sopaipilla; torta frita | Sopaipilla | fndds 53420400 | 367 5.79 41.46 20.18 | piece~40 | - | 0 bakery meat gluten
 Cinnamon roll; cinnamon bun | Rollo de canela; rol de canela | Rolinho de canela | fndds 51160110 | 452 4.45 48.6 26.61 | piece=90 small=54 large=153 | - | 1 bakery vegetarian gluten dairy egg soy
 Pan dulce; sweet bread | Pan dulce; bollo | Pão doce | fndds 51160200 | 371 9.07 56.36 12.2 | piece~65 large=116 | - | 1 bakery meat gluten dairy egg
 Concha | Concha | Pão doce mexicano | fndds 51161270 | 374 8.73 56.35 12.82 | piece=70 small=70 large=116 | - | 1 bakery meat gluten dairy egg
-Danish pastry; pastry; danish | Bollería; factura | Folhado doce | fndds 53510000 | 403 7 44.6 22.4 | piece=70 small=56 large=142 | - | 1 bakery vegetarian gluten dairy egg nuts
+Danish pastry; pastry; danish | Pan danés; bollería; factura | Folhado doce | fndds 53510000 | 403 7 44.6 22.4 | piece=70 small=56 large=142 | - | 1 bakery vegetarian gluten dairy egg nuts
 Puff pastry | Hojaldre | Massa folhada | fndds 53452400 | 558 7.4 45.7 38.5 | piece~40 | - | 0 bakery vegetarian gluten dairy
 Mille-feuille | Milhojas | Mil-folhas | fndds 53452420 | 410 5.68 30.09 29.72 | piece~90 | - | 0 bakery vegetarian gluten dairy egg
 Éclair; cream puff | Éclair; profiterol | Bomba de creme; carolina | fndds 53420000 | 280 4.2 11.05 24.39 | piece=70 | - | 0 bakery vegetarian gluten dairy egg soy
@@ -57,8 +57,8 @@ Fruit turnover | Empanada dulce | Folhado de fruta | fndds 53450000 | 316 3 42.6
 Pancakes | Panqueques; tortitas; hot cakes; hotcakes; panquecas | Panqueca americana; panqueca | fndds 55101000 | 282 7.41 35.32 12.07 | serving~120 piece~40 | - | 2 bakery vegetarian gluten dairy egg
 Whole grain pancakes; ~oat pancakes; ~protein pancakes | Panqueques integrales; ~tortitas de avena; ~hot cakes de avena; ~panqueques de avena | Panqueca integral; ~panqueca de aveia | fndds 55105200 | 273 7.86 32.9 12.29 | serving~120 piece~40 | - | 1 bakery vegetarian gluten dairy egg
 Fruit pancakes; blueberry pancakes; banana pancakes | Panqueques de fruta; tortitas de plátano | Panqueca de fruta; panqueca de banana | fndds 55103000 | 232 5.86 30.63 9.54 | serving~135 piece~45 | - | 1 bakery vegetarian gluten dairy egg
-Waffle | Gofre; waffle | Waffle | fndds 55200010 | 309 7.42 48.39 9.49 | piece=75 small=40 large=125 | - | 1 bakery vegetarian gluten dairy egg soy
-French toast | Torrija; tostada francesa | Rabanada | fndds 55301000 | 273 10.36 32.34 11.38 | slice=65 | - | 1 bakery vegetarian gluten dairy egg
+Waffle | Waffle; gofre | Waffle | fndds 55200010 | 309 7.42 48.39 9.49 | piece=75 small=40 large=125 | - | 1 bakery vegetarian gluten dairy egg soy
+French toast | Tostada francesa; torrija | Rabanada | fndds 55301000 | 273 10.36 32.34 11.38 | slice=65 | - | 1 bakery vegetarian gluten dairy egg
 Crêpe | Crepe; crepa | Crepe | fndds 55401000 | 224 8.85 22.02 11.29 | piece~50 | - | 1 bakery vegetarian gluten dairy egg
 Chocolate crêpe | Crepe de chocolate | Crepe de chocolate | fndds 53430100 | 170 4.87 22.92 6.52 | piece=80 | - | 0 bakery vegetarian gluten dairy egg nuts soy
 `;

@@ -15,7 +15,7 @@ Wheat flakes | Copos de trigo | Flocos de trigo | fndds 57418000 | 359 10.06 76.
 Rice and wheat flakes; special k | Copos de arroz y trigo; special k | Flocos de arroz e trigo | fndds 57344000 | 356 19.04 68.01 1.58 | serving=30 cup=35 bowl~40 | 0.15 | 1 grains vegetarian gluten dairy
 Fruit ring cereal; froot loops | Aros de cereal de frutas; froot loops | Anéis de cereal de frutas; froot loops | fndds 57221700 | 383 5.14 82.24 3.23 | serving=30 cup=30 bowl~40 | 0.13 | 0 grains vegetarian gluten
 Cinnamon cereal; cinnamon toast crunch | Cereales de canela | Cereal de canela | fndds 57125000 | 414 5.88 75.23 9.92 | serving=30 cup=40 bowl=40 | 0.17 | 0 grains vegetarian gluten dairy soy
-Oat cluster cereal | Cereales con racimos de avena | Cereal crocante de aveia | fndds 57237100 | 392 7.43 76.25 6.06 | serving=30 cup=45 bowl~40 | 0.19 | 0 grains vegetarian gluten dairy nuts
+Oat cluster cereal | Cereal crujiente de avena | Cereal crocante de aveia | fndds 57237100 | 392 7.43 76.25 6.06 | serving=30 cup=45 bowl~40 | 0.19 | 0 grains vegetarian gluten dairy nuts
 Multigrain cereal; whole grain cereal | Cereales integrales | Cereal integral | fndds 57301600 | 373 11.64 73.96 3.59 | serving=30 cup=50 bowl~40 | 0.21 | 1 grains vegetarian gluten dairy nuts soy
 Muesli | Muesli; musli | Muesli; musli | sr28 43241 | 388 9.5 73.8 6.3 | serving~50 heaped~12 bowl~60 cup=122 | 0.52 | 2 grains vegetarian gluten dairy nuts peanut
 Whole wheat cereal biscuits; weetabix | Galletas de cereal de trigo; weetabix | Cereal de trigo em tabletes; weetabix | sr28 42237 | 371 11.43 81.5 2.86 | serving~38 piece~19 cup=57 | 0.24 | 1 grains vegan gluten

@@ -8,7 +8,7 @@ Parmesan; parmesan cheese; parmigiano | Queso parmesano; parmesano | Queijo parm
 Grated parmesan | Queso rallado; parmesano rallado | Queijo ralado; parmesão ralado | sr28 01032 | 420 28.42 13.91 27.84 | tbsp=5 cup=100 | 0.42 | 1 dairy meat dairy
 Cottage cheese | Queso cottage; cottage | Queijo cottage; cottage | sr28 01012 | 98 11.12 3.38 4.3 | serving~110 heaped~30 pot~200 cup=210 | 0.89 | 2 dairy vegetarian dairy
 Low-fat cottage cheese | Queso cottage light | Cottage light | sr28 01015 | 81 10.45 4.76 2.27 | serving~110 heaped~30 pot~200 cup=226 | 0.96 | 2 dairy vegetarian dairy
-Fat-free quark; quark | Queso quark desnatado; ~queso fresco batido; ~queso batido | Queijo quark | fndds 14203010 | 72 10.34 6.66 0.29 | serving~125 cup~240 | 0.89 | 1 dairy vegetarian dairy
+Fat-free quark; quark | Queso quark descremado; queso quark desnatado; ~queso fresco batido; ~queso batido | Queijo quark | fndds 14203010 | 72 10.34 6.66 0.29 | serving~125 cup~240 | 0.89 | 1 dairy vegetarian dairy
 Cream cheese; philadelphia | Queso crema; queso de untar; philadelphia; queso untable | Cream cheese; queijo creme | sr28 01017 | 350 6.15 5.52 34.44 | serving~30 tbsp=14.5 cup=232 | 0.98 | 2 dairy vegetarian dairy
 Light cream cheese | Queso crema light | Cream cheese light | fndds 14303010 | 264 9.09 5.59 22.66 | serving=30 tbsp=15 cup=240 | 1.01 | 1 dairy vegetarian dairy
 Requeijão cheese spread | Requesón cremoso brasileño | Requeijão; requeijão cremoso; ~catupiry; ~requeijão light | taco 468 | 257 9.6 2.4 23.4 | heaped~30 tbsp~15 | 1.01 | 2 dairy vegetarian dairy
@@ -44,6 +44,6 @@ Mexican cheese blend | Mezcla de quesos | Mix de queijos | fndds 14120010 | 362 
 Colby | Queso colby | Queijo colby | sr28 01011 | 394 23.76 2.57 32.11 | slice~21 cup=132 | 0.56 | 0 dairy vegetarian dairy
 Fontina | Queso fontina | Queijo fontina | sr28 01020 | 389 25.6 1.55 31.14 | slice~21 cup=132 | 0.56 | 0 dairy vegetarian dairy
 Port Salut | Queso port salut | Queijo port salut | sr28 01034 | 352 23.78 0.57 28.2 | serving~30 slice~30 cup=132 | 0.56 | 0 dairy vegetarian dairy
-Soft goat cheese; chèvre | Rulo de cabra | Queijo de cabra cremoso | sr28 01159 | 264 18.52 0 21.08 | serving~30 slice~25 | - | 0 dairy vegetarian dairy
+Soft goat cheese; chèvre | Queso de cabra cremoso; rulo de cabra | Queijo de cabra cremoso | sr28 01159 | 264 18.52 0 21.08 | serving~30 slice~25 | - | 0 dairy vegetarian dairy
 Queso seco | Queso seco | Queijo seco | sr28 01227 | 325 24.51 2.04 24.35 | serving~30 cup=97 | 0.41 | 0 dairy vegetarian dairy
 `;

@@ -19,7 +19,7 @@ Alfredo sauce | Salsa Alfredo | Molho Alfredo | fndds 14650160 | 150 2.12 1.77 1
 White sauce; béchamel | Bechamel; salsa blanca | Molho branco; bechamel | fndds 13411000 | 144 3.84 9.21 10.2 | serving=60 tbsp~15 tsp~5 cup=240 | 1.01 | 1 pantry vegetarian gluten dairy
 Cheese sauce | Salsa de queso | Molho de queijo | fndds 14650100 | 163 3.14 7.86 13.27 | serving~60 tbsp=16 tsp~5.3 | 1.08 | 0 pantry vegetarian gluten dairy
 Gravy | Salsa de carne | Molho de carne | fndds 28520010 | 53 3.75 4.81 2.36 | serving=60 tbsp~15 tsp~5 cup=240 | 1.01 | 1 pantry meat gluten dairy soy
-Mole sauce | Mole | Molho mole | fndds 28522000 | 75 0.98 10.77 3.82 | serving~60 tbsp=16 tsp~5.3 | 1.08 | 0 pantry meat gluten nuts peanut sesame
+Mole sauce | Mole | Molho mole mexicano | fndds 28522000 | 75 0.98 10.77 3.82 | serving~60 tbsp=16 tsp~5.3 | 1.08 | 0 pantry meat gluten nuts peanut sesame
 Tartar sauce | Salsa tártara | Molho tártaro | fndds 81302050 | 211 1 13.3 16.7 | tbsp=14 tsp~4.7 | 0.95 | 0 pantry vegetarian egg soy
 Hollandaise | Salsa holandesa | Molho holandês | fndds 81302010 | 546 5.4 1.03 57.98 | tbsp=16 tsp~5.3 | 1.08 | 0 pantry vegetarian dairy egg
 Garlic sauce; aioli | Salsa de ajo; alioli | Molho de alho | fndds 81301000 | 683 1.43 2.87 74.02 | tbsp=16 tsp~5.3 | 1.08 | 1 pantry vegetarian dairy egg soy
@@ -27,7 +27,7 @@ Sweet and sour sauce | Salsa agridulce | Molho agridoce | fndds 91361010 | 154 0
 Hoisin sauce | Salsa hoisin | Molho hoisin | fndds 41420250 | 220 3.31 44.08 3.39 | tbsp=16 tsp~5.3 | 1.08 | 0 pantry vegan gluten soy sesame
 Oyster sauce | Salsa de ostras | Molho de ostra | fndds 28520100 | 51 1.35 10.92 0.25 | tbsp=16 tsp~5.3 | 1.08 | 0 pantry pescatarian gluten soy shellfish
 Fish sauce | Salsa de pescado | Molho de peixe | fndds 27150210 | 35 5.06 3.64 0.01 | tbsp=16 tsp~5.3 | 1.08 | 0 pantry pescatarian fish shellfish
-Peanut sauce; satay sauce | Salsa de cacahuete | Molho de amendoim | fndds 42204050 | 257 6.31 22.02 16.02 | tbsp=16 tsp~5.3 | 1.08 | 0 pantry pescatarian gluten peanut soy fish
+Peanut sauce; satay sauce | Salsa de maní; salsa de cacahuete | Molho de amendoim | fndds 42204050 | 257 6.31 22.02 16.02 | tbsp=16 tsp~5.3 | 1.08 | 0 pantry pescatarian gluten peanut soy fish
 Worcestershire sauce | Salsa inglesa | Molho inglês | fndds 41420450 | 77 0 19.17 0 | tsp~5.3 tbsp=16 | 1.08 | 0 pantry pescatarian gluten soy fish
 Curry sauce | Salsa de curry | Molho curry | fndds 81312100 | 95 1.39 5.03 8.22 | serving~60 tbsp=16 tsp~5.3 | 1.08 | 0 pantry meat gluten dairy nuts
 Vinaigrette; Italian dressing; balsamic vinaigrette | Vinagreta | Molho italiano para salada | fndds 83106000 | 240 0.41 12.12 21.12 | serving~30 tbsp=14.7 tsp~4.9 cup=235 | 0.99 | 2 pantry vegetarian dairy soy
@@ -50,7 +50,7 @@ Miso | Miso | Missô | sr28 16112 | 198 12.79 25.37 6.01 | tbsp=17 tsp~5.7 cup=2
 Yeast extract spread; marmite; vegemite | Extracto de levadura | Extrato de levedura | sr28 43406 | 185 23.88 20.42 0.9 | tsp=6 tbsp~18 | 1.22 | 0 pantry vegan gluten
 Balsamic vinegar; balsamic | Vinagre balsámico; aceto | Vinagre balsâmico | sr28 02069 | 88 0.49 17.03 0 | tbsp=16 tsp=5.3 cup=255 | 1.08 | 1 pantry vegan
 Cider vinegar; vinegar; apple cider vinegar | Vinagre de manzana; vinagre | Vinagre de maçã; vinagre | sr28 02048 | 21 0 0.93 0 | tbsp=14.9 tsp=5 cup=239 | 1.01 | 1 pantry vegan
-Lemon juice | Jugo de limón; zumo de limón | Sumo de limão puro | sr28 09152 | 22 0.35 6.9 0.24 | tbsp~15.3 tsp~5.1 cup=244 | 1.03 | 1 pantry vegan
+Lemon juice | Jugo de limón; zumo de limón | Suco de limão puro; sumo de limão puro | sr28 09152 | 22 0.35 6.9 0.24 | tbsp~15.3 tsp~5.1 cup=244 | 1.03 | 1 pantry vegan
 Salt | Sal | Sal | sr28 02047 | 0 0 0 0 | pinch~1 tsp=6 cup=292 tbsp=18 | 1.23 | 1 pantry vegan
 Black pepper | Pimienta negra; pimienta | Pimenta-do-reino; pimenta | sr28 02030 | 251 10.39 63.95 3.26 | pinch~1 tsp=2.3 tbsp=6.9 | 0.47 | 1 pantry vegan
 Cinnamon | Canela | Canela | sr28 02010 | 247 3.99 80.59 1.24 | tsp=2.6 pinch~1 tbsp=7.8 | 0.53 | 1 pantry vegan

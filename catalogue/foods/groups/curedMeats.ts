@@ -4,7 +4,7 @@ Dry-cured ham; prosciutto; serrano ham; parma ham | Jamón curado; jamón serran
 Deli turkey; turkey slices; smoked turkey | Fiambre de pavo; pechuga de pavo; pavo en lonchas; pavo | Peito de peru; peito de peru defumado | fndds 25230780 | 106 14.81 2.2 3.77 | slice~20 cup=140 | 0.59 | 2 meat meat
 Turkey ham | Jamón de pavo | Presunto de peru; blanquet de peru | fndds 25230800 | 106 14.81 2.2 3.77 | slice~20 cup=140 | 0.59 | 1 meat meat
 Deli chicken | Fiambre de pollo | Peito de frango defumado | fndds 25230320 | 98 17.4 2.92 1.86 | slice~20 cup=140 | 0.59 | 1 meat meat
-Deli roast beef | Fiambre de res | Rosbife de frios | fndds 25231110 | 115 18.62 0.64 3.69 | slice~20 cup=140 | 0.59 | 0 meat meat
+Deli roast beef | Fiambre de res | Fiambre de rosbife | fndds 25231110 | 115 18.62 0.64 3.69 | slice~20 cup=140 | 0.59 | 0 meat meat
 Ham steak; gammon | Jamón asado; lacón | Tênder | fndds 22311000 | 117 19.04 1.58 3.87 | serving~85 cup=135 | 0.57 | 1 meat meat
 Bacon; cooked bacon; fried bacon; crispy bacon | Tocino; bacon; beicon; tocineta | Bacon; bacon frito | fndds 22600200 | 484 37.41 1.9 35.8 | serving~24 slice=8 cup=80 | 0.34 | 2 meat meat
 Turkey bacon | Tocino de pavo | Bacon de peru | fndds 24208500 | 368 29.5 4.24 25.87 | serving=22 slice=11 cup=82 | 0.35 | 1 meat meat
@@ -16,12 +16,12 @@ Smoked sausage | Salchicha ahumada | Linguiça defumada; linguiça calabresa; ca
 Turkey sausage; chicken sausage | Salchicha fresca de ave | Linguiça de peru | fndds 25221830 | 193 19.65 1.09 12.24 | piece~45 cup=138 slice=15 | 0.58 | 1 meat meat gluten
 Frankfurter; wiener | Salchicha; salchicha de frankfurt; vienesa | Salsicha | fndds 25210110 | 310 11.7 2.89 28 | piece~45 cup=150 | 0.63 | 2 meat meat gluten dairy soy
 Turkey frankfurter | Salchicha de pavo | Salsicha de peru | fndds 25210410 | 223 12.23 3.81 17.29 | piece~45 cup=150 | 0.63 | 1 meat meat gluten dairy soy
-Chorizo | Chorizo | Chouriço | sr28 07019 | 455 24.1 1.86 38.27 | serving~30 slice~5 piece=60 | - | 2 meat meat
+Chorizo | Chorizo | Chorizo; chouriço português | sr28 07019 | 455 24.1 1.86 38.27 | serving~30 slice~5 piece=60 | - | 2 meat meat
 Bratwurst | Salchicha alemana; bratwurst | Salsichão | fndds 25220350 | 333 13.72 2.85 29.18 | piece~85 | - | 1 meat meat dairy
 Italian sausage | Salchicha italiana | Linguiça italiana | fndds 25221350 | 317 18.2 2.15 26.2 | piece=75 cup=138 slice=15 | 0.58 | 1 meat meat
 Polish sausage; kielbasa | Salchicha polaca | Linguiça polonesa | fndds 25221310 | 337 12.45 5.03 29.68 | serving~85 cup=138 slice=15 | 0.58 | 0 meat meat
 Vienna sausage | Salchicha de Viena en lata | Salsicha em lata | fndds 25221910 | 230 10.5 2.6 19.4 | piece=16 cup=151 | 0.64 | 0 meat meat
-Blood sausage; black pudding | Morcilla; moronga | Morcela | sr28 07005 | 379 14.6 1.29 34.5 | serving~60 slice=25 piece~100 | - | 1 meat meat gluten
+Blood sausage; black pudding | Morcilla; moronga | Morcela; chouriço | sr28 07005 | 379 14.6 1.29 34.5 | serving~60 slice=25 piece~100 | - | 1 meat meat gluten
 Salami | Salami; salame; salamín; ~salchichón; ~fuet | Salame | sr28 07072 | 378 21.07 0.72 31.65 | serving~30 slice~10 | - | 2 meat meat dairy
 Pepperoni | Pepperoni | Pepperoni | fndds 25221250 | 504 19.25 1.18 46.28 | serving~28 slice=2 cup=140 | 0.59 | 1 meat meat
 Mortadella | Mortadela | Mortadela | taco 424 | 269 12 5.8 21.6 | slice~15 | - | 2 meat meat nuts soy

@@ -17,7 +17,7 @@ Flan; crème caramel | Flan; flan de huevo | Flã; ~pudim; ~pudim de leite; ~pud
 Custard | Natillas | Creme de ovos | fndds 13210300 | 97 5.08 10.97 3.64 | pot~125 cup=260 | 1.1 | 1 dairy vegetarian dairy egg
 Crème brûlée | Crème brûlée; ~crema catalana | Crème brûlée; ~leite-creme | fndds 13210370 | 113 4.06 17.85 2.83 | piece~125 cup=260 | 1.1 | 0 dairy vegetarian dairy egg
 Rice pudding | Arroz con leche | Arroz-doce | fndds 13210410 | 108 3.23 18.39 2.15 | serving=130 cup=260 | 1.1 | 1 dairy vegetarian dairy egg
-Chocolate pudding; pudding | Natillas de chocolate | Creme de chocolate; danette | fndds 13200110 | 142 2.09 23.01 4.6 | pot~110 cup=260 | 1.1 | 1 dairy vegetarian dairy egg soy
+Chocolate pudding; pudding | Pudin de chocolate; natillas de chocolate | Creme de chocolate; danette | fndds 13200110 | 142 2.09 23.01 4.6 | pot~110 cup=260 | 1.1 | 1 dairy vegetarian dairy egg soy
 Vanilla pudding | Pudin de vainilla | Creme de baunilha | fndds 13210280 | 130 1.45 22.6 3.78 | pot~110 cup=260 | 1.1 | 0 dairy vegetarian dairy egg
 Bread pudding | Budín de pan; capirotada | Pudim de pão | fndds 13210110 | 156 5.6 23.53 4.86 | serving~130 cup=200 | 0.85 | 0 dairy vegetarian gluten dairy egg nuts
 Tapioca pudding | Pudin de tapioca | Pudim de tapioca | fndds 13230500 | 130 1.95 21.69 3.88 | pot=110 cup=260 | 1.1 | 0 dairy vegetarian dairy egg
@@ -27,5 +27,5 @@ Gelatin dessert; jello | Gelatina | Gelatina | fndds 91501010 | 60 1.22 14.19 0 
 Sugar-free gelatin dessert; sugar free jello | Gelatina sin azúcar; gelatina light | Gelatina zero; gelatina diet | fndds 91511010 | 20 0.83 4.22 0 | pot=120 cup=240 | 1.01 | 1 dairy meat
 Sweet hominy pudding | Mazamorra de maíz con leche | Canjica; mungunzá | taco 20 | 112 2.4 23.6 1.2 | bowl~200 cup~250 | 1.06 | 1 dairy vegetarian dairy nuts peanut
 Sweet corn pudding | Majarete | Curau | taco 29 | 78 2.4 13.9 1.6 | pot~150 | - | 0 dairy vegetarian dairy nuts
-Pamonha | Pamonha | Pamonha | taco 47 | 171 2.6 30.7 4.8 | piece~150 | - | 1 dairy vegetarian dairy
+Pamonha | Pamonha | Pamonha | taco 47 | 171 2.6 30.7 4.8 | piece~150 | - | 1 prepared vegetarian dairy
 `;

@@ -14,8 +14,8 @@ Meat ravioli; ravioli | Ravioles de carne; ravioles; raviolis | Ravióli de carn
 Cheese ravioli | Ravioles de queso; ravioles de ricota | Ravióli de queijo | fndds 58131520 | 98 3.98 15.22 2.3 | serving=250 cup=250 | 1.06 | 1 prepared meat gluten dairy egg
 Cheese tortellini; tortellini | Tortellini de queso; tortellini | Capelete de queijo; capeletti | fndds 58134620 | 149 6.18 23 3.65 | serving=250 cup=250 | 1.06 | 1 prepared meat gluten dairy egg
 Spinach and cheese cannelloni | Canelones de espinacas | Canelone de ricota e espinafre | fndds 58134810 | 157 6.31 18.36 6.51 | serving~220 piece=74 cup=208 | 0.88 | 0 prepared meat gluten dairy egg
-Pasta salad | Ensalada de pasta | Salada de macarrão | fndds 58148114 | 133 3.7 20.9 3.72 | serving=136 cup=204 | 0.86 | 1 prepared vegetarian gluten dairy egg
-Tuna pasta salad | Ensalada de pasta con atún | Salada de macarrão com atum | fndds 58148130 | 200 6.69 20.88 9.9 | serving=136 cup=204 | 0.86 | 0 prepared pescatarian gluten egg fish
+Pasta salad | Ensalada de pasta | Salada de macarrão | fndds 58148114 | 133 3.7 20.9 3.72 | serving=136 cup=204 | 0.86 | 1 prepared vegetarian gluten dairy egg soy
+Tuna pasta salad | Ensalada de pasta con atún | Salada de macarrão com atum | fndds 58148130 | 200 6.69 20.88 9.9 | serving=136 cup=204 | 0.86 | 0 prepared pescatarian gluten egg soy fish
 Tuna pasta bake; tuna casserole; tuna pasta | Pasta gratinada con atún | Macarrão de forno com atum | fndds 27250610 | 168 10.12 15.41 7.3 | serving=280 cup=224 | 0.95 | 1 prepared pescatarian gluten dairy egg fish
 Fried rice | Arroz frito; arroz tres delicias; arroz chino | Arroz frito; yakimeshi; arroz chau chau | fndds 58150310 | 174 3.84 32.5 3.19 | serving=198 cup=198 | 0.84 | 2 prepared meat gluten egg soy shellfish sesame
 Chicken fried rice | Arroz frito con pollo; arroz chaufa | Arroz frito com frango | fndds 58150320 | 173 7.28 27.62 3.66 | serving=198 cup=198 | 0.84 | 1 prepared meat gluten egg soy sesame
@@ -29,7 +29,7 @@ Chicken biryani; biryani | Biryani de pollo | Biryani de frango | fndds 27243100
 Vegetable biryani | Biryani de verduras | Biryani de legumes | fndds 58160000 | 109 1.93 17.91 3.2 | serving=215 cup=172 | 0.73 | 0 prepared vegetarian dairy nuts
 Congee | Congee | Papa de arroz | fndds 56205101 | 39 0.8 8.4 0.08 | serving=255 cup=255 | 1.08 | 0 prepared vegan
 Chicken curry; curry; ~chicken tikka masala; ~butter chicken; ~chicken korma | Pollo al curry; curry de pollo; ~pollo tikka masala | Frango ao curry; caril de frango | fndds 27146150 | 107 6.48 6.54 6.48 | serving=240 cup=240 | 1.01 | 2 prepared meat gluten dairy nuts
-Beef curry; ~lamb curry | Curry de ternera | Carne ao curry | fndds 27116100 | 113 7.57 6.53 6.57 | serving=240 cup=240 | 1.01 | 1 prepared meat gluten dairy nuts
+Beef curry; ~lamb curry | Curry de res; curry de ternera | Carne ao curry | fndds 27116100 | 113 7.57 6.53 6.57 | serving=240 cup=240 | 1.01 | 1 prepared meat gluten dairy nuts
 Fish curry | Curry de pescado | Peixe ao curry | fndds 27150320 | 93 4.94 6.65 5.42 | serving=240 cup=240 | 1.01 | 0 prepared pescatarian gluten dairy nuts fish
 Vegetable curry | Curry de verduras | Curry de legumes | fndds 75440600 | 86 1.6 8.81 5.27 | serving=240 cup=240 | 1.01 | 1 prepared vegetarian gluten dairy nuts
 Lentil curry | Curry de lentejas | Curry de lentilha | fndds 41311030 | 111 3.68 12.33 5.65 | serving=240 cup=240 | 1.01 | 1 prepared vegetarian dairy
@@ -50,15 +50,15 @@ Tuna nigiri | Nigiri de atún | Niguiri de atum | fndds 58151440 | 100 9.66 13.3
 Steamed dumplings; dumplings; dim sum | Dumplings al vapor | Dumpling no vapor | fndds 58112510 | 113 6.9 11.07 4.6 | serving~150 piece=25 cup=75 | 0.32 | 1 prepared meat gluten egg soy shellfish sesame
 Potstickers; gyoza | Gyozas | Guioza | fndds 58111110 | 192 8.76 14.05 11.13 | serving~125 piece=25 cup=75 | 0.32 | 1 prepared meat gluten egg soy shellfish sesame
 Spring roll | Rollito de primavera | Rolinho primavera | fndds 58110110 | 270 5.62 30.02 14.14 | piece=64 serving=100 | - | 1 prepared vegetarian gluten egg soy sesame
-Egg roll | Rollito de carne | Rolinho de carne | fndds 58110130 | 272 7.58 27.02 14.7 | piece=64 serving=100 cup=125 | 0.53 | 0 prepared meat gluten egg soy sesame
+Egg roll | Rollito de primavera de carne; rollito de carne | Rolinho primavera de carne; rolinho de carne | fndds 58110130 | 272 7.58 27.02 14.7 | piece=64 serving=100 cup=125 | 0.53 | 0 prepared meat gluten egg soy sesame
 Summer roll | Rollito vietnamita | Rolinho vietnamita | fndds 58110200 | 112 5.65 17.23 2.65 | piece~70 serving=100 cup=83 | 0.35 | 0 prepared meat peanut soy fish shellfish
 Bao bun | Pan bao | Pão bao | fndds 58123110 | 273 11.17 39.78 7.58 | piece=100 serving=100 | - | 0 prepared meat gluten dairy soy sesame
 Chicken pad thai; pad thai | Pad thai de pollo; pad thai | Pad thai de frango; pad thai | fndds 58137230 | 154 8.13 14.36 7.5 | serving=200 cup=200 | 0.85 | 1 prepared meat gluten egg peanut soy fish shellfish
 Chicken lo mein; chow mein; lo mein; chicken chow mein; chicken noodles | Tallarines salteados con pollo; chow mein | Macarrão chinês com frango | fndds 58136160 | 130 9.15 16.15 3.15 | serving=200 cup=200 | 0.85 | 1 prepared meat gluten egg soy sesame
 Vegetable lo mein | Tallarines salteados con verduras | Macarrão chinês com legumes | fndds 58136120 | 121 4.77 20.16 2.35 | serving=200 cup=200 | 0.85 | 0 prepared vegetarian gluten egg soy sesame
-Beef stir-fry | Salteado de ternera; carne salteada con verduras; ~lomo saltado | Carne salteada com legumes | fndds 27416400 | 102 10.73 4.44 4.81 | serving~220 cup=162 | 0.68 | 1 prepared meat gluten soy shellfish sesame
+Beef stir-fry | Salteado de res; salteado de ternera; carne salteada con verduras; ~lomo saltado | Carne salteada com legumes | fndds 27416400 | 102 10.73 4.44 4.81 | serving~220 cup=162 | 0.68 | 1 prepared meat gluten soy shellfish sesame
 Chicken stir-fry; stir fry; chicken chop suey | Salteado de pollo; chop suey de pollo; wok de pollo | Frango salteado com legumes; chop suey de frango | fndds 27446100 | 83 9.78 3.84 3.23 | serving=220 cup=220 | 0.93 | 1 prepared meat gluten soy shellfish sesame
-Chinese beef with broccoli | Ternera china con brócoli | Carne com brócolis à chinesa | fndds 27415110 | 160 10.43 5.09 10.63 | serving=163 cup=217 | 0.92 | 1 prepared meat gluten soy shellfish sesame
+Chinese beef with broccoli | Res estilo chino con brócoli; ternera china con brócoli | Carne com brócolis à chinesa | fndds 27415110 | 160 10.43 5.09 10.63 | serving=163 cup=217 | 0.92 | 1 prepared meat gluten soy shellfish sesame
 Teriyaki chicken | Pollo teriyaki | Frango teriyaki | fndds 27145000 | 163 25.73 1.62 5.96 | serving=183 cup=244 | 1.03 | 1 prepared meat gluten soy sesame
 Kung pao chicken | Pollo kung pao | Frango xadrez | fndds 27445220 | 129 9.76 6.87 6.98 | serving~200 cup=162 | 0.68 | 1 prepared meat gluten nuts peanut soy sesame
 Orange chicken | Pollo a la naranja | Frango com laranja | fndds 27146350 | 262 14.46 22.46 12.68 | serving=189 cup=252 | 1.07 | 1 prepared meat gluten egg soy sesame
@@ -74,7 +74,7 @@ Meatloaf | Pastel de carne molida; pan de carne | Bolo de carne; rocambole de ca
 Beef stew; stew | Estofado de carne; guiso de carne; estofado de ternera; carne guisada; guiso; estofado; guisado de res | Ensopado de carne; picadinho; carne com legumes | fndds 27311410 | 107 8.76 6.29 5.07 | serving=255 cup=255 | 1.08 | 2 prepared meat gluten
 Chicken stew; chicken casserole | Pollo guisado; guiso de pollo; estofado de pollo | Frango ensopado; frango ao molho | fndds 27341520 | 84 9.24 6.29 2.34 | serving=255 cup=255 | 1.08 | 2 prepared meat gluten
 Pork stew | Guiso de cerdo | Ensopado de porco | fndds 27221150 | 109 8.35 6.29 5.42 | serving=255 cup=255 | 1.08 | 0 prepared meat gluten
-Lamb stew | Caldereta de cordero | Ensopado de cordeiro | fndds 27330210 | 117 8.19 6.29 6.39 | serving=255 cup=255 | 1.08 | 0 prepared meat gluten
+Lamb stew | Guiso de cordero; caldereta de cordero | Ensopado de cordeiro | fndds 27330210 | 117 8.19 6.29 6.39 | serving=255 cup=255 | 1.08 | 0 prepared meat gluten
 Fish stew | Guiso de pescado | Peixe ensopado; peixada; caldeirada; ~moqueca; ~moqueca de peixe | fndds 27151070 | 46 7.63 2.75 0.42 | serving=255 cup=255 | 1.08 | 1 prepared pescatarian fish shellfish
 Vegetable stew | Guiso de verduras | Ensopado de legumes | fndds 75439010 | 47 1.41 10.07 0.24 | serving=255 cup=255 | 1.08 | 1 prepared vegan gluten
 Beans with meat | Frijoles con carne; frijoles charros; alubias con chorizo; ~fabada | Feijão com carne | fndds 41208100 | 184 10.7 20.56 6.88 | serving=130 cup=260 | 1.1 | 1 prepared meat
@@ -101,8 +101,8 @@ Chicken fricassee | Fricasé de pollo | Fricassê de frango | fndds 27142100 | 1
 Chicken in mushroom sauce | Pollo en salsa de champiñones | Frango ao molho de cogumelos | fndds 27144000 | 136 19.29 1.84 5.7 | serving=256 cup=256 | 1.08 | 0 prepared meat gluten dairy
 Chicken skewer; chicken kebab | Brocheta de pollo | Espetinho de frango | fndds 27440130 | 104 13.04 5.06 3.69 | piece~120 serving=154 cup=154 | 0.65 | 1 prepared meat soy
 Beef skewer; shish kebab | Brocheta de carne | Espetinho de carne; espetinho | fndds 27410250 | 122 14.8 5.06 4.88 | piece~120 serving=115 cup=154 | 0.65 | 1 prepared meat soy
-Beef bourguignon | Ternera al vino tinto | Carne ao vinho tinto | fndds 27111200 | 148 18.48 4.19 6 | serving=183 cup=244 | 1.03 | 0 prepared meat gluten
-Steak tartare | Tartar de ternera | Steak tartare | fndds 27116400 | 216 17.45 0.34 15.6 | serving=169 cup=225 | 0.95 | 0 prepared meat egg fish
+Beef bourguignon | Res al vino tinto; ternera al vino tinto | Carne ao vinho tinto | fndds 27111200 | 148 18.48 4.19 6 | serving=183 cup=244 | 1.03 | 0 prepared meat gluten dairy
+Steak tartare | Tartar de res; tartar de ternera | Steak tartare | fndds 27116400 | 216 17.45 0.34 15.6 | serving=169 cup=225 | 0.95 | 0 prepared meat egg fish
 Jambalaya | Jambalaya | Jambalaya | fndds 27363100 | 161 13.76 8.65 7.97 | serving=305 cup=244 | 1.03 | 0 prepared meat gluten shellfish
 Crab cake | Pastelito de cangrejo | Bolinho de siri | fndds 27250040 | 214 14.4 4.48 14.97 | piece~60 serving=85 | - | 0 prepared pescatarian gluten dairy egg fish shellfish
 Fish cake | Tortita de pescado | Bolinho de peixe; ~bolinho de bacalhau | fndds 27250050 | 212 13.63 10.4 12.64 | piece~60 serving=85 | - | 1 prepared pescatarian gluten dairy egg fish

@@ -8,7 +8,7 @@ Corn oil | Aceite de maíz | Óleo de milho | fndds 82102000 | 900 0 0 100 | tbs
 Coconut oil | Aceite de coco | Óleo de coco | sr28 04047 | 892 0 0 99.06 | tbsp=13.6 tsp=4.5 splash~9 cup=218 | 0.92 | 1 pantry vegan nuts
 Avocado oil | Aceite de aguacate | Óleo de abacate | sr28 04581 | 884 0 0 100 | tbsp=14 tsp=4.5 splash~9 cup=218 | 0.92 | 1 pantry vegan
 Sesame oil | Aceite de sésamo | Óleo de gergelim | sr28 04058 | 884 0 0 100 | tbsp=13.6 tsp=4.5 splash~9 cup=218 | 0.92 | 1 pantry vegan sesame
-Peanut oil | Aceite de cacahuete | Óleo de amendoim | sr28 04042 | 884 0 0 100 | tbsp=13.5 tsp=4.5 splash~9 cup=216 | 0.91 | 0 pantry vegan peanut
+Peanut oil | Aceite de maní; aceite de cacahuete | Óleo de amendoim | sr28 04042 | 884 0 0 100 | tbsp=13.5 tsp=4.5 splash~9 cup=216 | 0.91 | 0 pantry vegan peanut
 Palm oil | Aceite de palma | Azeite de dendê | sr28 04055 | 884 0 0 100 | tbsp=13.6 tsp=4.5 splash~9 cup=216 | 0.91 | 0 pantry vegan
 Flaxseed oil | Aceite de linaza | Óleo de linhaça | sr28 42231 | 884 0.11 0 99.98 | tbsp=13.6 tsp~4.5 splash~9 cup=218 | 0.92 | 0 pantry vegan
 Lard | Manteca de cerdo | Banha | sr28 04002 | 902 0 0 100 | tbsp=12.8 tsp~4.3 splash~9 cup=205 | 0.87 | 0 pantry meat

@@ -23,7 +23,7 @@ Sardines in tomato sauce | Sardinas en tomate | Sardinha ao molho de tomate | sr
 Grilled sardines | Sardinas asadas | Sardinha assada | taco 318 | 164 32.2 0 3 | serving~120 piece~40 | - | 1 fish pescatarian fish
 Fried sardines | Sardinas fritas | Sardinha frita | taco 320 | 257 33.4 0 12.7 | serving~120 piece~40 | - | 0 fish pescatarian gluten fish
 Anchovies | Anchoas | Anchovas; aliche | sr28 15002 | 210 28.89 0 9.71 | serving~20 fillet=4 | - | 1 fish pescatarian fish
-Raw anchovies | Boquerones crudos | Biqueirão cru | sr28 15001 | 131 20.35 0 4.84 | serving~100 piece~12 | - | 0 fish pescatarian fish
+Raw anchovies | Boquerones crudos | Anchova fresca crua; biqueirão cru | sr28 15001 | 131 20.35 0 4.84 | serving~100 piece~12 | - | 0 fish pescatarian fish
 Cooked trout | Trucha al horno | Truta grelhada | sr28 15241 | 168 23.8 0 7.38 | fillet~140 | - | 2 fish pescatarian fish
 Raw trout | Trucha cruda | Truta crua | sr28 15240 | 141 19.94 0 6.18 | fillet~170 | - | 0 fish pescatarian fish
 Cooked sea bass | Lubina al horno; róbalo | Robalo grelhado | sr28 15092 | 124 23.63 0 2.56 | fillet~130 | - | 2 fish pescatarian fish
@@ -34,7 +34,7 @@ Snapper; red snapper | Pargo; huachinango | Pargo | sr28 15102 | 128 26.3 0 1.72
 Swordfish | Pez espada; emperador | Espadarte | sr28 15111 | 172 23.45 0 7.93 | fillet~140 | - | 1 fish pescatarian fish
 Sole; flounder; plaice | Lenguado | Linguado | sr28 15029 | 86 15.24 0 2.37 | fillet=127 | - | 1 fish pescatarian fish
 Haddock | Eglefino | Hadoque | sr28 15034 | 90 19.99 0 0.55 | fillet=150 | - | 1 fish pescatarian fish
-Halibut | Fletán | Alabote | sr28 15037 | 111 22.54 0 1.61 | fillet~160 | - | 1 fish pescatarian fish
+Halibut | Halibut; fletán | Halibute; alabote | sr28 15037 | 111 22.54 0 1.61 | fillet~160 | - | 1 fish pescatarian fish
 Pollock | Abadejo | Polaca; escamudo | sr28 15205 | 118 24.92 0 1.26 | fillet~150 | - | 1 fish pescatarian fish
 Grouper | Mero | Garoupa | sr28 15032 | 118 24.84 0 1.3 | fillet=202 | - | 0 fish pescatarian fish
 Monkfish | Rape | Tamboril | sr28 15203 | 97 18.56 0 1.95 | fillet~140 | - | 0 fish pescatarian fish
@@ -57,14 +57,14 @@ Raw shrimp; raw prawns | Camarones crudos; gambas crudas | Camarão cru | taco 2
 Grilled shrimp; grilled prawns | Camarones a la plancha; gambas a la plancha | Camarão grelhado | fndds 26319123 | 110 17.26 1.16 3.55 | serving~100 piece~8 cup=135 large=15 | 0.57 | 1 fish pescatarian dairy shellfish
 Fried shrimp; breaded shrimp | Camarones empanizados; gambas rebozadas | Camarão empanado; camarão frito | fndds 26319140 | 218 12.26 12.41 12.94 | serving~100 piece=15 cup=135 small=10 large=15 | 0.57 | 1 fish pescatarian gluten dairy egg shellfish
 Mussels; steamed mussels | Mejillones; choritos; mejillones al vapor | Mexilhões; marisco | sr28 15165 | 172 23.8 7.39 4.48 | serving~85 piece~6 | - | 1 fish pescatarian shellfish
-Clams | Almejas | Amêijoas; vôngole | sr28 15159 | 148 25.55 5.13 1.95 | serving~85 piece~9 | - | 1 fish pescatarian shellfish
+Clams | Almejas | Vôngole; amêijoas | sr28 15159 | 148 25.55 5.13 1.95 | serving~85 piece~9 | - | 1 fish pescatarian shellfish
 Oysters | Ostras; ostiones | Ostras | sr28 15171 | 81 9.45 4.95 2.3 | serving~100 piece~25 | - | 0 fish pescatarian shellfish
 Scallops | Vieiras; callos de hacha | Vieiras | sr28 90240 | 111 20.54 5.41 0.84 | serving~85 piece~15 | - | 1 fish pescatarian shellfish
 Cooked octopus | Pulpo cocido; ~pulpo a la gallega | Polvo cozido | sr28 15230 | 164 29.82 4.4 2.08 | serving~100 | - | 1 fish pescatarian shellfish
 Cooked squid | Calamares a la plancha; chipirones | Lula grelhada | fndds 26213120 | 155 19.36 3.83 6.25 | serving~100 cup=135 | 0.57 | 1 fish pescatarian dairy shellfish
 Raw squid | Calamar crudo | Lula crua | sr28 15175 | 92 15.58 3.08 1.38 | serving~125 | - | 0 fish pescatarian shellfish
 Fried calamari; calamari | Calamares a la romana; calamares fritos; rabas | Lula à dorê; lula frita | fndds 26213140 | 234 13.76 14.06 13.22 | serving~120 cup=135 | 0.57 | 1 fish pescatarian gluten dairy egg shellfish
-Cuttlefish | Sepia; choco; jibia | Choco | sr28 15229 | 158 32.48 1.64 1.4 | serving~100 | - | 0 fish pescatarian shellfish
+Cuttlefish | Sepia; choco; jibia | Sépia; choco | sr28 15229 | 158 32.48 1.64 1.4 | serving~100 | - | 0 fish pescatarian shellfish
 Crab; crab meat | Cangrejo; jaiba | Caranguejo; siri | sr28 15140 | 83 17.88 0 0.74 | serving~85 cup=118 | 0.5 | 1 fish pescatarian shellfish
 Lobster | Langosta; bogavante | Lagosta | sr28 15148 | 89 19 0 0.86 | serving~120 cup=145 | 0.61 | 0 fish pescatarian shellfish
 Crayfish | Cangrejo de río | Lagostim | sr28 15243 | 87 17.52 0 1.3 | serving~85 | - | 0 fish pescatarian shellfish
@@ -80,7 +80,7 @@ Mullet | Lisa | Tainha | sr28 15056 | 150 24.81 0 4.86 | fillet=93 | - | 0 fish 
 Carp | Carpa | Carpa | sr28 15009 | 162 22.86 0 7.17 | fillet=170 | - | 0 fish pescatarian fish
 Perch | Perca | Perca | sr28 15061 | 117 24.86 0 1.18 | fillet~100 | - | 0 fish pescatarian fish
 Raw peacock bass | Tucunaré crudo | Tucunaré cru | taco 322 | 88 18 0 1.2 | fillet~150 | - | 0 fish pescatarian fish
-Fried whitebait; whitebait | Pescaíto frito; ~boquerones fritos | Manjuba frita | taco 299 | 344 23.5 10.2 22.6 | serving~100 | - | 0 fish pescatarian gluten fish
+Fried whitebait; whitebait | Pescaditos fritos; pescaíto frito; ~boquerones fritos | Manjuba frita | taco 299 | 344 23.5 10.2 22.6 | serving~100 | - | 0 fish pescatarian gluten fish
 Fish roe | Huevas | Ovas de peixe | sr28 15207 | 204 28.62 1.92 8.23 | serving~50 | - | 0 fish pescatarian fish
 Dried shrimp | Camarón seco | Camarão seco | fndds 26319170 | 250 51.05 0 3.4 | serving~15 cup=135 | 0.57 | 0 fish pescatarian shellfish
 Sea bream; porgy | Besugo; sargo; ~dorada | Sargo; ~dourada | sr28 15213 | 135 24.21 0 3.5 | fillet~130 | - | 1 fish pescatarian fish

@@ -36,13 +36,13 @@ Apple banana | Plátano manzano | Banana-maçã | taco 178 | 87 1.8 22.3 0.1 | m
 Raw plantain | Plátano macho crudo | Banana-da-terra crua | sr28 09277 | 122 1.3 31.89 0.37 | medium=179 cup=148 | 0.63 | 1 produce vegan
 Cooked plantain | Plátano macho cocido; plátano verde; plátano cocido | Banana-da-terra cozida | sr28 09278 | 116 0.79 31.15 0.18 | serving~120 medium~180 cup=154 | 0.65 | 2 produce vegan
 Fried sweet plantain; fried plantain; maduros | Plátano maduro frito; plátano frito; tajadas; maduros | Banana-da-terra frita; banana frita | sr28 09447 | 236 1.42 40.77 7.51 | serving~100 slice~20 cup=169 | 0.71 | 1 produce vegan
-Tostones | Tostones; patacones | Patacones | sr28 09446 | 309 1.5 49.17 11.81 | serving~90 piece~30 cup=118 slice=5.3 | 0.5 | 1 produce vegan
+Tostones | Tostones; patacones | Patacones | sr28 09446 | 309 1.5 49.17 11.81 | serving~90 piece~30 cup=118 | 0.5 | 1 produce vegan
 Fig | Higo; breva | Figo | sr28 09089 | 74 0.75 19.18 0.3 | medium=50 small=40 large=64 | - | 1 produce vegan
 Pomegranate; pomegranate seeds | Granada | Romã | sr28 09286 | 83 1.67 18.7 1.17 | serving~87 medium~160 cup=174 | 0.74 | 1 produce vegan
 Persimmon | Caqui; persimón | Caqui; dióspiro | sr28 09263 | 70 0.58 18.59 0.19 | piece=168 | - | 1 produce vegan
 Guava | Guayaba | Goiaba | sr28 09139 | 68 2.55 14.32 0.95 | piece~90 cup=165 | 0.7 | 1 produce vegan
 Passion fruit | Maracuyá; parchita; fruta de la pasión | Maracujá | sr28 09231 | 97 2.2 23.38 0.7 | piece=18 cup=236 | 1 | 1 produce vegan
-Dragon fruit | Pitahaya | Pitaia; pitaya | fndds 63116010 | 68 0.68 16.24 0.21 | piece~200 cup=180 slice=7 | 0.76 | 0 produce vegan
+Dragon fruit | Pitahaya | Pitaia; pitaya | fndds 63116010 | 68 0.68 16.24 0.21 | piece~200 cup=180 | 0.76 | 0 produce vegan
 Lychees | Lichis | Lichia | sr28 09164 | 66 0.83 16.53 0.44 | serving~100 piece=9.6 cup=190 | 0.8 | 0 produce vegan
 Cherimoya | Chirimoya | Cherimoia | sr28 09062 | 75 1.57 17.71 0.68 | piece=235 cup=160 | 0.68 | 1 produce vegan
 Sugar apple | Anón; anona | Fruta-do-conde; pinha | sr28 09321 | 94 2.06 23.64 0.29 | piece=155 cup=250 | 1.06 | 0 produce vegan

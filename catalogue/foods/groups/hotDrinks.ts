@@ -1,12 +1,12 @@
 export const hotDrinks = `
 Black coffee; coffee; americano; filter coffee; coffee without sugar; coffee no sugar | Café negro; café; café americano; americano; café sin azúcar | Café preto; café; café sem açúcar; café coado; café puro; café preto sem açúcar | fndds 92101000 | 1 0.12 0 0.02 | cup=240 mug~300 | 1 | 3 drinks vegan
-Espresso; ~double espresso | Café solo; espresso; café expreso | Café expresso; expresso; cafezinho; bica; espresso | fndds 92101610 | 9 0.12 1.67 0.18 | cup~50 shot=30 | 1 | 2 drinks vegan
+Espresso; ~double espresso | Espresso; café solo; café expreso | Café expresso; expresso; cafezinho; bica; espresso | fndds 92101610 | 9 0.12 1.67 0.18 | cup~50 shot=30 | 1 | 2 drinks vegan
 Latte; caffè latte; flat white | Café con leche; latte; café latte; café con leche sin azúcar | Café com leite; latte; pingado; galão; leite com café | fndds 92101900 | 43 2.81 4.35 1.61 | cup=240 small~240 medium~355 large~473 mug~300 | 1 | 3 drinks vegetarian dairy
 Sweetened café con leche; café con leche | Café con leche y azúcar | Café com leite e açúcar | fndds 92101850 | 40 1.67 5.63 1.13 | cup=248 mug~314 | 1.05 | 1 drinks vegetarian dairy
 Coffee with milk; white coffee; coffee with cream | Café con un poco de leche | Café com um pouco de leite | fndds 92130010 | 14 0.15 1.88 0.71 | cup=240 mug~300 | 1 | 2 drinks vegetarian dairy
-Skinny latte | Café con leche desnatada; café con leche descremada | Café com leite desnatado | fndds 92101901 | 30 2.87 4.37 0.1 | cup=240 small~240 medium~355 large~473 mug~300 | 1 | 1 drinks vegetarian dairy
+Skinny latte | Café con leche descremada; café con leche desnatada | Café com leite desnatado | fndds 92101901 | 30 2.87 4.37 0.1 | cup=240 small~240 medium~355 large~473 mug~300 | 1 | 1 drinks vegetarian dairy
 Plant milk latte; oat latte; oat milk latte; soy latte; almond milk latte | Café con bebida vegetal; café con leche de avena; café con leche de soja; café con leche de almendras | Café com leite vegetal | fndds 92101903 | 28 0.97 2.81 1.36 | cup=240 small~240 medium~355 large~473 mug~300 | 1 | 1 drinks vegan gluten nuts soy
-Flavored latte; vanilla latte; caramel latte | Latte de sabores | Latte aromatizado | fndds 92101904 | 55 2.72 7.49 1.57 | cup=248 small~252 medium~372 large~496 mug~314 | 1.05 | 1 drinks vegetarian dairy
+Flavoured latte; flavored latte; vanilla latte; caramel latte | Latte de sabores | Latte aromatizado | fndds 92101904 | 55 2.72 7.49 1.57 | cup=248 small~252 medium~372 large~496 mug~314 | 1.05 | 1 drinks vegetarian dairy
 Cappuccino | Capuchino; cappuccino | Cappuccino; capuchino | fndds 92161000 | 27 1.71 2.75 0.99 | cup=240 small~240 medium~355 large~473 mug~300 | 1 | 2 drinks vegetarian dairy
 Macchiato; cortado | Café cortado; cortado | Macchiato | fndds 92101810 | 23 1.18 2.71 0.83 | cup=60 | 1 | 1 drinks vegetarian dairy
 Mocha | Café moca | Mocha | fndds 92101950 | 64 2.56 10.22 1.47 | cup=248 mug~314 | 1.05 | 1 drinks vegetarian dairy soy

@@ -17,8 +17,8 @@ Raw sirloin steak; raw steak; raw beef | Cuadril crudo; carne cruda; ternera cru
 Ribeye steak; ribeye; rib eye | Ojo de bife; rib eye; chuletón | Bife ancho; ancho; entrecôte | fndds 21101180 | 289 23.5 0 21.64 | steak~220 cup=135 | 0.57 | 1 meat meat
 Grilled strip steak; New York strip | Entrecot a la plancha; bife de chorizo; lomo de res | Contrafilé grelhado; contra filé | taco 344 | 278 32.4 0 15.5 | steak~150 slice~50 | - | 2 meat meat
 Raw strip steak | Entrecot crudo | Contrafilé cru | taco 343 | 206 21.2 0 12.8 | steak~200 | - | 0 meat meat
-Grilled beef tenderloin; filet mignon; fillet steak | Solomillo de ternera a la plancha; solomillo; lomo fino; bife de lomo | Filé mignon grelhado; mignon | taco 358 | 220 32.8 0 8.8 | steak~120 | - | 2 meat meat
-Raw beef tenderloin | Solomillo de ternera crudo | Filé mignon cru | taco 357 | 143 21.6 0 5.6 | steak~160 | - | 0 meat meat
+Grilled beef tenderloin; filet mignon; fillet steak | Solomillo de res a la plancha; solomillo de ternera a la plancha; solomillo; lomo fino; bife de lomo | Filé mignon grelhado; mignon | taco 358 | 220 32.8 0 8.8 | steak~120 | - | 2 meat meat
+Raw beef tenderloin | Solomillo de res crudo; solomillo de ternera crudo | Filé mignon cru | taco 357 | 143 21.6 0 5.6 | steak~160 | - | 0 meat meat
 Cooked lean round steak; round steak | Bola de lomo a la plancha; babilla; carne magra | Patinho grelhado; patinho moído | taco 377 | 219 35.9 0 7.3 | steak~100 heaped~25 | - | 2 meat meat
 Raw lean round steak | Bola de lomo cruda | Patinho cru | taco 376 | 133 21.7 0 4.5 | steak~140 | - | 1 meat meat
 Grilled picanha; rump cap | Picaña a la parrilla; tapa de cuadril | Picanha grelhada | taco 381 | 289 26.4 0 19.5 | serving~150 slice~50 steak~150 | - | 2 meat meat
@@ -26,18 +26,18 @@ Trimmed picanha | Picaña sin grasa | Picanha sem gordura | taco 383 | 238 31.9 
 Grilled tri-tip | Colita de cuadril | Maminha grelhada | taco 368 | 153 30.7 0 2.4 | serving~120 slice~50 | - | 1 meat meat
 Flank steak | Vacío; falda de res | Fraldinha | fndds 21101160 | 243 29.13 0 14.09 | steak~150 slice~50 cup=135 | 0.57 | 1 meat meat
 T-bone steak; t bone | Chuleta de res; t bone; costeleta | Bisteca bovina; t bone; chuleta | fndds 21103160 | 274 25.2 0 18.42 | steak~250 cup=135 | 0.57 | 1 meat meat
-Cooked top round | Nalga cocida; tapa de ternera | Coxão mole cozido | taco 351 | 219 32.4 0 8.9 | steak~100 | - | 1 meat meat
-Cooked bottom round | Contra de ternera cocida | Coxão duro cozido | taco 349 | 217 31.9 0 8.9 | steak~100 | - | 0 meat meat
-Cooked eye of round | Redondo de ternera; peceto; cuete | Lagarto cozido | taco 363 | 222 32.9 0 9.1 | serving~100 slice~40 | - | 1 meat meat
+Cooked top round | Tapa de res cocida; nalga cocida; tapa de ternera | Coxão mole cozido | taco 351 | 219 32.4 0 8.9 | steak~100 | - | 1 meat meat
+Cooked bottom round | Contra de res cocida; contra de ternera cocida | Coxão duro cozido | taco 349 | 217 31.9 0 8.9 | steak~100 | - | 0 meat meat
+Cooked eye of round | Redondo de res; redondo de ternera; peceto; cuete | Lagarto cozido | taco 363 | 222 32.9 0 9.1 | serving~100 slice~40 | - | 1 meat meat
 Cooked beef chuck | Aguja de res cocida; diezmillo | Acém cozido | taco 328 | 215 27.3 0 10.9 | serving~100 chunk~35 heaped~30 | - | 1 meat meat
-Cooked beef shank | Morcillo cocido; chambarete; osobuco | Músculo cozido | taco 371 | 194 31.2 0 6.7 | serving~100 chunk~35 | - | 1 meat meat
+Cooked beef shank | Osobuco cocido; morcillo cocido; chambarete; osobuco | Músculo cozido | taco 371 | 194 31.2 0 6.7 | serving~100 chunk~35 | - | 1 meat meat
 Roast beef hump | Giba de cebú asada | Cupim assado | taco 353 | 330 28.6 0 23 | serving~120 slice~50 | - | 0 meat meat
 Roast beef ribs; short ribs | Costilla de res asada; asado de tira; tira de asado; asado | Costela bovina assada; costela | taco 347 | 373 28.8 0 27.7 | serving~150 chunk~70 | - | 1 meat meat
 Roast beef | Rosbif; carne al horno | Carne assada; rosbife | fndds 21401000 | 206 29.08 0 9.72 | serving~100 slice~30 cup=135 | 0.57 | 1 meat meat
 Pot roast; braised beef | Carne mechada; carne deshebrada | Carne de panela; carne cozida | fndds 21407000 | 251 28.39 0 15.35 | serving~120 chunk~40 heaped~30 cup=135 | 0.57 | 1 meat meat
 Beef brisket; brisket | Pecho de res | Peito bovino | fndds 21417100 | 231 29.41 0 12.04 | serving~100 cup=135 | 0.57 | 1 meat meat
 Corned beef | Carne en conserva | Carne em conserva | fndds 21416000 | 251 18.17 0.47 18.98 | serving~85 cup=135 | 0.57 | 0 meat meat
-Oxtail | Rabo de toro; cola de res | Rabada | fndds 21301000 | 257 25.9 0 16.46 | serving~120 cup=135 | 0.57 | 0 meat meat
+Oxtail | Cola de res; rabo de toro | Rabada | fndds 21301000 | 257 25.9 0 16.46 | serving~120 cup=135 | 0.57 | 0 meat meat
 Beef barbacoa | Barbacoa de res; barbacoa | Barbacoa bovina | fndds 21305000 | 257 25.9 0 16.46 | serving~100 cup=135 | 0.57 | 0 meat meat
 Breaded beef cutlet; milanesa; schnitzel | Milanesa de carne; milanesa; milanesa de res; filete empanado; milanesa de ternera | Bife à milanesa; milanesa | taco 340 | 352 20.6 12.2 24 | piece~130 | - | 2 meat meat gluten egg
 Cooked salted beef | Carne seca cocida | Carne-seca cozida | taco 384 | 313 26.9 0 21.9 | serving~70 heaped~20 | - | 1 meat meat
@@ -62,7 +62,7 @@ Raw ground pork | Cerdo molido crudo | Carne de porco moída crua | sr28 10219 |
 Carnitas | Carnitas | Carnitas | fndds 22002050 | 271 24.57 0 18.33 | serving~100 cup=135 | 0.57 | 1 meat meat
 Breaded pork cutlet | Milanesa de cerdo | Porco à milanesa | fndds 22201400 | 275 24.16 7.2 15.8 | piece~130 cup=135 slice=30 | 0.57 | 0 meat meat gluten egg
 Pulled pork | Cerdo desmenuzado con salsa barbacoa | Porco desfiado ao barbecue | fndds 27120030 | 226 17.57 12.23 11.3 | serving~125 cup=240 slice=60 | 1.01 | 1 meat meat gluten soy
-Fried pork belly; cracklings | Torreznos | Torresmo | taco 445 | 697 27.3 0 64.3 | serving~30 chunk~10 | - | 1 meat meat
+Fried pork belly; cracklings | Chicharrón con carne; torreznos | Torresmo | taco 445 | 697 27.3 0 64.3 | serving~30 chunk~10 | - | 1 meat meat
 Pig's feet | Manitas de cerdo | Pé de porco | fndds 22707010 | 236 21.77 0 15.92 | piece~87 cup=80 | 0.34 | 0 meat meat
 Ham hock | Codillo; chamorro | Joelho de porco | fndds 22708010 | 268 14.64 1.09 22.79 | serving~100 cup=140 | 0.59 | 0 meat meat
 Lamb; roast lamb; leg of lamb | Cordero; borrego | Cordeiro; carneiro; borrego | fndds 23000100 | 292 24.32 0 20.77 | serving~120 cup=135 | 0.57 | 1 meat meat
@@ -73,7 +73,7 @@ Rabbit | Conejo | Coelho | sr28 17178 | 197 29.06 0 8.05 | serving~120 | - | 1 m
 Venison | Venado; ciervo | Carne de veado | fndds 23321000 | 167 28.1 0 5.26 | serving~120 cup=135 | 0.57 | 0 meat meat
 Bison | Bisonte | Bisão | fndds 23326100 | 178 25.25 0 8.55 | serving~120 cup=135 | 0.57 | 0 meat meat
 Raw picanha | Picaña cruda | Picanha crua | taco 380 | 213 18.8 0 14.7 | serving~200 | - | 0 meat meat
-Raw top round | Nalga cruda | Coxão mole cru | taco 352 | 169 21.2 0 8.7 | steak~140 | - | 0 meat meat
+Raw top round | Tapa de res cruda; nalga cruda | Coxão mole cru | taco 352 | 169 21.2 0 8.7 | steak~140 | - | 0 meat meat
 Raw beef chuck | Aguja de res cruda | Acém cru | taco 329 | 144 20.8 0 6.1 | serving~140 | - | 0 meat meat
 Cooked beef shoulder | Paleta de res cocida | Paleta bovina cozida | taco 374 | 194 29.7 0 7.4 | serving~100 | - | 0 meat meat
 Raw pork chop | Chuleta de cerdo cruda | Bisteca de porco crua | taco 427 | 164 21.5 0 8 | piece~170 | - | 0 meat meat

@@ -4,9 +4,9 @@ Roasted almonds | Almendras tostadas | Amêndoas torradas | sr28 12063 | 598 20.
 Walnuts | Nueces; nuez de Castilla | Nozes | sr28 12155 | 654 15.23 13.71 65.21 | handful=28 piece~4 cup=117 | 0.49 | 2 snacks vegan nuts
 Cashews; cashew nuts | Anacardos; nueces de la India; castañas de cajú; marañones | Castanha-de-caju; castanha | sr28 12085 | 574 15.31 32.69 46.35 | handful~28 piece~1.6 cup=137 tbsp=8.6 | 0.58 | 2 snacks vegan nuts
 Brazil nuts | Nueces de Brasil | Castanha-do-pará; castanha-do-brasil | sr28 12078 | 659 14.32 11.74 67.1 | serving~15 piece=5 handful~28 cup=133 | 0.56 | 2 snacks vegan nuts
-Peanuts | Cacahuetes; maní; cacahuates | Amendoim; amendoim torrado | sr28 16390 | 587 24.35 21.26 49.66 | handful~28 piece=1 cup=146 | 0.62 | 2 snacks vegan peanut
-Salted peanuts | Cacahuetes salados; maní salado | Amendoim salgado | fndds 42111100 | 599 28.03 15.26 52.5 | handful=28 piece=1 cup=146 | 0.62 | 1 snacks vegan peanut
-Honey roasted peanuts | Cacahuetes con miel | Amendoim com mel | fndds 42111500 | 574 20.7 30.02 45.25 | handful=28 cup=146 | 0.62 | 0 snacks vegetarian peanut
+Peanuts | Maní; cacahuetes; cacahuates | Amendoim; amendoim torrado | sr28 16390 | 587 24.35 21.26 49.66 | handful~28 piece=1 cup=146 | 0.62 | 2 snacks vegan peanut
+Salted peanuts | Maní salado; cacahuetes salados | Amendoim salgado | fndds 42111100 | 599 28.03 15.26 52.5 | handful=28 piece=1 cup=146 | 0.62 | 1 snacks vegan peanut
+Honey roasted peanuts | Maní con miel; cacahuetes con miel | Amendoim com mel | fndds 42111500 | 574 20.7 30.02 45.25 | handful=28 cup=146 | 0.62 | 0 snacks vegetarian peanut
 Pistachios | Pistachos; pistaches | Pistache | sr28 12152 | 572 21.05 28.28 45.82 | handful~28 piece=0.7 cup=123 | 0.52 | 2 snacks vegan nuts
 Hazelnuts | Avellanas | Avelã | sr28 12120 | 628 14.95 16.7 60.75 | handful~28 piece=1.4 cup=115 | 0.49 | 1 snacks vegan nuts
 Pecans | Nueces pecanas | Noz-pecã | sr28 12142 | 691 9.17 13.86 71.97 | handful~28 piece~1.5 cup=109 | 0.46 | 1 snacks vegan nuts
@@ -25,8 +25,8 @@ Flaxseed; flax seeds; linseed; ground flaxseed | Linaza; semillas de lino | Linh
 Hemp seeds; hemp hearts | Semillas de cáñamo | Semente de cânhamo | sr28 12012 | 553 31.56 8.67 48.75 | tbsp=10 | 0.68 | 1 pantry vegan
 Sesame seeds | Sésamo; ajonjolí | Gergelim | sr28 12023 | 573 17.73 23.45 49.67 | tbsp=9 cup=144 | 0.61 | 1 pantry vegan sesame
 Mixed seeds; seeds | Mezcla de semillas; semillas | Mix de sementes | fndds 43107000 | 580 21.96 21.73 49.61 | tbsp~9 cup=145 | 0.61 | 1 pantry vegan sesame
-Peanut butter; pb | Crema de cacahuete; mantequilla de maní; crema de cacahuate; mantequilla de cacahuete; pasta de maní | Pasta de amendoim; manteiga de amendoim | fndds 42202000 | 598 22.21 22.31 51.36 | tbsp=16 serving=32 | 1.08 | 3 pantry vegan peanut
-Peanut powder; powdered peanut butter | Cacahuete en polvo | Amendoim em pó | sr28 16099 | 327 52.2 34.7 0.55 | tbsp~6 cup=60 | 0.25 | 0 pantry vegan peanut
+Peanut butter; pb | Crema de maní; crema de cacahuete; mantequilla de maní; crema de cacahuate; mantequilla de cacahuete; pasta de maní | Pasta de amendoim; manteiga de amendoim | fndds 42202000 | 598 22.21 22.31 51.36 | tbsp=16 serving=32 | 1.08 | 3 pantry vegan peanut
+Peanut powder; powdered peanut butter | Maní en polvo; cacahuete en polvo | Amendoim em pó | sr28 16099 | 327 52.2 34.7 0.55 | tbsp~6 cup=60 | 0.25 | 0 pantry vegan peanut
 Almond butter | Crema de almendras; mantequilla de almendras | Pasta de amêndoas | sr28 12195 | 614 20.96 18.82 55.5 | tbsp=16 cup=250 | 1.06 | 1 pantry vegan nuts
 Cashew butter | Crema de anacardos | Pasta de castanha-de-caju | sr28 12088 | 587 17.56 27.57 49.41 | tbsp=16 | 1.08 | 0 pantry vegan nuts
 Sunflower seed butter | Crema de semillas de girasol | Pasta de girassol | sr28 12040 | 617 17.28 23.32 55.2 | tbsp=16 | 1.08 | 0 pantry vegan

@@ -15,7 +15,7 @@ Buffalo wings; hot wings | Alitas picantes; alitas búfalo | Asinha apimentada |
 Fried chicken | Pollo frito; pollo broaster | Frango frito empanado; frango frito | fndds 24137300 | 260 19.04 5.98 17.2 | serving~150 piece~110 cup=135 large=250 | 0.57 | 2 meat meat gluten dairy egg
 Breaded chicken cutlet; chicken schnitzel; breaded chicken | Milanesa de pollo; pollo empanado; pollo empanizado; suprema; pechuga empanizada; pechuga empanada | Frango à milanesa; frango empanado | taco 401 | 221 28.5 7.5 7.8 | piece~130 | - | 2 meat meat gluten egg
 Chicken nuggets; nuggets; mcnuggets | Nuggets de pollo; nuggets | Nuggets de frango; nuggets | fndds 24198729 | 307 15.92 14.93 20.36 | serving~96 piece=16 cup=140 | 0.59 | 2 meat meat gluten dairy egg soy
-Chicken tenders; chicken strips; chicken fingers | Tiras de pollo empanadas | Tiras de frango empanadas | fndds 24198739 | 271 19.22 17.25 13.95 | serving~120 piece~40 cup=140 | 0.59 | 1 meat meat gluten dairy egg soy
+Chicken tenders; chicken strips; chicken fingers | Tiras de pollo empanizadas; tiras de pollo empanadas | Tiras de frango empanadas | fndds 24198739 | 271 19.22 17.25 13.95 | serving~120 piece~40 cup=140 | 0.59 | 1 meat meat gluten dairy egg soy
 Stewed free-range chicken | Gallina cocida | Frango caipira cozido; galinha caipira; galinha | taco 393 | 196 29.6 0 7.7 | serving~120 chunk~70 | - | 1 meat meat
 Cooked ground chicken; chicken mince | Pollo molido cocido | Frango moído cozido | sr28 05333 | 189 23.28 0 10.92 | serving~100 | - | 1 meat meat
 Raw ground chicken | Pollo molido crudo | Frango moído cru | sr28 05332 | 143 17.44 0.04 8.1 | serving~125 | - | 0 meat meat
@@ -26,7 +26,7 @@ Gizzards | Mollejas de pollo | Moela | fndds 25170420 | 153 30.15 0 2.66 | servi
 Chicken feet | Patitas de pollo | Pé de galinha | fndds 24198500 | 215 19.4 0.2 14.6 | piece=35 | - | 0 meat meat
 Cooked turkey breast; cooked turkey | Pavo cocido; filete de pavo; pechuga de pavo a la plancha; pavo | Peru assado; filé de peru | sr28 05711 | 136 29.51 0 1.97 | serving~120 fillet~120 slice~30 cup~140 | 0.59 | 2 meat meat
 Raw turkey breast | Pechuga de pavo cruda; pavo crudo | Peito de peru cru | sr28 05710 | 114 23.34 0 2.33 | serving~150 | - | 1 meat meat
-Turkey thigh | Muslo de pavo | Coxa de peru | fndds 24202460 | 182 24.36 0.27 9.26 | serving~120 cup=135 | 0.57 | 0 meat meat
+Turkey thigh | Muslo de pavo | Sobrecoxa de peru | fndds 24202460 | 182 24.36 0.27 9.26 | serving~120 cup=135 | 0.57 | 0 meat meat
 Cooked ground turkey; turkey mince; lean ground turkey | Pavo molido cocido; carne molida de pavo | Peru moído cozido | fndds 24207000 | 211 26.87 0 11.5 | serving~100 cup=130 | 0.55 | 2 meat meat
 Raw ground turkey; raw turkey mince | Pavo molido crudo | Peru moído cru | sr28 05665 | 150 18.73 0 8.34 | serving~125 | - | 1 meat meat
 Roast duck | Pato asado | Pato assado | fndds 24301010 | 336 18.91 0 28.23 | serving=120 cup=140 | 0.59 | 1 meat meat
@@ -36,5 +36,5 @@ Pan-fried chicken breast; sautéed chicken | Pechuga de pollo salteada; pollo sa
 Fried chicken wings | Alitas de pollo fritas | Asa de frango frita | fndds 24167200 | 289 19.39 5.96 20.24 | serving~140 piece~45 | - | 1 meat meat gluten dairy egg
 Raw chicken wings | Alitas de pollo crudas | Asa de frango crua | sr28 05100 | 191 17.52 0 12.85 | piece~60 | - | 0 meat meat
 Skinless chicken drumstick | Muslo de pollo sin piel | Coxa de frango sem pele | taco 398 | 167 26.9 0 5.8 | piece~55 | - | 0 meat meat
-Turkey drumstick | Pierna de pavo | Coxa de peru com pele | fndds 24202070 | 203 26.86 0 10.07 | piece~200 cup=135 small=125 large=285 | 0.57 | 0 meat meat
+Turkey drumstick | Pierna de pavo | Coxa de peru assada; coxa de peru com pele | fndds 24202070 | 203 26.86 0 10.07 | piece~200 cup=135 small=125 large=285 | 0.57 | 0 meat meat
 `;

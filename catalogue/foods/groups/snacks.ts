@@ -8,8 +8,8 @@ Brazilian filled biscuit | Galleta rellena | Biscoito recheado; bolacha recheada
 Oatmeal cookie | Galleta de avena | Biscoito de aveia | fndds 53233000 | 450 6.2 68.7 18.1 | cookie=20 small=20 large=45 | - | 1 snacks vegetarian gluten dairy egg nuts
 Chocolate cookie; chocolate biscuit | Galleta de chocolate | Biscoito de chocolate | fndds 53207000 | 433 6.6 72.7 14.2 | cookie~15 | - | 1 snacks vegetarian gluten dairy egg soy
 Shortbread; butter cookie | Galleta de mantequilla | Biscoito amanteigado | fndds 53239000 | 514 5.37 63.78 26.22 | cookie~12 | - | 1 snacks vegetarian gluten dairy egg
-Peanut butter cookie | Galleta de cacahuete | Biscoito de amendoim | fndds 53234000 | 473 8.92 58.15 23.82 | cookie=20 small=20 large=45 | - | 0 snacks vegetarian gluten dairy egg peanut
-High-fiber biscuit; ~digestive; ~digestive biscuit | Galleta integral; ~galleta digestive | Biscoito integral; bolacha integral | fndds 53231400 | 464 9.8 66.7 17.6 | cookie~12 | - | 1 snacks vegetarian gluten dairy egg soy
+Peanut butter cookie | Galleta de maní; galleta de cacahuete | Biscoito de amendoim | fndds 53234000 | 473 8.92 58.15 23.82 | cookie=20 small=20 large=45 | - | 0 snacks vegetarian gluten dairy egg peanut
+High-fibre biscuit; high-fiber biscuit; ~digestive; ~digestive biscuit | Galleta integral; ~galleta digestive | Biscoito integral; bolacha integral | fndds 53231400 | 464 9.8 66.7 17.6 | cookie~12 | - | 1 snacks vegetarian gluten dairy egg soy
 Ginger biscuit; gingersnap | Galleta de jengibre | Biscoito de gengibre | fndds 53223000 | 416 5.6 76.9 9.8 | cookie~7 | - | 0 snacks vegetarian gluten dairy egg
 Coconut cookie | Galleta de coco | Biscoito de coco; rosquinha de coco | fndds 53215500 | 460 3.02 61.22 22.55 | cookie~12 | - | 0 snacks vegetarian gluten dairy egg nuts
 Wafer | Barquillo; oblea | Wafer; biscoito wafer; ~bis | fndds 53242000 | 502 3.84 70.64 23.24 | serving~30 cookie=9 small=4 large=9 | - | 1 snacks vegetarian gluten dairy soy
@@ -18,24 +18,24 @@ Meringue | Merengue | Suspiro | fndds 53228000 | 350 5.66 81.3 0.26 | piece=5 | 
 Biscotti | Biscotti | Biscotti | fndds 53203500 | 373 7.63 66.99 8.38 | cookie~25 | - | 0 snacks vegetarian gluten dairy egg nuts
 Graham cracker | Galleta graham | Biscoito graham | fndds 54102010 | 430 6.69 77.66 10.6 | cookie~14 cup=85 | 0.36 | 0 snacks vegetarian gluten soy
 Breakfast biscuit; belvita | Galleta de desayuno | Biscoito matinal | fndds 54103000 | 427 7.12 70.99 15.07 | cookie~12.5 | - | 0 snacks vegetarian gluten dairy soy
-Toaster pastry; pop tart | Tartaleta para tostadora | Tortinha de torradeira | fndds 53530000 | 385 4.01 71.83 9.02 | piece~52 | - | 0 snacks meat gluten dairy soy
+Toaster pastry; pop tart | Tartaleta tipo Pop-Tart | Tortinha tipo Pop-Tart | fndds 53530000 | 385 4.01 71.83 9.02 | piece~52 | - | 0 snacks meat gluten dairy soy
 Crackers | Galletas saladas; crackers | Biscoito salgado; bolacha salgada | fndds 54001000 | 510 6.64 61.3 26.43 | serving~30 piece~4 cup=50 | 0.21 | 2 snacks vegetarian gluten dairy soy sesame
 Cream crackers | Galletas de agua; galletitas de agua | Biscoito cream cracker; cream cracker; bolacha de água e sal; biscoito de água e sal; ~club social | taco 13 | 432 10.1 68.7 14.4 | serving~30 piece~6 | - | 2 snacks vegetarian gluten dairy soy
 Saltines; soda crackers | Galletas de soda | Biscoito saltine | fndds 54325000 | 418 9.46 74.05 8.64 | serving~15 piece=3 cup=50 | 0.21 | 1 snacks vegan gluten soy
 Whole wheat crackers | Galletas saladas integrales | Cracker integral | fndds 54338000 | 441 8.94 70.14 15.26 | serving~30 piece~4 cup=50 | 0.21 | 1 snacks vegetarian gluten dairy soy
 Crispbread; ryvita | Pan crujiente de centeno | Pão sueco | fndds 54305010 | 366 7.9 82.2 1.3 | piece=10 | - | 1 snacks vegan gluten sesame
 Cheese crackers; goldfish; cheez its | Galletas de queso | Biscoito de queijo | fndds 54304000 | 489 10.93 59.42 22.74 | serving~30 cup=50 | 0.21 | 0 snacks vegetarian gluten dairy soy
-Rice cake | Tortita de arroz; galleta de arroz | Biscoito de arroz; bolacha de arroz | fndds 54318500 | 392 7.1 81.1 4.3 | piece~9 cup=30 | 0.13 | 2 snacks vegan
-Puffed corn cake | Tortita de maíz | Biscoito de milho | fndds 54319020 | 384 9.7 80.1 3.1 | piece~9 | - | 1 snacks vegan
+Rice cake | Galleta de arroz; tortita de arroz | Biscoito de arroz; bolacha de arroz | fndds 54318500 | 392 7.1 81.1 4.3 | piece~9 cup=30 | 0.13 | 2 snacks vegan
+Puffed corn cake | Galleta de maíz inflado; tortita de maíz | Biscoito de milho | fndds 54319020 | 384 9.7 80.1 3.1 | piece~9 | - | 1 snacks vegan
 Rice crackers | Crackers de arroz | Cracker de arroz | fndds 54319000 | 416 10 82.64 5 | serving~30 cup=40 | 0.17 | 0 snacks vegan soy sesame
 Tapioca puffs | Rosquitas de almidón de yuca | Biscoito de polvilho | taco 99 | 438 1.3 80.5 12.2 | serving~30 piece~3 packet~100 | - | 1 snacks vegetarian dairy egg
 Potato chips; chips; crisps | Papas fritas de bolsa; patatas de bolsa; papitas; chips; patatas fritas de bolsa; patatas fritas; papas fritas | Batata chips; batatinha | fndds 71200100 | 532 6.39 53.83 33.98 | serving~30 packet~40 handful~20 cup=25 | 0.11 | 2 snacks vegan
-Flavored potato chips; salt and vinegar chips; salt and vinegar crisps; cheese and onion crisps; sour cream and onion chips; bbq chips | Papas fritas de sabores | Batata chips com sabor | fndds 71200140 | 487 6.51 55.92 31.06 | serving~30 packet~40 handful~20 cup=25 | 0.11 | 0 snacks vegetarian gluten dairy
+Flavoured potato chips; flavored potato chips; salt and vinegar chips; salt and vinegar crisps; cheese and onion crisps; sour cream and onion chips; bbq chips | Papas fritas de sabores | Batata chips com sabor | fndds 71200140 | 487 6.51 55.92 31.06 | serving~30 packet~40 handful~20 cup=25 | 0.11 | 0 snacks vegetarian gluten dairy
 Stacked potato chips; pringles | Papas fritas de tubo; pringles | Batata de tubo; pringles | fndds 71200300 | 543 4.61 55.21 35.17 | serving~30 packet~40 handful=20 cup=25 | 0.11 | 0 snacks vegan gluten
-Potato sticks | Patatas paja; papas pay | Batata palha | fndds 71205020 | 522 6.7 53.3 34.4 | serving~25 heaped~10 packet~40 handful~20 cup=38 | 0.16 | 1 snacks vegan
+Potato sticks | Papas paja; patatas paja; papas pay | Batata palha | fndds 71205020 | 522 6.7 53.3 34.4 | serving~25 heaped~10 packet~40 handful~20 cup=38 | 0.16 | 1 snacks vegan
 Tortilla chips; corn chips | Totopos; nachos | Chips de tortilha; nachos | fndds 54401075 | 472 7.1 67.78 20.68 | serving=30 packet~40 handful=20 cup=30 | 0.13 | 2 snacks vegan
 Nacho cheese chips; doritos | Totopos sabor queso; doritos | Chips de milho sabor queijo; doritos | fndds 54401110 | 519 7.36 60.81 27.42 | serving=30 packet~40 handful=20 cup=30 | 0.13 | 1 snacks meat gluten dairy
-Cheese puffs; cheetos | Gusanitos; cheetos; chizitos | Salgadinho de milho; salgadinho; cheetos | fndds 54401055 | 567 5.46 54.54 36.54 | serving~30 packet~40 handful=20 cup=35 | 0.15 | 1 snacks meat gluten dairy
+Cheese puffs; cheetos | Inflados de queso; gusanitos; cheetos; chizitos | Salgadinho de milho; salgadinho; cheetos | fndds 54401055 | 567 5.46 54.54 36.54 | serving~30 packet~40 handful=20 cup=35 | 0.15 | 1 snacks meat gluten dairy
 Plantain chips | Chips de plátano; platanitos; chifles | Chips de banana-da-terra | fndds 71905410 | 531 2.28 63.84 29.59 | serving~30 packet~40 handful~20 cup=38 | 0.16 | 1 snacks vegan
 Sweet potato chips | Chips de batata | Chips de batata-doce | fndds 73410210 | 529 2.92 56.54 32.19 | serving~30 packet~40 handful~20 cup=25 | 0.11 | 0 snacks vegan
 Vegetable chips | Chips de verduras | Chips de legumes | fndds 71220000 | 495 4.72 59.2 26.56 | serving=30 packet~40 handful=20 cup=30 | 0.13 | 0 snacks vegan

@@ -13,7 +13,7 @@ Watermelon juice | Jugo de sandía | Suco de melancia | fndds 64133100 | 30 0.61
 Strawberry juice | Jugo de fresa | Suco de morango | fndds 64132500 | 23 0.42 5.17 0.14 | glass~250 cup~236.6 | 1 | 0 drinks vegan
 Papaya juice | Jugo de papaya | Suco de mamão | fndds 64120010 | 57 0.17 14.51 0.15 | glass~262 cup~248 | 1.05 | 0 drinks vegan
 Acerola juice | Jugo de acerola | Suco de acerola | sr28 09002 | 23 0.4 4.8 0.3 | glass~255 cup=242 | 1.02 | 0 drinks vegan
-Cranberry juice | Jugo de arándanos | Suco de cranberry | fndds 64100200 | 46 0.12 11.16 0.18 | glass~262 cup~248 | 1.05 | 1 drinks vegan
+Cranberry juice | Jugo de arándanos rojos; jugo de arándanos | Suco de cranberry | fndds 64100200 | 46 0.12 11.16 0.18 | glass~262 cup~248 | 1.05 | 1 drinks vegan
 Pomegranate juice | Jugo de granada | Suco de romã | fndds 64126000 | 54 0.15 13.13 0.29 | glass~262 cup~248 | 1.05 | 0 drinks vegan
 Prune juice | Jugo de ciruela | Suco de ameixa | fndds 64132010 | 71 0.61 17.45 0.03 | glass~262 cup~248 | 1.05 | 0 drinks vegan
 Mango nectar; mango juice | Néctar de mango; jugo de mango | Néctar de manga; suco de manga | fndds 64204010 | 51 0.11 13.12 0.06 | glass~262 cup~248 | 1.05 | 1 drinks vegan
@@ -42,7 +42,7 @@ Lemon-lime soda; sprite; 7 up | Refresco de lima-limón; sprite; 7 up | Refriger
 Orange soda; fanta | Refresco de naranja; fanta | Refrigerante de laranja; fanta | taco 482 | 46 0 11.8 0 | can~367 glass~262 cup~248 | 1.05 | 1 drinks vegan
 Guaraná soda | Refresco de guaraná | Refrigerante de guaraná; guaraná | taco 481 | 39 0 10 0 | can~367 glass~262 cup~248 | 1.05 | 2 drinks vegan
 Ginger ale | Ginger ale | Ginger ale | fndds 92410610 | 34 0 8.76 0 | can~367 glass~262 cup~248 | 1.05 | 0 drinks vegan
-Root beer | Cerveza de raíz | Root beer | fndds 92410710 | 41 0 10.6 0 | can~367 glass~262 cup~248 | 1.05 | 0 drinks vegan
+Root beer | Root beer; cerveza de raíz | Root beer | fndds 92410710 | 41 0 10.6 0 | can~367 glass~262 cup~248 | 1.05 | 0 drinks vegan
 Pepper soda; dr pepper | Refresco Dr Pepper | Refrigerante Dr Pepper | fndds 92410360 | 42 0 10.36 0.25 | can~367 glass~262 cup~248 | 1.05 | 0 drinks vegan
 Tonic water; tonic | Agua tónica; tónica | Água tônica | fndds 92410110 | 34 0 8.8 0 | glass~250 cup~236.6 | 1 | 1 drinks vegan
 Sweet iced tea; iced tea; sweet tea | Té helado; té frío; nestea | Chá gelado; ice tea | fndds 92309000 | 45 0 10.8 0.22 | glass~262 cup~248 | 1.05 | 1 drinks vegan

@@ -4,10 +4,10 @@ Brown sugar | Azúcar moreno; azúcar mascabado; azúcar morena | Açúcar masca
 Powdered sugar; icing sugar | Azúcar glas; azúcar impalpable | Açúcar de confeiteiro | sr28 19336 | 389 0 99.77 0 | tbsp=8 tsp=2.5 cup=120 | 0.51 | 0 pantry vegan
 Honey | Miel; miel de abeja | Mel | fndds 91302010 | 304 0.3 82.4 0 | tbsp=20 splash=10 tsp~6.7 cup=320 | 1.35 | 3 pantry vegetarian
 Maple syrup | Jarabe de arce; miel de maple; sirope de arce | Xarope de bordo; maple | sr28 19353 | 260 0.04 67.04 0.06 | tbsp=20 tsp~6.6 cup=315 | 1.33 | 1 pantry vegan
-Pancake syrup; syrup | Sirope; jarabe | Calda para panqueca | fndds 91300100 | 265 0 69.6 0.1 | tbsp=20 tsp~6.7 cup=320 | 1.35 | 1 pantry vegan
-Agave syrup; agave | Sirope de agave; miel de agave | Xarope de agave | sr28 19912 | 310 0.09 76.37 0.45 | tbsp~13.8 tsp=6.9 cup=220 | 0.93 | 0 pantry vegan
+Pancake syrup; syrup | Jarabe para panqueques; sirope; jarabe | Calda para panqueca | fndds 91300100 | 265 0 69.6 0.1 | tbsp=20 tsp~6.7 cup=320 | 1.35 | 1 pantry vegan
+Agave syrup; agave | Jarabe de agave; sirope de agave; miel de agave | Xarope de agave | sr28 19912 | 310 0.09 76.37 0.45 | tbsp~13.8 tsp=6.9 cup=220 | 0.93 | 0 pantry vegan
 Cane syrup | Miel de caña | Melado | taco 508 | 297 0 76.6 0 | tbsp~20 | 1.35 | 0 pantry vegan
-Chocolate syrup | Sirope de chocolate | Calda de chocolate | fndds 91301080 | 269 0 67.21 0 | tbsp=20 tsp~6.7 cup=320 | 1.35 | 0 pantry vegetarian dairy soy
+Chocolate syrup | Jarabe de chocolate; sirope de chocolate | Calda de chocolate | fndds 91301080 | 269 0 67.21 0 | tbsp=20 tsp~6.7 cup=320 | 1.35 | 0 pantry vegetarian dairy soy
 Jam; jelly; strawberry jam | Mermelada; mermelada de fresa | Geleia; geleia de morango; compota | fndds 91402000 | 278 0.37 68.86 0.07 | tbsp=20 tsp~6.7 | 1.35 | 2 pantry vegan
 Reduced-sugar jam | Mermelada light | Geleia light | fndds 91405500 | 151 0 37.6 0.1 | tbsp=20 tsp~6.7 | 1.35 | 0 pantry vegan
 Marmalade | Mermelada de naranja | Geleia de laranja | fndds 91404000 | 246 0.3 66.3 0 | tbsp=20 tsp~6.7 | 1.35 | 0 pantry vegan
@@ -33,18 +33,18 @@ Snickers; snickers bar | Snickers | Snickers | sr28 19155 | 491 7.53 61.51 23.85
 Kit Kat; kitkat | Kit Kat; kitkat | Kit Kat; kitkat | sr28 19109 | 518 6.51 64.59 25.99 | bar=42 | - | 1 snacks vegetarian gluten dairy nuts peanut soy
 Twix | Twix | Twix | sr28 19160 | 502 4.91 64.8 24.85 | bar~50 | - | 0 snacks vegetarian gluten dairy nuts peanut soy
 Candy-coated chocolates; m&ms | Grageas de chocolate; m&ms; lacasitos | Confeitos de chocolate; m&ms | fndds 91746100 | 492 4.33 71.19 21.13 | packet~48 handful~30 cup=160 | 0.68 | 1 snacks vegetarian dairy peanut soy
-Peanut butter cup; reeses | Bombón de crema de cacahuete | Bombom de pasta de amendoim | fndds 91705530 | 487 7.82 64.13 24.72 | piece~21 cup=160 | 0.68 | 0 snacks vegetarian dairy peanut soy
+Peanut butter cup; reeses | Bombón de crema de maní; bombón de crema de cacahuete | Bombom de pasta de amendoim | fndds 91705530 | 487 7.82 64.13 24.72 | piece~21 cup=160 | 0.68 | 0 snacks vegetarian dairy peanut soy
 Chocolate almonds | Almendras cubiertas de chocolate | Amêndoas cobertas de chocolate | fndds 91701010 | 560 12.97 44.04 38.81 | handful~30 cup=160 | 0.68 | 0 snacks vegetarian dairy nuts soy
 Fudge | Fudge | Fudge; ~brigadeiro | fndds 91705440 | 396 1.72 79.42 7.93 | piece~20 cup=160 | 0.68 | 0 snacks vegetarian dairy nuts soy
 Gummy candy; gummy bears; gummies | Gomitas; gominolas; chuches | Bala de goma; jujuba; gomas | fndds 91745010 | 396 0 98.9 0 | handful~30 piece~3 cup=160 | 0.68 | 1 snacks meat gluten
 Hard candy; candy; sweets | Caramelo | Bala; rebuçado | fndds 91745025 | 394 0 98 0.2 | piece~6 cup=160 | 0.68 | 1 snacks vegan
-Lollipop | Piruleta; chupetín | Pirulito | fndds 91745030 | 394 0 98 0.2 | piece~12 | - | 0 snacks vegan
+Lollipop | Paleta de caramelo; piruleta; chupetín | Pirulito | fndds 91745030 | 394 0 98 0.2 | piece~12 | - | 0 snacks vegan
 Marshmallow | Malvavisco; nube | Marshmallow | fndds 91723000 | 318 1.8 81.3 0.2 | piece~7 cup=40 | 0.17 | 0 snacks meat
-Toffee; caramel | Tofe | Bala de caramelo | fndds 91723030 | 384 3.1 82.36 5.7 | piece~10 cup=160 | 0.68 | 0 snacks vegetarian dairy soy
-Licorice | Regaliz | Alcaçuz | fndds 91721000 | 396 0 98.9 0 | piece=10 cup=160 | 0.68 | 0 snacks meat gluten
+Toffee; caramel | Caramelo de leche; tofe | Bala de caramelo | fndds 91723030 | 384 3.1 82.36 5.7 | piece~10 cup=160 | 0.68 | 0 snacks vegetarian dairy soy
+Liquorice; licorice | Regaliz | Alcaçuz | fndds 91721000 | 396 0 98.9 0 | piece=10 cup=160 | 0.68 | 0 snacks meat gluten
 Sugar-free gum; gum; chewing gum | Chicle sin azúcar; chicle | Chiclete sem açúcar; chiclete | fndds 91802000 | 268 0 94.8 0.4 | piece~2 | - | 0 snacks vegetarian soy
-Paçoca peanut candy | Dulce de cacahuete; ~mazapán de cacahuate | Paçoca; paçoquinha | taco 579 | 487 16 52.4 26.1 | piece~20 | - | 2 snacks vegan peanut
-Peanut brittle | Palanqueta | Pé-de-moleque | taco 580 | 503 13.2 54.7 28 | piece~20 | - | 1 snacks vegetarian dairy peanut
+Paçoca peanut candy | Dulce de maní; dulce de cacahuete; ~mazapán de cacahuate | Paçoca; paçoquinha | taco 579 | 487 16 52.4 26.1 | piece~20 | - | 2 snacks vegan peanut
+Peanut brittle | Palanqueta | Pé de moleque | taco 580 | 503 13.2 54.7 28 | piece~20 | - | 1 snacks vegetarian dairy peanut
 Nut nougat; nougat | Nougat con frutos secos; ~turrón | Torrone | fndds 91728000 | 444 8.38 72.64 13.34 | chunk~25 cup=160 | 0.68 | 0 snacks vegetarian dairy egg nuts peanut
 Marzipan | Mazapán | Marzipã | sr28 12071 | 458 9 47.81 27.74 | piece~25 cup=227 | 0.96 | 0 snacks vegetarian egg nuts
 Coconut candy | Cocada | Cocada | taco 499 | 449 1.1 81.4 13.6 | piece~40 | - | 1 snacks vegetarian dairy nuts

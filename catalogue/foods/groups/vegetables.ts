@@ -1,6 +1,6 @@
 export const vegetables = `
 Tomato | Tomate; jitomate | Tomate | sr28 11529 | 18 0.88 3.89 0.2 | medium=123 slice=20 cup=180 small=91 large=182 | 0.76 | 3 produce vegan
-Cherry tomatoes; grape tomatoes | Tomates cherry; tomatitos | Tomate-cereja | fndds 74101000 | 20 0.82 4.04 0.31 | cup~150 piece=17 slice=20 | 0.76 | 2 produce vegan
+Cherry tomatoes; grape tomatoes | Tomates cherry; tomatitos | Tomate-cereja | fndds 74101000 | 20 0.82 4.04 0.31 | cup~150 piece=17 | 0.76 | 2 produce vegan
 Cooked broccoli | Brócoli cocido; brécol | Brócolis cozido; brócolos | sr28 11091 | 35 2.38 7.18 0.41 | cup=156 piece~20 head~350 | 0.66 | 3 produce vegan
 Raw broccoli | Brócoli crudo | Brócolis cru | sr28 11090 | 34 2.82 6.64 0.37 | cup=91 | 0.38 | 1 produce vegan
 Boiled potato; white potato | Papa cocida; patata cocida | Batata cozida; batata inglesa | sr28 11367 | 86 1.71 20.01 0.1 | medium=167 heaped~30 cup=156 small=125 large=300 | 0.66 | 3 produce vegan
@@ -35,7 +35,7 @@ Red bell pepper; bell pepper; red pepper; peppers | Pimiento rojo; pimiento; mor
 Green bell pepper; green pepper | Pimiento verde | Pimentão verde | sr28 11333 | 20 0.86 4.64 0.17 | medium=119 cup=149 tbsp=9.3 small=74 large=164 | 0.63 | 1 produce vegan
 Yellow bell pepper; yellow pepper | Pimiento amarillo | Pimentão amarelo | sr28 11951 | 27 1 6.32 0.21 | medium~150 | - | 0 produce vegan
 Sautéed peppers | Pimientos fritos; pimientos salteados | Pimentão refogado | sr28 11921 | 133 1.04 6.57 12.75 | serving~70 cup=106 | 0.45 | 0 produce vegan
-Jarred red peppers | Pimientos en conserva; pimientos del piquillo | Pimentão em conserva | sr28 11943 | 23 1.1 5.1 0.3 | serving~50 piece~25 cup=192 tbsp=12 slice=1 | 0.81 | 0 produce vegan
+Jarred red peppers | Pimientos en conserva; pimientos del piquillo | Pimentão em conserva | sr28 11943 | 23 1.1 5.1 0.3 | serving~50 piece~25 cup=192 tbsp=12 | 0.81 | 0 produce vegan
 Jalapeño | Chile jalapeño; jalapeño | Pimenta jalapeño | sr28 11979 | 29 0.91 6.5 0.37 | piece=14 cup=90 | 0.38 | 1 produce vegan
 Serrano pepper | Chile serrano | Pimenta serrano | sr28 11977 | 32 1.74 6.7 0.44 | piece=6.1 cup=105 | 0.44 | 0 produce vegan
 Chili pepper | Chile; guindilla; ají | Pimenta vermelha; pimenta dedo-de-moça | sr28 11819 | 40 1.87 8.81 0.44 | piece~15 cup=150 | 0.63 | 1 produce vegan
@@ -47,7 +47,7 @@ Cooked eggplant; aubergine | Berenjena cocida | Berinjela cozida | sr28 11210 | 
 Raw eggplant | Berenjena cruda | Berinjela crua | sr28 11209 | 25 0.98 5.88 0.18 | cup=82 | 0.35 | 0 produce vegan
 Cooked cauliflower | Coliflor cocida | Couve-flor cozida | sr28 11136 | 23 1.84 4.11 0.45 | cup=124 head~500 | 0.52 | 2 produce vegan
 Raw cauliflower; cauliflower rice | Coliflor cruda; arroz de coliflor | Couve-flor crua; arroz de couve-flor | sr28 11135 | 25 1.92 4.97 0.28 | cup=107 | 0.45 | 1 produce vegan
-Green beans; string beans; cooked green beans | Judías verdes; ejotes; chauchas; vainitas; judías verdes cocidas; ejotes cocidos | Vagem; feijão-verde; vagem cozida | sr28 11053 | 35 1.89 7.88 0.28 | cup=125 | 0.53 | 2 produce vegan
+Green beans; string beans; cooked green beans | Ejotes; judías verdes; chauchas; vainitas; judías verdes cocidas; ejotes cocidos | Vagem; feijão-verde; vagem cozida | sr28 11053 | 35 1.89 7.88 0.28 | cup=125 | 0.53 | 2 produce vegan
 Asparagus; cooked asparagus | Espárragos; espárragos trigueros; espárragos cocidos | Aspargos; espargos; aspargos cozidos | sr28 11012 | 22 2.4 4.11 0.22 | serving~90 piece=15 cup=180 | 0.76 | 2 produce vegan
 Canned asparagus | Espárragos en conserva; espárragos blancos | Aspargos em conserva | sr28 11015 | 19 2.14 2.46 0.65 | serving~90 piece=18 cup=242 | 1.02 | 0 produce vegan
 Green peas; peas; frozen peas; cooked peas | Guisantes; arvejas; chícharos; guisantes cocidos | Ervilha; ervilha cozida | sr28 11305 | 84 5.36 15.63 0.22 | serving~80 cup=160 | 0.68 | 2 produce vegan
@@ -59,10 +59,10 @@ Mushrooms; raw mushrooms | Champiñones; hongos; champiñones crudos | Cogumelo;
 Sautéed mushrooms; cooked mushrooms; fried mushrooms | Champiñones salteados; champiñones a la plancha | Cogumelo refogado; cogumelo cozido | fndds 75219033 | 70 3.5 5 4.05 | serving=80 cup=160 | 0.68 | 1 produce vegan
 Portobello mushroom | Portobello | Cogumelo portobello | sr28 11243 | 29 3.28 4.44 0.58 | piece~80 cup=121 | 0.51 | 0 produce vegan
 Shiitake mushrooms | Shiitake | Shiitake | sr28 11269 | 56 1.56 14.39 0.22 | serving~72 cup=145 | 0.61 | 0 produce vegan
-Oyster mushrooms | Setas; gírgolas | Shimeji; cogumelo-ostra | sr28 11987 | 33 3.31 6.09 0.41 | serving=86 cup=86 | 0.36 | 1 produce vegan
+Oyster mushrooms | Hongos ostra; setas; gírgolas | Shimeji; cogumelo-ostra | sr28 11987 | 33 3.31 6.09 0.41 | serving=86 cup=86 | 0.36 | 1 produce vegan
 Cabbage; raw cabbage | Repollo; col; repollo crudo | Repolho; repolho cru | sr28 11109 | 25 1.28 5.8 0.1 | cup=89 | 0.38 | 2 produce vegan
 Cooked cabbage | Repollo cocido | Repolho cozido | sr28 11110 | 23 1.27 5.51 0.06 | serving~75 cup=150 | 0.63 | 1 produce vegan
-Red cabbage | Col lombarda; repollo morado | Repolho roxo | sr28 11112 | 31 1.43 7.37 0.16 | cup=89 | 0.38 | 1 produce vegan
+Red cabbage | Repollo morado; col lombarda | Repolho roxo | sr28 11112 | 31 1.43 7.37 0.16 | cup=89 | 0.38 | 1 produce vegan
 Bok choy; pak choi | Pak choi | Pak choi | sr28 11117 | 12 1.56 1.78 0.16 | serving~85 cup=170 | 0.72 | 0 produce vegan
 Napa cabbage | Col china | Couve-chinesa | sr28 11119 | 16 1.2 3.23 0.2 | cup=76 | 0.32 | 0 produce vegan
 Brussels sprouts; cooked brussels sprouts | Coles de Bruselas | Couve-de-bruxelas | sr28 11099 | 36 2.55 7.1 0.5 | serving~84 piece=21 cup=156 | 0.66 | 1 produce vegan
@@ -86,10 +86,10 @@ Radishes | Rábanos; rabanitos | Rabanete | sr28 11429 | 16 0.68 3.4 0.1 | servi
 Turnip | Nabo | Nabo | sr28 11565 | 22 0.71 5.06 0.08 | serving~78 cup=156 | 0.66 | 0 produce vegan
 Parsnip | Chirivía | Pastinaca | sr28 11299 | 71 1.32 17.01 0.3 | serving~78 cup=156 | 0.66 | 0 produce vegan
 Rutabaga; swede | Colinabo | Rutabaga | sr28 11436 | 30 0.93 6.84 0.18 | serving~85 cup=170 | 0.72 | 0 produce vegan
-Turnip greens | Grelos | Grelos | sr28 11569 | 20 1.14 4.36 0.23 | serving~72 cup=144 | 0.61 | 0 produce vegan
+Turnip greens | Hojas de nabo; grelos | Folhas de nabo; grelos | sr28 11569 | 20 1.14 4.36 0.23 | serving~72 cup=144 | 0.61 | 0 produce vegan
 Cooked pumpkin | Calabaza cocida; zapallo; auyama | Abóbora cozida; jerimum; moranga | sr28 11423 | 20 0.72 4.9 0.07 | serving~120 chunk~50 cup=245 | 1.04 | 2 produce vegan
 Raw pumpkin | Calabaza cruda | Abóbora crua | sr28 11422 | 26 1 6.5 0.1 | cup=116 | 0.49 | 0 produce vegan
-Butternut squash; squash | Calabaza cacahuete; zapallo anco | Abóbora-manteiga | sr28 11486 | 40 0.9 10.49 0.09 | serving~120 cup=205 | 0.87 | 1 produce vegan
+Butternut squash; squash | Calabaza butternut; calabaza cacahuete; zapallo anco | Abóbora-manteiga | sr28 11486 | 40 0.9 10.49 0.09 | serving~120 cup=205 | 0.87 | 1 produce vegan
 Kabocha squash | Calabaza kabocha | Abóbora cabotiá | taco 64 | 48 1.4 10.8 0.7 | serving~100 heaped~35 | - | 1 produce vegan
 Chayote | Chayote | Chuchu; chuchu cozido | sr28 11150 | 24 0.62 5.09 0.48 | serving~80 heaped~25 cup=160 | 0.68 | 1 produce vegan
 Okra | Okra; quimbombó | Quiabo; quiabo cozido | sr28 11279 | 22 1.87 4.51 0.21 | serving~80 cup=160 | 0.68 | 1 produce vegan
@@ -123,12 +123,12 @@ Tomato paste | Concentrado de tomate; extracto de tomate | Extrato de tomate | s
 Sun-dried tomatoes | Tomates secos | Tomate seco | sr28 11956 | 213 5.06 23.33 14.08 | serving~20 piece=3 cup=110 | 0.46 | 0 pantry vegan
 Dried seaweed; nori | Alga nori; algas | Alga nori | fndds 75232000 | 298 31.84 52.39 4.01 | serving=5 leaf~2.5 cup=15 | 0.06 | 0 pantry vegan
 Sautéed broccoli; roasted broccoli | Brócoli salteado | Brócolis refogado | fndds 72201223 | 67 2.59 6.32 3.37 | cup=160 | 0.68 | 1 produce vegan
-Sautéed green beans | Judías verdes salteadas | Vagem refogada | fndds 75205044 | 68 1.99 7.47 3.31 | cup=145 | 0.61 | 0 produce vegan
+Sautéed green beans | Ejotes salteados; judías verdes salteadas | Vagem refogada | fndds 75205044 | 68 1.99 7.47 3.31 | cup=145 | 0.61 | 0 produce vegan
 Sautéed cabbage | Repollo salteado | Repolho refogado | fndds 75211031 | 58 0.97 6.43 3.26 | serving~75 heaped~20 cup=155 | 0.66 | 0 produce vegan
 Sautéed carrots; roasted carrots | Zanahoria salteada | Cenoura refogada | fndds 73102217 | 76 0.95 10.36 3.38 | serving=80 cup=160 | 0.68 | 0 produce vegan
 Sautéed eggplant | Berenjena salteada | Berinjela refogada | fndds 75217020 | 51 1.03 6.13 2.92 | cup=100 slice=55 | 0.42 | 0 produce vegan
 Raw asparagus | Espárragos crudos | Aspargos crus | sr28 11011 | 20 2.2 3.88 0.12 | serving~90 piece=16 cup=134 | 0.57 | 0 produce vegan
-Raw green beans | Judías verdes crudas | Vagem crua | sr28 11052 | 31 1.83 6.97 0.22 | cup=100 | 0.42 | 0 produce vegan
+Raw green beans | Ejotes crudos; judías verdes crudas | Vagem crua | sr28 11052 | 31 1.83 6.97 0.22 | cup=100 | 0.42 | 0 produce vegan
 Boiled onion | Cebolla cocida | Cebola cozida | sr28 11283 | 44 1.36 10.15 0.19 | serving=60 cup=210 tbsp=15 slice=12 | 0.89 | 0 produce vegan
 Cooked red pepper; roasted peppers | Pimientos asados | Pimentão assado | sr28 11823 | 28 0.92 6.7 0.2 | serving~70 cup=136 tbsp=11.6 | 0.57 | 0 produce vegan
 Cooked tomato | Tomate cocido | Tomate cozido | sr28 11530 | 18 0.95 4.01 0.11 | medium=123 cup=240 | 1.01 | 0 produce vegan

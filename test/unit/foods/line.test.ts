@@ -38,7 +38,7 @@ describe('amounts', () => {
         ['es', 'ciento cincuenta gramos de arroz', 'Arroz blanco cocido 150'],
         ['es', '2 latas de atún de 52 g', 'Atún al natural 104'],
         ['es', 'arroz 80g en seco', 'Arroz blanco crudo 80'],
-        ['es', 'tortilla de 3 huevos', 'Tortilla francesa 183'],
+        ['es', 'tortilla de 3 huevos', 'Omelette 183'],
         ['es', '2 onzas de chocolate negro', 'Chocolate negro 20'],
         ['es', '2 fetas de queso', 'Queso 42'],
         ['pt', '2 colheres de sopa de feijão', 'Feijão carioca cozido 40'],
