@@ -1,19 +1,25 @@
 import { DatabaseInUseError } from '@src/core/sql';
 
-/** A page that is being reloaded lets go within this time. */
-const PATIENCE_MS = 3000;
+const LOCK_NAME = 'repique.db';
+/** A page that is being reloaded releases the lock within this time. */
+const RELEASE_TIMEOUT_MS = 3000;
 
 let isHeld = false;
 
-/** Only one tab can open the database. The lock lasts until the tab closes. */
-export const claimDatabase = (): Promise<void> =>
-    new Promise((resolve, reject) => {
-        if (isHeld) return resolve();
+/** Resolves to whether the lock was granted. A granted lock is held until the tab closes. */
+const requestLock = (options: LockOptions) =>
+    new Promise<boolean>((resolve) => {
         navigator.locks
-            .request('repique.db', { signal: AbortSignal.timeout(PATIENCE_MS) }, () => {
-                isHeld = true;
-                resolve();
+            .request(LOCK_NAME, options, (lock) => {
+                resolve(lock !== null);
                 return new Promise<never>(() => undefined);
             })
-            .catch(() => reject(new DatabaseInUseError()));
+            .catch(() => resolve(false));
     });
+
+/** Only one tab can open the database. The first request has no timeout, which a slow start would exceed. */
+export const claimDatabase = async (): Promise<void> => {
+    isHeld ||= await requestLock({ ifAvailable: true });
+    isHeld ||= await requestLock({ signal: AbortSignal.timeout(RELEASE_TIMEOUT_MS) });
+    if (!isHeld) throw new DatabaseInUseError();
+};
