@@ -5,6 +5,25 @@ import which from 'which';
 const PORT = process.env.TEST_PORT ?? '8181';
 const root = path.resolve(__dirname, '../..');
 
+/**
+ * The omnibox pages double the CPU cost of each browser context. This switch replaces Playwright's
+ * own, so it also lists the features that contact the network or interfere with navigation.
+ */
+const DISABLED_FEATURES = [
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'AimEnabled',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'HttpsUpgrades',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PaintHolding',
+    'PreconnectToSearch',
+];
+
 const findChromium = () => {
     const found =
         process.env.CHROMIUM_PATH ??
@@ -17,7 +36,11 @@ const findChromium = () => {
 
 export const chromiumWith = (...args: string[]) => ({
     executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', ...args],
+    args: [
+        '--use-fake-device-for-media-stream',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+        ...args,
+    ],
 });
 
 /** Drives a fresh export of the dev entry, or an app that is already served at APP_URL. */
