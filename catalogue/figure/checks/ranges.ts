@@ -14,6 +14,7 @@ const readingsOf = (skeleton: Skeleton): Reading[] => {
         ['the spine’s side bend', angles.sideBend, -50, 50],
         ['the spine’s twist', angles.twist, -90, 90],
         ['the neck’s nod', angles.nod, -70, 80],
+        ['the neck’s glide', angles.headGlide, -25, 30],
         ['the neck’s tilt', angles.headTilt, -50, 50],
         ['the neck’s turn', angles.look, -90, 90],
         ...SIDES.flatMap((side): Reading[] => {

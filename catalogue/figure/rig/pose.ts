@@ -128,6 +128,8 @@ export interface TrunkAngles {
     twist: number;
     /** Chin to chest; negative looks up. */
     nod: number;
+    /** The neck forward under a level head; negative retracts it. */
+    headGlide: number;
     headTilt: number;
     look: number;
 }

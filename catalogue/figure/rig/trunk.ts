@@ -23,6 +23,7 @@ export const UPRIGHT: TrunkAngles = {
     sideBend: 0,
     twist: 0,
     nod: 0,
+    headGlide: 0,
     headTilt: 0,
     look: 0,
 };
@@ -43,8 +44,9 @@ export const solveTrunk = (angles: TrunkAngles, hipsAt: Vec): Trunk => {
     const waist = spineJoint(above(hips, 9));
     const ribs = spineJoint(above(waist, 11));
     const chest = above(spineJoint(above(ribs, 11)), 20);
-    const neck = neckJoint(shifted(chest, [-1, 5, 0]));
-    const head = shifted(neckJoint(shifted(neck, [1.5, 10, 0])), [1.5, 7, 0]);
+    const neck = neckJoint(pitched(shifted(chest, [-1, 5, 0]), -angles.headGlide));
+    const skullBase = neckJoint(pitched(shifted(neck, [1.5, 10, 0]), angles.headGlide));
+    const head = shifted(skullBase, [1.5, 7, 0]);
     return { plumb, hips, waist, ribs, chest, neck, head };
 };
 

@@ -59,6 +59,12 @@ export const createDownwardDog = (legs: LegPlant): Posture => ({
     arms: { palm: [0, 0, 21], elbowTo: [1, -0.3, 0.6] },
 });
 
+/** Halfway from a plank to a downward dog. Passing through it keeps the arms and legs straight. */
+export const createHalfPike = (legs: LegPlant): Posture => ({
+    ...createPikePose({ ...legs, heel: 45 }, [-26, 56, 0]),
+    arms: { palm: [0, 0, 21], elbowTo: [0.5, -1, 0.6] },
+});
+
 /** A straight body that pivots on its toes when it leans forward and on its heels when it leans back. */
 export const createSlantedPose = (lean: number): Posture => ({
     pin: lean > 0 ? 'toes' : 'heels',

@@ -4,7 +4,13 @@ import { add } from '@catalogue/figure/space/vector';
 import { ELBOW_CM, KNEE_CM, kneelingLeg, quadruped } from '@catalogue/motions/shared/floor';
 import { alternate, mirror, rep } from '@catalogue/motions/shared/tempo';
 import { buildFloorMotion } from '../common/lying';
-import { createDownwardDog, HIGH_PLANK, LOW_PLANK, WIDE_PLANK } from '../common/postures';
+import {
+    createDownwardDog,
+    createHalfPike,
+    HIGH_PLANK,
+    LOW_PLANK,
+    WIDE_PLANK,
+} from '../common/postures';
 import { drawRestingDumbbell } from '../common/props';
 import {
     buildAlternatingReps,
@@ -149,6 +155,7 @@ export const movingPlankMotions: Motions = {
         rep(HIGH_PLANK, createDownwardDog({ ...HIGH_PLANK.legs, heel: 22 }), {
             outS: 1.3,
             holdS: 0.5,
+            via: createHalfPike(HIGH_PLANK.legs),
         }),
     ),
 };

@@ -139,17 +139,20 @@ export const rollingMotions: Motions = {
         [75, 26],
     ),
     'foam-roll-shins': buildRolling(createShinRoll(-18, -78), createShinRoll(38, -58)),
-    'foot-ball-roll': buildRolling(
-        {
-            ...ON_LEFT_LEG,
-            arms: HANDS_ON_HIPS,
-            dial: 28,
-            rightLeg: { foot: [21, 7, 11], slides: true },
-        },
-        { dial: 37, rightLeg: { foot: [43, 7, 11], slope: 8, slides: true } },
-        (body) => sphere([body.dial, 3.6, 11], 3.6, 'band'),
-        [72, 6],
-    ),
+    'foot-ball-roll': {
+        ...buildRolling(
+            {
+                ...ON_LEFT_LEG,
+                arms: HANDS_ON_HIPS,
+                dial: 28,
+                rightLeg: { foot: [21, 7, 11], slides: true },
+            },
+            { dial: 37, rightLeg: { foot: [43, 7, 11], slope: 8, slides: true } },
+            (body) => sphere([body.dial, 3.6, 11], 3.6, 'band'),
+            [72, 6],
+        ),
+        closeUp: 'lowerLegs',
+    },
     'foam-roll-upper-back': buildRolling(BACK_ON_ROLLER, { at: [-26, 24, 0], dial: -56 }),
     'foam-roller-thoracic-extension': buildRolling(
         {

@@ -156,8 +156,8 @@ export const upperBodyMobilityMotions: Motions = {
     },
     'chin-tuck': {
         keys: buildRep(
-            { ...STANDING, lean: -5, bend: 16, nod: -24 },
-            { lean: 2, bend: -7, nod: 20 },
+            { ...STANDING, bend: 4, nod: -6, headGlide: 18 },
+            { bend: 2, nod: 2, headGlide: -17 },
             { holdS: 2, backS: 1 },
         ),
         view: 'side',

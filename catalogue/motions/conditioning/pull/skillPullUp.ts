@@ -37,6 +37,9 @@ const AT_ONE_HAND: Posture = {
     leftArm: gripBar([-0.5, -1, 0], 50),
 };
 
+/** On the arc that keeps the left arm straight. */
+const ARCHER_MIDPOINT: Posture = { ...hanging(0.5, 50), at: [-7, BAR_HEIGHT_CM - 38, 22] };
+
 const createCommandoPose = (pull: number): Posture => ({
     ...hanging(pull),
     at: [-4 * pull, BAR_HEIGHT_CM - lerp(72, 15, pull), 15 * pull],
@@ -83,7 +86,10 @@ const adaptKeyToRings = (key: Key): Key => {
 };
 
 export const skillPullUpMotions: Motions = {
-    'kip-swing': { keys: [stopAtPose(ARCH, 0.65), stopAtPose(HOLLOW, 0.65)], view: SWING_VIEW },
+    'kip-swing': {
+        keys: [ARCH, HOLLOW].flatMap((pose) => [stopAtPose(pose, 0.33), passPose(hanging(), 0.33)]),
+        view: SWING_VIEW,
+    },
     'kipping-pull-up': {
         keys: [
             stopAtPose(ARCH, 0.5),
@@ -128,7 +134,10 @@ export const skillPullUpMotions: Motions = {
         }),
         props: [box([2, 36, 0])],
     },
-    'archer-pull-up': { keys: alternate(rep(hanging(0, 50), AT_ONE_HAND)), view: 'back' },
+    'archer-pull-up': {
+        keys: alternate(rep(hanging(0, 50), AT_ONE_HAND, { via: ARCHER_MIDPOINT })),
+        view: 'back',
+    },
     'typewriter-pull-up': {
         keys: [
             stopAtPose(hanging(0, 50), 1.3, 0.3),

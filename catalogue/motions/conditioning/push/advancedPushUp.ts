@@ -4,7 +4,13 @@ import { add, type Vec } from '@catalogue/figure/space/vector';
 import { plank } from '@catalogue/motions/shared/floor';
 import { alternate, LOWER_FIRST, rep } from '@catalogue/motions/shared/tempo';
 import { plantToes } from '../common/fitting';
-import { createDownwardDog, HAND_BEHIND_BACK, HIGH_PLANK, plantPalms } from '../common/postures';
+import {
+    createDownwardDog,
+    createHalfPike,
+    HAND_BEHIND_BACK,
+    HIGH_PLANK,
+    plantPalms,
+} from '../common/postures';
 import { passPose, stopAtPose } from '../common/timing';
 
 const createAirbornePlank = (arms: Arm): Posture => ({
@@ -106,10 +112,11 @@ export const advancedPushUpMotions: Motions = {
     },
     'hindu-push-up': {
         keys: [
-            stopAtPose(createDownwardDog({ foot: [-128, 0, 14], heel: 22 }), 1.2, 0.2),
+            stopAtPose(createDownwardDog({ foot: [-128, 0, 14], heel: 22 }), 0.5, 0.2),
             passPose(createDivePose([-50, 56, 0], 122, -10, 50), 0.8),
             passPose(createDivePose([-39, 28, 0], 100, -20, 56), 0.5),
             stopAtPose(createDivePose([-35, 22, 0], 68, -48, 68), 0.7, 0.3),
+            passPose(createHalfPike({ foot: [-128, 0, 14] }), 0.7),
         ],
         view: 'side',
     },

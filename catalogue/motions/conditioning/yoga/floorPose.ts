@@ -7,8 +7,9 @@ import { kneeling, kneelingLeg, prone, quadruped, supine } from '@catalogue/moti
 import { hold } from '@catalogue/motions/shared/tempo';
 import { placeHands } from '../common/fitting';
 import { BUTTERFLY_LEGS, curlPelvis } from '../common/lying';
-import { createDownwardDog, extendLegs, RUNNERS_LUNGE } from '../common/postures';
+import { createDownwardDog, createHalfPike, extendLegs, RUNNERS_LUNGE } from '../common/postures';
 import { buildStretch, holdAnkle, LEANING_ON_HANDS, toPelvisAxes } from '../common/stretching';
+import { buildHold } from '../common/timing';
 
 const HANDS_UNDER_SHOULDERS: Posture = {
     ...prone(),
@@ -112,16 +113,20 @@ export const floorPoseMotions: Motions = {
         { lean: 60, bend: 48, nod: 8, arms: { palm: [68, 0, 20], elbowTo: [0.3, 0, 1] } },
         [74, 14],
     ),
-    'downward-dog': buildStretch(
-        {
-            at: [-62, 48, 0],
-            lean: 80,
-            arms: { palm: [0, 0, 21], elbowTo: [0.3, -1, 0.6] },
-            legs: { foot: [-116, 0, 10], heel: 76 },
-        },
-        createDownwardDog({ foot: [-116, 0, 10], heel: 10 }),
-        'side',
-    ),
+    'downward-dog': {
+        keys: buildHold(
+            {
+                at: [-62, 48, 0],
+                lean: 80,
+                arms: { palm: [0, 0, 21], elbowTo: [0.3, -1, 0.6] },
+                legs: { foot: [-116, 0, 10], heel: 76 },
+            },
+            createDownwardDog({ foot: [-116, 0, 10], heel: 10 }),
+            createHalfPike({ foot: [-116, 0, 10] }),
+        ),
+        view: 'side',
+        posterKey: 2,
+    },
     'puppy-pose': buildStretch(
         ALL_FOURS,
         {

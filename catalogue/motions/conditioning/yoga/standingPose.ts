@@ -7,12 +7,13 @@ import { plantToes } from '../common/fitting';
 import {
     ARMS_UP,
     createDownwardDog,
+    createHalfPike,
     HIGH_PLANK,
     PALMS_TOGETHER,
     RUNNERS_LUNGE,
 } from '../common/postures';
 import { buildStretch, DEEP_SQUAT, ON_LEFT_LEG } from '../common/stretching';
-import { stopAtPose, type PoseOverrides } from '../common/timing';
+import { passPose, stopAtPose, type PoseOverrides } from '../common/timing';
 
 const ARMS_LEVEL: Arm = { raise: 90, plane: 90 };
 
@@ -35,7 +36,7 @@ const FOLDED: Posture = {
     legs: SALUTE_FEET,
 };
 const LUNGE: Posture = { ...RUNNERS_LUNGE, at: [-58, 56, 0], lean: 84, rightLeg: SALUTE_FEET };
-const SUN_SALUTATION = [
+const SALUTATION_DESCENT = [
     MOUNTAIN,
     UPWARD_SALUTE,
     FOLDED,
@@ -43,10 +44,13 @@ const SUN_SALUTATION = [
     HIGH_PLANK,
     { ...plantToes(plank(0.75, { handOut: 21 })), legs: HIGH_PLANK.legs },
     { ...HIGH_PLANK, at: [-48, 24, 0], lean: 74, bend: -48, nod: -18 } satisfies Posture,
-    createDownwardDog({ ...HIGH_PLANK.legs, heel: 22 }),
-    mirror(LUNGE),
-    FOLDED,
-    UPWARD_SALUTE,
+];
+const SUN_SALUTATION = [
+    ...SALUTATION_DESCENT.map((pose) => stopAtPose(pose, 0.9, 0.12)),
+    passPose(createHalfPike(HIGH_PLANK.legs), 0.65),
+    stopAtPose(createDownwardDog({ ...HIGH_PLANK.legs, heel: 22 }), 0.45, 0.12),
+    passPose(createHalfPike(HIGH_PLANK.legs), 0.45),
+    ...[mirror(LUNGE), FOLDED, UPWARD_SALUTE].map((pose) => stopAtPose(pose, 0.9, 0.12)),
 ];
 
 export const standingPoseMotions: Motions = {
@@ -108,8 +112,8 @@ export const standingPoseMotions: Motions = {
         'frontQuarter',
     ),
     'sun-salutation': {
-        keys: SUN_SALUTATION.map((pose) => stopAtPose(pose, 0.95, 0.12)),
+        keys: SUN_SALUTATION,
         view: 'side',
-        posterKey: 7,
+        posterKey: 8,
     },
 };

@@ -1,5 +1,6 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { onShoulders } from '@catalogue/figure/props/mounts';
+import { rack } from '@catalogue/figure/props/stations';
 import { barbell } from '@catalogue/figure/props/weights';
 import { bodyIn } from '@catalogue/figure/rig/body';
 import { backRack } from '../../shared/arms';
@@ -52,7 +53,7 @@ export const barbellSquatMotions: Motions = {
         squatLean: 22,
     }),
     'barbell-kneeling-squat': createMotion(
-        BAR_ON_BACK,
+        addProps(BAR_ON_BACK, rack(-48, 92)),
         rep(kneeling(), { ...kneeling(0.85), lean: 32, nod: -12 }, LOWER_FIRST),
     ),
     'pin-squat': createSquat(OVER_PINS, { depth: 0.88, pauseS: 0.9 }),

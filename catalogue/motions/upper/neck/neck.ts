@@ -222,7 +222,11 @@ export const neckMotions: Motions = {
     ),
     'isometric-lateral-neck-flexion': buildMotion(
         STANDING,
-        createIsometricRep(reachToHead([0, 5, 8.5], [0.2, -0.3, 1], 'in'), [4, 0, 26], 'front'),
+        createIsometricRep(
+            { ...reachToHead([0, 5, 8.5], [0.7, -1, 0.7], 'in'), wrist: -45 },
+            [4, 0, 26],
+            'front',
+        ),
         createEffortArrow([0, 0, 1]),
         { side: 'one' },
     ),
