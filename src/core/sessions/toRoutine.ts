@@ -37,19 +37,33 @@ const itemFromLog = ({ exerciseId, sets }: LoggedExercise, id: string): RoutineI
     return withTargets({ ...item, pace: isHold || distanceM ? item.pace : 'selfPaced' }, targets);
 };
 
-const programmeFromLog = ({ exercises, blocks }: Session, newId: () => string): Programme => {
+/** Exercises and blocks that `snapshot` contains keep their planned times. */
+const buildProgrammeFromLog = (
+    { exercises, blocks, snapshot }: Session,
+    newId: () => string,
+): Programme => {
     const groups: Group[] = [];
-    exercises.slice(0, PLAN_LIMITS.items.max).forEach((exercise, position) => {
-        const kind = blocks.find(({ id }) => id === exercise.blockId)?.kind;
-        const item = { ...itemFromLog(exercise, newId()), ...(kind && STATION_DEFAULTS[kind]) };
-        if (kind && exercises[position - 1]?.blockId === exercise.blockId)
-            groups.at(-1)?.items.push(item);
-        else
+    for (const [index, exercise] of exercises.slice(0, PLAN_LIMITS.items.max).entries()) {
+        const { exerciseId, blockId, sets } = exercise;
+        const kind = blocks.find(({ id }) => id === blockId)?.kind;
+        const plannedItem = snapshot?.items.find(
+            (item) => item.exerciseId === exerciseId && item.blockId === blockId,
+        );
+        const item = plannedItem
+            ? withTargets({ ...plannedItem, id: newId() }, sets.map(clampToTarget))
+            : { ...itemFromLog(exercise, newId()), ...(kind && STATION_DEFAULTS[kind]) };
+
+        if (!kind) groups.push({ block: null, items: [item] });
+        else if (exercises[index - 1]?.blockId === blockId) groups.at(-1)?.items.push(item);
+        else {
+            const defaultBlock = { ...blockOf(kind, newId()), rounds: item.sets };
+            const plannedBlock = snapshot?.blocks.find(({ id }) => id === blockId);
             groups.push({
-                block: kind ? { ...blockOf(kind, newId()), rounds: item.sets } : null,
+                block: plannedBlock ? { ...plannedBlock, id: defaultBlock.id } : defaultBlock,
                 items: [item],
             });
-    });
+        }
+    }
     return programmeOf(groups);
 };
 
@@ -78,7 +92,7 @@ export const routineFromSession = (session: Session, newId: () => string, now: n
     return {
         ...(followsSnapshot
             ? withLoggedFigures(snapshot, session)
-            : programmeFromLog(session, newId)),
+            : buildProgrammeFromLog(session, newId)),
         id: newId(),
         name,
         locked,

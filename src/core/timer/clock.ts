@@ -1,5 +1,6 @@
+import { without } from 'es-toolkit';
 import { HOUR_MS, SECOND_MS } from '../time/localDate';
-import { logAsPlanned } from './log';
+import { createCompletedEntry } from './log';
 import { isEffort, type Phase, type Plan } from './plan';
 import {
     elapsedMs,
@@ -35,30 +36,39 @@ export const markEffort = (run: Run, now: number): Run => ({
     lastEffort: { at: run.pausedAt ?? now, trainedMs: run.earlierMs + elapsedMs(run, now) },
 });
 
-const credit = (plan: Plan, phase: Phase, run: Run, now: number): Run => {
+/** Time spent getting ready is not training time, so it does not add to a for-time result. */
+const enterNextPhase = (phase: Phase, run: Run, now: number): Run => {
+    const nextRun = enterPhase(run, run.phaseIdx + 1, now);
+    return phase.kind === 'ready' ? { ...nextRun, earlierMs: 0 } : nextRun;
+};
+
+const creditSet = (plan: Plan, phase: Phase, run: Run, now: number): Run => {
     const set = setOf(plan, phase);
     if (!set || !isEffort(phase)) return run;
-    const spentMs = elapsedMs(run, now);
-    if (phase.kind === 'left') return { ...run, leftSideMs: spentMs };
+    let durationMs = elapsedMs(run, now);
+    if (phase.kind === 'left') return { ...run, leftSideMs: durationMs };
     if (set.block?.kind === 'amrap') return markEffort(run, now);
-    const otherSideMs = phase.kind === 'right' ? run.leftSideMs : 0;
-    if (otherSideMs === null) return run;
-    return markEffort({ ...run, log: logAsPlanned(run.log, set, otherSideMs + spentMs) }, now);
+    if (phase.kind === 'right') {
+        if (run.leftSideMs === null) return run;
+        // Like its reps, a one-sided set's duration is per side.
+        durationMs = (run.leftSideMs + durationMs) / 2;
+    }
+    const entry = createCompletedEntry(set, durationMs, run.undoneEntry);
+    return markEffort({ ...run, log: [...run.log, entry], undoneEntry: null }, now);
 };
 
 /** Ends the phase as done. */
 export const complete: Command = (plan, run, now) => {
     const phase = phaseOf(plan, run);
-    return phase ? enterPhase(credit(plan, phase, run, now), run.phaseIdx + 1, now) : run;
+    return phase ? enterNextPhase(phase, creditSet(plan, phase, run, now), now) : run;
 };
 
 /** Ends the phase without credit. A set with a skipped side is not done. */
-export const skip: Command = (plan, run, now) =>
-    enterPhase(
-        phaseOf(plan, run)?.kind === 'left' ? { ...run, leftSideMs: null } : run,
-        run.phaseIdx + 1,
-        now,
-    );
+export const skip: Command = (plan, run, now) => {
+    const phase = phaseOf(plan, run);
+    if (!phase) return run;
+    return enterNextPhase(phase, phase.kind === 'left' ? { ...run, leftSideMs: null } : run, now);
+};
 
 export const end: Command = (plan, run, now) => enterPhase(run, plan.phases.length, now);
 
@@ -96,14 +106,14 @@ export const back: Command = (plan, run, now) => {
     if (!phase) return run;
     const isJustStarted =
         (phase.kind === 'work' || phase.kind === 'left') && elapsedMs(run, now) <= RESTART_AFTER_MS;
-    const position = isJustStarted ? Math.max(0, passedSets(phase) - 1) : phase.setPosition;
-    const set = plan.sets[position];
-    // Rounds were counted by hand, so they stay.
-    const log =
-        set?.block?.kind === 'amrap' ? run.log : run.log.filter(({ key }) => key !== set?.key);
+    const setIndex = isJustStarted ? Math.max(0, passedSets(phase) - 1) : phase.setPosition;
+    const set = plan.sets[setIndex];
+    // An AMRAP's rounds were entered by the user, so they stay logged.
+    const entry =
+        set?.block?.kind === 'amrap' ? undefined : run.log.find(({ key }) => key === set?.key);
     return enterPhase(
-        { ...run, log },
-        plan.phases.findIndex(({ setPosition }) => setPosition === position),
+        entry ? { ...run, log: without(run.log, entry), undoneEntry: entry } : run,
+        plan.phases.findIndex(({ setPosition }) => setPosition === setIndex),
         now,
     );
 };

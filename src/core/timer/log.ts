@@ -1,5 +1,6 @@
 import { targetOf } from '../routines/groups';
 import type { RoutineItem } from '../routines/routine';
+import { getPlannedAmount } from '../routines/setAmount';
 import { LOG_LIMITS, type LoggedExercise, type LoggedSet } from '../sessions/session';
 import { SECOND_MS } from '../time/localDate';
 import { setKey, type PlannedSet } from './plan';
@@ -19,22 +20,22 @@ const entryFor = (item: RoutineItem, setIdx: number, durationS: number | null): 
     },
 });
 
-/** In an EMOM or AMRAP the clock does not time the set, so only a hold has a known length. */
-const untimedDurationS = (item: RoutineItem) =>
-    item.reps === null && item.pace === 'timed' ? item.workS : null;
-
-export const logAsPlanned = (
-    log: LogEntry[],
-    { item, setIdx, block }: PlannedSet,
-    spentMs: number,
-): LogEntry[] => [
-    ...log,
-    entryFor(
-        item,
-        setIdx,
-        block?.kind === 'emom' ? untimedDurationS(item) : Math.round(spentMs / SECOND_MS),
-    ),
-];
+/** The set as planned, or as corrected in `undoneEntry` if that is an earlier attempt at it. */
+export const createCompletedEntry = (
+    { key, item, setIdx, block }: PlannedSet,
+    durationMs: number,
+    undoneEntry: LogEntry | null,
+): LogEntry => {
+    // An EMOM's clock times the interval, not the set.
+    const durationS =
+        block?.kind === 'emom'
+            ? getPlannedAmount(item, setIdx).durationS
+            : Math.round(durationMs / SECOND_MS);
+    const isRepeatedSet = undoneEntry?.key === key && undoneEntry.exerciseId === item.exerciseId;
+    return isRepeatedSet
+        ? { ...undoneEntry, set: { ...undoneEntry.set, durationS } }
+        : entryFor(item, setIdx, durationS);
+};
 
 export const correctEntry = (log: LogEntry[], key: string, set: LoggedSet): LogEntry[] =>
     log.map((entry) => (entry.key === key ? { ...entry, set } : entry));
@@ -45,7 +46,12 @@ export const roundsOf = (log: LogEntry[], amrap: PlannedSet): number =>
 export const addRound = (log: LogEntry[], amrap: PlannedSet): LogEntry[] => {
     const round = roundsOf(log, amrap);
     if (round >= LOG_LIMITS.setsPerExercise) return log;
-    return [...log, ...amrap.stations.map((item) => entryFor(item, round, untimedDurationS(item)))];
+    return [
+        ...log,
+        ...amrap.stations.map((item) =>
+            entryFor(item, round, getPlannedAmount(item, round).durationS),
+        ),
+    ];
 };
 
 export const removeRound = (log: LogEntry[], amrap: PlannedSet): LogEntry[] => {

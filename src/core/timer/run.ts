@@ -26,6 +26,8 @@ export interface Run {
     /** Time spent on the left side of this set; `null` if that side was skipped. */
     leftSideMs: number | null;
     log: LogEntry[];
+    /** The entry that `back` last removed. Its corrections are restored if the set is done again. */
+    undoneEntry: LogEntry | null;
     /** When the last set ended, and the time trained until then. */
     lastEffort: { at: number; trainedMs: number } | null;
 }
@@ -39,6 +41,7 @@ export const runFrom = (now: number): Run => ({
     earlierMs: 0,
     leftSideMs: null,
     log: [],
+    undoneEntry: null,
     lastEffort: null,
 });
 
