@@ -9,7 +9,7 @@ const Drawer = createDrawerNavigator();
 
 export const HomeDrawer = () => {
     const { t } = useTranslation();
-    const { colors } = useTheme();
+    const { colors, isLargeText } = useTheme();
     const { hasLapsed } = useAccount();
     const screens = listScreens('drawer').filter(([name]) => name !== 'Coach' || !hasLapsed);
     return (
@@ -20,7 +20,7 @@ export const HomeDrawer = () => {
             screenOptions={{
                 headerShown: false,
                 drawerType: 'front',
-                drawerStyle: { width: 280 },
+                drawerStyle: { width: isLargeText ? '90%' : 280 },
                 overlayStyle: { backgroundColor: colors.scrim },
                 overlayAccessibilityLabel: t('common.closeMenu'),
             }}

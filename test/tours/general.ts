@@ -1,5 +1,17 @@
+import { kebabCase } from 'es-toolkit';
 import { button, installApp } from '../support/browser';
 import type { Tours } from '../support/tour';
+
+const ROUTES_WITH_EMPTY_STATE = [
+    'Routines',
+    'History',
+    'Nutrition',
+    'MealPlan',
+    'Fasting',
+    'Calendar',
+    'Weight',
+    'Stats',
+] as const;
 
 export const tours: Tours = {
     onboarding: async ({ page, t, stop }) => {
@@ -28,5 +40,12 @@ export const tours: Tours = {
         await stop('settings-end');
         await button(page, t('settings.about.title')).click();
         await stop('about');
+    },
+    emptyStates: async ({ open, go, stop }) => {
+        await open({ sampleDays: 0 });
+        for (const route of ROUTES_WITH_EMPTY_STATE) {
+            await go(route);
+            await stop(`${kebabCase(route)}-empty`);
+        }
     },
 };

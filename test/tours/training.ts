@@ -84,6 +84,9 @@ export const tours: Tours = {
         await button(page, t('routines.startNamed', { name: amrapRoutine.name })).click();
         await button(page, t('timer.roundDone')).click();
         await stop('timer-amrap');
+        await button(page, t('timer.sounds')).click();
+        await stop('timer-sounds');
+        await button(page, t('common.close')).click();
         await button(page, t('common.back')).click();
         await stop('today-resume');
         await button(page, t('today.emptyWorkout')).click();

@@ -42,7 +42,7 @@ export const HistoryScreen = () => {
     return (
         <Page
             title={t('common.drawer.History')}
-            scrolls={false}
+            scrolls={historyQuery.data?.length === 0}
             actions={
                 historyQuery.data?.length
                     ? [{ icon: 'add', label: t('history.addPast'), onPress: addPastWorkout }]
@@ -50,31 +50,36 @@ export const HistoryScreen = () => {
             }
         >
             <Loaded query={historyQuery}>
-                {(sessions) => (
-                    <ListBoundary>
-                        <FlashList
-                            data={sessions}
-                            extraData={library}
-                            keyExtractor={({ id }) => id}
-                            maintainVisibleContentPosition={{ disabled: true }}
-                            contentContainerStyle={{ padding: space.page }}
-                            ListEmptyComponent={emptyState}
-                            onEndReached={loadNextPage}
-                            onEndReachedThreshold={1}
-                            renderItem={({ item }) => (
-                                <View style={{ paddingBottom: space.row }}>
-                                    <SessionCard
-                                        session={item}
-                                        library={library}
-                                        onPress={() =>
-                                            navigator.navigate('Workout', { sessionId: item.id })
-                                        }
-                                    />
-                                </View>
-                            )}
-                        />
-                    </ListBoundary>
-                )}
+                {(sessions) =>
+                    sessions.length === 0 ? (
+                        emptyState
+                    ) : (
+                        <ListBoundary>
+                            <FlashList
+                                data={sessions}
+                                extraData={library}
+                                keyExtractor={({ id }) => id}
+                                maintainVisibleContentPosition={{ disabled: true }}
+                                contentContainerStyle={{ padding: space.page }}
+                                onEndReached={loadNextPage}
+                                onEndReachedThreshold={1}
+                                renderItem={({ item }) => (
+                                    <View style={{ paddingBottom: space.row }}>
+                                        <SessionCard
+                                            session={item}
+                                            library={library}
+                                            onPress={() =>
+                                                navigator.navigate('Workout', {
+                                                    sessionId: item.id,
+                                                })
+                                            }
+                                        />
+                                    </View>
+                                )}
+                            />
+                        </ListBoundary>
+                    )
+                }
             </Loaded>
         </Page>
     );

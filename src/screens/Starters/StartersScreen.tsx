@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
@@ -16,7 +16,7 @@ import {
 } from '@src/core/routines/starters';
 import { useExerciseLibrary } from '@src/data/exercises';
 import { useAddRoutines } from '@src/data/routines';
-import { joinDetails, useTrainingText } from '@src/i18n/trainingText';
+import { useTrainingText } from '@src/i18n/trainingText';
 import { useNavigator, type ScreenProps } from '@src/navigation/params';
 
 export const StartersScreen = ({ route }: ScreenProps<'Starters'>) => {
@@ -56,7 +56,7 @@ export const StartersScreen = ({ route }: ScreenProps<'Starters'>) => {
                         },
                     ]}
                 />
-                <Text variant="small">{joinDetails(uniq(exerciseNames))}</Text>
+                <Text variant="small">{compact(uniq(exerciseNames)).join(', ')}</Text>
             </Card>
         );
     };

@@ -32,7 +32,7 @@ export const ChartLegend = ({ entries }: { entries: LegendEntry[] }) => {
                     <Svg width={14} height={8}>
                         {symbols[symbol]}
                     </Svg>
-                    <Text variant="caption" color="muted">
+                    <Text variant="caption" color="muted" maxScale={1.5}>
                         {label}
                     </Text>
                 </Row>

@@ -71,7 +71,7 @@ export const TimeSeriesChart = ({ points, trendValues, target, summary }: TimeSe
                 style={{ paddingLeft: axisWidth }}
             >
                 {dateLabels.map((label) => (
-                    <Text key={label} variant="caption" color="muted">
+                    <Text key={label} variant="caption" color="muted" maxScale={1.3}>
                         {label}
                     </Text>
                 ))}

@@ -5,6 +5,10 @@ import { Field } from '../Field/Field';
 import { useStyles } from '../Field/Field.styles';
 import type { DateFieldProps } from './props';
 
+/** The font stack that react-native-web gives to all other text. */
+const SYSTEM_FONTS =
+    '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldProps) => {
     const styles = useStyles();
     const { colors, isDark, textScale } = useTheme();
@@ -28,7 +32,7 @@ export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldPro
                         background: 'none',
                         color: colors.text,
                         colorScheme: isDark ? 'dark' : 'light',
-                        font: `${TEXT_VARIANTS.body.fontSize * textScale}px system-ui`,
+                        font: `${TEXT_VARIANTS.body.fontSize * textScale}px ${SYSTEM_FONTS}`,
                     }}
                 />
             </View>

@@ -1,7 +1,7 @@
 import { themed } from '@src/theme/theme';
 
 export const useStyles = themed(({ colors, space, radius }) => ({
-    frame: { paddingVertical: space.block },
+    frame: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.block },
     badge: { padding: space.page, borderRadius: radius.round, backgroundColor: colors.accentSoft },
     words: { width: '100%', maxWidth: 340 },
 }));

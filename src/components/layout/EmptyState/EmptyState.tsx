@@ -13,10 +13,11 @@ interface EmptyStateProps {
     children?: ReactNode;
 }
 
+/** Centred in the free height of its parent. */
 export const EmptyState = ({ icon, title, message, children }: EmptyStateProps) => {
     const styles = useStyles();
     return (
-        <Stack align="center" style={styles.frame}>
+        <Stack gap="page" align="center" style={styles.frame}>
             <View style={styles.badge}>
                 <Icon name={icon} size={28} color="accentText" />
             </View>

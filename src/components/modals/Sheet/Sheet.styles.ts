@@ -19,5 +19,5 @@ export const useStyles = themed(({ colors, space, radius }) => ({
     header: { paddingLeft: space.page, paddingRight: space.tight, paddingVertical: space.small },
     scroller: { flexGrow: 0 },
     content: { gap: space.row, padding: space.page, paddingTop: space.hair },
-    footer: { paddingHorizontal: space.page, paddingTop: space.tight, paddingBottom: space.page },
+    footer: { paddingHorizontal: space.page, paddingTop: space.small, paddingBottom: space.page },
 }));

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { TARGET_SIZE } from '@src/theme/metrics';
@@ -10,6 +10,8 @@ import { SHOULDER_WIDTH, TAB_HEIGHT, useStyles } from './TopBar.styles';
 /** A browser has no status bar, and the tab still needs something to hang from. */
 const MIN_BAND = 8;
 const LONG_TITLE = 13;
+/** In a narrower window, two actions leave too little width for a centred title. */
+const MIN_CENTRED_WIDTH = 360;
 
 const SHOULDERS = {
     left: 'M0 0 C6 0 4 10 10 10 H11 V-1 H0 Z',
@@ -38,11 +40,15 @@ interface TopBarProps {
 export const TopBar = ({ title, leading, actions }: TopBarProps) => {
     const styles = useStyles();
     const { top } = useSafeAreaInsets();
+    const isCentred = useWindowDimensions().width >= MIN_CENTRED_WIDTH;
+    const sideStyle = { minWidth: TARGET_SIZE * Math.max(1, actions.length) };
     return (
         <View>
             <View style={[styles.band, { height: Math.max(top, MIN_BAND) }]} />
             <View style={styles.bar}>
-                <View style={styles.side}>{leading && <IconButton {...leading} />}</View>
+                <View style={[styles.side, isCentred && sideStyle]}>
+                    {leading && <IconButton {...leading} />}
+                </View>
                 <View style={styles.tab}>
                     <Shoulder side="left" />
                     <View style={styles.plate}>
@@ -60,9 +66,7 @@ export const TopBar = ({ title, leading, actions }: TopBarProps) => {
                     </View>
                     <Shoulder side="right" />
                 </View>
-                <View
-                    style={[styles.side, { minWidth: TARGET_SIZE * Math.max(1, actions.length) }]}
-                >
+                <View style={[styles.side, sideStyle]}>
                     {actions.map((action) => (
                         <IconButton key={action.icon} {...action} />
                     ))}

@@ -60,7 +60,7 @@ export const Button = ({
             {isBusy ? (
                 <ActivityIndicator color={colors[ink]} aria-hidden />
             ) : (
-                icon && <Icon name={icon} size={18} color={ink} />
+                icon && <Icon scalesWithText name={icon} size={18} color={ink} />
             )}
             <Text variant="button" color={ink} align="center">
                 {label}

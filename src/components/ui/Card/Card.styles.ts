@@ -9,6 +9,8 @@ export const useStyles = themed(({ colors, space, radius }) => ({
         paddingHorizontal: space.card,
         paddingVertical: space.tight + space.hair,
     },
+    // Keeps the body clear of a tab that enlarged text makes as tall as the actions.
+    tabBesideActions: { marginBottom: space.row },
     actions: { marginLeft: 'auto' },
     body: { padding: space.card },
     underActions: { paddingTop: space.none },

@@ -31,7 +31,7 @@ export const Card = ({ label, actions, onPress, gap, testID, children }: CardPro
             {(label !== undefined || actions) && (
                 <Row align="flex-start">
                     {label !== undefined && (
-                        <View style={styles.tab}>
+                        <View style={[styles.tab, actions && styles.tabBesideActions]}>
                             <Text variant="label" color="onAccent" numberOfLines={2}>
                                 {label}
                             </Text>

@@ -5,7 +5,7 @@ export const useStyles = themed(({ colors, space, radius }) => ({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: space.tight,
+        gap: space.tight + space.hair,
         maxWidth: '100%',
         paddingHorizontal: space.card,
         paddingVertical: space.tight,

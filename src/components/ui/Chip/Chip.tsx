@@ -34,7 +34,7 @@ export const Chip = ({
             onPress={onPress}
             style={[styles.chip, isSelected && styles.selected]}
         >
-            {icon && <Icon name={icon} size={16} color={ink} />}
+            {icon && <Icon scalesWithText name={icon} size={16} color={ink} />}
             <Text variant="button" color={ink} align="center">
                 {label}
             </Text>

@@ -33,7 +33,11 @@ export const IconButton = ({
             disabled={isDisabled}
             style={[styles.button, fill && { backgroundColor: colors[fill] }]}
         >
-            <Icon name={icon} color={color ?? (fill === 'accent' ? 'onAccent' : 'text')} />
+            <Icon
+                scalesWithText
+                name={icon}
+                color={color ?? (fill === 'accent' ? 'onAccent' : 'text')}
+            />
         </Touchable>
     );
 };

@@ -1,6 +1,8 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@src/theme/colors';
+import { useTheme } from '@src/theme/theme';
 import { Row, Stack } from '../../layout/Stack/Stack';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconButton, type IconButtonProps } from '../IconButton/IconButton';
@@ -41,6 +43,9 @@ export const ListRow = ({
     isDisabled,
 }: ListRowProps) => {
     const styles = useStyles();
+    // With large text, a value column would leave too little width for the title.
+    const { isLargeText } = useTheme();
+    const detailText = isLargeText ? compact([detail, value]).join(' · ') : detail;
     const mark =
         isChecked === undefined ? (
             onPress && !actions && <Icon name="chevron-forward" size={18} color="muted" />
@@ -58,13 +63,13 @@ export const ListRow = ({
                 <Text variant="strong" color={color}>
                     {title}
                 </Text>
-                {!!detail && (
+                {!!detailText && (
                     <Text variant="small" color="muted">
-                        {detail}
+                        {detailText}
                     </Text>
                 )}
             </Stack>
-            {!!value && (
+            {!!value && !isLargeText && (
                 <Text variant="small" color="muted" align="right" style={styles.value}>
                     {value}
                 </Text>

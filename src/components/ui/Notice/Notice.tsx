@@ -33,7 +33,7 @@ export const Notice = ({
             style={{ padding: space.row, borderRadius: radius.card, backgroundColor: colors[fill] }}
         >
             <Row align="flex-start">
-                <Icon name={icon} size={18} color={ink} />
+                <Icon scalesWithText name={icon} size={18} color={ink} />
                 <Text variant="small" grows role={tone === 'error' ? 'alert' : undefined}>
                     {message}
                 </Text>

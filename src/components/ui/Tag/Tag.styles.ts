@@ -5,6 +5,6 @@ export const useStyles = themed(({ space, radius }) => ({
         maxWidth: '100%',
         paddingHorizontal: space.small + space.hair,
         paddingVertical: space.tight,
-        borderRadius: radius.round,
+        borderRadius: radius.tile,
     },
 }));

@@ -22,7 +22,7 @@ export const Tag = ({
     maxScale,
 }: TagProps) => (
     <Row gap="tight" style={[useStyles().tag, { backgroundColor: useTheme().colors[fill] }]}>
-        {icon && <Icon name={icon} size={14} color={color} />}
+        {icon && <Icon name={icon} size={14} color={color} scalesWithText={!maxScale} />}
         <Text variant="label" color={color} maxScale={maxScale}>
             {label}
         </Text>

@@ -15,13 +15,15 @@ interface TextProps extends NativeTextProps {
 }
 
 const LINE_HEIGHT = 1.3;
+/** As in the system's own text styles, large headings grow less than body text. */
+const DEFAULT_MAX_SCALES: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.7 };
 
 export const Text = ({
     variant = 'body',
     color = 'text',
     align,
     grows,
-    maxScale,
+    maxScale = DEFAULT_MAX_SCALES[variant],
     style,
     ...props
 }: TextProps) => {

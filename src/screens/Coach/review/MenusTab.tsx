@@ -1,9 +1,8 @@
-import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '@src/components/layout/Stack/Stack';
 import { MacroFigures } from '@src/components/nutrition/MacroFigures/MacroFigures';
-import { ScrollingChoice } from '@src/components/nutrition/ScrollingChoice/ScrollingChoice';
+import { WeekStrip } from '@src/components/nutrition/WeekStrip/WeekStrip';
 import { Card } from '@src/components/ui/Card/Card';
 import { Text } from '@src/components/ui/Text/Text';
 import { sumMenuMacros } from '@src/core/coach/menus';
@@ -28,11 +27,12 @@ export const MenusTab = ({ plan, onSwap }: MenusTabProps) => {
 
     return (
         <Stack>
-            <ScrollingChoice
-                label={t('ai.review.menus')}
-                chips={weekdaysFrom(format.firstWeekday).map((day) => ({
-                    label: upperFirst(format.weekday(day)),
-                    spokenLabel: format.weekday(day, 'long'),
+            <WeekStrip
+                days={weekdaysFrom(format.firstWeekday).map((day) => ({
+                    marker: format.weekday(day, 'narrow'),
+                    name: format.weekday(day, 'long'),
+                    kcal: sumMenuMacros(plan.menus[day] ?? []).kcal,
+                    kcalTarget: plan.targets.kcal,
                     isSelected: day === weekday,
                     onPress: () => setWeekday(day),
                 }))}

@@ -44,7 +44,7 @@ export const MusclesCard = ({ exercise }: { exercise: Exercise }) => {
                         <Text>
                             {exercise[field]
                                 .map((muscle) => t(`exercises.muscle.${muscle}`))
-                                .join(' · ')}
+                                .join(', ')}
                         </Text>
                     </Stack>
                 </Row>

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq, upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '@src/components/layout/Stack/Stack';
 import { SessionFigures } from '@src/components/training/SessionFigures/SessionFigures';
@@ -28,7 +28,7 @@ export const SessionCard = ({ session, library, onPress }: SessionCardProps) => 
         session.state === 'abandoned' && t('history.abandoned'),
     ]);
     return (
-        <Card label={label} gap="small" onPress={onPress} testID="session-card">
+        <Card label={upperFirst(label)} gap="small" onPress={onPress} testID="session-card">
             <Stack gap="hair">
                 <Text variant="subheading" numberOfLines={2}>
                     {session.name}

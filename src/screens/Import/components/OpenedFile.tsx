@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@src/components/layout/EmptyState/EmptyState';
+import { Stack } from '@src/components/layout/Stack/Stack';
 import { JobPage } from '@src/components/transfer/JobPage/JobPage';
 import { PasswordField } from '@src/components/transfer/PasswordField/PasswordField';
 import { Button } from '@src/components/ui/Button/Button';
@@ -41,7 +42,7 @@ export const OpenedFile = ({ source }: { source: ByteSource }) => {
             }
         >
             {isAsking && (
-                <>
+                <Stack gap="block">
                     <EmptyState
                         icon="lock-closed-outline"
                         title={t('transfer.start.protected')}
@@ -55,7 +56,7 @@ export const OpenedFile = ({ source }: { source: ByteSource }) => {
                         enterKeyHint="go"
                         onSubmitEditing={unlock}
                     />
-                </>
+                </Stack>
             )}
         </JobPage>
     );

@@ -43,7 +43,7 @@ export const PlateItems = ({ items, moment, onChange }: PlateItemsProps) => {
                             </Text>
                             <NutrientInitials macros={item} />
                         </Stack>
-                        <Icon name="pencil" size={18} color="muted" />
+                        <Icon name="create-outline" size={18} color="muted" />
                     </Row>
                 </Card>
             ))}

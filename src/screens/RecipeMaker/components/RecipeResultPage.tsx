@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SampleNotice } from '@src/components/ai/SampleNotice/SampleNotice';
 import { Page } from '@src/components/layout/Page/Page';
-import { Section } from '@src/components/layout/Section/Section';
-import { Row } from '@src/components/layout/Stack/Stack';
 import { useConfirmedClose } from '@src/components/modals/Confirm/useConfirmedClose';
 import { showToast } from '@src/components/modals/Toasts/Toasts';
 import { MacroFigures } from '@src/components/nutrition/MacroFigures/MacroFigures';
@@ -11,6 +9,7 @@ import { useFoodFormat } from '@src/components/nutrition/useFoodFormat';
 import { useUndoToast } from '@src/components/nutrition/useUndoToast';
 import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
+import { StepsCard } from '@src/components/ui/StepsCard/StepsCard';
 import { Text } from '@src/components/ui/Text/Text';
 import { servingOfRecipe } from '@src/core/nutrition/recipes';
 import type { Recipe } from '@src/core/nutrition/records';
@@ -79,23 +78,12 @@ export const RecipeResultPage = ({
                 </Text>
                 <MacroFigures macros={recipe} />
             </Card>
-            <Section title={t('ai.recipe.forOneServing')}>
-                <Card gap="tight">
-                    {recipe.portions.map((portion, index) => (
-                        <PortionRow key={index} portion={portion} />
-                    ))}
-                </Card>
-            </Section>
-            <Section title={t('ai.recipe.steps')}>
-                {recipe.steps.map((step, index) => (
-                    <Row key={index} gap="row" align="flex-start">
-                        <Text variant="strong" color="accentText">
-                            {index + 1}
-                        </Text>
-                        <Text grows>{step}</Text>
-                    </Row>
+            <Card label={t('ai.recipe.forOneServing')} gap="tight">
+                {recipe.portions.map((portion, index) => (
+                    <PortionRow key={index} portion={portion} />
                 ))}
-            </Section>
+            </Card>
+            <StepsCard label={t('ai.recipe.steps')} steps={recipe.steps} />
             <Text variant="caption" color="muted">
                 {t('ai.recipe.estimated')}
             </Text>

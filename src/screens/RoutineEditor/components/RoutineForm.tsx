@@ -72,12 +72,12 @@ export const RoutineForm = ({
     const footer = draft.items.length > 0 && (
         <>
             <Stack gap="none" grows>
-                <Text variant="strong">
+                <Text variant="strong" maxScale={1.3}>
                     {t('routines.editor.totalDuration', {
                         duration: format.duration(plan.totalMs / SECOND_MS),
                     })}
                 </Text>
-                <Text variant="caption" color="muted">
+                <Text variant="caption" color="muted" maxScale={1.5}>
                     {t('routines.setCount', { count: plan.sets.length })}
                 </Text>
             </Stack>

@@ -4,17 +4,24 @@ import { Text } from '@src/components/ui/Text/Text';
 import type { LiveSession } from '@src/core/timer/liveSession';
 import type { PlannedSet } from '@src/core/timer/plan';
 import { useTrainingText } from '@src/i18n/trainingText';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useLastTimeText } from '../hooks/useLastTimeText';
 
 export const CurrentSetPanel = ({ set, session }: { set: PlannedSet; session: LiveSession }) => {
     const { getSetTitle, describePlannedSet } = useTrainingText();
+    const isShortScreen = useIsShortScreen();
     const lastTimeText = useLastTimeText(session.programme, set);
     return (
         <Stack gap="hair" testID="current-set">
-            <Text variant="title" align="center" maxScale={1.4}>
+            <Text variant={isShortScreen ? 'subheading' : 'title'} align="center" maxScale={1.4}>
                 {getSetTitle(set, session.names)}
             </Text>
-            <Text variant="subheading" color="accentText" align="center" maxScale={1.5}>
+            <Text
+                variant={isShortScreen ? 'strong' : 'subheading'}
+                color="accentText"
+                align="center"
+                maxScale={1.5}
+            >
                 {describePlannedSet(set)}
             </Text>
             {compact([lastTimeText, set.item.note]).map((line) => (

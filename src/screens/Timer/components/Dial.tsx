@@ -1,32 +1,18 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Row } from '@src/components/layout/Stack/Stack';
 import { Text } from '@src/components/ui/Text/Text';
 import { Touchable } from '@src/components/ui/Touchable/Touchable';
-import { clamp } from '@src/core/fields';
 import { SECOND_MS } from '@src/core/time/localDate';
 import { adjust } from '@src/core/timer/clock';
 import { useSettings } from '@src/data/settings';
 import { useWorkoutControls } from '@src/data/workout';
-import { TARGET_SIZE } from '@src/theme/metrics';
-import { useTheme } from '@src/theme/theme';
 import { Countdown } from './Countdown';
 import { useStyles } from './Dial.styles';
 import type { PhaseProps } from './phaseProps';
 
 const ADJUST_STEP_S = 15;
-const DIAMETER_RANGE = { min: 176, max: 280 };
-/** The height that the bars, panels and controls around the dial need at the default text size. */
-const RESERVED_HEIGHT = 400;
-
-const useDialDiameter = () => {
-    const { width, height } = useWindowDimensions();
-    const { space, isLargeText } = useTheme();
-    const availableWidth = width - 2 * (space.page + TARGET_SIZE);
-    const availableHeight = (height - RESERVED_HEIGHT) * (isLargeText ? 0.45 : 0.8);
-    return clamp(Math.min(availableWidth, availableHeight), DIAMETER_RANGE);
-};
 
 const AdjustButton = ({ offsetS }: { offsetS: number }) => {
     const { t } = useTranslation();
@@ -44,10 +30,9 @@ const AdjustButton = ({ offsetS }: { offsetS: number }) => {
     );
 };
 
-export const Dial = ({ workout, phase }: PhaseProps) => {
+export const Dial = ({ workout, phase, diameter }: PhaseProps & { diameter: number }) => {
     const { t } = useTranslation();
     const [{ hasVoice }] = useSettings();
-    const diameter = useDialDiameter();
     const { cursor } = workout.session;
     const phaseLabel = t(`timer.phase.${phase.kind}`);
 

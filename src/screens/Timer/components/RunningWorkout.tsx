@@ -12,6 +12,7 @@ import { useDevice, useNotificationPermission } from '@src/data/device';
 import { useSettings } from '@src/data/settings';
 import { useSetCorrection } from '@src/navigation/hooks/useSetCorrection';
 import { useNavigator } from '@src/navigation/params';
+import { useDialLayout } from '../hooks/useDialLayout';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { AmrapPanel } from './AmrapPanel';
 import { CurrentSetPanel } from './CurrentSetPanel';
@@ -31,6 +32,7 @@ export const RunningWorkout = ({ workout, phase }: PhaseProps) => {
     const { t } = useTranslation();
     const navigator = useNavigator();
     const isShortScreen = useIsShortScreen();
+    const { diameter, marginTop } = useDialLayout();
     const [settings, changeSettings] = useSettings();
     const { openSettings } = useDevice();
     const { permission } = useNotificationPermission();
@@ -68,8 +70,8 @@ export const RunningWorkout = ({ workout, phase }: PhaseProps) => {
             }
         >
             <Stack gap={isShortScreen ? 'tight' : 'block'}>
-                <View>
-                    <Dial workout={workout} phase={phase} />
+                <View style={{ marginTop }}>
+                    <Dial workout={workout} phase={phase} diameter={diameter} />
                     <DialShortcuts set={upcomingSet} onOpenSounds={() => setOpenSheet('sounds')} />
                 </View>
                 {set && isAmrap && <AmrapPanel set={set} session={session} />}

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack } from '@src/components/layout/Stack/Stack';
 import { Tag } from '@src/components/ui/Tag/Tag';
@@ -31,7 +32,7 @@ export const Greeting = () => {
             <Stack gap="none" style={styles.heading}>
                 <Text variant="title">{t(`today.greeting.${partOfDay}`)}</Text>
                 <Text variant="small" color="muted">
-                    {format.date(today, 'long')}
+                    {upperFirst(format.date(today, 'long'))}
                 </Text>
             </Stack>
             {streakDays !== undefined && (
