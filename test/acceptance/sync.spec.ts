@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { grantPro } from '@server/billing/entitlements';
+import { syncApi } from '@src/core/sync/endpoints';
 import { newEmail } from '../server/support/users';
 import {
     createUser,
@@ -117,4 +118,29 @@ test('the paywall for a lapsed Pro waits until the workout has ended', async ({
     await expect(shown(page, 'Your Pro has ended')).toBeHidden();
     await holdToEnd(page);
     await expect(shown(page, 'Your Pro has ended')).toBeVisible();
+});
+
+test('a routine that sync deletes during an edit is saved with its lock', async ({
+    page,
+    context,
+}) => {
+    const user = await signInAsNewUser(page, 'pro');
+    const routine = aRoutine({ locked: true });
+    const startUpSync = page.waitForResponse('**/account');
+    await openApp(page, { records: { routine: [routine] } });
+    await startUpSync;
+    await button(page, 'Edit Push day').click();
+    await field(page, 'Name').fill('Chest');
+
+    const tombstone = { kind: 'routine', id: routine.id, updatedAt: Date.now(), data: null };
+    await user.call(syncApi.upload, { records: [tombstone] });
+    const reconnectSync = page.waitForResponse('**/account');
+    await context.setOffline(true);
+    await context.setOffline(false);
+    await reconnectSync;
+
+    await button(page, 'Save').click();
+    await openDrawerScreen(page, 'Routines');
+    await button(page, 'Options for Chest').click();
+    await expect(button(page, /^Share/)).toBeDisabled();
 });

@@ -109,3 +109,14 @@ test('a second tab explains that the database is in use', async ({ page, context
     await button(secondTab, 'Try again').click();
     await expect(shown(secondTab, 'No routine for today')).toBeVisible();
 });
+
+test('denied notifications are explained, and the timer runs', async ({ page }) => {
+    await page.addInitScript(`window.Notification = class {
+        static permission = 'denied';
+        static requestPermission = async () => 'denied';
+    }`);
+    const advanceClock = await startRoutine(page, aRoutine());
+    await expect(shown(page, 'Notifications are off')).toBeInViewport();
+    await advanceClock(40);
+    await expectPhase(page, 'Rest', '50');
+});

@@ -171,3 +171,14 @@ test('Undo restores a deleted workout @training', async ({ page }) => {
     await button(page, 'Undo').click();
     await expect(page.getByTestId('session-card')).toContainText('480 kg');
 });
+
+test('a workout that ends under the picker reaches its summary @training', async ({ page }) => {
+    const advanceClock = await startRoutine(page, aRoutine());
+    await button(page, 'This workout').click();
+    await button(page, 'Add exercises').click();
+    await tapExercise(page, 'Pull-up', 'en');
+    await advanceClock(210);
+    await button(page, 'Keep editing').click();
+    await button(page, /^Add 1/).click();
+    await expect(button(page, 'Share')).toBeVisible();
+});

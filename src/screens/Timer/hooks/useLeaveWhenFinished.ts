@@ -14,21 +14,24 @@ export const useLeaveWhenFinished = (): void => {
 
     useEffect(() => {
         if (hasWorkout) return;
-        if (!finished?.session) {
-            if (finished) showToast(t('timer.nothingSaved'));
-            navigator.popToTop();
-            return;
-        }
-        const params = {
-            sessionId: finished.session.id,
-            programmeChange: finished.programmeChange,
+        if (finished && !finished.session) showToast(t('timer.nothingSaved'));
+
+        const leaveTimer = () => {
+            if (!finished?.session) return navigator.popToTop();
+            const params = {
+                sessionId: finished.session.id,
+                programmeChange: finished.programmeChange,
+            };
+            navigator.dispatch((state) =>
+                CommonActions.reset({
+                    ...state,
+                    index: 1,
+                    routes: [...state.routes.slice(0, 1), { name: 'Summary', params }],
+                }),
+            );
         };
-        navigator.dispatch((state) =>
-            CommonActions.reset({
-                ...state,
-                index: 1,
-                routes: [...state.routes.slice(0, 1), { name: 'Summary', params }],
-            }),
-        );
+        leaveTimer();
+        // A screen with unsaved changes can prevent the reset, so it is retried when that one closes.
+        return navigator.addListener('state', leaveTimer);
     }, [hasWorkout, finished, navigator, t]);
 };
