@@ -1,13 +1,12 @@
 import { isEqual } from 'es-toolkit';
-import { clamp } from '../fields';
-import { updateTargets, type Edit } from '../routines/edits';
+import { updateTargets } from '../routines/edits';
 import { groupsOf } from '../routines/groups';
 import type { ProgrammeChange } from '../routines/merge';
-import { PLAN_LIMITS, type SetTarget } from '../routines/routine';
+import type { SetTarget } from '../routines/routine';
 import type { LoggedSet } from '../sessions/session';
 import { clampToTarget } from '../sessions/toRoutine';
 import type { LiveSession } from './liveSession';
-import { setKey, type PlannedSet } from './plan';
+import { setKey } from './plan';
 
 /**
  * At the planned weight, different reps are a result and leave `target` unchanged. At another
@@ -41,11 +40,3 @@ export const getProgrammeChange = ({
     const isUnchanged = isEqual(groupsOf(initialProgramme), groupsOf(edited));
     return isUnchanged ? null : { base: initialProgramme, edited };
 };
-
-/** Sets `weightKg` on the item's later sets that were planned at the same weight as `set`. */
-export const applyWeightToLaterSets = (set: PlannedSet, weightKg: number): Edit =>
-    updateTargets(set.item.id, (target, setIndex) =>
-        setIndex >= set.setIdx && target.weightKg === set.target.weightKg
-            ? { ...target, weightKg: clamp(weightKg, PLAN_LIMITS.weightKg) }
-            : target,
-    );

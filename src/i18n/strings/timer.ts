@@ -61,6 +61,11 @@ export const timer = defineStrings({
         'Usar {{weight}} en las siguientes',
         'Usar {{weight}} nas próximas',
     ],
+    backfillWeight: [
+        'Use {{weight}} for the earlier sets',
+        'Usar {{weight}} en las anteriores',
+        'Usar {{weight}} nas anteriores',
+    ],
     roundDone: ['Round done', 'Ronda hecha', 'Rodada feita'],
     plates: {
         title: ['Plates', 'Discos', 'Anilhas'],
@@ -143,6 +148,11 @@ export const timer = defineStrings({
             'You missed reps at {{weight}} three times in a row.',
             'Te faltaron repeticiones con {{weight}} tres veces seguidas.',
             'Faltaram repetições com {{weight}} três vezes seguidas.',
+        ],
+        accepted: [
+            '{{name}}: {{weight}} next time',
+            '{{name}}: {{weight}} la próxima vez',
+            '{{name}}: {{weight}} na próxima vez',
         ],
         accept: ['Use {{weight}}', 'Usar {{weight}}', 'Usar {{weight}}'],
     },

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { LoggedSetSheet } from '@src/components/training/LoggedSetSheet/LoggedSetSheet';
-import { updateLog } from '@src/core/timer/clock';
 import type { LiveSession } from '@src/core/timer/liveSession';
-import { correctEntry } from '@src/core/timer/log';
 import { useWorkoutControls } from '@src/data/workout';
 import { useTrainingText } from '@src/i18n/trainingText';
 
@@ -12,7 +10,7 @@ export const useSetCorrection = ({
     names,
 }: LiveSession): [ReactNode, (entryKey: string) => void] => {
     const { getExerciseName } = useTrainingText();
-    const { send } = useWorkoutControls();
+    const { correctSet } = useWorkoutControls();
     const [entryKey, setEntryKey] = useState<string | null>(null);
     const entry = cursor.log.find(({ key }) => key === entryKey);
 
@@ -20,7 +18,7 @@ export const useSetCorrection = ({
         <LoggedSetSheet
             title={getExerciseName(entry.exerciseId, names[entry.exerciseId])}
             set={entry.set}
-            onChange={(set) => send(updateLog((log) => correctEntry(log, entry.key, set)))}
+            onChange={(set) => correctSet(entry.key, set)}
             onClose={() => setEntryKey(null)}
         />
     );

@@ -2,15 +2,17 @@ import { createStore } from 'zustand/vanilla';
 import type { Edit } from '@src/core/routines/edits';
 import type { ProgrammeChange } from '@src/core/routines/merge';
 import { getProgrammeChange } from '@src/core/timer/changes';
-import type { Session } from '@src/core/sessions/session';
+import type { LoggedSet, Session } from '@src/core/sessions/session';
 import { localDateOf } from '@src/core/time/localDate';
-import { catchUp, pause, resume, type Command } from '@src/core/timer/clock';
+import { catchUp, pause, resume, updateLog, type Command } from '@src/core/timer/clock';
+import { propagateFirstWeight } from '@src/core/timer/corrections';
 import {
     endedSession,
     hasExpired,
     type LiveSession,
     type Workout,
 } from '@src/core/timer/liveSession';
+import { correctEntry } from '@src/core/timer/log';
 import { planOf } from '@src/core/timer/plan';
 import { carryOver } from '@src/core/timer/replan';
 import { phaseOf, runFrom } from '@src/core/timer/run';
@@ -30,7 +32,8 @@ export interface WorkoutState {
 export type WorkoutStart = Pick<
     LiveSession,
     'routineId' | 'name' | 'locked' | 'programme' | 'options' | 'names'
->;
+> &
+    Partial<Pick<LiveSession, 'initialProgramme'>>;
 
 const IDLE: WorkoutState = { workout: null, isUnsaved: false, finished: null };
 
@@ -102,6 +105,34 @@ export const createWorkoutRunner = (context: ServiceContext) => {
             publish({ ...workout, session: { ...workout.session, cursor } });
     };
 
+    /** `names` are those of any exercises that `edit` adds. */
+    const editProgramme = (edit: Edit, names: LiveSession['names'] = {}) => {
+        const workout = current();
+        if (!workout) return;
+        const { session } = workout;
+        const programme = edit(session.programme);
+        const plan = planOf(programme, session.options);
+        const cursor = carryOver(workout.plan, plan, session.cursor, now());
+        publish({
+            plan,
+            session: {
+                ...session,
+                programme,
+                cursor,
+                names: { ...session.names, ...names },
+            },
+        });
+    };
+
+    const correctSet = (entryKey: string, set: LoggedSet) => {
+        const workout = current();
+        const entry = workout?.session.cursor.log.find(({ key }) => key === entryKey);
+        if (!workout || !entry) return;
+        const weightEdit = propagateFirstWeight(workout, entry, set.weightKg);
+        send(updateLog((log) => correctEntry(log, entryKey, set)));
+        if (weightEdit) editProgramme(weightEdit);
+    };
+
     device.isForeground.subscribe(() => {
         if (current()) void settle();
     });
@@ -112,6 +143,8 @@ export const createWorkoutRunner = (context: ServiceContext) => {
         tick,
         settle,
         discard,
+        correctSet,
+        edit: editProgramme,
         setVoice: guide.setVoice,
 
         /** At launch: reopens the saved session, paused. */
@@ -136,28 +169,8 @@ export const createWorkoutRunner = (context: ServiceContext) => {
                     id: newId(),
                     startedAt,
                     date: localDateOf(startedAt),
-                    initialProgramme: request.programme,
+initialProgramme: request.initialProgramme ?? request.programme,
                     cursor: runFrom(startedAt),
-                },
-            });
-        },
-
-        /** `names` are those of any exercises that the edit brings in. */
-        edit: (edit: Edit, names: LiveSession['names'] = {}) => {
-            const workout = current();
-            if (!workout) return;
-            const { session } = workout;
-            const programme = edit(session.programme);
-            const plan = planOf(programme, session.options);
-            const cursor = carryOver(workout.plan, plan, session.cursor, now());
-            publish({
-                plan,
-                session: {
-                    ...session,
-                    programme,
-                    cursor,
-
-                    names: { ...session.names, ...names },
                 },
             });
         },

@@ -7,9 +7,14 @@ import { Button } from '../../ui/Button/Button';
 import { Card } from '../../ui/Card/Card';
 import { Text } from '../../ui/Text/Text';
 
+interface ItemProposal extends Proposal {
+    itemId: string;
+    name: string;
+}
+
 interface ProposalsCardProps {
-    proposals: (Proposal & { itemId: string; name: string })[];
-    onAccept: (edit: Edit) => void;
+    proposals: ItemProposal[];
+    onAccept: (edit: Edit, proposal: ItemProposal) => void;
 }
 
 export const ProposalsCard = ({ proposals, onAccept }: ProposalsCardProps) => {
@@ -36,7 +41,9 @@ export const ProposalsCard = ({ proposals, onAccept }: ProposalsCardProps) => {
                             variant="secondary"
                             label={acceptLabel}
                             spokenLabel={`${proposal.name}: ${acceptLabel}`}
-                            onPress={() => onAccept(acceptProposal(proposal.itemId, proposal))}
+                            onPress={() =>
+                                onAccept(acceptProposal(proposal.itemId, proposal), proposal)
+                            }
                         />
                     </Row>
                 );

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@src/components/layout/Stack/Stack';
+import { showToast } from '@src/components/modals/Toasts/Toasts';
 import { ProposalsCard } from '@src/components/training/ProposalsCard/ProposalsCard';
 import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
@@ -12,6 +13,7 @@ import { mergeProgramme, type ProgrammeChange } from '@src/core/routines/merge';
 import type { Routine } from '@src/core/routines/routine';
 import { useUpdateRoutine } from '@src/data/routines';
 import { useProposals } from '@src/data/training';
+import { useFormat } from '@src/i18n/format';
 
 interface RoutineUpdatesProps {
     routine: Routine;
@@ -21,6 +23,7 @@ interface RoutineUpdatesProps {
 /** Offers the changes made during the workout, then weight proposals. Each applies only on a tap. */
 export const RoutineUpdates = ({ routine, programmeChange }: RoutineUpdatesProps) => {
     const { t } = useTranslation();
+    const format = useFormat();
     const keepMutation = useUpdateRoutine();
     const { mutate: updateRoutine } = useUpdateRoutine();
     const [isDeclined, setIsDeclined] = useState(false);
@@ -62,7 +65,13 @@ export const RoutineUpdates = ({ routine, programmeChange }: RoutineUpdatesProps
             {keepMutation.isSuccess && <Notice tone="success" message={t('timer.summary.kept')} />}
             <ProposalsCard
                 proposals={proposals}
-                onAccept={(edit) => updateRoutine({ routine, edit })}
+                onAccept={(edit, { name, toKg }) => {
+                    const message = t('timer.proposal.accepted', {
+                        name,
+                        weight: format.weight(toKg),
+                    });
+                    updateRoutine({ routine, edit }, { onSuccess: () => showToast(message) });
+                }}
             />
         </>
     );

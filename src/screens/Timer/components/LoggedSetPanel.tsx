@@ -8,10 +8,14 @@ import { loadStep } from '@src/core/lifting/progression';
 import { INTERVAL_EXERCISE_ID } from '@src/core/routines/quickTimer';
 import { PLAN_LIMITS } from '@src/core/routines/routine';
 import { LOG_LIMITS, type LoggedSet } from '@src/core/sessions/session';
-import { applyWeightToLaterSets } from '@src/core/timer/changes';
 import { updateLog } from '@src/core/timer/clock';
-import type { LiveSession } from '@src/core/timer/liveSession';
-import { correctEntry } from '@src/core/timer/log';
+import {
+    applyWeightToLaterSets,
+    backfillWeight,
+    findUpcomingSet,
+    listUnweightedEntries,
+} from '@src/core/timer/corrections';
+import type { Workout } from '@src/core/timer/liveSession';
 import type { PlannedSet } from '@src/core/timer/plan';
 import { fromKg, toKg } from '@src/core/units';
 import { useExerciseLibrary } from '@src/data/exercises';
@@ -23,19 +27,19 @@ import { Stepper } from './Stepper';
 interface LoggedSetPanelProps {
     /** The set that this rest follows. */
     set: PlannedSet;
-    nextSet: PlannedSet | undefined;
-    session: LiveSession;
+    workout: Workout;
     onCorrect: () => void;
 }
 
-export const LoggedSetPanel = ({ set, nextSet, session, onCorrect }: LoggedSetPanelProps) => {
+export const LoggedSetPanel = ({ set, workout, onCorrect }: LoggedSetPanelProps) => {
     const { t } = useTranslation();
     const format = useFormat();
     const { describeLoggedSet } = useTrainingText();
-    const { send, edit } = useWorkoutControls();
+    const { send, edit, correctSet } = useWorkoutControls();
     const library = useExerciseLibrary().data;
 
-    const entry = session.cursor.log.find(({ key }) => key === set.key);
+    const { cursor } = workout.session;
+    const entry = cursor.log.find(({ key }) => key === set.key);
     if (!entry)
         return (
             <Text color="muted" align="center">
@@ -46,19 +50,19 @@ export const LoggedSetPanel = ({ set, nextSet, session, onCorrect }: LoggedSetPa
 
     const { reps, weightKg } = entry.set;
     const equipment = library?.byId.get(entry.exerciseId)?.equipment[0];
-    const correctSet = (changes: Partial<LoggedSet>) =>
-        send(updateLog((log) => correctEntry(log, entry.key, { ...entry.set, ...changes })));
+    const updateSet = (changes: Partial<LoggedSet>) =>
+        correctSet(entry.key, { ...entry.set, ...changes });
     const stepWeight = (direction: number) => {
         const weight =
             fromKg(weightKg ?? 0, format.unit) + direction * loadStep(format.unit, equipment);
-        correctSet({ weightKg: clamp(toKg(weight, format.unit), PLAN_LIMITS.weightKg) });
+        updateSet({ weightKg: clamp(toKg(weight, format.unit), PLAN_LIMITS.weightKg) });
     };
+    const upcomingSet = findUpcomingSet(workout, entry);
     const canApplyWeight =
         weightKg !== null &&
         weightKg !== set.target.weightKg &&
-        nextSet?.item.id === entry.itemId &&
-        nextSet.item.exerciseId === entry.exerciseId &&
-        nextSet.target.weightKg === set.target.weightKg;
+        upcomingSet?.target.weightKg === set.target.weightKg;
+    const canBackfillWeight = !!weightKg && listUnweightedEntries(cursor.log, entry).length > 0;
 
     return (
         <Stack gap="tight" testID="logged-set">
@@ -72,14 +76,20 @@ export const LoggedSetPanel = ({ set, nextSet, session, onCorrect }: LoggedSetPa
                 <Columns>
                     <Stepper
                         label={t('routines.fields.weight')}
-                        valueText={format.weight(weightKg ?? 0)}
+                        valueText={
+                            weightKg === null
+                                ? t('routines.fields.weight')
+                                : format.weight(weightKg)
+                        }
+                        onEdit={onCorrect}
                         onStep={stepWeight}
                     />
                     <Stepper
                         label={t('routines.fields.reps')}
                         valueText={t('routines.repCount', { count: reps })}
+                        onEdit={onCorrect}
                         onStep={(direction) =>
-                            correctSet({ reps: clamp(reps + direction, LOG_LIMITS.reps) })
+                            updateSet({ reps: clamp(reps + direction, LOG_LIMITS.reps) })
                         }
                     />
                 </Columns>
@@ -89,7 +99,15 @@ export const LoggedSetPanel = ({ set, nextSet, session, onCorrect }: LoggedSetPa
                     variant="quiet"
                     icon="arrow-forward"
                     label={t('timer.applyWeight', { weight: format.weight(weightKg) })}
-                    onPress={() => edit(applyWeightToLaterSets(nextSet, weightKg))}
+                    onPress={() => edit(applyWeightToLaterSets(upcomingSet, weightKg))}
+                />
+            )}
+            {canBackfillWeight && (
+                <Button
+                    variant="quiet"
+                    icon="arrow-back"
+                    label={t('timer.backfillWeight', { weight: format.weight(weightKg) })}
+                    onPress={() => send(updateLog((log) => backfillWeight(log, entry)))}
                 />
             )}
         </Stack>

@@ -5,6 +5,7 @@ import type { PlannedSet } from '@src/core/timer/plan';
 import { fromKg } from '@src/core/units';
 import { useExerciseLibrary } from '@src/data/exercises';
 import { useFormat } from '@src/i18n/format';
+import { joinDetails } from '@src/i18n/trainingText';
 import { usePlatesText } from '../hooks/usePlatesText';
 
 interface PlatesButtonProps {
@@ -12,19 +13,20 @@ interface PlatesButtonProps {
     onOpen: (weightKg: number) => void;
 }
 
-/** Rendered only for a barbell set that has a weight. */
+/** Rendered only for a barbell set that has a weight. In a rest, that is the upcoming set. */
 export const PlatesButton = ({ set, onOpen }: PlatesButtonProps) => {
-    const { unit } = useFormat();
+    const format = useFormat();
     const describePlates = usePlatesText();
     const exercise = useExerciseLibrary().data?.byId.get(set.item.exerciseId);
     const { weightKg } = set.target;
     if (!weightKg || exercise?.equipment[0] !== 'barbell') return null;
 
+    const platesText = describePlates(fromKg(weightKg, format.unit), BARS[format.unit][0]);
     return (
         <Row justify="center">
             <Chip
                 icon="barbell-outline"
-                label={describePlates(fromKg(weightKg, unit), BARS[unit][0])}
+                label={joinDetails([format.weight(weightKg), platesText])}
                 onPress={() => onOpen(weightKg)}
             />
         </Row>

@@ -81,8 +81,7 @@ export const RunningWorkout = ({ workout, phase }: PhaseProps) => {
                 {set && !isAmrap && !isInSet(phase) && (
                     <LoggedSetPanel
                         set={set}
-                        nextSet={upcomingSet}
-                        session={session}
+                        workout={workout}
                         onCorrect={() => openCorrection(set.key)}
                     />
                 )}

@@ -5,8 +5,7 @@ import { addSet, moveGroup, removeItem, swapExercise } from '@src/core/routines/
 import { INTERVAL_EXERCISE_ID } from '@src/core/routines/quickTimer';
 import type { RoutineItem } from '@src/core/routines/routine';
 import type { GroupStatus } from '@src/core/timer/groupStatus';
-import { namesOf } from '@src/core/timer/liveSession';
-import { useWorkoutControls } from '@src/data/workout';
+import { useInsertExercises, useWorkoutControls } from '@src/data/workout';
 import { useNavigator } from '@src/navigation/params';
 import { useExercisePicker } from '@src/navigation/hooks/useExercisePicker';
 
@@ -14,6 +13,7 @@ export const useLiveItemMenu = (groups: GroupStatus[]) => {
     const { t } = useTranslation();
     const navigator = useNavigator();
     const { edit } = useWorkoutControls();
+    const insertExercises = useInsertExercises();
     const { pickInsteadOf } = useExercisePicker();
     const createMoveItems = useMoveMenuItems();
     const [menu, openMenu] = useMenu();
@@ -22,7 +22,7 @@ export const useLiveItemMenu = (groups: GroupStatus[]) => {
         const groupIndex = groups.indexOf(group);
         const swapItem = () =>
             pickInsteadOf(exerciseId, (exercise) =>
-                edit(swapExercise(id, exercise), namesOf([exercise])),
+                insertExercises({ edit: swapExercise(id, exercise), exercises: [exercise] }),
             );
         openMenu({
             title,
