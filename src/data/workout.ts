@@ -35,7 +35,7 @@ export const useStartWorkout = () => {
             const { byId } = await exerciseService.library(language);
             const exercises = items.flatMap(({ exerciseId }) => byId.get(exerciseId) ?? []);
             const initialProgramme = { items, blocks };
-            const recentSets = await trainingService.recentSets(initialProgramme);
+            const recentSets = await trainingService.getRecentSets(initialProgramme);
             const programme = fillMissingWeights(exercises, recentSets)(initialProgramme);
             await runner.start({
                 routineId: id ?? null,
@@ -59,7 +59,7 @@ export const useInsertExercises = () => {
         mutationFn: async ({ edit, exercises }: { edit: Edit; exercises: Exercise[] }) => {
             const { workout } = runner.store.getState();
             if (!workout) return;
-            const recentSets = await trainingService.recentSets(edit(workout.session.programme));
+            const recentSets = await trainingService.getRecentSets(edit(workout.session.programme));
             const fillWeights = fillMissingWeights(exercises, recentSets);
             runner.edit((programme) => fillWeights(edit(programme)), namesOf(exercises));
         },
