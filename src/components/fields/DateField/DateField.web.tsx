@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { TARGET_SIZE, TEXT_VARIANTS } from '@src/theme/metrics';
 import { useTheme } from '@src/theme/theme';
@@ -11,15 +12,18 @@ const SYSTEM_FONTS =
 
 export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldProps) => {
     const styles = useStyles();
+    const [isFocused, setIsFocused] = useState(false);
     const { colors, isDark, textScale } = useTheme();
     return (
         <Field {...field}>
-            <View style={[styles.box, styles.picker]}>
+            <View style={[styles.box, styles.picker, isFocused && styles.focused]}>
                 <input
                     type={mode}
                     aria-label={field.label}
                     value={value}
                     max={max}
+                    onFocus={() => setIsFocused(true)}
+                    onBlur={() => setIsFocused(false)}
                     onChange={({ target }) => {
                         if (target.value && target.validity.valid) onChange(target.value);
                     }}
@@ -29,6 +33,7 @@ export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldPro
                         minHeight: TARGET_SIZE,
                         padding: 0,
                         border: 0,
+                        outline: 0,
                         background: 'none',
                         color: colors.text,
                         colorScheme: isDark ? 'dark' : 'light',

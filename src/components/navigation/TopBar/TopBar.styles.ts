@@ -29,5 +29,7 @@ export const useStyles = themed(({ colors, space }) => ({
         marginHorizontal: -1,
         backgroundColor: colors.accent,
     },
-    title: { marginHorizontal: -space.page, fontWeight: '700' },
+    // Extends over the shoulders, to leave more width for a long title.
+    titleBox: { marginHorizontal: -space.page },
+    title: { fontWeight: '700' },
 }));

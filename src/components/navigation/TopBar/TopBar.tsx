@@ -52,17 +52,19 @@ export const TopBar = ({ title, leading, actions }: TopBarProps) => {
                 <View style={styles.tab}>
                     <Shoulder side="left" />
                     <View style={styles.plate}>
-                        <Text
-                            variant={title.length > LONG_TITLE ? 'strong' : 'heading'}
-                            color="onAccent"
-                            align="center"
-                            role="heading"
-                            numberOfLines={2}
-                            maxScale={1.1}
-                            style={styles.title}
-                        >
-                            {title}
-                        </Text>
+                        <View style={styles.titleBox}>
+                            <Text
+                                variant={title.length > LONG_TITLE ? 'strong' : 'heading'}
+                                color="onAccent"
+                                align="center"
+                                role="heading"
+                                numberOfLines={2}
+                                maxScale={1.1}
+                                style={styles.title}
+                            >
+                                {title}
+                            </Text>
+                        </View>
                     </View>
                     <Shoulder side="right" />
                 </View>

@@ -10,6 +10,9 @@ import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './ListRow.styles';
 
+/** Beside a thumbnail or a button, larger text would break long words. */
+const NARROW_TEXT_MAX_SCALE = 1.6;
+
 interface ListRowProps {
     title: string;
     detail?: string;
@@ -46,6 +49,7 @@ export const ListRow = ({
     // With large text, a value column would leave too little width for the title.
     const { isLargeText } = useTheme();
     const detailText = isLargeText ? compact([detail, value]).join(' · ') : detail;
+    const maxScale = leading || actions ? NARROW_TEXT_MAX_SCALE : undefined;
     const mark =
         isChecked === undefined ? (
             onPress && !actions && <Icon name="chevron-forward" size={18} color="muted" />
@@ -60,11 +64,11 @@ export const ListRow = ({
         <>
             {icon ? <Icon name={icon} color={color ?? 'muted'} /> : leading}
             <Stack gap="none" grows>
-                <Text variant="strong" color={color}>
+                <Text variant="strong" color={color} maxScale={maxScale}>
                     {title}
                 </Text>
                 {!!detailText && (
-                    <Text variant="small" color="muted">
+                    <Text variant="small" color="muted" maxScale={maxScale}>
                         {detailText}
                     </Text>
                 )}

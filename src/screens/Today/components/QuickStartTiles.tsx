@@ -9,7 +9,7 @@ import { useStyles } from './QuickStartTiles.styles';
 
 const Tile = ({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) => (
     <Touchable onPress={onPress} style={useStyles().tile}>
-        <Icon name={icon} color="accentText" />
+        <Icon scalesWithText name={icon} color="accentText" />
         <Text variant="button">{label}</Text>
     </Touchable>
 );
