@@ -14,15 +14,15 @@ export const access = defineStrings({
         ],
         coach: [
             'Your week, planned for you',
-            'Tu semana, planificada para ti',
+            'Tu semana, planeada para ti',
             'Sua semana, planejada para você',
         ],
     },
     seePro: ['See Pro', 'Ver Pro', 'Ver o Pro'],
     offline: [
-        'AI runs online. The rest of Repique works without it.',
-        'La IA funciona en línea. El resto de Repique no la necesita.',
-        'A IA funciona on-line. O resto do Repique não depende dela.',
+        'AI needs a connection. The rest of Repique works offline.',
+        'La IA necesita conexión. El resto de Repique funciona sin ella.',
+        'A IA precisa de conexão. O resto do Repique funciona sem ela.',
     ],
     notConfigured: {
         title: ["AI isn't set up", 'La IA no está configurada', 'A IA não está configurada'],
@@ -57,13 +57,13 @@ export const access = defineStrings({
         ],
         menus: [
             'Seven different menus that meet your calories and protein, and respect your diet.',
-            'Siete menús distintos que cumplen tus calorías y proteína y respetan tu dieta.',
-            'Sete cardápios diferentes que batem suas calorias e proteína e respeitam sua dieta.',
+            'Siete menús distintos con tus calorías y proteínas, y según tu dieta.',
+            'Sete cardápios diferentes com suas calorias e proteínas, e dentro da sua dieta.',
         ],
         review: [
             "Swap what you don't like, then adopt it all with one tap.",
             'Cambia lo que no te guste y adóptalo todo con un toque.',
-            'Troque o que não gostar e adote tudo com um toque.',
+            'Troque o que quiser e adote tudo com um toque.',
         ],
     },
     consent: {
@@ -116,7 +116,7 @@ export const access = defineStrings({
         watch: ['Watch an ad', 'Ver anuncio', 'Ver anúncio'],
         failed: [
             "The ad didn't go through, so nothing was added. Try again.",
-            'El anuncio no se completó y no se añadió nada. Inténtalo de nuevo.',
+            'El anuncio no se completó y no se añadió nada. Vuelve a intentarlo.',
             'O anúncio não foi concluído e nada foi adicionado. Tente de novo.',
         ],
     },

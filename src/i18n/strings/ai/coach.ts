@@ -34,14 +34,14 @@ export const coach = defineStrings({
     weekdays: ['Days you can train', 'Días en que puedes entrenar', 'Dias em que pode treinar'],
     noWeekdays: ['Choose at least one day', 'Elige al menos un día', 'Escolha pelo menos um dia'],
     sessionMinutes: [
-        'Minutes per session, at most',
-        'Minutos por sesión, como máximo',
+        'Minutes per workout, at most',
+        'Minutos por entreno, como máximo',
         'Minutos por treino, no máximo',
     ],
     injuries: ['Any injuries or pain?', '¿Alguna lesión o dolor?', 'Alguma lesão ou dor?'],
     injuriesHint: [
-        'Exercises that load these areas are left out.',
-        'Se evitan los ejercicios que cargan estas zonas.',
+        'Exercises that strain these areas are left out.',
+        'Se evitan los ejercicios que sobrecargan estas zonas.',
         'Exercícios que sobrecarregam essas áreas ficam de fora.',
     ],
     joints: {
@@ -64,10 +64,10 @@ export const coach = defineStrings({
     kcal: ['Calories per day (kcal)', 'Calorías por día (kcal)', 'Calorias por dia (kcal)'],
     kcalSuggested: [
         'Suggested for your body and goal: {{kcal}}',
-        'Sugerencia para tu cuerpo y objetivo: {{kcal}}',
+        'Sugerencia para tu cuerpo y tu meta: {{kcal}}',
         'Sugestão para seu corpo e objetivo: {{kcal}}',
     ],
-    calculateKcal: ['Work it out for me', 'Calcular por mí', 'Calcular para mim'],
+    calculateKcal: ['Work it out for me', 'Calcularlas', 'Calcular para mim'],
     diet: ['Diet', 'Dieta', 'Dieta'],
     diets: {
         meat: ['Everything', 'De todo', 'De tudo'],
@@ -86,15 +86,15 @@ export const coach = defineStrings({
         egg: ['Egg', 'Huevo', 'Ovo'],
         nuts: ['Tree nuts', 'Frutos secos', 'Castanhas e nozes'],
         peanut: ['Peanut', 'Maní', 'Amendoim'],
-        soy: ['Soy', 'Soya', 'Soja'],
+        soy: ['Soy', 'Soja', 'Soja'],
         fish: ['Fish', 'Pescado', 'Peixe'],
         shellfish: ['Shellfish', 'Mariscos', 'Frutos do mar'],
         sesame: ['Sesame', 'Sésamo', 'Gergelim'],
     },
     excludedFoods: [
         'Other foods to leave out',
-        'Otros alimentos a excluir',
-        'Outros alimentos a excluir',
+        'Excluir otros alimentos',
+        'Excluir outros alimentos',
     ],
     noExcludedFoods: ['None', 'Ninguno', 'Nenhum'],
     foodRoles: {
@@ -116,7 +116,7 @@ export const coach = defineStrings({
     ],
     waiting: [
         "This needs a connection. We'll keep trying.",
-        'Esto necesita conexión. Seguiremos intentándolo.',
-        'Isto precisa de conexão. Vamos continuar tentando.',
+        'Se necesita conexión. Seguiremos intentándolo.',
+        'É preciso ter conexão. Vamos continuar tentando.',
     ],
 });

@@ -12,7 +12,7 @@ export const ai = defineStrings({
     coach,
     styles,
     review,
-    goal: ['Goal', 'Objetivo', 'Objetivo'],
+    goal: ['Goal', 'Meta', 'Objetivo'],
     goals: {
         balanced: ['Balanced', 'Equilibrio', 'Equilíbrio'],
         buildMuscle: ['Build muscle', 'Ganar músculo', 'Ganhar massa'],
@@ -27,17 +27,17 @@ export const ai = defineStrings({
     ],
     failure: {
         estimate: [
-            "Couldn't estimate, try again. No use was spent.",
-            'No se pudo estimar, inténtalo de nuevo. No gastaste ningún uso.',
+            "Couldn't estimate, try again. It didn't count as a use.",
+            'No se pudo estimar, vuelve a intentarlo. No gastaste ningún uso.',
             'Não foi possível estimar, tente de novo. Nenhum uso foi gasto.',
         ],
         plan: [
-            "Couldn't build a plan, try again. No use was spent.",
-            'No se pudo crear el plan, inténtalo de nuevo. No gastaste ningún uso.',
+            "Couldn't build a plan, try again. It didn't count as a use.",
+            'No se pudo crear el plan, vuelve a intentarlo. No gastaste ningún uso.',
             'Não foi possível criar o plano, tente de novo. Nenhum uso foi gasto.',
         ],
         planInfeasible: [
-            'Too few foods are left to meet your targets. Leave out fewer foods or change the calories. No use was spent.',
+            "Too few foods are left to meet your targets. Leave out fewer foods or change the calories. It didn't count as a use.",
             'Quedan muy pocos alimentos para tus objetivos. Excluye menos o cambia las calorías. No gastaste ningún uso.',
             'Restam poucos alimentos para suas metas. Exclua menos ou mude as calorias. Nenhum uso foi gasto.',
         ],

@@ -20,7 +20,7 @@ export const photo = defineStrings({
     preview: ['Your meal photo', 'La foto de tu comida', 'A foto da sua refeição'],
     estimating: ['Estimating…', 'Estimando…', 'Estimando…'],
     noFood: [
-        'No food here. Try another photo: no use was spent.',
+        "No food here. Try another photo. It didn't count as a use.",
         'Aquí no hay comida. Prueba con otra foto: no gastaste ningún uso.',
         'Não há comida aqui. Tente outra foto: nenhum uso foi gasto.',
     ],
@@ -31,7 +31,7 @@ export const photo = defineStrings({
     ],
     cameraDenied: [
         'Taking a photo needs the camera. Allow it, or choose one from your gallery.',
-        'Para tomar una foto hace falta la cámara. Permítela o elige una de tu galería.',
+        'Para tomar una foto hace falta la cámara. Permite el acceso o elige una de tu galería.',
         'Para tirar uma foto é preciso usar a câmera. Permita o acesso ou escolha uma da galeria.',
     ],
     cameraFailed: [
@@ -81,9 +81,9 @@ export const recipe = defineStrings({
     ],
     kcalLimit: ['Calorie limit (kcal)', 'Límite de calorías (kcal)', 'Limite de calorias (kcal)'],
     generate: ['Suggest a recipe', 'Sugerir una receta', 'Sugerir uma receita'],
-    generating: ['Writing your recipe…', 'Escribiendo tu receta…', 'Escrevendo sua receita…'],
+    generating: ['Writing your recipe…', 'Creando tu receta…', 'Criando sua receita…'],
     noFood: [
-        'Nothing here to cook with. Try other ingredients: no use was spent.',
+        "Nothing here to cook with. Try other ingredients. It didn't count as a use.",
         'Con esto no se puede cocinar. Prueba otros ingredientes: no gastaste ningún uso.',
         'Não dá para cozinhar com isso. Tente outros ingredientes: nenhum uso foi gasto.',
     ],

@@ -8,13 +8,13 @@ export const review = defineStrings({
     menus: ['Menus', 'Menús', 'Cardápios'],
     daysPerWeek_one: ['day a week', 'día/semana', 'dia/semana'],
     daysPerWeek_other: ['days a week', 'días/semana', 'dias/semana'],
-    perSession: ['per session', 'por sesión', 'por treino'],
+    perSession: ['per workout', 'por entreno', 'por treino'],
     kcalPerDay: ['kcal a day', 'kcal/día', 'kcal/dia'],
     adaptations: {
         injuries: [
-            'Exercises that load your injuries were left out. Stop anything that hurts.',
-            'Se quitaron los ejercicios que cargan tus lesiones. Detente si algo duele.',
-            'Exercícios que sobrecarregam suas lesões ficaram de fora. Pare se algo doer.',
+            'Exercises that strain your injuries were left out. Stop anything that hurts.',
+            'Se quitaron los ejercicios que pueden agravar tus lesiones. Detente si algo duele.',
+            'Exercícios que podem agravar suas lesões ficaram de fora. Pare se algo doer.',
         ],
         recoveryDays: [
             'Some days are easy on purpose, so that you recover.',
@@ -35,17 +35,17 @@ export const review = defineStrings({
     displaces: [
         'This plan takes over days from {{names}}. Nothing is deleted.',
         'Este plan ocupará días de {{names}}. No se borra nada.',
-        'Este plano assume dias de {{names}}. Nada é apagado.',
+        'Este plano vai ocupar dias de {{names}}. Nada é apagado.',
     ],
     warmup: ['Warm-up: {{names}}', 'Calentamiento: {{names}}', 'Aquecimento: {{names}}'],
     warmupSets_one: [
         '{{count}}\u00a0warm\u2011up',
-        '{{count}}\u00a0de aproximación',
+        '{{count}}\u00a0de calentamiento',
         '{{count}}\u00a0de aquecimento',
     ],
     warmupSets_other: [
         '{{count}}\u00a0warm\u2011ups',
-        '{{count}}\u00a0de aproximación',
+        '{{count}}\u00a0de calentamiento',
         '{{count}}\u00a0de aquecimento',
     ],
     toFailure: ['to failure', 'al fallo', 'até a falha'],

@@ -12,8 +12,8 @@ export const styles = defineStrings({
     highIntensity: {
         name: ['High intensity', 'Alta intensidad', 'Alta intensidade'],
         detail: [
-            'One slow set to failure per exercise. Short sessions, three a week at most.',
-            'Una serie lenta al fallo por ejercicio. Sesiones cortas, hasta tres por semana.',
+            'One slow set to failure per exercise. Short workouts, three a week at most.',
+            'Una serie lenta al fallo por ejercicio. Entrenamientos cortos, hasta tres por semana.',
             'Uma série lenta até a falha por exercício. Treinos curtos, até três por semana.',
         ],
     },
@@ -29,7 +29,7 @@ export const styles = defineStrings({
         name: ['Hyrox', 'Hyrox', 'Hyrox'],
         detail: [
             'Running and the eight race stations, with a weekly simulation.',
-            'Carrera y las ocho estaciones, con una simulación semanal.',
+            'Carrera y las ocho estaciones, con un simulacro semanal.',
             'Corrida e as oito estações da prova, com um simulado semanal.',
         ],
     },
@@ -53,8 +53,8 @@ export const styles = defineStrings({
     invalidMix: ['Choose two or three', 'Elige dos o tres', 'Escolha dois ou três'],
     maxes: [
         "The most you can lift once. Leave it blank if you don't know, and choose that weight by feel.",
-        'Lo máximo que levantas una vez. Si no lo sabes, déjalo en blanco y elige ese peso por sensación.',
-        'O máximo que você levanta uma vez. Se não souber, deixe em branco e escolha a carga pela sensação.',
+        'Lo máximo que levantas una vez. Si no lo sabes, déjalo en blanco y ajusta el peso al entrenar.',
+        'O máximo que você levanta uma vez. Se não souber, deixe em branco e ajuste a carga no treino.',
     ],
     lifts: {
         squat: ['Squat', 'Sentadilla', 'Agach.'],

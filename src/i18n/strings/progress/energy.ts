@@ -32,7 +32,7 @@ export const energy = defineStrings({
     ],
     fact: {
         sex: ['sex', 'sexo', 'sexo'],
-        birthYear: ['year of birth', 'año de nacimiento', 'ano de nascimento'],
+        birthYear: ['birth year', 'año de nacimiento', 'ano de nascimento'],
         heightCm: ['height', 'estatura', 'altura'],
     },
     completeProfile: ['Complete my profile', 'Completar mi perfil', 'Completar meu perfil'],
@@ -42,7 +42,7 @@ export const energy = defineStrings({
     needsData: [
         'Log your meals for {{needed}} days and weigh in a few times a week, and Repique measures it. Days so far: {{logged}}.',
         'Registra tus comidas {{needed}} días y pésate varias veces por semana, y Repique lo medirá. Días hasta ahora: {{logged}}.',
-        'Registre suas refeições por {{needed}} dias e pese-se algumas vezes por semana, e o Repique mede. Dias até agora: {{logged}}.',
+        'Registre suas refeições por {{needed}} dias e pese-se algumas vezes por semana, e o Repique faz o cálculo. Dias até agora: {{logged}}.',
     ],
     source: [
         'Per day, from {{logged}} days of meals and how your weight changed.',
@@ -62,23 +62,23 @@ export const energy = defineStrings({
     offer: {
         lose: [
             'To lose {{pace}} a week, aim for {{proposed}} a day instead of {{current}}.',
-            'Para bajar {{pace}} por semana, apunta a {{proposed}} al día en vez de {{current}}.',
-            'Para perder {{pace}} por semana, mire em {{proposed}} por dia em vez de {{current}}.',
+            'Para bajar {{pace}} por semana, come {{proposed}} al día en vez de {{current}}.',
+            'Para perder {{pace}} por semana, coma {{proposed}} por dia em vez de {{current}}.',
         ],
         gain: [
             'To gain {{pace}} a week, aim for {{proposed}} a day instead of {{current}}.',
-            'Para subir {{pace}} por semana, apunta a {{proposed}} al día en vez de {{current}}.',
-            'Para ganhar {{pace}} por semana, mire em {{proposed}} por dia em vez de {{current}}.',
+            'Para subir {{pace}} por semana, come {{proposed}} al día en vez de {{current}}.',
+            'Para ganhar {{pace}} por semana, coma {{proposed}} por dia em vez de {{current}}.',
         ],
         keep: [
             'To keep your weight, aim for {{proposed}} a day instead of {{current}}.',
-            'Para mantener tu peso, apunta a {{proposed}} al día en vez de {{current}}.',
-            'Para manter seu peso, mire em {{proposed}} por dia em vez de {{current}}.',
+            'Para mantener tu peso, come {{proposed}} al día en vez de {{current}}.',
+            'Para manter seu peso, coma {{proposed}} por dia em vez de {{current}}.',
         ],
         minimum: [
             'Aim for {{proposed}} a day instead of {{current}}. Repique proposes nothing lower for you.',
-            'Apunta a {{proposed}} al día en vez de {{current}}. Es lo mínimo que Repique te propone.',
-            'Mire em {{proposed}} por dia em vez de {{current}}. É o mínimo que o Repique propõe para você.',
+            'Come {{proposed}} al día en vez de {{current}}. Es lo mínimo que Repique te propone.',
+            'Coma {{proposed}} por dia em vez de {{current}}. É o mínimo que o Repique propõe para você.',
         ],
     },
     updateTargets: ['Update my targets', 'Actualizar mis objetivos', 'Atualizar minhas metas'],

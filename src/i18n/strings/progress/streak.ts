@@ -9,12 +9,12 @@ export const streak = defineStrings({
     weeks_other: ['{{count}} weeks', '{{count}} semanas', '{{count}} semanas'],
     weekProgress_one: [
         'This week: {{trained}} of {{count}} training day',
-        'Esta semana: {{trained}} de {{count}} día de entreno',
+        'Esta semana: {{trained}} de {{count}} día de entrenamiento',
         'Esta semana: {{trained}} de {{count}} dia de treino',
     ],
     weekProgress_other: [
         'This week: {{trained}} of {{count}} training days',
-        'Esta semana: {{trained}} de {{count}} días de entreno',
+        'Esta semana: {{trained}} de {{count}} días de entrenamiento',
         'Esta semana: {{trained}} de {{count}} dias de treino',
     ],
     weekComplete: [
@@ -24,8 +24,8 @@ export const streak = defineStrings({
     ],
     rule: [
         "A week is on plan when you train on as many days as your routines have assigned, so rest days don't break it.",
-        'Cumples la semana si entrenas tantos días como tienen asignados tus rutinas, así que descansar no la rompe.',
-        'A semana fica no plano se você treinar tantos dias quanto suas rotinas preveem, então descansar não a quebra.',
+        'Cumples la semana si entrenas tantos días como tienen asignados tus rutinas, así que descansar no rompe la racha.',
+        'Você cumpre a semana se treinar tantos dias quanto suas rotinas preveem, então descansar não quebra a sequência.',
     ],
 });
 

@@ -10,7 +10,7 @@ export const weight = defineStrings({
     ],
     saved: ['Weight saved', 'Peso guardado', 'Peso salvo'],
     deleted: ['Weight deleted', 'Peso eliminado', 'Peso excluído'],
-    emptyTitle: ['No weigh-ins yet', 'Aún no registras tu peso', 'Nenhuma pesagem ainda'],
+    emptyTitle: ['No weigh-ins yet', 'Aún no hay pesajes', 'Nenhuma pesagem ainda'],
     emptyHint: [
         'Weigh yourself a few mornings a week to see your trend and when you will reach your goal.',
         'Pésate algunas mañanas por semana para ver tu tendencia y cuándo llegarás a tu meta.',

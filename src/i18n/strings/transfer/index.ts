@@ -32,7 +32,7 @@ export const transfer = defineStrings({
         routine: ['Routines', 'Rutinas', 'Rotinas'],
         session: ['Workouts', 'Entrenamientos', 'Treinos'],
         customExercise: ['Custom exercises', 'Ejercicios propios', 'Exercícios próprios'],
-        foodEntry: ['Food entries', 'Registros de comida', 'Registros de comida'],
+        foodEntry: ['Food entries', 'Registros de comida', 'Registros de refeição'],
         recipe: ['Recipes', 'Recetas', 'Receitas'],
         mealPlan: ['Meal plans', 'Planes de comidas', 'Planos alimentares'],
         weightLog: ['Weigh-ins', 'Pesajes', 'Pesagens'],

@@ -61,7 +61,7 @@ export const question = defineStrings({
 });
 
 export const answer = defineStrings({
-    kg: ['Kilograms', 'Kilogramos', 'Quilos'],
+    kg: ['Kilograms', 'Kilos', 'Quilos'],
     lb: ['Pounds', 'Libras', 'Libras'],
     km: ['Kilometres', 'Kilómetros', 'Quilômetros'],
     mi: ['Miles', 'Millas', 'Milhas'],
@@ -75,8 +75,8 @@ export const skipped = defineStrings({
     badDate: ["The date can't be read", 'La fecha no se entiende', 'A data não pôde ser lida'],
     badNumber: [
         "A number or its unit can't be read",
-        'Un número o su unidad no se entiende',
-        'Um número ou sua unidade não pôde ser lido',
+        'No se entiende un número o su unidad',
+        'Não foi possível ler um número ou sua unidade',
     ],
     outOfRange: [
         'A number is impossibly high or low',
@@ -104,7 +104,7 @@ export const skipped = defineStrings({
     notASet: [
         'A rest timer or a note, not a set',
         'Un descanso o una nota, no una serie',
-        'Um descanso ou uma nota, não uma série',
+        'Um descanso ou uma anotação, não uma série',
     ],
     alreadyHere: ['Already in Repique', 'Ya está en Repique', 'Já está no Repique'],
 });
@@ -132,7 +132,7 @@ export const log = defineStrings({
     dailyKcal: ['Daily average', 'Promedio diario', 'Média diária'],
     leftOut: ['Rows left out', 'Filas omitidas', 'Linhas ignoradas'],
     row: ['Row {{row}}', 'Fila {{row}}', 'Linha {{row}}'],
-    showMore: ['Show more', 'Mostrar más', 'Mostrar mais'],
+    showMore: ['Show more', 'Ver más', 'Ver mais'],
     done: [
         'Imported. It is all in your history and charts.',
         'Importado. Ya está todo en tu historial y tus gráficos.',

@@ -3,13 +3,13 @@ import { defineStrings } from '../../defineStrings';
 export const start = defineStrings({
     title: ['Import', 'Importar', 'Importar'],
     hint: [
-        'A package, a backup or another app’s history',
+        "A package, a backup or another app's history",
         'Un paquete, una copia o el historial de otra app',
         'Um pacote, um backup ou o histórico de outro app',
     ],
     heading: ['Bring it with you', 'Trae lo tuyo', 'Traga o que é seu'],
     about: [
-        'Choose a shared package, a backup or another app’s CSV file. You see what is inside before anything is saved.',
+        "Choose a shared package, a backup or another app's CSV file. You see what is inside before anything is saved.",
         'Elige un paquete compartido, una copia o el CSV de otra app. Verás lo que contiene antes de guardar nada.',
         'Escolha um pacote compartilhado, um backup ou o CSV de outro app. Você vê o conteúdo antes de salvar.',
     ],
@@ -79,7 +79,7 @@ export const refusal = defineStrings({
     ],
     newerVersion: [
         'This file is from a newer version of Repique. Update the app to open it.',
-        'El archivo es de una versión más nueva de Repique. Actualiza la app para abrirlo.',
+        'El archivo es de una versión más reciente de Repique. Actualiza la app para abrirlo.',
         'O arquivo é de uma versão mais nova do Repique. Atualize o app para abri-lo.',
     ],
     locked: [
@@ -109,8 +109,8 @@ export const refusal = defineStrings({
     ],
     zipped: [
         'This is a ZIP or Excel file. Unzip it or save it as CSV, then choose the CSV file.',
-        'Es un archivo ZIP o de Excel. Descomprímelo o guárdalo como CSV, y elige el CSV.',
-        'É um arquivo ZIP ou do Excel. Descompacte ou salve como CSV, e escolha o CSV.',
+        'Es un archivo ZIP o de Excel. Descomprímelo o guárdalo como CSV y elige el CSV.',
+        'É um arquivo ZIP ou do Excel. Descompacte ou salve como CSV e escolha o CSV.',
     ],
     notText: [
         'This file is neither from Repique nor text in the UTF-8 encoding. If it is a spreadsheet, save it as “CSV UTF-8”.',
@@ -182,12 +182,12 @@ export const restore = defineStrings({
     keepsOthers: [
         'Off: what you added since is kept',
         'Desactivado: se conserva lo que añadiste después',
-        'Desligado: o que você adicionou depois é mantido',
+        'Desativado: o que você adicionou depois é mantido',
     ],
     removesOthers: [
         'On: only the backup will remain',
         'Activado: solo quedará la copia',
-        'Ligado: só o backup vai ficar',
+        'Ativado: só o backup vai ficar',
     ],
     confirm: [
         'Delete what is not in the backup?',
@@ -197,7 +197,7 @@ export const restore = defineStrings({
     confirmHint: [
         "It also goes from any phone that syncs with this one. This can't be undone.",
         'También se borra de los teléfonos sincronizados con este. No se puede deshacer.',
-        'Também some dos celulares sincronizados com este. Não dá para desfazer.',
+        'Também some dos celulares sincronizados com este. Não é possível desfazer.',
     ],
     replace: ['Delete and restore', 'Eliminar y restaurar', 'Excluir e restaurar'],
     working: ['Restoring…', 'Restaurando…', 'Restaurando…'],

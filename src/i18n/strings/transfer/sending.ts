@@ -31,13 +31,13 @@ export const share = defineStrings({
     ],
     passwordHint: [
         'Send the password separately from the file.',
-        'Envía la contraseña aparte del archivo.',
+        'Envía la contraseña por separado.',
         'Envie a senha separada do arquivo.',
     ],
     privacy: [
         'The file holds what you chose, with its planned weights and notes. Your history, profile and food log stay here.',
-        'El archivo lleva lo que elegiste, con sus pesos previstos y sus notas. Tu historial, tu perfil y tu registro de comidas se quedan aquí.',
-        'O arquivo leva o que você escolheu, com as cargas planejadas e as notas. Seu histórico, seu perfil e seu diário alimentar ficam aqui.',
+        'El archivo lleva lo que elegiste, con sus pesos planeados y sus notas. Tu historial, tu perfil y tu registro de comidas se quedan aquí.',
+        'O arquivo leva o que você escolheu, com as cargas planejadas e as anotações. Seu histórico, seu perfil e seu registro de refeições ficam aqui.',
     ],
     working: ['Preparing the file…', 'Preparando el archivo…', 'Preparando o arquivo…'],
     empty: [
@@ -46,7 +46,7 @@ export const share = defineStrings({
         'Nada para compartilhar ainda',
     ],
     emptyHint: [
-        'Make a routine or a meal plan, then send it from here.',
+        'Create a routine or a meal plan, then send it from here.',
         'Crea una rutina o un plan de comidas y envíalo desde aquí.',
         'Crie uma rotina ou um plano alimentar e envie por aqui.',
     ],
