@@ -15,6 +15,8 @@ export const MIN_MEASURED_DAY_COUNT = 14;
 const MIN_DIFFERENCE_KCAL = 50;
 /** Ratios to the formula's maintenance. The lower one is about the resting metabolic rate. */
 const PLAUSIBLE_RATIO = { min: 0.7, max: 2 };
+/** A day with less is taken for an unfinished log. It is below the 500 kcal of a 5:2 diet day. */
+const MIN_COMPLETE_DAY_KCAL = 400;
 
 interface DailyIntake {
     date: LocalDate;
@@ -27,6 +29,9 @@ interface Expenditure {
     /** `null` without a slope, or when `dayCount` is below `MIN_MEASURED_DAY_COUNT`. */
     kcal: number | null;
 }
+
+export const excludeIncompleteDays = (intake: readonly DailyIntake[]): DailyIntake[] =>
+    intake.filter(({ kcal }) => kcal >= MIN_COMPLETE_DAY_KCAL);
 
 export const calculateAverageIntake = (intake: readonly DailyIntake[]): number | null =>
     intake.length === 0 ? null : meanBy(intake, ({ kcal }) => kcal);
@@ -86,4 +91,13 @@ export const reviewTargets = ({
     if (Math.abs(targets.kcalTarget - currentTargets.kcalTarget) < MIN_DIFFERENCE_KCAL)
         return { status: 'upToDate' };
     return { status: 'offer', raisedBy, targets: { ...targets, waterMl: currentTargets.waterMl } };
+};
+
+/** Whether to offer targets by the formula, because the current pace does not lead to the goal. */
+export const needsGoalTargets = (input: Omit<TargetsReviewInput, 'measuredKcal'>): boolean => {
+    const review = reviewTargets({ ...input, measuredKcal: maintenanceKcal(input.body) });
+    return (
+        review.status === 'offer' &&
+        review.targets.paceKgPerWeek !== input.currentTargets.paceKgPerWeek
+    );
 };

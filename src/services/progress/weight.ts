@@ -1,5 +1,9 @@
 import { DEFAULT_TARGETS } from '@src/core/nutrition/targets';
-import { calculateAverageIntake, measureExpenditure } from '@src/core/progress/expenditure';
+import {
+    calculateAverageIntake,
+    excludeIncompleteDays,
+    measureExpenditure,
+} from '@src/core/progress/expenditure';
 import { getTrailingRange } from '@src/core/progress/periods';
 import type { WeightLog } from '@src/core/progress/records';
 import { calculateWeightTrend, FIT_DAY_COUNT } from '@src/core/progress/weightTrend';
@@ -35,7 +39,9 @@ export const createWeightService = ({ database, change }: ServiceContext) => ({
                 await listWeighIns(db, getTrailingRange(today, FIT_DAY_COUNT)),
             );
             const intakeRange = getTrailingRange(shiftDate(today, -1), FIT_DAY_COUNT);
-            const intake = await dailyTotals(db, intakeRange.from, intakeRange.to);
+            const intake = excludeIncompleteDays(
+                await dailyTotals(db, intakeRange.from, intakeRange.to),
+            );
             return {
                 firstWeighIn,
                 latestWeighIn,

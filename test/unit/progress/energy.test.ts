@@ -1,7 +1,12 @@
 import { maintenanceKcal, type Body } from '@src/core/nutrition/maintenance';
 import { DEFAULT_TARGETS } from '@src/core/nutrition/targets';
 import { getAdherence } from '@src/core/progress/dayTotals';
-import { calculateCalorieBalance, reviewTargets } from '@src/core/progress/expenditure';
+import {
+    calculateCalorieBalance,
+    excludeIncompleteDays,
+    needsGoalTargets,
+    reviewTargets,
+} from '@src/core/progress/expenditure';
 import { buildFoodEntry, TODAY } from '@test/support/progress';
 
 const body: Body = { sex: 'male', ageYears: 32, weightKg: 85, heightCm: 180 };
@@ -64,4 +69,22 @@ test('a target that already fits gets no offer', () => {
 
 test('an expenditure below the resting rate gets no offer', () => {
     expect(reviewWith({ measuredKcal: 900 })).toEqual({ status: 'implausible' });
+});
+
+test.each([
+    [80, 0, true],
+    [80, -0.25, false],
+    [85, -0.5, true],
+    [null, 0, false],
+])(
+    'a goal of %s at %d kg a week needs new targets: %s',
+    (goalWeightKg, paceKgPerWeek, expected) => {
+        const currentTargets = { ...DEFAULT_TARGETS, kcalTarget: 2400, paceKgPerWeek };
+        expect(needsGoalTargets({ body, currentTargets, goalWeightKg })).toBe(expected);
+    },
+);
+
+test('a day with only a coffee is left out of the intake', () => {
+    const fullDay = { date: '2027-01-04', kcal: 2204 };
+    expect(excludeIncompleteDays([fullDay, { date: '2027-01-05', kcal: 103 }])).toEqual([fullDay]);
 });

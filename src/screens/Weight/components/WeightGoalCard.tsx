@@ -8,6 +8,7 @@ import { useProfile } from '@src/data/profile';
 import type { WeightOverview } from '@src/data/progress/weight';
 import { GoalProgress } from './GoalProgress';
 import { GoalSheet } from './GoalSheet';
+import { GoalTargetsOffer } from './GoalTargetsOffer';
 
 export const WeightGoalCard = ({
     overview,
@@ -60,6 +61,7 @@ export const WeightGoalCard = ({
                     />
                 </>
             )}
+            {hasGoal && <GoalTargetsOffer overview={overview} today={today} />}
             {isSheetOpen && (
                 <GoalSheet
                     latestKg={overview.latestWeighIn.kg}
