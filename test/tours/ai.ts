@@ -96,7 +96,10 @@ export const tours: Tours = {
         await getSwapButton().click();
         await stop('coach-swap-exercise');
         await button(page, t('common.close')).click();
-        await page.getByTestId('session-5').evaluate((card) => card.scrollIntoView());
+        await page
+            .getByTestId(/^session-\d/)
+            .last()
+            .evaluate((card) => card.scrollIntoView());
         await stop('coach-block');
         await page.getByRole('radio', { name: t('ai.review.menus') }).click();
         await stop('coach-menus');

@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { CoachPlan } from '@src/core/coach/plan';
 import type { Goal } from '@src/core/coach/questionnaire';
+import { suggestAnswers } from '@src/core/coach/suggestAnswers';
 import { suggestIntake } from '@src/core/coach/targets';
 import { bodyOf } from '@src/core/nutrition/maintenance';
 import { targetsOn } from '@src/core/nutrition/targets';
@@ -11,6 +12,7 @@ import { useService } from '../context';
 import { useIsOnline, useToday } from '../device';
 import { useTargetsHistory } from '../nutrition/foodLog';
 import { useLatestWeight, useProfile } from '../profile';
+import { useRoutines } from '../routines';
 
 const POLL_INTERVAL_MS = 1000;
 
@@ -26,8 +28,13 @@ export const useCoach = () => {
 
 export const useCoachDraft = () => {
     const { draftStore } = useService(createCoachService);
+    const draft = useStore(draftStore);
+    const { goalWeightKg } = useProfile();
+    const weightKg = useLatestWeight().data?.kg ?? null;
+    const { data: routines = [] } = useRoutines();
     return {
-        ...useStore(draftStore),
+        ...draft,
+        answers: draft.answers ?? suggestAnswers({ routines, weightKg, goalWeightKg }),
         updateDraft: (changes: Partial<CoachDraft>) => void draftStore.setState(changes),
     };
 };

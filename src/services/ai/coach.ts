@@ -3,7 +3,7 @@ import { aiApi } from '@src/core/ai/endpoints';
 import type { BackendFailure } from '@src/core/backend/result';
 import { adoptionSchema } from '@src/core/coach/adoption';
 import { coachPlanSchema, type CoachPlan } from '@src/core/coach/plan';
-import { answersSchema, DEFAULT_ANSWERS, type Questionnaire } from '@src/core/coach/questionnaire';
+import { answersSchema, type Questionnaire } from '@src/core/coach/questionnaire';
 import { createBackendService } from '../account/backend';
 import type { ServiceContext } from '../context';
 import { createAiAccessService } from './access';
@@ -11,7 +11,8 @@ import { adoptPlan, revertAdoption } from './adoptPlan';
 import { createPersistedStore } from './persistedStore';
 
 const draftSchema = z.object({
-    answers: answersSchema.catch(DEFAULT_ANSWERS),
+    /** `null` uses the suggested answers. */
+    answers: answersSchema.nullable().catch(null),
     /** `null` uses the suggested calories. */
     customKcal: z.number().nullable().catch(null),
     stepIndex: z.number().catch(0),
