@@ -62,6 +62,7 @@ describe('where one food ends', () => {
         ['en', '2 steaks and half an avocado', 'Beef steak 300 + Avocado 70'],
         ['en', 'tea with milk', 'Black tea ~240 + Whole milk ~41'],
         ['en', 'toast with butter', 'Toast ~25 + Butter ~7'],
+        ['en', 'protein shake with milk', 'Protein shake ~346 + Whole milk ~258'],
         ['en', 'cereal with milk', 'Breakfast cereal ~30 + Whole milk ~258'],
         ['en', 'fish and chips', 'Fried fish ~140 + French fries ~117'],
         ['en', 'Breakfast: 2 eggs; 1 toast', 'Egg 100 + Toast 25'],

@@ -9,9 +9,12 @@ import { isDrink } from './weigh';
 const MOST_TOKENS_OF_ONE_FOOD = 16;
 const MOST_JOINTS_IN_A_NAME = 2;
 
-/** Milk is a splash in tea, but a glass with cereal. */
-const addedTo = (base: Edible, mention: Mention): Mention => {
-    const isAddition = isDrink(base) || !mention.match || !isDrink(mention.match.food);
+const isServedInMugOrShot = ({ servings }: Edible) =>
+    servings.some(({ unit }) => unit === 'mug' || unit === 'shot');
+
+/** Milk is a splash in tea, but a glass with cereal or in a shake. */
+const markAddition = (base: Edible, mention: Mention): Mention => {
+    const isAddition = isServedInMugOrShot(base) || !mention.match || !isDrink(mention.match.food);
     return { ...mention, quantity: { ...mention.quantity, isAddition } };
 };
 
@@ -129,7 +132,7 @@ export const createDivider = (mentions: MentionReader, vocabulary: Vocabulary) =
             }
             const ahead = tokens.slice(at, at + 2 * MOST_TOKENS_OF_ONE_FOOD);
             for (const mention of nextIn(ahead, found.at(-1))) {
-                found.push(base ? addedTo(base, mention) : mention);
+                found.push(base ? markAddition(base, mention) : mention);
                 at += mention.tokens.length;
             }
         }
