@@ -21,6 +21,8 @@ export interface NumberFieldProps extends Omit<
     decimals?: number;
     /** Adds minus and plus buttons. */
     step?: number;
+    /** Converts a typed number to the field's unit, before the range check. */
+    normalizeValue?: (typedValue: number) => number;
 }
 
 export const NumberField = ({
@@ -30,6 +32,7 @@ export const NumberField = ({
     range,
     decimals = 0,
     step,
+    normalizeValue = (typedValue) => typedValue,
     problem,
     ...props
 }: NumberFieldProps) => {
@@ -45,18 +48,18 @@ export const NumberField = ({
         setTyped({ ...typed, values: [rounded] });
     const text = typed?.text ?? String(rounded ?? '').replace('.', format.decimalMark);
 
-    const read = (candidate: string) => {
-        const number = parseNumber(candidate, format.decimalMark);
-        const fits =
-            number !== null &&
-            number === clamp(number, range) &&
-            (decimals > 0 || Number.isInteger(number));
-        return fits ? roundTo(number, decimals) : null;
+    const parseValue = (candidate: string) => {
+        const typedValue = parseNumber(candidate, format.decimalMark);
+        if (typedValue === null) return null;
+        const number = normalizeValue(typedValue);
+        const isValid =
+            number === clamp(number, range) && (decimals > 0 || Number.isInteger(number));
+        return isValid ? roundTo(number, decimals) : null;
     };
     const isCleared = (candidate: string) => onClear !== undefined && candidate.trim() === '';
 
     const type = (next: string) => {
-        const number = read(next);
+        const number = parseValue(next);
         const isAccepted = number !== null || isCleared(next);
         setTyped({ text: next, values: isAccepted ? [number, rounded] : [rounded] });
         if (number !== null) onChange(number);
@@ -82,7 +85,7 @@ export const NumberField = ({
         min: String(range.min).replace('.', format.decimalMark),
         max: String(range.max).replace('.', format.decimalMark),
     };
-    const isWrong = read(text) === null && !isCleared(text);
+    const isWrong = parseValue(text) === null && !isCleared(text);
     return (
         <TextField
             value={text}

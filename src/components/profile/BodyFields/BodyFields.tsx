@@ -8,6 +8,11 @@ import { Columns } from '../../layout/Columns/Columns';
 
 const CM_PER_INCH = 2.54;
 const MIN_AGE = 10;
+const MAX_HEIGHT_M = BODY_LIMITS.heightCm.max / 100;
+
+/** Many people write their height in metres, such as 1,78. */
+const normalizeHeightCm = (height: number) =>
+    height > 1 && height <= MAX_HEIGHT_M ? height * 100 : height;
 
 export interface Body extends Pick<Profile, 'sex' | 'birthYear' | 'heightCm'> {
     weightKg: number | null;
@@ -49,6 +54,7 @@ export const BodyFields = ({ body, onChange }: { body: Body; onChange: (body: Bo
                     <NumberField
                         label={t('settings.profile.height', { unit: 'cm' })}
                         decimals={1}
+                        normalizeValue={normalizeHeightCm}
                         {...optional('heightCm')}
                     />
                 )}
