@@ -4,7 +4,6 @@ import { updateTargets, type Edit } from '../routines/edits';
 import type { SetTarget } from '../routines/routine';
 import type { LoggedSet } from '../sessions/session';
 import { clampToTarget } from '../sessions/toRoutine';
-import type { ExerciseEntries } from './lastTime';
 
 /** With this equipment a `null` weight is unknown. With any other it means bodyweight. */
 const WEIGHTED_EQUIPMENT: readonly (Equipment | undefined)[] = [
@@ -32,7 +31,7 @@ const isComparable = (target: SetTarget, { kind, reps, weightKg }: LoggedSet) =>
     return target.reps <= reps + MAX_EXTRA_REP_COUNT;
 };
 
-const fillTarget = (target: SetTarget, recentSets: ExerciseEntries): SetTarget => {
+const fillTarget = (target: SetTarget, recentSets: LoggedSet[][]): SetTarget => {
     if (target.weightKg !== null) return target;
     const [latestSet] = recentSets.flatMap(
         (sets) => sets.findLast((set) => isComparable(target, set)) ?? [],
@@ -44,7 +43,7 @@ const fillTarget = (target: SetTarget, recentSets: ExerciseEntries): SetTarget =
 export const fillMissingWeights =
     (
         exercises: readonly Pick<ExerciseFacts, 'id' | 'equipment'>[],
-        recentSetsByItemId: Record<string, ExerciseEntries>,
+        recentSetsByItemId: Record<string, LoggedSet[][]>,
     ): Edit =>
     (programme) => {
         let filledProgramme = programme;

@@ -24,7 +24,7 @@ const WorkoutTime = ({ workout: { plan, session }, phase }: PhaseProps) => {
 
     const seconds = useClockValue((now) => {
         if (countsUp) return Math.floor((cursor.earlierMs + elapsedMs(cursor, now)) / SECOND_MS);
-        return 60 * Math.ceil((remainingMs(phase, cursor, now) + phase.laterMs) / MINUTE_MS);
+        return 60 * Math.round((remainingMs(phase, cursor, now) + phase.laterMs) / MINUTE_MS);
     }, SECOND_MS / 4);
 
     return (
