@@ -1,5 +1,6 @@
+import { minBy } from 'es-toolkit';
 import { HOUR_MS, localDateOf, MINUTE_MS } from '../time/localDate';
-import type { Fast, FastingPlan } from './records';
+import type { Fast, FastingPlan, FoodEntry } from './records';
 
 /** Hours of fasting in the named schedules: 16:8, 18:6, 20:4 and 23:1. */
 export const FASTING_SCHEDULES = [16, 18, 20, 23];
@@ -15,6 +16,11 @@ export const DEFAULT_FASTING_PLAN: FastingPlan = {
 
 /** Anything shorter was a slip of the thumb, and stays out of the history. */
 const SHORTEST_FAST_MS = MINUTE_MS;
+
+/** Food logged this soon after the start is usually the meal that preceded the fast. */
+const LATE_LOGGING_MS = 2 * HOUR_MS;
+/** Black coffee and diet drinks are below this. */
+const MIN_FAST_BREAKING_KCAL = 50;
 
 export interface FastingWindow {
     state: 'fasting' | 'eating';
@@ -80,6 +86,19 @@ export const endFast = (plan: FastingPlan, endedAt: number): { plan: FastingPlan
             goalH: fastH,
         },
     };
+};
+
+/** The first of `entries` that was logged during the running fast, if there is one. */
+export const findFastBreakingEntry = (
+    { state, startedAt }: FastingPlan,
+    entries: readonly FoodEntry[],
+): FoodEntry | undefined => {
+    if (state !== 'fasting' || startedAt === null) return undefined;
+    const breakingEntries = entries.filter(
+        ({ kcal, createdAt }) =>
+            kcal >= MIN_FAST_BREAKING_KCAL && createdAt > startedAt + LATE_LOGGING_MS,
+    );
+    return minBy(breakingEntries, ({ createdAt }) => createdAt);
 };
 
 export const hasReachedGoal = ({ startedAt, endedAt, goalH }: Fast): boolean =>

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { groupBy, orderBy, sumBy } from 'es-toolkit';
 import { kcalOfNutrients } from './macros';
 import { toPortion } from './portions';
 import type { FoodEntry, Moment, Portion } from './records';
@@ -31,4 +31,18 @@ export const usualPortions = (entries: readonly FoodEntry[], moment: Moment): Po
         });
     });
     return orderBy([...habits.values()], ['score'], ['desc']).map(({ last }) => toPortion(last));
+};
+
+/**
+ * The latest portion of each food in `entries`, which run from the newest back. The most frequent
+ * food comes first, and the larger one in a tie, so that a main dish outranks its garnish.
+ */
+export const rankFrequentPortions = (entries: readonly FoodEntry[]): Portion[] => {
+    const foodEntries = entries.filter((entry) => !isQuickAdd(entry));
+    const rankedGroups = orderBy(
+        Object.values(groupBy(foodEntries, foodKeyOf)),
+        [(group) => group.length, (group) => sumBy(group, ({ kcal }) => kcal)],
+        ['desc', 'desc'],
+    );
+    return rankedGroups.flatMap(([latestEntry]) => (latestEntry ? [toPortion(latestEntry)] : []));
 };

@@ -1,6 +1,10 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Page } from '@src/components/layout/Page/Page';
 import { Stack } from '@src/components/layout/Stack/Stack';
+import { useToday } from '@src/data/device';
+import { useWorkoutState } from '@src/data/workout';
 import { useWorkoutLauncher } from '@src/navigation/hooks/useWorkoutLauncher';
 import { Greeting } from './components/Greeting';
 import { NutritionCards } from './components/NutritionCards';
@@ -10,8 +14,17 @@ import { TrainingCards } from './components/TrainingCards';
 export const TodayScreen = () => {
     const { t } = useTranslation();
     const [launchDialog, launchWorkout] = useWorkoutLauncher();
+    const today = useToday();
+    const liveSessionId = useWorkoutState(({ workout }) => workout?.session.id);
+    const scrollRef = useRef<ScrollView>(null);
+
+    // The screen stays mounted, so an old scroll offset would hide Start or Resume.
+    useEffect(() => {
+        scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }, [today, liveSessionId]);
+
     return (
-        <Page title={t('common.drawer.Today')}>
+        <Page scrollRef={scrollRef} title={t('common.drawer.Today')}>
             <Greeting />
             <Stack>
                 <TrainingCards onStart={launchWorkout} />

@@ -20,9 +20,10 @@ export const createFastingService = ({ database, change, now }: ServiceContext) 
         startFast: (startedAt: number | 'now') =>
             updatePlan((plan) => startFast(plan, startedAt === 'now' ? now() : startedAt)),
 
-        endFast: () =>
+        /** `endedAt` defaults to now. */
+        endFast: (endedAt?: number) =>
             change(async (tx): Promise<Revert> => {
-                const { plan, fast } = endFast(await readFastingPlan(tx.db), tx.now);
+                const { plan, fast } = endFast(await readFastingPlan(tx.db), endedAt ?? tx.now);
                 const revertPlan = await editRecords(tx, 'fastingPlan', { save: [plan] });
                 const revertFast = await editRecords(tx, 'fast', { save: fast ? [fast] : [] });
                 return async (revertTx) => {

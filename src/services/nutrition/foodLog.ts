@@ -1,6 +1,6 @@
 import type { MealSlot } from '@src/core/nutrition/moments';
 import { toPortion } from '@src/core/nutrition/portions';
-import { usualPortions } from '@src/core/nutrition/recents';
+import { rankFrequentPortions } from '@src/core/nutrition/recents';
 import type { FoodEntry, OwnFood, Portion, Targets } from '@src/core/nutrition/records';
 import { DEFAULT_TARGETS } from '@src/core/nutrition/targets';
 import { shiftDate, type LocalDate } from '@src/core/time/localDate';
@@ -83,7 +83,7 @@ export const createFoodLogService = ({ database, change, newId }: ServiceContext
             const entries = await database.read((db) =>
                 listMomentEntries(db, moment, from, shiftDate(date, -1)),
             );
-            return usualPortions(entries, moment);
+            return rankFrequentPortions(entries);
         },
 
         logPortions: (request: LogRequest) =>

@@ -76,3 +76,9 @@ test('undoing the end of a fast resumes it and removes it from the history', asy
 test.each([0, 24])('a schedule of %d fasting hours is rejected', async (fastH) => {
     await expect(fasting.setSchedule(fastH)).rejects.toThrow();
 });
+
+test('a fast can be ended at an earlier time', async () => {
+    await fasting.startFast(getInstant(6, 20));
+    await fasting.endFast(getInstant(7, 6));
+    expect(await fasting.listFasts(1)).toMatchObject([{ endedAt: getInstant(7, 6) }]);
+});

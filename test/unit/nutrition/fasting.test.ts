@@ -4,6 +4,7 @@ import {
     DEFAULT_FASTING_PLAN,
     endFast,
     fastingWindowAt,
+    findFastBreakingEntry,
     hasReachedGoal,
     startFast,
     withSchedule,
@@ -94,4 +95,17 @@ test("the user's own times move the moments", () => {
         'lunch',
         'postWorkout',
     ]);
+});
+
+test('the first meal logged during a fast breaks it', () => {
+    const lunch = { kcal: 600, createdAt: at(11, '13:00') };
+    const snack = { kcal: 200, createdAt: at(11, '17:00') };
+    expect(findFastBreakingEntry(sinceLastNight, [snack, lunch])).toBe(lunch);
+});
+
+test.each([
+    ['dinner logged just after the start', { kcal: 700, createdAt: at(10, '20:30') }],
+    ['black coffee', { kcal: 2, createdAt: at(11, '08:00') }],
+])('%s does not break a fast', (_name, entry) => {
+    expect(findFastBreakingEntry(sinceLastNight, [entry])).toBeUndefined();
 });

@@ -7,7 +7,7 @@ import {
     scalePortion,
     withAmount,
 } from '@src/core/nutrition/portions';
-import { usualPortions } from '@src/core/nutrition/recents';
+import { rankFrequentPortions, usualPortions } from '@src/core/nutrition/recents';
 import { reviseRecipe } from '@src/core/nutrition/recipes';
 import { portionSchema } from '@src/core/nutrition/records';
 
@@ -95,4 +95,18 @@ test('a recipe shares its ingredients among its servings, and keeps those known 
     const revised = reviseRecipe(written, [eggs], 4);
     expect(revised).toMatchObject({ kcal: 186, locked: true });
     expect(reviseRecipe(revised, [], 2).kcal).toBe(300);
+});
+
+test('frequent foods rank by count, then by calories', () => {
+    const entries = [
+        ['Butter', 50],
+        ['Coffee', 5],
+        ['Eggs', 180],
+        ['Coffee', 5],
+    ].map(([name, kcal]) => ({ ...eggs, ...macros(kcal), name, foodId: name }));
+    expect(rankFrequentPortions(entries).map(({ name }) => name)).toEqual([
+        'Coffee',
+        'Eggs',
+        'Butter',
+    ]);
 });

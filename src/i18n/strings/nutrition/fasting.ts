@@ -20,6 +20,16 @@ export const fasting = defineStrings({
     deletedToast: ['Fast deleted', 'Ayuno eliminado', 'Jejum excluído'],
     endedEarly: ['Ended early', 'Terminado antes', 'Encerrado antes'],
     endedToast: ['Fast ended', 'Ayuno terminado', 'Jejum encerrado'],
+    foodLogged: [
+        'You logged food during this fast.',
+        'Registraste comida durante este ayuno.',
+        'Você registrou comida durante este jejum.',
+    ],
+    endAtMeal: [
+        'End it then ({{time}})',
+        'Terminarlo a esa hora ({{time}})',
+        'Encerrar nesse horário ({{time}})',
+    ],
     started: ['Started', 'Inicio', 'Início'],
     goal: ['Goal', 'Meta', 'Meta'],
     editStart: ['When did you start?', '¿Cuándo empezaste?', 'Quando você começou?'],

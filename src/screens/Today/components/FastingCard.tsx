@@ -5,17 +5,20 @@ import { useUndoToast } from '@src/components/nutrition/useUndoToast';
 import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
 import { Meter } from '@src/components/ui/Meter/Meter';
+import { Notice } from '@src/components/ui/Notice/Notice';
 import { Text } from '@src/components/ui/Text/Text';
-import { getFastingStatus } from '@src/core/nutrition/fasting';
-import type { FastingPlan } from '@src/core/nutrition/records';
+import { findFastBreakingEntry, getFastingStatus } from '@src/core/nutrition/fasting';
+import type { FastingPlan, FoodEntry } from '@src/core/nutrition/records';
 import { SECOND_MS } from '@src/core/time/localDate';
 import { useEndFast, useFastingWindow, useStartFast } from '@src/data/nutrition/fasting';
+import { useFormat } from '@src/i18n/format';
 import { useNavigator } from '@src/navigation/params';
 
 const REFRESH_INTERVAL_MS = 20 * SECOND_MS;
 
-export const FastingCard = ({ plan }: { plan: FastingPlan }) => {
+export const FastingCard = ({ plan, entries }: { plan: FastingPlan; entries: FoodEntry[] }) => {
     const { t } = useTranslation();
+    const format = useFormat();
     const navigator = useNavigator();
     const window = useFastingWindow(plan, REFRESH_INTERVAL_MS);
     const { statusText, detailText } = useFastingText(plan, window);
@@ -23,13 +26,15 @@ export const FastingCard = ({ plan }: { plan: FastingPlan }) => {
     const endFast = useEndFast();
     const { withUndoToast } = useUndoToast();
     const title = t('common.drawer.Fasting');
+    const breakingEntry = findFastBreakingEntry(plan, entries);
 
+    const endFastAt = (endedAt?: number) =>
+        endFast(endedAt, withUndoToast(t('nutrition.fasting.endedToast')));
     const action =
         window?.state === 'fasting'
             ? {
                   label: t('nutrition.fasting.end'),
-                  onPress: () =>
-                      endFast(undefined, withUndoToast(t('nutrition.fasting.endedToast'))),
+                  onPress: () => endFastAt(),
               }
             : {
                   label: t('nutrition.fasting.start'),
@@ -60,6 +65,18 @@ export const FastingCard = ({ plan }: { plan: FastingPlan }) => {
                     label={title}
                     share={window.progress}
                     color={getFastingStatus(window) === 'fasting' ? 'accent' : 'success'}
+                />
+            )}
+            {breakingEntry && (
+                <Notice
+                    icon="restaurant"
+                    message={t('nutrition.fasting.foodLogged')}
+                    action={{
+                        label: t('nutrition.fasting.endAtMeal', {
+                            time: format.time(breakingEntry.createdAt),
+                        }),
+                        onPress: () => endFastAt(breakingEntry.createdAt),
+                    }}
                 />
             )}
         </Card>

@@ -21,6 +21,7 @@ export const NutritionCards = () => {
     const slot = useCurrentMealSlot();
     const dayQuery = useNutritionDay(slot.date);
     const fastingPlan = useFastingPlan().data;
+    const isFasting = fastingPlan?.state === 'fasting';
     const logWater = useLogWater();
     const removeWaterLog = useRemoveWaterLog();
 
@@ -28,6 +29,7 @@ export const NutritionCards = () => {
         <Loaded query={dayQuery}>
             {({ entries, waterLogs, targets }) => (
                 <>
+                    {isFasting && <FastingCard plan={fastingPlan} entries={entries} />}
                     <Card label={t('common.drawer.Nutrition')} testID="today-nutrition">
                         <Touchable onPress={() => navigator.popTo('Home', { screen: 'Nutrition' })}>
                             <Stack>
@@ -59,7 +61,9 @@ export const NutritionCards = () => {
                         onRemove={removeWaterLog}
                         onEditGoal={() => navigator.navigate('Targets')}
                     />
-                    {fastingPlan && <FastingCard plan={fastingPlan} />}
+                    {fastingPlan && !isFasting && (
+                        <FastingCard plan={fastingPlan} entries={entries} />
+                    )}
                 </>
             )}
         </Loaded>

@@ -34,6 +34,7 @@ export const TrainingCards = ({ onStart }: { onStart: (routine: Routine) => void
         ({ id }) =>
             id !== liveRoutineId && !completedSessions.some(({ routineId }) => routineId === id),
     );
+    const hasCompletedRoutine = completedSessions.some(({ routineId }) => routineId !== null);
 
     return (
         <>
@@ -51,7 +52,7 @@ export const TrainingCards = ({ onStart }: { onStart: (routine: Routine) => void
                 />
             ))}
             {completedSessions.length > 0 && <CompletedCard sessions={completedSessions} />}
-            {assignedRoutines.length === 0 && !hasLiveWorkout && (
+            {assignedRoutines.length === 0 && !hasLiveWorkout && !hasCompletedRoutine && (
                 <NoRoutineCard routines={routines} weekday={weekday} />
             )}
         </>
