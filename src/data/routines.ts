@@ -1,13 +1,16 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, queryOptions, useQuery } from '@tanstack/react-query';
+import type { ServiceContext } from '@src/services/context';
 import { createRoutineService } from '@src/services/routines';
-import { useService } from './context';
+import { useService, useServiceContext } from './context';
 
-export const useRoutines = () =>
-    useQuery({
+export const createRoutinesQuery = ({ resolve }: ServiceContext) =>
+    queryOptions({
         queryKey: ['routines'],
-        queryFn: useService(createRoutineService).list,
+        queryFn: resolve(createRoutineService).list,
         meta: { tables: ['routines'] },
     });
+
+export const useRoutines = () => useQuery(createRoutinesQuery(useServiceContext()));
 
 export const useAddRoutines = () =>
     useMutation({ mutationFn: useService(createRoutineService).add });

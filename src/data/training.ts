@@ -1,29 +1,36 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { isAssistedExercise } from '@src/core/lifting/assistance';
 import { proposeWeight } from '@src/core/lifting/progression';
 import { groupsOf, targetsOf } from '@src/core/routines/groups';
 import type { Programme } from '@src/core/routines/routine';
 import type { LocalDate } from '@src/core/time/localDate';
+import type { ServiceContext } from '@src/services/context';
 import { createTrainingService } from '@src/services/training';
-import { useService } from './context';
+import { useService, useServiceContext } from './context';
 import { useExerciseLibrary } from './exercises';
 import { useProfile } from './profile';
 
 const meta = { tables: ['sessions'] } as const;
 
-export const useCurrentStreak = (today: LocalDate) => {
-    const { getCurrentStreak } = useService(createTrainingService);
-    return useQuery({
+export const createStreakQuery = ({ resolve }: ServiceContext, today: LocalDate) =>
+    queryOptions({
         queryKey: ['currentStreak', today],
-        queryFn: () => getCurrentStreak(today),
+        queryFn: () => resolve(createTrainingService).getCurrentStreak(today),
         meta,
     });
-};
 
-export const useCompletedOn = (date: LocalDate) => {
-    const { completedOn } = useService(createTrainingService);
-    return useQuery({ queryKey: ['completedOn', date], queryFn: () => completedOn(date), meta });
-};
+export const useCurrentStreak = (today: LocalDate) =>
+    useQuery(createStreakQuery(useServiceContext(), today));
+
+export const createCompletedQuery = ({ resolve }: ServiceContext, date: LocalDate) =>
+    queryOptions({
+        queryKey: ['completedOn', date],
+        queryFn: () => resolve(createTrainingService).completedOn(date),
+        meta,
+    });
+
+export const useCompletedOn = (date: LocalDate) =>
+    useQuery(createCompletedQuery(useServiceContext(), date));
 
 export const useRecentSets = ({ items, blocks }: Programme) => {
     const { getRecentSets } = useService(createTrainingService);

@@ -1,4 +1,5 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@src/data/account';
 import { useTheme } from '@src/theme/theme';
@@ -11,12 +12,14 @@ export const HomeDrawer = () => {
     const { t } = useTranslation();
     const { colors, isLargeText } = useTheme();
     const { hasLapsed } = useAccount();
+    // False on the first render only: the closed menu must not delay Today.
+    const isMenuMounted = useDeferredValue(true, false);
     const screens = listScreens('drawer').filter(([name]) => name !== 'Coach' || !hasLapsed);
     return (
         <Drawer.Navigator
             initialRouteName="Today"
             backBehavior="initialRoute"
-            drawerContent={(props) => <DrawerMenu {...props} />}
+            drawerContent={(props) => isMenuMounted && <DrawerMenu {...props} />}
             screenOptions={{
                 headerShown: false,
                 drawerType: 'front',

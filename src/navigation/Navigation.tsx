@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useProfile } from '@src/data/profile';
 import { OnboardingScreen } from '@src/screens/Onboarding/OnboardingScreen';
 import { useTheme } from '@src/theme/theme';
@@ -35,7 +35,7 @@ export const Navigation = ({ children }: { children: ReactNode }) => {
         <NavigationContainer
             theme={theme}
             documentTitle={{ enabled: false }}
-            onReady={() => setIsReady(true)}
+            onReady={() => startTransition(() => setIsReady(true))}
         >
             <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
                 {disclaimerAccepted ? (

@@ -13,10 +13,25 @@ import { startUp, type Started } from './startUp';
 import { StartUpFailure } from './StartUpFailure';
 import { ThumbnailProvider } from './ThumbnailProvider';
 
+const StartedApp = ({ context, queryClient }: Started) => (
+    <Services value={context}>
+        <QueryClientProvider client={queryClient}>
+            <Preferences>
+                <ThumbnailProvider>
+                    <Navigation>
+                        <Background />
+                    </Navigation>
+                </ThumbnailProvider>
+                <Toasts />
+            </Preferences>
+        </QueryClientProvider>
+    </Services>
+);
+
 export const createApp = (dependencies: Dependencies) => {
     void SplashScreen.preventAutoHideAsync();
-    const attempt = () => startUp(dependencies).catch((error: unknown) => ({ error }));
-    const firstAttempt = attempt();
+    const attemptStartUp = () => startUp(dependencies).catch((error: unknown) => ({ error }));
+    const firstAttempt = attemptStartUp();
 
     return function App() {
         const [outcome, setOutcome] = useState<Started | { error: unknown }>();
@@ -25,31 +40,18 @@ export const createApp = (dependencies: Dependencies) => {
             if (outcome) SplashScreen.hide();
         }, [outcome]);
 
-        if (!outcome) return null;
-        if ('error' in outcome) {
-            return (
-                <StartUpFailure
-                    error={outcome.error}
-                    region={dependencies.device.region}
-                    onRetry={() => void attempt().then(setOutcome)}
-                />
-            );
-        }
+        // The outer providers render at once, so that their libraries load while the database opens.
         return (
             <GestureHandlerRootView>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                    <Services value={outcome.context}>
-                        <QueryClientProvider client={outcome.queryClient}>
-                            <Preferences>
-                                <ThumbnailProvider>
-                                    <Navigation>
-                                        <Background />
-                                    </Navigation>
-                                </ThumbnailProvider>
-                                <Toasts />
-                            </Preferences>
-                        </QueryClientProvider>
-                    </Services>
+                    {outcome && 'context' in outcome && <StartedApp {...outcome} />}
+                    {outcome && 'error' in outcome && (
+                        <StartUpFailure
+                            error={outcome.error}
+                            region={dependencies.device.region}
+                            onRetry={() => void attemptStartUp().then(setOutcome)}
+                        />
+                    )}
                 </SafeAreaProvider>
             </GestureHandlerRootView>
         );

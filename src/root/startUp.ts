@@ -3,8 +3,11 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { noop } from 'es-toolkit';
 import { loadAsync } from 'expo-font';
 import { showToast } from '@src/components/modals/Toasts/Toasts';
+import { localDateOf } from '@src/core/time/localDate';
 import { profileQuery } from '@src/data/profile';
 import { createQueryClient } from '@src/data/queryClient';
+import { createRoutinesQuery } from '@src/data/routines';
+import { createCompletedQuery, createStreakQuery } from '@src/data/training';
 import { openDatabase } from '@src/db/database';
 import { translatorFor } from '@src/i18n/translator';
 import type { Dependencies } from '@src/ports/dependencies';
@@ -32,9 +35,16 @@ export const startUp = async (dependencies: Dependencies) => {
         });
     });
 
+    const today = localDateOf(context.now());
     await Promise.all([
         fonts,
         queryClient.query(profile),
+        // Lets the first frame show Start. Today reports a failed query itself.
+        Promise.allSettled([
+            queryClient.query(createRoutinesQuery(context)),
+            queryClient.query(createCompletedQuery(context, today)),
+            queryClient.query(createStreakQuery(context, today)),
+        ]),
         context.resolve(createSettingsStore).persist.rehydrate(),
         context.resolve(createWorkoutRunner).restore(),
     ]);

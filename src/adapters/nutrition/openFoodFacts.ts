@@ -8,19 +8,18 @@ const TIMEOUT_MS = 12_000;
 export const createOpenFoodFacts = (
     baseURL: string,
     headers: Record<string, string>,
-): ProductSource => {
-    const client = axios.create({
-        baseURL,
-        headers,
-        timeout: TIMEOUT_MS,
-        params: { fields: PRODUCT_FIELDS.join() },
-        validateStatus: (status) => status === 200 || status === 404,
-    });
-    return {
-        findProduct: async (code, language) => {
-            const response = await client.get<unknown>(`/api/v2/product/${code}`).catch(() => null);
-            const reply = readProductReply(response?.data, language);
-            return reply.kind === 'unreadable' ? { kind: 'unavailable' } : reply;
-        },
-    };
-};
+): ProductSource => ({
+    findProduct: async (code, language) => {
+        const response = await axios
+            .get<unknown>(`/api/v2/product/${code}`, {
+                baseURL,
+                headers,
+                timeout: TIMEOUT_MS,
+                params: { fields: PRODUCT_FIELDS.join() },
+                validateStatus: (status) => status === 200 || status === 404,
+            })
+            .catch(() => null);
+        const reply = readProductReply(response?.data, language);
+        return reply.kind === 'unreadable' ? { kind: 'unavailable' } : reply;
+    },
+});
