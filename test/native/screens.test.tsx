@@ -29,7 +29,6 @@ const ROUTE_PARAMS = {
     exerciseId: 'barbell-bench-press',
     routineId: routine.id,
     sessionId: session.id,
-    programmeChange: null,
     date: '2027-01-06',
     moment: 'lunch',
     milestone: MILESTONES[0],

@@ -3,7 +3,7 @@ import type { Programme } from '../routines/routine';
 import { volumeOf } from '../sessions/figures';
 import { LOG_LIMITS, type Session } from '../sessions/session';
 import { DAY_MS, SECOND_MS, type LocalDate } from '../time/localDate';
-import { exercisesOf } from './log';
+import { listLoggedExercises } from './log';
 import type { Plan, PlanOptions } from './plan';
 import { lengthMs, phaseOf, type Run } from './run';
 
@@ -44,7 +44,7 @@ export const pausedAtCheckpoint = (plan: Plan, run: Run, seenAt: number): Run =>
 /** A session ends at its last set, however long the timer was left. With no set, there is none. */
 export const endedSession = (live: LiveSession, state: Session['state']): Session | null => {
     const { id, routineId, name, locked, date, startedAt, programme, cursor } = live;
-    const exercises = exercisesOf(cursor.log);
+    const exercises = listLoggedExercises(cursor.log);
     if (exercises.length === 0 || !cursor.lastEffort) return null;
     return {
         id,

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import { targetOf } from '../routines/groups';
 import type { RoutineItem } from '../routines/routine';
 import { getPlannedAmount } from '../routines/setAmount';
@@ -60,14 +61,14 @@ export const removeRound = (log: LogEntry[], amrap: PlannedSet): LogEntry[] => {
     return log.filter(({ key }) => !keys.includes(key));
 };
 
-/** An item whose exercise was swapped halfway becomes two exercises. */
-export const exercisesOf = (log: LogEntry[]): LoggedExercise[] => {
-    const exercises = new Map<string, LoggedExercise>();
-    for (const { itemId, exerciseId, blockId, set } of log) {
-        const key = `${itemId}/${exerciseId}`;
-        const exercise = exercises.get(key) ?? { exerciseId, blockId, sets: [] };
-        exercise.sets.push(set);
-        exercises.set(key, exercise);
-    }
-    return [...exercises.values()];
-};
+/** One group per item, or two for an item whose exercise was swapped halfway. */
+export const groupEntries = (log: LogEntry[]): LogEntry[][] =>
+    Object.values(groupBy(log, ({ itemId, exerciseId }) => `${itemId}/${exerciseId}`));
+
+export const listLoggedExercises = (log: LogEntry[]): LoggedExercise[] =>
+    groupEntries(log).flatMap((entries) => {
+        const [firstEntry] = entries;
+        if (!firstEntry) return [];
+        const { exerciseId, blockId } = firstEntry;
+        return [{ exerciseId, blockId, sets: entries.map(({ set }) => set) }];
+    });

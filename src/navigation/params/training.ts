@@ -1,5 +1,3 @@
-import type { ProgrammeChange } from '@src/core/routines/merge';
-
 export interface TrainingParams {
     /** Without `routineId` it creates a routine, prefilled with `weekday` and `exerciseId`. */
     RoutineEditor: { routineId?: string; weekday?: number; exerciseId?: string };
@@ -8,5 +6,5 @@ export interface TrainingParams {
     QuickTimer: undefined;
     Timer: undefined;
     WorkoutPlan: undefined;
-    Summary: { sessionId: string; programmeChange: ProgrammeChange | null };
+    Summary: { sessionId: string };
 }

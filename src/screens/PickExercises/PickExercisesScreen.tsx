@@ -10,14 +10,14 @@ import { Button } from '@src/components/ui/Button/Button';
 import { IconButton } from '@src/components/ui/IconButton/IconButton';
 import { exerciseFromCustom } from '@src/core/exercises/customExercise';
 import type { Exercise } from '@src/core/exercises/exercise';
-import { useExercisePick } from '@src/data/exercisePick';
+import { usePickHandler } from '@src/data/exercisePick';
 import { useCreateCustomExercise, useExerciseSearch } from '@src/data/exercises';
 import { useNavigator, type ScreenProps } from '@src/navigation/params';
 
 export const PickExercisesScreen = ({ route: { params } }: ScreenProps<'PickExercises'>) => {
     const { t } = useTranslation();
     const navigator = useNavigator();
-    const { deliver } = useExercisePick();
+    const onPick = usePickHandler();
     const exerciseSearch = useExerciseSearch();
     const createExercise = useCreateCustomExercise();
     const [selection, setSelection] = useState<Exercise[]>([]);
@@ -29,7 +29,7 @@ export const PickExercisesScreen = ({ route: { params } }: ScreenProps<'PickExer
     const submitSelection = (exercises: Exercise[]) => {
         markSaved();
         navigator.goBack();
-        deliver(exercises);
+        onPick?.(exercises);
     };
     const selectExercise = (exercise: Exercise) => {
         if (isMultiSelect) setSelection((current) => xorBy(current, [exercise], ({ id }) => id));

@@ -3,15 +3,17 @@ import { Pending } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
 import { SessionReport } from '@src/components/training/SessionReport/SessionReport';
 import { Button } from '@src/components/ui/Button/Button';
+import { getProgrammeChange } from '@src/core/timer/changes';
 import { useExerciseLibrary } from '@src/data/exercises';
 import { useSessionDetails } from '@src/data/history';
 import { useRoutines } from '@src/data/routines';
+import { useWorkoutState } from '@src/data/workout';
 import { useNavigator, type ScreenProps } from '@src/navigation/params';
 import { RoutineUpdates } from './components/RoutineUpdates';
 import { SaveAsRoutineButton } from './components/SaveAsRoutineButton';
 
 export const SummaryScreen = ({ route }: ScreenProps<'Summary'>) => {
-    const { sessionId, programmeChange } = route.params;
+    const { sessionId } = route.params;
     const { t } = useTranslation();
     const navigator = useNavigator();
     const detailsQuery = useSessionDetails(sessionId);
@@ -19,6 +21,11 @@ export const SummaryScreen = ({ route }: ScreenProps<'Summary'>) => {
     const routinesQuery = useRoutines();
     const details = detailsQuery.data;
     const routine = routinesQuery.data?.find(({ id }) => id === details?.session.routineId);
+    const liveSession = useWorkoutState(({ finished }) => finished?.liveSession);
+    const programmeChange =
+        details && liveSession?.id === sessionId
+            ? getProgrammeChange(liveSession, details.session.exercises)
+            : null;
 
     return (
         <Page

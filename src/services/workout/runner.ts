@@ -1,7 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 import type { Edit } from '@src/core/routines/edits';
-import type { ProgrammeChange } from '@src/core/routines/merge';
-import { getProgrammeChange } from '@src/core/timer/changes';
 import type { LoggedSet, Session } from '@src/core/sessions/session';
 import { localDateOf } from '@src/core/time/localDate';
 import { catchUp, pause, resume, updateLog, type Command } from '@src/core/timer/clock';
@@ -26,7 +24,7 @@ export interface WorkoutState {
     /** The workout is over but could not be written. It is kept until it can be. */
     isUnsaved: boolean;
     /** The last workout that was finished; its `session` is `null` if no set was done. */
-    finished: { session: Session | null; programmeChange: ProgrammeChange | null } | null;
+    finished: { session: Session | null; liveSession: LiveSession } | null;
 }
 
 export type WorkoutStart = Pick<
@@ -57,9 +55,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
         const session = endedSession(live, state);
         if (session) await context.resolve(createStreakService).saveEndedSession(session);
         if (store.getState().workout?.session.id !== live.id) return;
-        await discard(
-            state === 'completed' ? { session, programmeChange: getProgrammeChange(live) } : null,
-        );
+        await discard(state === 'completed' ? { session, liveSession: live } : null);
     };
 
     const isOver = ({ plan, session }: Workout) => !phaseOf(plan, session.cursor);
@@ -169,7 +165,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
                     id: newId(),
                     startedAt,
                     date: localDateOf(startedAt),
-initialProgramme: request.initialProgramme ?? request.programme,
+                    initialProgramme: request.initialProgramme ?? request.programme,
                     cursor: runFrom(startedAt),
                 },
             });

@@ -1,7 +1,8 @@
 import { addSet, moveGroup } from '@src/core/routines/edits';
+import { getProgrammeChange } from '@src/core/timer/changes';
 import { complete, end, pause, skip, updateLog } from '@src/core/timer/clock';
 import { correctEntry } from '@src/core/timer/log';
-import { anItem, aRoutine } from '../../support/records';
+import { anItem, aRoutine, aSet } from '../../support/records';
 import { sqliteAt } from '../../support/sqlite';
 import { createWorkoutPhone } from '../../support/workoutPhone';
 
@@ -17,6 +18,11 @@ const startPhone = async (routine = aRoutine(), overrides = {}) => {
 
 const correctLastSet = (changes) =>
     updateLog((log) => correctEntry(log, log.at(-1).key, { ...log.at(-1).set, ...changes }));
+
+const getOfferedChange = (phone) => {
+    const { liveSession, session } = phone.runner.store.getState().finished;
+    return getProgrammeChange(liveSession, session.exercises);
+};
 
 test('after a 300-second suspension the timer is where the clock says', async () => {
     const phone = await startPhone(aRoutine({ items: [anItem({ sets: 5 })] }));
@@ -137,16 +143,23 @@ describe('editing the live workout', () => {
         const phone = await startPhone(routine);
         for (const command of [complete, correctLastSet({ weightKg: 65 }), end])
             await phone.sendCommand(command);
-        expect(phone.runner.store.getState().finished.programmeChange.edited.items).toEqual([
-            { ...bench, weightKg: 65 },
-            row,
-        ]);
+        expect(getOfferedChange(phone).edited.items).toEqual([{ ...bench, weightKg: 65 }, row]);
     });
 
     test('missed reps are not offered as a change to the routine', async () => {
         const phone = await startPhone(routine);
         for (const command of [complete, correctLastSet({ reps: 6 }), end])
             await phone.sendCommand(command);
-        expect(phone.runner.store.getState().finished.programmeChange).toBeNull();
+        expect(getOfferedChange(phone)).toBeNull();
     });
+});
+
+test('a last set that is corrected after saving is offered as a change to the routine', async () => {
+    const phone = await startPhone(aRoutine({ items: [anItem({ sets: 1 })] }));
+    await phone.sendCommand(complete);
+    const { liveSession, session } = phone.runner.store.getState().finished;
+    const savedExercises = [{ ...session.exercises[0], sets: [aSet({ weightKg: 90 })] }];
+    expect(getProgrammeChange(liveSession, savedExercises).edited.items).toMatchObject([
+        { weightKg: 90 },
+    ]);
 });

@@ -18,10 +18,7 @@ export const useLeaveWhenFinished = (): void => {
 
         const leaveTimer = () => {
             if (!finished?.session) return navigator.popToTop();
-            const params = {
-                sessionId: finished.session.id,
-                programmeChange: finished.programmeChange,
-            };
+            const params = { sessionId: finished.session.id };
             navigator.dispatch((state) =>
                 CommonActions.reset({
                     ...state,
