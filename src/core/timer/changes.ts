@@ -24,7 +24,7 @@ const mergeLoggedSet = (target: SetTarget, loggedSet: LoggedSet): SetTarget => {
 const applySavedSets = (log: LogEntry[], exercises: LoggedExercise[]): LogEntry[] =>
     groupEntries(log).flatMap((entries, exerciseIndex) => {
         const exercise = exercises[exerciseIndex];
-        if (!exercise || exercise.sets.length !== entries.length) return entries;
+        if (exercise?.sets.length !== entries.length) return entries;
         return entries.map((entry, setIndex) =>
             entry.exerciseId === exercise.exerciseId
                 ? { ...entry, set: exercise.sets[setIndex] ?? entry.set }
