@@ -91,6 +91,7 @@ export const addSet = (itemId: string): Edit =>
 /** Keeps the set count, and the other fields that still apply, but never the previous weight. */
 export const swapExercise = (itemId: string, exercise: Exercise): Edit =>
     at(itemId, ({ item, group: { block } }) => {
+        if (exercise.id === item.exerciseId) return;
         const defaultItem = itemFor(exercise, item.id);
         const hasSameMeasure =
             (item.reps === null) === (defaultItem.reps === null) &&

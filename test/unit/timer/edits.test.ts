@@ -116,3 +116,15 @@ describe('swapping a station', () => {
         expect(swapInBlock('superset', 'time')).toMatchObject({ workS: 45, shortRestS: null });
     });
 });
+
+test('swapping an exercise for itself keeps its weight and note', () => {
+    const programme = { items: [anItem({ weightKg: 60, note: 'Seat 4' })], blocks: [] };
+    const [item] = programme.items;
+    const exercise = {
+        id: item.exerciseId,
+        measure: 'reps',
+        oneSided: false,
+        defaults: { sets: 3, workS: 45, restS: 90 },
+    } as Exercise;
+    expect(swapExercise(item.id, exercise)(programme)).toEqual(programme);
+});
