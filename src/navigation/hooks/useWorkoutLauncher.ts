@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@src/components/modals/Confirm/useConfirm';
+import { hideToast } from '@src/components/modals/Toasts/Toasts';
 import { useNotificationPermission } from '@src/data/device';
 import { useStartWorkout, type Startable } from '@src/data/workout';
 import { useNavigator } from '../params';
@@ -14,6 +15,8 @@ export const useWorkoutLauncher = (): [ReactNode, (workout: Startable) => void] 
     const [dialog, confirm] = useConfirm();
 
     const openTimer = () => {
+        // An earlier toast would put its Undo over the timer's controls.
+        hideToast();
         navigator.navigate('Timer', undefined, { pop: true });
         requestNotificationPermission();
     };

@@ -35,6 +35,8 @@ export const showToast = (message: string, options: ToastOptions = {}): void => 
     Toast.show(toast);
 };
 
+export const hideToast = (): void => Toast.hide();
+
 const ToastBody = ({ text1, props: { action }, isVisible }: ToastConfigParams<ToastOptions>) => {
     const styles = useStyles();
     if (!isVisible) return null;
@@ -47,7 +49,7 @@ const ToastBody = ({ text1, props: { action }, isVisible }: ToastConfigParams<To
                 <Touchable
                     style={styles.action}
                     onPress={() => {
-                        Toast.hide();
+                        hideToast();
                         action.onPress();
                     }}
                 >
