@@ -1,5 +1,5 @@
 import { isAssistedExercise } from '../lifting/assistance';
-import type { Bests, RecordMetric } from './figures';
+import { RECORD_METRICS, type Bests, type RecordMetric } from './figures';
 
 export interface NewRecord {
     exerciseId: string;
@@ -36,3 +36,13 @@ export const findNewRecord = (
     if (!metric) return null;
     return { exerciseId, metric, value: bests[metric], previousValue: previousBests[metric] };
 };
+
+export const isWeightMetric = (metric: RecordMetric): boolean =>
+    metric === 'oneRepMaxKg' || metric === 'topWeightKg';
+
+/** The metrics that have a value. An assisted exercise has no weight metric, as more is easier. */
+export const listProgressMetrics = (exerciseId: string, bests: Bests): RecordMetric[] =>
+    RECORD_METRICS.filter(
+        (metric) =>
+            bests[metric] > 0 && !(isAssistedExercise(exerciseId) && isWeightMetric(metric)),
+    );

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@src/components/layout/EmptyState/EmptyState';
 import { Pending } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
+import { Row } from '@src/components/layout/Stack/Stack';
 import { Card } from '@src/components/ui/Card/Card';
 import { Figures } from '@src/components/ui/Figures/Figures';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import { Text } from '@src/components/ui/Text/Text';
-import { RECORD_METRICS } from '@src/core/sessions/figures';
+import { ExerciseThumbnail } from '@src/components/videos/ExerciseThumbnail/ExerciseThumbnail';
+import { listProgressMetrics } from '@src/core/sessions/records';
 import type { Session } from '@src/core/sessions/session';
 import { useExerciseLibrary } from '@src/data/exercises';
 import { useExerciseProgress } from '@src/data/history';
@@ -34,7 +36,7 @@ export const ExerciseProgressScreen = ({ route }: ScreenProps<'ExerciseProgress'
     }
 
     const { bests, recentSessions } = progressQuery.data;
-    const metrics = RECORD_METRICS.filter((metric) => bests[metric] > 0);
+    const metrics = listProgressMetrics(exerciseId, bests);
     const describeSets = ({ exercises }: Session) =>
         exercises
             .filter((exercise) => exercise.exerciseId === exerciseId)
@@ -43,9 +45,12 @@ export const ExerciseProgressScreen = ({ route }: ScreenProps<'ExerciseProgress'
 
     return (
         <Page title={title}>
-            <Text variant="title" role="heading">
-                {getExerciseName(exerciseId, libraryQuery.data.byId.get(exerciseId)?.name)}
-            </Text>
+            <Row gap="row">
+                <ExerciseThumbnail exerciseId={exerciseId} />
+                <Text variant="heading" role="heading" grows>
+                    {getExerciseName(exerciseId, libraryQuery.data.byId.get(exerciseId)?.name)}
+                </Text>
+            </Row>
             {metrics[0] && (
                 <>
                     <MetricChartCard

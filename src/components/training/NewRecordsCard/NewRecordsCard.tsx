@@ -5,6 +5,7 @@ import { joinDetails, useTrainingText } from '@src/i18n/trainingText';
 import { Card } from '../../ui/Card/Card';
 import { Icon } from '../../ui/Icon/Icon';
 import { ListRow } from '../../ui/ListRow/ListRow';
+import { ExerciseThumbnail } from '../../videos/ExerciseThumbnail/ExerciseThumbnail';
 
 export const NewRecordsCard = ({
     records,
@@ -21,7 +22,8 @@ export const NewRecordsCard = ({
             {records.map(({ exerciseId, metric, value, previousValue }) => (
                 <ListRow
                     key={exerciseId}
-                    leading={<Icon name="trophy" color="accentText" />}
+                    leading={<ExerciseThumbnail exerciseId={exerciseId} />}
+                    trailing={<Icon name="trophy" color="accentText" />}
                     title={getExerciseName(exerciseId, library.byId.get(exerciseId)?.name)}
                     detail={joinDetails([
                         `${t(`history.metric.${metric}`)}: ${formatMetric(metric, value)}`,

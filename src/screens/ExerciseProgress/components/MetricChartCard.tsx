@@ -9,6 +9,7 @@ import { Loaded } from '@src/components/layout/Loaded/Loaded';
 import { Card } from '@src/components/ui/Card/Card';
 import { Text } from '@src/components/ui/Text/Text';
 import type { RecordMetric } from '@src/core/sessions/figures';
+import { isWeightMetric } from '@src/core/sessions/records';
 import { noonOf, shiftDate } from '@src/core/time/localDate';
 import { fromKg } from '@src/core/units';
 import { useToday } from '@src/data/device';
@@ -34,7 +35,6 @@ export const MetricChartCard = ({ exerciseId, metrics, initialMetric }: MetricCh
     const [period, setPeriod] = useState<(typeof PERIODS)[number]>('all');
     const since = period === 'all' ? 0 : noonOf(shiftDate(today, -PERIOD_DAYS[period])).getTime();
     const seriesQuery = useMetricSeries({ exerciseId, metric, since });
-    const isWeightMetric = metric === 'oneRepMaxKg' || metric === 'topWeightKg';
 
     const renderChart = (points: TimePoint[]) => {
         const firstPoint = points[0];
@@ -50,7 +50,7 @@ export const MetricChartCard = ({ exerciseId, metrics, initialMetric }: MetricCh
             first: formatMetric(metric, firstPoint.value),
             last: formatMetric(metric, lastPoint.value),
         });
-        const displayPoints = isWeightMetric
+        const displayPoints = isWeightMetric(metric)
             ? points.map(({ at, value }) => ({ at, value: fromKg(value, unit) }))
             : points;
         return <TimeSeriesChart points={displayPoints} summary={summary} />;
