@@ -27,7 +27,7 @@ export const createUser = async (plan: Account['plan']) => {
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
 /** Stores the user's session for the first page load. Call it before `openApp` or a tour's `open`. */
-export const signInAs = (page: Page, { token, id, email, plan, proUntil }: TestUser) =>
+const signInAs = (page: Page, { token, id, email, plan, proUntil }: TestUser) =>
     page.addInitScript(
         (session) => {
             // Init scripts also run on reload, which must not undo a sign-out.

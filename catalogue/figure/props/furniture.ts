@@ -42,7 +42,7 @@ export const wall = (faceCm: number, axis: 'x' | 'z' = 'x', heightCm = 215): Pro
         : block([0, heightCm / 2, middle], [120, heightCm, 4], 'wall');
 };
 
-export const STABILITY_BALL_RADIUS_CM = 30;
+const STABILITY_BALL_RADIUS_CM = 30;
 
 export const stabilityBall = (x: number, z = 0): Prop =>
     sphere([x, STABILITY_BALL_RADIUS_CM, z], STABILITY_BALL_RADIUS_CM);

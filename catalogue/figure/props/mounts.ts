@@ -34,9 +34,6 @@ export const FRONT_RACK: Vec = [9, 6.5, 0];
 export const onBack = onTrunk('chest', BACK_RACK);
 export const onShoulders = onTrunk('chest', FRONT_RACK);
 
-export const onHips: Mount = ({ hips, right }) =>
-    placed(hips, along(hips.origin, unit(add(hips.x, right.thigh.x)), 13));
-
 export const inElbows: Mount = ({ left, right, chest }) =>
     placed(
         chest,

@@ -28,7 +28,7 @@ const MARGIN = 0.06;
 const MAX_WIDENING = 1.3;
 const MIN_VIEW_CM = 135;
 
-export const project = ({ frame, zoom, centreX, centreY }: Camera, point: Vec) => {
+const project = ({ frame, zoom, centreX, centreY }: Camera, point: Vec) => {
     const [x, y, z] = localPoint(frame, point);
     const size = zoom / -z;
     return { x: centreX + x * size, y: centreY - y * size, size };

@@ -76,8 +76,7 @@ export const cycle = (durationS: number, poseAt: (phase: number) => Posture, cou
 const GRAVITY_CM_PER_S2 = 981;
 
 /** How long anything takes to fall, or to rise to a stop, through this height. */
-export const fallS = (heightCm: number) =>
-    Math.sqrt((2 * Math.max(2, heightCm)) / GRAVITY_CM_PER_S2);
+const fallS = (heightCm: number) => Math.sqrt((2 * Math.max(2, heightCm)) / GRAVITY_CM_PER_S2);
 
 /** Take-off, top and touch-down of a jump, timed by gravity. All three pin the hips. */
 export const flight = (takeOff: Posture, top: Posture, touchDown: Posture, pushS = 0.25): Key[] => [

@@ -73,14 +73,11 @@ export const findFoodMatches = (library: FoodLibrary, item: NamedLineItem, limit
         .readLine(item.text)
         .flatMap((parsedItem) => (parsedItem.kind === 'quickAdd' ? [] : (parsedItem.food ?? [])));
     const foods = uniqBy([...parsedFoods, ...searchResults, ...item.alternatives], ({ id }) => id);
-    return foods
-        .slice(0, limit)
-        .map((food) => ({
-            food,
-            isSelected: food.id === item.food?.id,
-            portion:
-                resolveItem(library, withFood(item, food)).portion ?? library.createPortion(food),
-        }));
+    return foods.slice(0, limit).map((food) => ({
+        food,
+        isSelected: food.id === item.food?.id,
+        portion: resolveItem(library, withFood(item, food)).portion ?? library.createPortion(food),
+    }));
 };
 
 export const joinItemTexts = (items: readonly ResolvedItem[]): string =>

@@ -31,7 +31,7 @@ export const enterPhase = (run: Run, phaseIdx: number, now: number): Run => ({
     earlierMs: run.earlierMs + elapsedMs(run, now),
 });
 
-export const markEffort = (run: Run, now: number): Run => ({
+const markEffort = (run: Run, now: number): Run => ({
     ...run,
     lastEffort: { at: run.pausedAt ?? now, trainedMs: run.earlierMs + elapsedMs(run, now) },
 });

@@ -18,14 +18,12 @@ export const seedUser = async (db: Postgres, authSecret: string) => {
     await db
         .insert(signIns)
         .values({ ...row, userId: id, token, expiresAt: addDays(Date.now(), 180) });
-    await db
-        .insert(credentials)
-        .values({
-            ...row,
-            userId: id,
-            accountId: id,
-            providerId: 'credential',
-            password: await passwordHash(),
-        });
+    await db.insert(credentials).values({
+        ...row,
+        userId: id,
+        accountId: id,
+        providerId: 'credential',
+        password: await passwordHash(),
+    });
     return { id, email, password, token: `${token}.${await makeSignature(token, authSecret)}` };
 };
