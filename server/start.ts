@@ -9,7 +9,7 @@ import type { Settings } from './settings';
 /** The longest that the app waits for a reply. */
 const SHUTDOWN_GRACE_MS = 30_000;
 
-export const dependenciesFrom = (settings: Settings): ServerDependencies => ({
+export const createServerDependencies = (settings: Settings): ServerDependencies => ({
     db: connectPostgres(settings.DATABASE_URL),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     purchaseVerifier: null,

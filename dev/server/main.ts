@@ -1,7 +1,7 @@
 import { runCommand } from '@server/command';
 import { applyMigrations } from '@server/database/connect';
 import { readSettings, settingsSchema } from '@server/settings';
-import { dependenciesFrom, serveUntilStopped } from '@server/start';
+import { createServerDependencies, serveUntilStopped } from '@server/start';
 import { grantingAdVerifier } from './grantingAdVerifier';
 import { grantingVerifier } from './grantingVerifier';
 import { LOCAL_DATABASE_URL } from './localDatabase';
@@ -19,7 +19,7 @@ runCommand(async () => {
         MAIL_FROM: 'Repique <hello@repique.test>',
         LOG_LEVEL: 'warn',
     });
-    const releaseDependencies = dependenciesFrom(settings);
+    const releaseDependencies = createServerDependencies(settings);
     const dependencies = {
         ...releaseDependencies,
         purchaseVerifier: grantingVerifier,

@@ -78,19 +78,21 @@ const drawStrip = (demonstration: Demonstration, sizePx: number, maxFrameCount: 
 };
 
 /** A PNG with a labelled strip of key frames for each exercise. Fewer exercises are drawn larger. */
-export const drawContactSheet = (shown: readonly Demonstration[]) => {
+export const drawContactSheet = (demonstrations: readonly Demonstration[]) => {
     GlobalFonts.registerFromPath(require.resolve(FONT), 'Label');
     const [sizePx, maxFrameCount] =
-        shown.length <= 4 ? [400, 12] : shown.length <= 12 ? [264, 8] : [200, 6];
-    const strips = shown.map((demonstration) => drawStrip(demonstration, sizePx, maxFrameCount));
+        demonstrations.length <= 4 ? [400, 12] : demonstrations.length <= 12 ? [264, 8] : [200, 6];
+    const strips = demonstrations.map((demonstration) =>
+        drawStrip(demonstration, sizePx, maxFrameCount),
+    );
     const rowPx = sizePx + LABEL_PX + GAP_PX;
     const area = sumBy(strips, ({ width }) => width * rowPx);
     const widthPx = Math.max(Math.sqrt(1.5 * area), ...strips.map(({ width }) => width));
 
     const rowEnds: number[] = [];
-    const places = strips.map((strip) => {
-        const roomy = rowEnds.findIndex((end) => end + strip.width <= widthPx);
-        const row = roomy < 0 ? rowEnds.length : roomy;
+    const placements = strips.map((strip) => {
+        const fittingRowIndex = rowEnds.findIndex((end) => end + strip.width <= widthPx);
+        const row = fittingRowIndex < 0 ? rowEnds.length : fittingRowIndex;
         const x = rowEnds[row] ?? 0;
         rowEnds[row] = x + strip.width + GAP_PX;
         return { strip, x, y: row * rowPx };
@@ -99,6 +101,7 @@ export const drawContactSheet = (shown: readonly Demonstration[]) => {
     const context = sheet.getContext('2d');
     context.fillStyle = '#3a3a40';
     context.fillRect(0, 0, sheet.width, sheet.height);
-    for (const place of places) context.drawImage(place.strip, place.x, place.y);
+    for (const placement of placements)
+        context.drawImage(placement.strip, placement.x, placement.y);
     return sheet.encode('png');
 };

@@ -11,7 +11,7 @@ import { orRefusal } from '@src/core/transfer/refusal';
 import { openDatabase } from '@src/db/database';
 import { translatorFor } from '@src/i18n/translator';
 import { createLogImportService } from '@src/services/transfer/logImports';
-import { sqliteAt } from '@test/support/sqlite';
+import { openTestSqlite } from '@test/support/sqlite';
 
 const FLAGS: Record<Topic, string> = {
     weightUnit: 'unit',
@@ -45,7 +45,7 @@ const readArguments = (args: string[]) => {
 };
 
 const emptyPhone = async () => {
-    const database = await openDatabase(sqliteAt());
+    const database = await openDatabase(openTestSqlite());
     const packs = path.join(__dirname, '../../assets/packs');
     return createLogImportService({
         database,

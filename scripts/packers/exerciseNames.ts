@@ -1,7 +1,7 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import { catalogueEntries, type CatalogueEntry } from '@catalogue/exercises/entries';
 import type { NameIndex } from '@src/core/imports/names/match';
-import { isImplement, termsIn } from '@src/core/imports/names/terms';
+import { isImplement, extractNameTerms } from '@src/core/imports/names/terms';
 import { plainly } from '@src/core/imports/text';
 import { groupInMap } from '@src/core/transfer/groupInMap';
 
@@ -25,7 +25,7 @@ const UNLOADED_PATTERNS: CatalogueEntry['pattern'][] = ['cardio', 'mobility', 's
 const parseNames = (entry: CatalogueEntry) =>
     [...entry.name, ...(entry.aka ?? []).flatMap((list) => list.split(';'))]
         .map((text) => {
-            const terms = termsIn(text);
+            const terms = extractNameTerms(text);
             const isTitle = entry.name.includes(text);
             // "Barra" is a barbell, but also the bar on a cable.
             const matchesEquipment = terms
@@ -42,7 +42,7 @@ const listTerms = ({ position, grip, side, equipment }: CatalogueEntry, names: N
     uniq([
         ...names.flatMap(({ terms }) => terms),
         ...equipment.filter(isImplement),
-        ...termsIn(
+        ...extractNameTerms(
             `${POSITION_WORDS[position] ?? ''} ${grip} ${side === 'one' ? 'unilateral' : ''}`,
         ),
     ]);

@@ -49,7 +49,7 @@ const runCoachJob = async (
     }
 };
 
-/** Starts the job for a new `requestId`, and otherwise reports its state. Any copy can answer. */
+/** Starts the job for a new `requestId`, or else reports its state. Any instance can answer. */
 export const pollCoachJob = async (
     context: ServerDependencies,
     request: CoachRequest,

@@ -28,7 +28,7 @@ export const runMeteredRequest = async <Result extends object>(
     reply.raw.once('close', () => controller.abort());
     const isAbandoned = () => reply.raw.destroyed || getRemainingMs() <= 0;
 
-    // A retry can arrive while the original request is still running, here or on another copy.
+    // A retry can arrive while the original request is still running, on any server instance.
     let reservation = await reserveUse(context, useRequest);
     while (reservation.state === 'pending') {
         await delay(DUPLICATE_POLL_INTERVAL_MS);

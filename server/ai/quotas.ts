@@ -31,7 +31,7 @@ const ALLOWANCES: Record<Account['plan'], Record<AiFeature, Allowance>> = {
     },
 };
 
-/** Serialises quota changes for `userId` across server copies until the transaction ends. */
+/** Serialises quota changes for `userId` across server instances until the transaction ends. */
 export const lockQuotas = (tx: Queries, userId: string) =>
     tx.execute(sql`select pg_advisory_xact_lock(hashtext('repique.ai'), hashtext(${userId}))`);
 

@@ -39,7 +39,7 @@ export const reserveUse = (
     inTransaction(context.db, async (tx): Promise<Reservation> => {
         await lockQuotas(tx, account.id);
         const now = context.now();
-        const [earlier] = await tx
+        const [existingUse] = await tx
             .select()
             .from(aiUses)
             .where(
@@ -51,11 +51,12 @@ export const reserveUse = (
             )
             .for('update');
 
-        if (earlier?.state === 'charged') return { state: 'charged', result: earlier.result };
-        if (earlier?.state === 'pending' && earlier.leaseExpiresAt > now)
-            return { state: 'pending', progress: earlier.progress };
-        if (earlier) await releaseUse(tx, earlier.id);
-        if (earlier?.failureCode) return { state: 'failed', code: earlier.failureCode };
+        if (existingUse?.state === 'charged')
+            return { state: 'charged', result: existingUse.result };
+        if (existingUse?.state === 'pending' && existingUse.leaseExpiresAt > now)
+            return { state: 'pending', progress: existingUse.progress };
+        if (existingUse) await releaseUse(tx, existingUse.id);
+        if (existingUse?.failureCode) return { state: 'failed', code: existingUse.failureCode };
 
         const quota = await readQuota({ ...context, db: tx, now: () => now }, account, feature);
         if (countRemainingUses(quota) === 0)

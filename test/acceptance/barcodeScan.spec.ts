@@ -4,12 +4,12 @@ import { writeBarcodeVideo } from '../support/barcodeVideo';
 import { button, field, test } from '../support/browser';
 import { countActions, expectTodayKcal, openAppAtHour } from '../support/nutrition';
 import { routeOpenFoodFacts } from '../support/openFoodFacts';
-import { chromiumWith } from '../support/playwrightConfig';
+import { createLaunchOptions } from '../support/playwrightConfig';
 
 const SCAN_ACTION_COUNT = 1;
 
 test.use({
-    launchOptions: chromiumWith(
+    launchOptions: createLaunchOptions(
         `--use-file-for-fake-video-capture=${writeBarcodeVideo(BARCODES.muesli)}`,
     ),
 });

@@ -4,11 +4,11 @@ import { writeBarcodeVideo } from '../support/barcodeVideo';
 import { button, field, shown, test } from '../support/browser';
 import { expectTodayKcal, openAppAtHour } from '../support/nutrition';
 import { routeOpenFoodFacts } from '../support/openFoodFacts';
-import { chromiumWith } from '../support/playwrightConfig';
+import { createLaunchOptions } from '../support/playwrightConfig';
 
 // Launch options apply to a whole file, so each barcode video needs its own spec.
 test.use({
-    launchOptions: chromiumWith(
+    launchOptions: createLaunchOptions(
         `--use-file-for-fake-video-capture=${writeBarcodeVideo(BARCODES.unknown)}`,
     ),
 });

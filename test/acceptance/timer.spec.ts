@@ -81,7 +81,7 @@ test('timed sets need no tap to reach the summary and the streak @training', asy
 
 test('a tick changes nothing outside the countdown', async ({ page }) => {
     const advanceClock = await startRoutine(page, aRoutine(quickProgramme(QUICK_TIMERS.emom)));
-    const changedElsewhere = await page.evaluateHandle(() => {
+    const changesOutsideCountdown = await page.evaluateHandle(() => {
         const countdown = document.querySelector('[data-testid=phase]').parentElement;
         const changedTexts: string[] = [];
         new MutationObserver((mutations) => {
@@ -97,7 +97,7 @@ test('a tick changes nothing outside the countdown', async ({ page }) => {
     });
     await advanceClock(5);
     await expectPhase(page, 'Work', '55');
-    expect(await changedElsewhere.jsonValue()).toEqual([]);
+    expect(await changesOutsideCountdown.jsonValue()).toEqual([]);
 });
 
 test('a second tab explains that the database is in use', async ({ page, context }) => {

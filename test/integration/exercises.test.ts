@@ -40,8 +40,13 @@ test('own exercises are ordered by last workout, then planned, then custom', asy
         ],
         customExercise: [buildCustomExercise()],
     });
-    const [own] = (await service.loadSearch('en')).search('');
-    expect(own.exercises.map(({ id }) => id)).toEqual(['pull-up', 'dip', 'crunch', 'custom-1']);
+    const [ownSection] = (await service.loadSearch('en')).search('');
+    expect(ownSection.exercises.map(({ id }) => id)).toEqual([
+        'pull-up',
+        'dip',
+        'crunch',
+        'custom-1',
+    ]);
 });
 
 test('a deleted custom exercise still resolves by id', async () => {

@@ -91,13 +91,13 @@ describe('the cursor', () => {
     });
 
     it('pages by count and by size, skipping and repeating nothing', async () => {
-        const small = range(2500).map((n) => record(`small${n}`));
+        const smallRecords = range(2500).map((n) => record(`small${n}`));
         const large = range(6).map((n) => record(`large${n}`, 1, { text: 'x'.repeat(300_000) }));
-        for (const batch of [...chunk(small, 1000), large]) await put(...batch);
+        for (const batch of [...chunk(smallRecords, 1000), large]) await put(...batch);
 
         const pages = await pagesSince();
         expect(pages.map(({ records }) => records.length)).toEqual([2000, 504, 2]);
-        expect(pages.flatMap(({ records }) => records)).toEqual([...small, ...large]);
+        expect(pages.flatMap(({ records }) => records)).toEqual([...smallRecords, ...large]);
         expect(pages.map(({ progress }) => progress)).toEqual([2000 / 2506, 2504 / 2506, 1]);
     });
 

@@ -34,7 +34,7 @@ const findChromium = () => {
     return found;
 };
 
-export const chromiumWith = (...args: string[]) => ({
+export const createLaunchOptions = (...args: string[]) => ({
     executablePath: findChromium(),
     args: [
         '--use-fake-device-for-media-stream',
@@ -58,7 +58,7 @@ export const browserConfig = defineConfig({
         locale: 'en-GB',
         permissions: ['notifications', 'camera'],
         contextOptions: { reducedMotion: 'reduce' },
-        launchOptions: chromiumWith(),
+        launchOptions: createLaunchOptions(),
         actionTimeout: 30_000,
         screenshot: 'only-on-failure',
     },

@@ -12,7 +12,7 @@ import { memoryStorage } from '../stand-ins/memoryStorage';
 import { nodeCipher } from '../stand-ins/nodeCipher';
 import { recordingNotifier } from '../stand-ins/recordingNotifier';
 import { recordingSignals } from '../stand-ins/recordingSignals';
-import { sqliteAt } from './sqlite';
+import { openTestSqlite } from './sqlite';
 
 const switchable = () => {
     const store = createStore(() => true);
@@ -23,7 +23,7 @@ const switchable = () => {
 export const testDependencies = (overrides = {}) => {
     const clock = { now: new Date(2027, 0, 7, 10).getTime() };
     const now = () => clock.now;
-    const runSql = sqliteAt();
+    const runSql = openTestSqlite();
     return {
         clock,
         now,
@@ -69,4 +69,11 @@ export const testPhone = async (overrides = {}) => {
         ...dependencies,
         seed: (records: RecordSet) => context.change((change) => saveRecordSet(change, records)),
     };
+};
+
+/** A `testPhone` whose database is seeded with `records`. */
+export const createPhone = async (records: RecordSet = {}) => {
+    const phone = await testPhone();
+    await phone.seed(records);
+    return phone;
 };

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import type { Answers } from '@src/core/imports/conventions';
 import { settingsSchema } from '@src/core/settings';
 import type { Watcher } from '@src/core/transfer/progress';
-import { RECORD_KINDS, type RecordKind, type RecordSet } from '@src/db/records/kinds';
+import { RECORD_KINDS, type RecordKind } from '@src/db/records/kinds';
 import { allRecords } from '@src/db/repositories/anyKind';
 import { allOwnVideos, putOwnVideos } from '@src/db/repositories/ownVideos';
 import { createBackupService } from '@src/services/transfer/backups';
@@ -11,15 +11,9 @@ import { openIncoming } from '@src/services/transfer/inbox';
 import { createLogImportService } from '@src/services/transfer/logImports';
 import { createPackageService } from '@src/services/transfer/packages';
 import { sourceOf } from '../stand-ins/memoryFiles';
-import { testPhone } from './testPhone';
+import type { testPhone } from './testPhone';
 
 export type Phone = Awaited<ReturnType<typeof testPhone>>;
-
-export const createPhone = async (records: RecordSet = {}) => {
-    const phone = await testPhone();
-    await phone.seed(records);
-    return phone;
-};
 
 export const readRecords = async <Kind extends RecordKind>(phone: Phone, kind: Kind) =>
     sortBy(await phone.database.read((db) => allRecords(db, kind)), ['id']);

@@ -62,33 +62,38 @@ export const createFloor = (camera: Camera, sizePx: number, middle: Vec, travel?
         localHeading(frame, WORLD.z),
     ];
 
-    const flatten = ({ positions }: Surface) => {
-        const flat = getVertexBuffer(positions);
+    const projectShadow = ({ positions }: Surface) => {
+        const shadowVertices = getVertexBuffer(positions);
         for (let slot = 0; slot < positions.length; slot += 3) {
             const offset = 2 * slot;
             const x = positions[slot] ?? 0;
             const y = max(0, positions[slot + 1] ?? 0);
             const z = positions[slot + 2] ?? 0;
             const spread = zoom / max(1, -(oz + x * az + y * bz + z * cz));
-            flat[offset] = 0.5 + cells * (centreX + (ox + x * ax + y * bx + z * cx) * spread);
-            flat[offset + 1] = 0.5 + cells * (centreY - (oy + x * ay + y * by + z * cy) * spread);
-            flat[offset + 2] = 0.35 + SHADOW_FADE_CM / (SHADOW_FADE_CM + 3 * y);
+            shadowVertices[offset] =
+                0.5 + cells * (centreX + (ox + x * ax + y * bx + z * cx) * spread);
+            shadowVertices[offset + 1] =
+                0.5 + cells * (centreY - (oy + x * ay + y * by + z * cy) * spread);
+            shadowVertices[offset + 2] = 0.35 + SHADOW_FADE_CM / (SHADOW_FADE_CM + 3 * y);
         }
-        return flat;
+        return shadowVertices;
     };
 
     return {
-        cast: (surface: Surface) => rasterise(shade, flatten(surface), surface.triangles, 1),
+        cast: (surface: Surface) => rasterise(shade, projectShadow(surface), surface.triangles, 1),
 
         /** For a mesh finer than the floor's cells, whose vertices alone cover its shadow. */
         castPoints: (surface: Surface) => {
-            const flat = flatten(surface);
+            const shadowVertices = projectShadow(surface);
             for (let slot = 0; slot < surface.positions.length; slot += 3) {
                 const offset = 2 * slot;
-                const column = (flat[offset] ?? 0) | 0;
-                const cell = ((flat[offset + 1] ?? 0) | 0) * size + column;
+                const column = (shadowVertices[offset] ?? 0) | 0;
+                const cell = ((shadowVertices[offset + 1] ?? 0) | 0) * size + column;
                 if (column < 0 || column >= size || cell < 0 || cell >= pool.length) continue;
-                shade.nearness[cell] = max(shade.nearness[cell] ?? 0, flat[offset + 2] ?? 0);
+                shade.nearness[cell] = max(
+                    shade.nearness[cell] ?? 0,
+                    shadowVertices[offset + 2] ?? 0,
+                );
             }
         },
 

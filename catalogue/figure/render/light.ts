@@ -25,7 +25,7 @@ export const createLighting = ({ frame, zoom, centreX, centreY }: Camera, sizePx
     const [hx, hy, hz] = headingIn(frame, HIGHLIGHT);
 
     return ({ positions, normals }: Surface, { colour, gloss }: Finish, tints?: Float32Array) => {
-        const lit = getVertexBuffer(positions);
+        const litVertices = getVertexBuffer(positions);
         let [red, green, blue] = colour;
         for (let slot = 0; slot < positions.length; slot += 3) {
             const offset = 2 * slot;
@@ -33,9 +33,10 @@ export const createLighting = ({ frame, zoom, centreX, centreY }: Camera, sizePx
             const y = (positions[slot + 1] ?? 0) - oy;
             const z = (positions[slot + 2] ?? 0) - oz;
             const nearness = 1 / max(1, -(x * cx + y * cy + z * cz));
-            lit[offset] = (centreX + (x * ax + y * ay + z * az) * zoom * nearness) * sizePx;
-            lit[offset + 1] = (centreY - (x * bx + y * by + z * bz) * zoom * nearness) * sizePx;
-            lit[offset + 2] = nearness;
+            litVertices[offset] = (centreX + (x * ax + y * ay + z * az) * zoom * nearness) * sizePx;
+            litVertices[offset + 1] =
+                (centreY - (x * bx + y * by + z * bz) * zoom * nearness) * sizePx;
+            litVertices[offset + 2] = nearness;
 
             const nx = normals[slot] ?? 0;
             const ny = normals[slot + 1] ?? 0;
@@ -55,10 +56,10 @@ export const createLighting = ({ frame, zoom, centreX, centreY }: Camera, sizePx
                 green = tints[slot + 1] ?? 0;
                 blue = tints[slot + 2] ?? 0;
             }
-            lit[offset + 3] = min(254, red * brightness + shine);
-            lit[offset + 4] = min(254, green * brightness + shine);
-            lit[offset + 5] = min(254, blue * brightness + shine);
+            litVertices[offset + 3] = min(254, red * brightness + shine);
+            litVertices[offset + 4] = min(254, green * brightness + shine);
+            litVertices[offset + 5] = min(254, blue * brightness + shine);
         }
-        return lit;
+        return litVertices;
     };
 };

@@ -48,19 +48,19 @@ export const clearLayer = ({ size, nearness, colours, touched }: Layer) => {
 const { ceil, max, min } = Math;
 
 /** Twice the area of the triangle at offsets `a`, `b` and `c`; negative if it is front-facing. */
-const calculateSignedArea = (lit: Float32Array, a: number, b: number, c: number) => {
-    const x = lit[a] ?? 0;
-    const y = lit[a + 1] ?? 0;
+const calculateSignedArea = (litVertices: Float32Array, a: number, b: number, c: number) => {
+    const x = litVertices[a] ?? 0;
+    const y = litVertices[a + 1] ?? 0;
     return (
-        ((lit[b] ?? 0) - x) * ((lit[c + 1] ?? 0) - y) -
-        ((lit[c] ?? 0) - x) * ((lit[b + 1] ?? 0) - y)
+        ((litVertices[b] ?? 0) - x) * ((litVertices[c + 1] ?? 0) - y) -
+        ((litVertices[c] ?? 0) - x) * ((litVertices[b + 1] ?? 0) - y)
     );
 };
 
 /** Fills the triangles that face the camera, row by row, blending their corners' colours. */
 export const rasterise = (
     layer: Layer,
-    lit: Float32Array,
+    litVertices: Float32Array,
     triangles: Uint32Array,
     cover: number,
 ) => {
@@ -70,33 +70,36 @@ export const rasterise = (
         let a = VERTEX_SIZE * (triangles[corner] ?? 0);
         let b = VERTEX_SIZE * (triangles[corner + 1] ?? 0);
         let c = VERTEX_SIZE * (triangles[corner + 2] ?? 0);
-        if (!(calculateSignedArea(lit, a, b, c) < 0)) continue;
+        if (!(calculateSignedArea(litVertices, a, b, c) < 0)) continue;
         // With the highest corner first, b is on the left of a facing triangle and c on its right.
-        while ((lit[b + 1] ?? 0) < (lit[a + 1] ?? 0) || (lit[c + 1] ?? 0) < (lit[a + 1] ?? 0)) {
+        while (
+            (litVertices[b + 1] ?? 0) < (litVertices[a + 1] ?? 0) ||
+            (litVertices[c + 1] ?? 0) < (litVertices[a + 1] ?? 0)
+        ) {
             const first = a;
             a = b;
             b = c;
             c = first;
         }
-        const ax = (lit[a] ?? 0) - 0.5;
-        const ay = (lit[a + 1] ?? 0) - 0.5;
-        const bx = (lit[b] ?? 0) - 0.5 - ax;
-        const by = (lit[b + 1] ?? 0) - 0.5 - ay;
-        const cx = (lit[c] ?? 0) - 0.5 - ax;
-        const cy = (lit[c + 1] ?? 0) - 0.5 - ay;
+        const ax = (litVertices[a] ?? 0) - 0.5;
+        const ay = (litVertices[a + 1] ?? 0) - 0.5;
+        const bx = (litVertices[b] ?? 0) - 0.5 - ax;
+        const by = (litVertices[b + 1] ?? 0) - 0.5 - ay;
+        const cx = (litVertices[c] ?? 0) - 0.5 - ax;
+        const cy = (litVertices[c + 1] ?? 0) - 0.5 - ay;
 
-        const near = lit[a + 2] ?? 0,
-            nearB = (lit[b + 2] ?? 0) - near,
-            nearC = (lit[c + 2] ?? 0) - near;
-        const red = lit[a + 3] ?? 0,
-            redB = (lit[b + 3] ?? 0) - red,
-            redC = (lit[c + 3] ?? 0) - red;
-        const green = lit[a + 4] ?? 0,
-            greenB = (lit[b + 4] ?? 0) - green,
-            greenC = (lit[c + 4] ?? 0) - green;
-        const blue = lit[a + 5] ?? 0,
-            blueB = (lit[b + 5] ?? 0) - blue,
-            blueC = (lit[c + 5] ?? 0) - blue;
+        const near = litVertices[a + 2] ?? 0,
+            nearB = (litVertices[b + 2] ?? 0) - near,
+            nearC = (litVertices[c + 2] ?? 0) - near;
+        const red = litVertices[a + 3] ?? 0,
+            redB = (litVertices[b + 3] ?? 0) - red,
+            redC = (litVertices[c + 3] ?? 0) - red;
+        const green = litVertices[a + 4] ?? 0,
+            greenB = (litVertices[b + 4] ?? 0) - green,
+            greenC = (litVertices[c + 4] ?? 0) - green;
+        const blue = litVertices[a + 5] ?? 0,
+            blueB = (litVertices[b + 5] ?? 0) - blue,
+            blueC = (litVertices[c + 5] ?? 0) - blue;
         const perArea = 1 / (bx * cy - cx * by);
         const leftSlope = bx / by;
         const rightSlope = cx / cy;

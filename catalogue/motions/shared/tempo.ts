@@ -15,6 +15,20 @@ interface Tempo {
 /** For a rep that begins by lowering the load. */
 export const LOWER_FIRST: Tempo = { outS: 1.4, backS: 1, holdS: 0.1 };
 
+/** A key that reaches `pose` in `moveS` and stops there for `holdS`. */
+export const stopAtPose = (pose: Posture, moveS: number, holdS = 0): Key => ({
+    ...pose,
+    moveS,
+    holdS,
+});
+
+/** A key that reaches `pose` in `moveS` and continues without stopping. */
+export const passThroughPose = (pose: Posture, moveS: number): Key => ({
+    ...pose,
+    moveS,
+    flows: true,
+});
+
 /** Out to `end` and back: a brisk lift, a squeeze and a slower return unless told otherwise. */
 export const rep = (
     start: Posture,

@@ -31,7 +31,7 @@ const describeInvalidOutput = (error: unknown): string => {
 };
 
 /**
- * Sends `request` and returns what `parseOutput` makes of the answer. If `parseOutput` throws a
+ * Sends `request` and returns the answer as parsed by `parseOutput`. If `parseOutput` throws a
  * `ZodError` or a `ModelError`, the model is told why and asked once more.
  */
 export const queryModel = async <Result>(

@@ -3,7 +3,7 @@ import { getStapleLabel, STAPLE_KEYS, STAPLES, type StapleKey } from '@src/core/
 import { inLanguage, type Language, type Translated } from '@src/core/language';
 import { foldText } from '@src/core/text/foldText';
 
-const WITH: Translated = ['with', 'con', 'com'];
+const NAME_CONNECTOR: Translated = ['with', 'con', 'com'];
 const LIST_LOCALES: Translated = ['en-GB', 'es', 'pt-BR'];
 
 /** Allergens and animal products that are not staples, and so are never in a dish. */
@@ -34,7 +34,7 @@ export const composeDishName = (keys: StapleKey[], language: Language): string =
         .map((key) => getStapleLabel(key, language));
     if (others.length === 0) return upperFirst(first);
     const sides = new Intl.ListFormat(inLanguage(LIST_LOCALES, language)).format(others);
-    return `${upperFirst(first)} ${inLanguage(WITH, language)} ${sides}`;
+    return `${upperFirst(first)} ${inLanguage(NAME_CONNECTOR, language)} ${sides}`;
 };
 
 /**

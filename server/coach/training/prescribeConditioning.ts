@@ -30,7 +30,7 @@ export const prescribeConditioning = (
     { language }: Questionnaire,
 ): Partial<RoutineItem> => {
     const { setCount, restS, isTimed, competitionAmount, note } = prescription;
-    const common = {
+    const baseFields = {
         sets: setCount,
         shortRestS: restS,
         reps: null,
@@ -39,7 +39,7 @@ export const prescribeConditioning = (
     };
     if (competitionAmount && isCompetitionExercise(movement, exercise.id))
         return {
-            ...common,
+            ...baseFields,
             workS: prescription.workS,
             ...createAmountTarget(exercise, competitionAmount),
         };
@@ -49,11 +49,11 @@ export const prescribeConditioning = (
             ? prescription.workS
             : Math.min(prescription.workS, MAX_NON_CARDIO_WORK_S);
     const workS = Math.ceil(totalWorkS / (exercise.oneSided ? 2 : 1) / 5) * 5;
-    if (isTimed || exercise.measure === 'time') return { ...common, workS, pace: 'timed' };
+    if (isTimed || exercise.measure === 'time') return { ...baseFields, workS, pace: 'timed' };
 
     const { distanceM, reps = 10, workS: typicalWorkS } = exercise.defaults;
     const amount = distanceM
         ? findNearest(STANDARD_DISTANCES_M, (distanceM * workS) / typicalWorkS)
         : findNearest(STANDARD_REPS, (reps * workS) / typicalWorkS);
-    return { ...common, workS, ...createAmountTarget(exercise, amount) };
+    return { ...baseFields, workS, ...createAmountTarget(exercise, amount) };
 };

@@ -42,7 +42,7 @@ export interface Segment {
 export interface SessionPart {
     /** The same movements at increasing volume. The session's time limit selects one. */
     sizes: Segment[];
-    /** Optional parts are added only after the others have their place in the time limit. */
+    /** Optional parts are added only after the required ones fit the time limit. */
     isOptional: boolean;
 }
 

@@ -10,7 +10,7 @@ export const useUndoToast = () => {
     const { t } = useTranslation();
     const { formatFoods, formatMoment } = useFoodFormat();
 
-    const withUndoToast =
+    const createUndoToastCallback =
         (message: string, next?: () => void): OnSaved =>
         (undo) => {
             showToast(message, { action: { label: t('common.undo'), onPress: undo } });
@@ -18,13 +18,17 @@ export const useUndoToast = () => {
         };
 
     return {
-        withUndoToast,
-        withAddedToast: (portions: readonly Portion[], moment: Moment, next?: () => void) =>
-            withUndoToast(
+        createUndoToastCallback,
+        createAddedToastCallback: (
+            portions: readonly Portion[],
+            moment: Moment,
+            next?: () => void,
+        ) =>
+            createUndoToastCallback(
                 t('nutrition.added', { meal: formatMoment(moment), name: formatFoods(portions) }),
                 next,
             ),
-        withDeletedToast: (name: string, next?: () => void) =>
-            withUndoToast(t('nutrition.deleted', { name }), next),
+        createDeletedToastCallback: (name: string, next?: () => void) =>
+            createUndoToastCallback(t('nutrition.deleted', { name }), next),
     };
 };

@@ -53,8 +53,10 @@ export const cellsOf = (table: Table, answers: Answers) => {
         }
         const [digits, suffix] = splitFigure(normalized);
         const isAmbiguous = parseNumber(digits, '.') !== parseNumber(digits, ',');
-        const mark = isAmbiguous ? conventions.decimalMark(digits, COARSE.includes(field)) : '.';
-        return { value: parseNumber(digits, mark) ?? NaN, suffix };
+        const decimalMark = isAmbiguous
+            ? conventions.decimalMark(digits, COARSE.includes(field))
+            : '.';
+        return { value: parseNumber(digits, decimalMark) ?? NaN, suffix };
     };
 
     return {

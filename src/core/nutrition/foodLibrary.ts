@@ -99,13 +99,13 @@ export const createFoodLibrary = (
         portion.foodId === null ? portion : (findPortionById(portion.foodId) ?? []),
     );
     const recent = differenceBy(availableRecents, favourite, foodKeyOf).slice(0, MAX_RECENT_COUNT);
-    const personal = [...favourite, ...recent];
+    const personalPortions = [...favourite, ...recent];
     const commonPortions = finder
         .search('', MIN_SUGGESTION_COUNT)
         .map((food) => createPortion(food));
-    const common = differenceBy(commonPortions, personal, foodKeyOf).slice(
+    const common = differenceBy(commonPortions, personalPortions, foodKeyOf).slice(
         0,
-        Math.max(0, MIN_SUGGESTION_COUNT - personal.length),
+        Math.max(0, MIN_SUGGESTION_COUNT - personalPortions.length),
     );
 
     return {

@@ -22,13 +22,13 @@ export const weekdayClashes = (incoming: readonly Routine[], own: readonly Routi
         .filter(({ weekdays }) => weekdays.length > 0);
 };
 
-/** Returns the routines of `own` that lose a weekday to `incoming`, without those weekdays. */
+/** Returns the `ownRoutines` that lose a weekday to `incoming`, without those weekdays. */
 export const releaseWeekdays = (
     incoming: readonly Routine[],
-    own: readonly Routine[],
+    ownRoutines: readonly Routine[],
     now: number,
 ): Routine[] =>
-    weekdayClashes(incoming, own).map(({ routine, weekdays }) => ({
+    weekdayClashes(incoming, ownRoutines).map(({ routine, weekdays }) => ({
         ...routine,
         weekdays: difference(routine.weekdays, weekdays),
         updatedAt: now,

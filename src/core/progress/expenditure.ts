@@ -15,7 +15,7 @@ export const MIN_MEASURED_DAY_COUNT = 14;
 const MIN_DIFFERENCE_KCAL = 50;
 /** Ratios to the formula's maintenance. The lower one is about the resting metabolic rate. */
 const PLAUSIBLE_RATIO = { min: 0.7, max: 2 };
-/** A day with less is taken for an unfinished log. It is below the 500 kcal of a 5:2 diet day. */
+/** A day with less counts as an incomplete log. It is below the 500 kcal of a 5:2 diet day. */
 const MIN_COMPLETE_DAY_KCAL = 400;
 
 interface DailyIntake {

@@ -58,13 +58,13 @@ const creditSet = (plan: Plan, phase: Phase, run: Run, now: number): Run => {
 };
 
 /** Ends the phase as done. */
-export const complete: Command = (plan, run, now) => {
+export const completePhase: Command = (plan, run, now) => {
     const phase = phaseOf(plan, run);
     return phase ? enterNextPhase(phase, creditSet(plan, phase, run, now), now) : run;
 };
 
 /** Ends the phase without credit. A set with a skipped side is not done. */
-export const skip: Command = (plan, run, now) => {
+export const skipPhase: Command = (plan, run, now) => {
     const phase = phaseOf(plan, run);
     if (!phase) return run;
     return enterNextPhase(phase, phase.kind === 'left' ? { ...run, leftSideMs: null } : run, now);
@@ -87,7 +87,7 @@ export const catchUp: Command = (plan, start, now) => {
         }
         const endsAt = run.phaseStartedAt + lengthMs(phase, run);
         if (now < endsAt) break;
-        run = complete(plan, run, endsAt);
+        run = completePhase(plan, run, endsAt);
     }
     return run;
 };
@@ -101,7 +101,7 @@ export const resume: Command = (_plan, run, now) =>
         : { ...run, pausedAt: null, phaseStartedAt: now - elapsedMs(run, now) };
 
 /** Goes to the start of a set, which then counts only if it is done again. */
-export const back: Command = (plan, run, now) => {
+export const goBackToSetStart: Command = (plan, run, now) => {
     const phase = phaseOf(plan, run);
     if (!phase) return run;
     const isJustStarted =

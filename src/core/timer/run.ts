@@ -26,7 +26,7 @@ export interface Run {
     /** Time spent on the left side of this set; `null` if that side was skipped. */
     leftSideMs: number | null;
     log: LogEntry[];
-    /** The entry that `back` last removed. Its corrections are restored if the set is done again. */
+    /** The entry that `goBackToSetStart` last removed. Redoing the set restores its corrections. */
     undoneEntry: LogEntry | null;
     /** When the last set ended, and the time trained until then. */
     lastEffort: { at: number; trainedMs: number } | null;

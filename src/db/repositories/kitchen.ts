@@ -20,7 +20,7 @@ export const favouriteFoodIds = async (db: Db): Promise<string[]> =>
 
 const ACTIVE_PLAN_FIRST = [desc(mealPlans.chosenAt), desc(mealPlans.id)];
 
-export const allMealPlans = (db: Db): Promise<MealPlan[]> =>
+export const listMealPlans = (db: Db): Promise<MealPlan[]> =>
     db
         .select()
         .from(mealPlans)

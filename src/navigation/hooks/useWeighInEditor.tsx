@@ -14,7 +14,7 @@ export const useWeighInEditor = (): [ReactNode, (draft: WeighInDraft) => void] =
     const today = useToday();
     const saveWeighIn = useSaveWeighIn();
     const deleteWeighIn = useDeleteWeighIn();
-    const { withUndoToast } = useUndoToast();
+    const { createUndoToastCallback } = useUndoToast();
     const [draft, setDraft] = useState<WeighInDraft | null>(null);
     const closeSheet = () => setDraft(null);
 
@@ -23,10 +23,13 @@ export const useWeighInEditor = (): [ReactNode, (draft: WeighInDraft) => void] =
             draft={draft}
             today={today}
             onSave={(weighIn) =>
-                saveWeighIn(weighIn, withUndoToast(t('progress.weight.saved'), closeSheet))
+                saveWeighIn(
+                    weighIn,
+                    createUndoToastCallback(t('progress.weight.saved'), closeSheet),
+                )
             }
             onDelete={(id) =>
-                deleteWeighIn(id, withUndoToast(t('progress.weight.deleted'), closeSheet))
+                deleteWeighIn(id, createUndoToastCallback(t('progress.weight.deleted'), closeSheet))
             }
             onClose={closeSheet}
         />

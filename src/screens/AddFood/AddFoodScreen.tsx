@@ -41,7 +41,7 @@ export const AddFoodScreen = ({ route: { params } }: ScreenProps<'AddFood'>) => 
     const day = useNutritionDay(slot.date).data;
     const logPortions = useLogPortions();
     const setFavourite = useSetFavouriteFood();
-    const { withAddedToast } = useUndoToast();
+    const { createAddedToastCallback } = useUndoToast();
     const [menu, openMenu] = useMenu();
     // A single item is a search query and is discarded without a prompt.
     const [discardDialog, markSaved] = useDiscardGuard(line.items.length > 1);
@@ -61,7 +61,7 @@ export const AddFoodScreen = ({ route: { params } }: ScreenProps<'AddFood'>) => 
         });
 
     const addPortions = (portions: Portion[], next?: () => void) =>
-        logPortions({ ...slot, portions }, withAddedToast(portions, slot.moment, next));
+        logPortions({ ...slot, portions }, createAddedToastCallback(portions, slot.moment, next));
 
     const submitLine = () =>
         addPortions(line.portions, () => {

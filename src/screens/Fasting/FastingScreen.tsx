@@ -21,7 +21,7 @@ export const FastingScreen = () => {
     const planQuery = useFastingPlan();
     const startFast = useStartFast();
     const endFast = useEndFast();
-    const { withUndoToast } = useUndoToast();
+    const { createUndoToastCallback } = useUndoToast();
     const [isEditingStart, setIsEditingStart] = useState(false);
     const fastStartedAt = planQuery.data?.state === 'fasting' ? planQuery.data.startedAt : null;
 
@@ -38,7 +38,10 @@ export const FastingScreen = () => {
                     grows
                     label={t('nutrition.fasting.start')}
                     onPress={() =>
-                        startFast('now', withUndoToast(t('nutrition.fasting.startedToast')))
+                        startFast(
+                            'now',
+                            createUndoToastCallback(t('nutrition.fasting.startedToast')),
+                        )
                     }
                 />
             </>
@@ -46,7 +49,9 @@ export const FastingScreen = () => {
             <Button
                 grows
                 label={t('nutrition.fasting.end')}
-                onPress={() => endFast(undefined, withUndoToast(t('nutrition.fasting.endedToast')))}
+                onPress={() =>
+                    endFast(undefined, createUndoToastCallback(t('nutrition.fasting.endedToast')))
+                }
             />
         );
 

@@ -27,7 +27,8 @@ export const FoodFormScreen = ({ route: { params } }: ScreenProps<'FoodForm'>) =
     const createId = useNewId();
     const logPortions = useLogPortions();
     const editOwnFoods = useEditOwnFoods();
-    const { withUndoToast, withAddedToast, withDeletedToast } = useUndoToast();
+    const { createUndoToastCallback, createAddedToastCallback, createDeletedToastCallback } =
+        useUndoToast();
     const initialDraft = createFoodDraft(params.draft);
     const [draft, setDraft] = useState(initialDraft);
     const [enteredGrams, setEnteredGrams] = useState<number | null>(null);
@@ -45,7 +46,7 @@ export const FoodFormScreen = ({ route: { params } }: ScreenProps<'FoodForm'>) =
     const saveFood = () =>
         editOwnFoods(
             { save: [convertDraftToFood(draft, createId)] },
-            withUndoToast(t('nutrition.saved', { name: draft.name }), closeScreen),
+            createUndoToastCallback(t('nutrition.saved', { name: draft.name }), closeScreen),
         );
 
     const logFood = ({ date, moment }: MealSlot) => {
@@ -56,7 +57,7 @@ export const FoodFormScreen = ({ route: { params } }: ScreenProps<'FoodForm'>) =
         ];
         logPortions(
             { date, moment, portions, ownFood: shouldSaveFood ? food : undefined },
-            withAddedToast(portions, moment, closeScreen),
+            createAddedToastCallback(portions, moment, closeScreen),
         );
     };
 
@@ -72,7 +73,7 @@ export const FoodFormScreen = ({ route: { params } }: ScreenProps<'FoodForm'>) =
                             onPress={() =>
                                 editOwnFoods(
                                     { remove: [savedFoodId] },
-                                    withDeletedToast(initialDraft.name, closeScreen),
+                                    createDeletedToastCallback(initialDraft.name, closeScreen),
                                 )
                             }
                         />

@@ -26,7 +26,7 @@ export const RecipeEditorScreen = ({ route: { params } }: ScreenProps<'RecipeEdi
     const createId = useNewId();
     const saveMutation = useSaveRecipe();
     const deleteRecipe = useDeleteRecipe();
-    const { withDeletedToast } = useUndoToast();
+    const { createDeletedToastCallback } = useUndoToast();
     const [initialRecipe] = useState(() => createRecipeDraft(params, createId));
     const [recipe, setRecipe] = useState(initialRecipe);
     const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -65,7 +65,7 @@ export const RecipeEditorScreen = ({ route: { params } }: ScreenProps<'RecipeEdi
                             onPress={() =>
                                 deleteRecipe(
                                     recipe.id,
-                                    withDeletedToast(initialRecipe.title, closeScreen),
+                                    createDeletedToastCallback(initialRecipe.title, closeScreen),
                                 )
                             }
                         />

@@ -8,7 +8,7 @@ import {
     allOwnFoods,
     allRecipes,
     favouriteFoodIds,
-    allMealPlans,
+    listMealPlans,
 } from '@src/db/repositories/kitchen';
 import type { ServiceContext } from '../context';
 import { editRecords, type RecordEdit } from './editRecords';
@@ -49,7 +49,7 @@ export const createFoodService = ({ database, change, packs }: ServiceContext) =
                 const [previousRecipe] = await recordStores.recipe.read(tx.db, [recipe.id]);
                 await saveRecords(tx, 'recipe', [recipe]);
                 if (!previousRecipe) return;
-                const updatedPlans = (await allMealPlans(tx.db))
+                const updatedPlans = (await listMealPlans(tx.db))
                     .filter(({ days }) => days.flat().some((meal) => meal.recipeId === recipe.id))
                     .map((plan) => applyRecipeUpdate(plan, previousRecipe, recipe));
                 await saveRecords(tx, 'mealPlan', updatedPlans);

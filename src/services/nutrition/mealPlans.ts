@@ -1,6 +1,6 @@
 import type { MealPlan } from '@src/core/nutrition/records';
 import type { Change } from '@src/db/records/changes';
-import { allMealPlans, findActiveMealPlan } from '@src/db/repositories/kitchen';
+import { listMealPlans, findActiveMealPlan } from '@src/db/repositories/kitchen';
 import type { ServiceContext } from '../context';
 import { editRecords, type RecordEdit, type Revert } from './editRecords';
 
@@ -16,7 +16,7 @@ export const activateMealPlan = async (
 
 export const createMealPlanService = ({ database, change }: ServiceContext) => ({
     getActivePlan: () => database.read(findActiveMealPlan),
-    listPlans: () => database.read(allMealPlans),
+    listPlans: () => database.read(listMealPlans),
     activatePlan: (plan: Omit<MealPlan, 'chosenAt'>) => change((tx) => activateMealPlan(tx, plan)),
     editPlans: (edit: RecordEdit<MealPlan>) => change((tx) => editRecords(tx, 'mealPlan', edit)),
 

@@ -69,7 +69,7 @@ export const createSyncService = ({ database, device, now, resolve }: ServiceCon
     const sync = () => void syncNow();
 
     // Sync goes first, so that the end of Pro is met as a 402 and explained on the paywall.
-    const catchUp = () => {
+    const syncAndRefreshPlan = () => {
         if (device.isOnline.get())
             syncNow().then(resolve(createPlanService).refreshPlan).catch(noop);
     };
@@ -88,10 +88,10 @@ export const createSyncService = ({ database, device, now, resolve }: ServiceCon
             database.onChange(
                 (tables) => tables.has('stamps') && syncingId(accounts.getState()) && syncChanges(),
             ),
-            device.isOnline.subscribe(catchUp),
+            device.isOnline.subscribe(syncAndRefreshPlan),
             // Timers stop in the background, so what is waiting leaves at once.
             device.isForeground.subscribe(() =>
-                device.isForeground.get() ? catchUp() : syncChanges.flush(),
+                device.isForeground.get() ? syncAndRefreshPlan() : syncChanges.flush(),
             ),
             accounts.subscribe((state, before) => {
                 if (!before.isLoaded || syncingId(state) === syncingId(before)) return;
@@ -111,7 +111,7 @@ export const createSyncService = ({ database, device, now, resolve }: ServiceCon
             () => clearTimeout(timer),
             () => syncChanges.cancel(),
         ];
-        catchUp();
+        syncAndRefreshPlan();
         return () => stops.forEach((stop) => stop());
     };
 

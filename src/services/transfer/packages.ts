@@ -15,7 +15,7 @@ import { orRefusal, Refused } from '@src/core/transfer/refusal';
 import type { Db } from '@src/db/database';
 import { saveRecords } from '@src/db/records/changes';
 import { allRecords } from '@src/db/repositories/anyKind';
-import { allMealPlans, allRecipes } from '@src/db/repositories/kitchen';
+import { listMealPlans, allRecipes } from '@src/db/repositories/kitchen';
 import { putOwnVideos } from '@src/db/repositories/ownVideos';
 import type { ServiceContext } from '../context';
 import { activateMealPlan } from '../nutrition/mealPlans';
@@ -32,7 +32,7 @@ interface PackageRequest extends Packing {
 const readOwn = async (db: Db): Promise<PackageRecords> => ({
     routines: (await allRecords(db, 'routine')).sort((a, b) => a.createdAt - b.createdAt),
     customExercises: await allRecords(db, 'customExercise'),
-    mealPlans: (await allMealPlans(db)).slice(0, 1),
+    mealPlans: (await listMealPlans(db)).slice(0, 1),
     recipes: await allRecipes(db),
 });
 

@@ -21,7 +21,7 @@ export const createGuide = (
     let ticker: ReturnType<typeof setInterval> | undefined;
     let isBeating = false;
 
-    const armAlerts = () => {
+    const syncPhaseAlerts = () => {
         if (workout && voice) alerts.syncAlerts(workout, voice, isBeating, now());
     };
 
@@ -29,7 +29,7 @@ export const createGuide = (
     const setBeating = (isNowBeating: boolean) => {
         if (isBeating === isNowBeating) return;
         isBeating = isNowBeating;
-        armAlerts();
+        syncPhaseAlerts();
     };
 
     const startTicking = ({ session }: Workout, { settings }: Voice) => {
@@ -99,7 +99,7 @@ export const createGuide = (
             stopTicking();
             signals.pauseHeartbeat();
         } else if (ticker === undefined && voice) startTicking(changed, voice);
-        armAlerts();
+        syncPhaseAlerts();
     };
 
     return {

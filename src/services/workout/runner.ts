@@ -51,7 +51,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
         await checkpoint.clear();
     };
 
-    const close = async (live: LiveSession, state: Session['state']) => {
+    const endSession = async (live: LiveSession, state: Session['state']) => {
         const session = endedSession(live, state);
         if (session) await context.resolve(createStreakService).saveEndedSession(session);
         if (store.getState().workout?.session.id !== live.id) return;
@@ -64,7 +64,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
     const settle = async () => {
         const { workout } = store.getState();
         if (!workout || !(isOver(workout) || hasExpired(workout.session, now()))) return;
-        await close(workout.session, isOver(workout) ? 'completed' : 'abandoned').catch(() =>
+        await endSession(workout.session, isOver(workout) ? 'completed' : 'abandoned').catch(() =>
             store.setState({ isUnsaved: true }),
         );
     };
@@ -77,23 +77,23 @@ export const createWorkoutRunner = (context: ServiceContext) => {
     };
 
     /** The workout as of now, unless it is over. */
-    const current = (): Workout | null => {
+    const catchUpWorkout = (): Workout | null => {
         const { workout } = store.getState();
         if (!workout || isOver(workout)) return null;
         const cursor = catchUp(workout.plan, workout.session.cursor, now());
         if (cursor === workout.session.cursor) return workout;
         publish({ ...workout, session: { ...workout.session, cursor } });
-        return current();
+        return catchUpWorkout();
     };
 
     const tick = () => {
-        if (current()?.session.cursor.pausedAt !== null) return;
+        if (catchUpWorkout()?.session.cursor.pausedAt !== null) return;
         guide.tick();
         checkpoint.touch(now());
     };
 
     const send = (command: Command) => {
-        const workout = current();
+        const workout = catchUpWorkout();
         if (!workout) return;
         if (hasExpired(workout.session, now())) return void settle();
         const cursor = command(workout.plan, workout.session.cursor, now());
@@ -103,7 +103,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
 
     /** `names` are those of any exercises that `edit` adds. */
     const editProgramme = (edit: Edit, names: LiveSession['names'] = {}) => {
-        const workout = current();
+        const workout = catchUpWorkout();
         if (!workout) return;
         const { session } = workout;
         const programme = edit(session.programme);
@@ -121,7 +121,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
     };
 
     const correctSet = (entryKey: string, set: LoggedSet) => {
-        const workout = current();
+        const workout = catchUpWorkout();
         const entry = workout?.session.cursor.log.find(({ key }) => key === entryKey);
         if (!workout || !entry) return;
         const weightEdit = propagateFirstWeight(workout, entry, set.weightKg);
@@ -130,7 +130,7 @@ export const createWorkoutRunner = (context: ServiceContext) => {
     };
 
     device.isForeground.subscribe(() => {
-        if (current()) void settle();
+        if (catchUpWorkout()) void settle();
     });
 
     return {
@@ -153,9 +153,13 @@ export const createWorkoutRunner = (context: ServiceContext) => {
 
         /** Abandons any other session first, keeping its sets. */
         start: async (request: WorkoutStart) => {
-            current();
-            const other = store.getState().workout;
-            if (other) await close(other.session, isOver(other) ? 'completed' : 'abandoned');
+            catchUpWorkout();
+            const previousWorkout = store.getState().workout;
+            if (previousWorkout)
+                await endSession(
+                    previousWorkout.session,
+                    isOver(previousWorkout) ? 'completed' : 'abandoned',
+                );
             const startedAt = now();
             store.setState(IDLE);
             publish({

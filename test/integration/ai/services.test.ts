@@ -36,7 +36,7 @@ const startSignedInPhone = async (overrides = {}) => {
 
 const listSentInputs = (phone, endpoint) =>
     phone.callBackend.mock.calls
-        .filter(([called]) => called === endpoint)
+        .filter(([calledEndpoint]) => calledEndpoint === endpoint)
         .map(([, input]) => input);
 
 describe('the coach service', () => {

@@ -3,12 +3,12 @@ import { createWorkoutRunner } from '@src/services/workout/runner';
 import { createSettingsStore } from '@src/state/settings';
 import expectedSnapshot from '../../fixtures/version1/backup.json';
 import storedItems from '../../fixtures/version1/storage.json';
-import { sqliteAt } from '../../support/sqlite';
+import { openTestSqlite } from '../../support/sqlite';
 import { testPhone } from '../../support/testPhone';
 import { readRecords } from '../../support/transfer';
 
 const openVersion1Phone = async () => {
-    const runSql = sqliteAt(readFileSync('test/fixtures/version1/phone.sqlite'));
+    const runSql = openTestSqlite(readFileSync('test/fixtures/version1/phone.sqlite'));
     const phone = await testPhone({ openSql: async () => runSql });
     for (const [key, value] of Object.entries(storedItems))
         await phone.storage.setItem(key, JSON.stringify(value));

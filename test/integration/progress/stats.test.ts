@@ -11,16 +11,15 @@ import { createStatsService } from '@src/services/progress/stats';
 import { createStreakService } from '@src/services/progress/streaks';
 import { buildFoodEntry, buildSessions, getPastDate, TODAY } from '@test/support/progress';
 import { anItem, aRoutine, aSet } from '@test/support/records';
-import { testPhone } from '@test/support/testPhone';
+import { createPhone } from '@test/support/testPhone';
 import { restoreTimeZone, setTimeZone } from '@test/support/timeZone';
 import { createWorkoutPhone } from '@test/support/workoutPhone';
 
 /** Monday 4 to Sunday 10 January. */
 const WEEK = getPeriod('week', TODAY, 1);
 
-const createPhone = async (records = {}) => {
-    const phone = await testPhone();
-    await phone.seed(records);
+const createFixture = async (records = {}) => {
+    const phone = await createPhone(records);
     return { ...phone, stats: phone.resolve(createStatsService) };
 };
 
@@ -29,7 +28,7 @@ afterEach(restoreTimeZone);
 test("editing yesterday's 600 to 300 beside 400 gives 700 in the day, calendar and stats", async () => {
     const yesterday = getPastDate(1);
     const editedEntry = buildFoodEntry(yesterday, 600);
-    const { stats, resolve } = await createPhone({
+    const { stats, resolve } = await createFixture({
         foodEntry: [buildFoodEntry(yesterday, 400), editedEntry],
     });
     await resolve(createFoodLogService).editEntries({ save: [{ ...editedEntry, kcal: 300 }] });
@@ -40,7 +39,7 @@ test("editing yesterday's 600 to 300 beside 400 gives 700 in the day, calendar a
 });
 
 test('new targets do not change earlier days, and an unlogged day is neutral', async () => {
-    const { stats } = await createPhone({
+    const { stats } = await createFixture({
         targets: [
             { ...DEFAULT_TARGETS, id: '2026-01-01', kcalTarget: 2500 },
             { ...DEFAULT_TARGETS, id: getPastDate(1), kcalTarget: 1800 },
@@ -52,7 +51,7 @@ test('new targets do not change earlier days, and an unlogged day is neutral', a
 });
 
 test("a week's average excludes today and unlogged days", async () => {
-    const { stats } = await createPhone({
+    const { stats } = await createFixture({
         foodEntry: [buildFoodEntry(getPastDate(3), 2100), buildFoodEntry(TODAY, 300)],
     });
     const { current } = await stats.getPeriodStats(WEEK, TODAY);
@@ -64,7 +63,7 @@ test("a week's average excludes today and unlogged days", async () => {
 });
 
 test('an abandoned session adds its volume but does not mark the day as trained', async () => {
-    const { stats } = await createPhone({ session: buildSessions([3], { state: 'abandoned' }) });
+    const { stats } = await createFixture({ session: buildSessions([3], { state: 'abandoned' }) });
     expect((await stats.getCalendar(WEEK)).days[0]).toMatchObject({
         isTrained: false,
         volumeKg: 480,
@@ -74,7 +73,7 @@ test('an abandoned session adds its volume but does not mark the day as trained'
 test('sets per muscle group exclude warm-ups and are compared with the previous period', async () => {
     const sets = [aSet({ kind: 'warmup' }), aSet(), aSet()];
     const exercises = [{ exerciseId: 'barbell-back-squat', blockId: null, sets }];
-    const { stats, resolve } = await createPhone({
+    const { stats, resolve } = await createFixture({
         session: [...buildSessions([0, 1], { exercises }), ...buildSessions([7])],
     });
     const library = await resolve(createExerciseService).library('en');
@@ -86,7 +85,7 @@ test('sets per muscle group exclude warm-ups and are compared with the previous 
 
 test('a weight logged on 2 May in Madrid stays on 2 May in São Paulo', async () => {
     setTimeZone('Europe/Madrid');
-    const { stats, resolve, clock } = await createPhone();
+    const { stats, resolve, clock } = await createFixture();
     clock.now = new Date('2027-05-02T00:30').getTime();
     await resolve(createProfileService).update({ weightKg: 80 });
 

@@ -3,15 +3,14 @@ import { createHistoryService } from '@src/services/history';
 import { createStreakService } from '@src/services/progress/streaks';
 import { buildSessions, getPastDate, TODAY } from '@test/support/progress';
 import { aRoutine, aSession } from '@test/support/records';
-import { testPhone } from '@test/support/testPhone';
+import { createPhone } from '@test/support/testPhone';
 
 const threeDayRoutine = aRoutine({ weekdays: [1, 3, 5] });
 /** Monday, Wednesday and Friday of the two weeks before the current one, in days ago. */
 const TWO_PLANNED_WEEKS = [17, 15, 13, 10, 8, 6];
 
-const createPhone = async (records) => {
-    const phone = await testPhone();
-    await phone.seed(records);
+const createFixture = async (records) => {
+    const phone = await createPhone(records);
     const service = phone.resolve(createStreakService);
     return {
         ...service,
@@ -28,18 +27,18 @@ describe('day streak', () => {
     const interruptedDays = [9, 8, 7, 6, 5, 2, 1, 0];
 
     test('five days done, two missed and three done give current 3 and best 5', async () => {
-        const phone = await createPhone({ session: buildSessions(interruptedDays) });
+        const phone = await createFixture({ session: buildSessions(interruptedDays) });
         expect(await phone.readStreaks()).toMatchObject({ currentDayCount: 3, bestDayCount: 5 });
     });
 
     test('adding the two missed days makes both 10', async () => {
-        const phone = await createPhone({ session: buildSessions(interruptedDays) });
+        const phone = await createFixture({ session: buildSessions(interruptedDays) });
         await phone.addPastSessions([4, 3]);
         expect(await phone.readStreaks()).toMatchObject({ currentDayCount: 10, bestDayCount: 10 });
     });
 
     test('westward travel to the previous date does not shorten it', async () => {
-        const phone = await createPhone({ session: buildSessions([2, 1, 0]) });
+        const phone = await createFixture({ session: buildSessions([2, 1, 0]) });
         expect(await phone.readStreaks(getPastDate(1))).toMatchObject({ currentDayCount: 3 });
     });
 });
@@ -52,7 +51,7 @@ describe('weeks on plan', () => {
         ['two workouts on one day count once', [10, 8, 8], 0],
         ['a short week resets it', [17, 15, 13, 10, 8], 0],
     ])('%s', async (_, daysAgoList, weekCount) => {
-        const phone = await createPhone({
+        const phone = await createFixture({
             routine: [threeDayRoutine],
             session: buildSessions(daysAgoList),
         });
@@ -60,12 +59,12 @@ describe('weeks on plan', () => {
     });
 
     test('without assigned routines, one workout a week is enough', async () => {
-        const phone = await createPhone({ session: buildSessions([14, 7, 0]) });
+        const phone = await createFixture({ session: buildSessions([14, 7, 0]) });
         expect(await phone.readStreaks()).toMatchObject({ weekCount: 3 });
     });
 
     test('a larger plan does not affect the weeks already trained', async () => {
-        const phone = await createPhone({ routine: [threeDayRoutine] });
+        const phone = await createFixture({ routine: [threeDayRoutine] });
         for (const session of buildSessions(TWO_PLANNED_WEEKS))
             await phone.saveEndedSession(session);
         await phone.seed({ routine: [aRoutine({ weekdays: [2, 4] })] });
@@ -78,19 +77,19 @@ describe('weeks on plan', () => {
 
 describe('milestones', () => {
     test.each([7, 30, 100, 365])('day %d queues its milestone', async (dayCount) => {
-        const phone = await createPhone({ session: buildSessions(range(1, dayCount)) });
+        const phone = await createFixture({ session: buildSessions(range(1, dayCount)) });
         await phone.saveEndedSession(aSession({ date: TODAY }));
         expect(await phone.getPendingMilestone()).toMatchObject({ id: `days-${dayCount}` });
     });
 
     test.each([4, 12, 26, 52])('week %d queues its milestone', async (weekCount) => {
-        const phone = await createPhone({ session: buildSessions(range(7, weekCount * 7, 7)) });
+        const phone = await createFixture({ session: buildSessions(range(7, weekCount * 7, 7)) });
         await phone.saveEndedSession(aSession({ date: TODAY }));
         expect(await phone.getPendingMilestone()).toMatchObject({ id: `weeks-${weekCount}` });
     });
 
     test('a milestone celebrated in an earlier streak is not queued again', async () => {
-        const phone = await createPhone({
+        const phone = await createFixture({
             session: buildSessions(range(1, 7)),
             milestone: [{ id: 'days-7', date: getPastDate(50) }],
         });
@@ -99,13 +98,13 @@ describe('milestones', () => {
     });
 
     test('the first workout after an import queues no old milestone', async () => {
-        const phone = await createPhone({ session: buildSessions(range(1, 120)) });
+        const phone = await createFixture({ session: buildSessions(range(1, 120)) });
         await phone.saveEndedSession(aSession({ date: TODAY }));
         expect(await phone.getPendingMilestone()).toBeNull();
     });
 
     test('a filled gap queues only the highest milestone of each unit, once', async () => {
-        const phone = await createPhone({
+        const phone = await createFixture({
             routine: [aRoutine()],
             session: buildSessions([...range(0, 5), ...range(6, 40)]),
         });

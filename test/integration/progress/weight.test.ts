@@ -2,11 +2,10 @@ import { range } from 'es-toolkit';
 import { forecastGoal } from '@src/core/progress/goalForecast';
 import { createWeightService } from '@src/services/progress/weight';
 import { buildFoodEntry, buildWeighIns, getPastDate, TODAY } from '@test/support/progress';
-import { testPhone } from '@test/support/testPhone';
+import { createPhone } from '@test/support/testPhone';
 
 const createService = async (records) => {
-    const phone = await testPhone();
-    await phone.seed(records);
+    const phone = await createPhone(records);
     return { ...phone.resolve(createWeightService), change: phone.change };
 };
 

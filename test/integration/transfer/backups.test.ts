@@ -7,7 +7,6 @@ import { aRoutine } from '@test/support/records';
 import {
     addOwnVideo,
     createCancellingWatcher,
-    createPhone,
     exportBackup,
     importFile,
     readRecords,
@@ -16,6 +15,7 @@ import {
     type Phone,
 } from '@test/support/transfer';
 import { buildStrongLog } from '@test/support/workoutLog';
+import { createPhone } from '@test/support/testPhone';
 
 let source: Phone;
 let target: Phone;

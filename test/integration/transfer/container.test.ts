@@ -10,10 +10,9 @@ import { writeContainer } from '@src/services/transfer/containers';
 import { nodeCipher } from '@test/stand-ins/nodeCipher';
 import { buildShareableRecords } from '@test/support/packageRecords';
 import { anItem, aRoutine } from '@test/support/records';
-import { testPhone } from '@test/support/testPhone';
+import { createPhone, testPhone } from '@test/support/testPhone';
 import {
     addOwnVideo,
-    createPhone,
     exportPackage,
     importFile,
     takeSnapshot,

@@ -10,7 +10,6 @@ import { buildCustomExercise } from '@test/support/customExercise';
 import { aRoutine, aSession, aSet } from '@test/support/records';
 import {
     createCancellingWatcher,
-    createPhone,
     exportCsv,
     importFile,
     readRecords,
@@ -18,6 +17,7 @@ import {
     type Phone,
 } from '@test/support/transfer';
 import { buildStrongLog, STRONG_HEADER } from '@test/support/workoutLog';
+import { createPhone } from '@test/support/testPhone';
 
 const WEIGHT_LOG = 'Date,Weight (kg)\n2026-04-01,70\n2026-04-02,70.4';
 const LOGS = [

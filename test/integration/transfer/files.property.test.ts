@@ -4,7 +4,6 @@ import { countSets } from '@src/core/sessions/figures';
 import { buildShareableRecords } from '@test/support/packageRecords';
 import {
     addOwnVideo,
-    createPhone,
     exportBackup,
     exportCsv,
     exportPackage,
@@ -13,6 +12,7 @@ import {
     takeSnapshot,
 } from '@test/support/transfer';
 import { buildStrongLog } from '@test/support/workoutLog';
+import { createPhone } from '@test/support/testPhone';
 import {
     corruptionsArbitrary,
     foodEntriesArbitrary,

@@ -5,7 +5,6 @@ import { buildMealPlan, buildShareableRecords } from '@test/support/packageRecor
 import { anItem, aRoutine, aSession, aSet } from '@test/support/records';
 import {
     addOwnVideo,
-    createPhone,
     exportBackup,
     exportCsv,
     exportPackage,
@@ -15,6 +14,7 @@ import {
     takeSnapshot,
     type Phone,
 } from '@test/support/transfer';
+import { createPhone } from '@test/support/testPhone';
 
 let protectedPackage: Uint8Array;
 let phone: Phone;

@@ -10,7 +10,6 @@ import { aRoutine, aSession } from '@test/support/records';
 import {
     addOwnVideo,
     createCancellingWatcher,
-    createPhone,
     exportPackage,
     importFile,
     readRecords,
@@ -18,6 +17,7 @@ import {
     takeSnapshot,
     type Phone,
 } from '@test/support/transfer';
+import { createPhone } from '@test/support/testPhone';
 
 const BENCH_PRESS = 'barbell-bench-press';
 

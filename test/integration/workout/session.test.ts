@@ -1,9 +1,9 @@
 import { addSet, moveGroup } from '@src/core/routines/edits';
 import { getProgrammeChange } from '@src/core/timer/changes';
-import { complete, end, pause, skip, updateLog } from '@src/core/timer/clock';
+import { completePhase, end, pause, skipPhase, updateLog } from '@src/core/timer/clock';
 import { correctEntry } from '@src/core/timer/log';
 import { anItem, aRoutine, aSet } from '../../support/records';
-import { sqliteAt } from '../../support/sqlite';
+import { openTestSqlite } from '../../support/sqlite';
 import { createWorkoutPhone } from '../../support/workoutPhone';
 
 jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
@@ -69,7 +69,7 @@ test('starting a second workout abandons the first and keeps its sets', async ()
 
 test('a workout of skipped sets is not saved', async () => {
     const phone = await startPhone(aRoutine({ items: [anItem({ sets: 1 })] }));
-    await phone.sendCommand(skip);
+    await phone.sendCommand(skipPhase);
     expect(await phone.listSessions()).toEqual([]);
 });
 
@@ -90,7 +90,7 @@ test('a workout across midnight belongs to the date it started on', async () => 
 test('a workout left running overnight ends at its last set', async () => {
     const phone = await startPhone(aRoutine({ items: [anItem({ pace: 'selfPaced' })] }));
     await phone.suspendFor(45);
-    await phone.sendCommand(complete);
+    await phone.sendCommand(completePhase);
     const lastSetAt = phone.now();
     await phone.suspendFor(10 * HOUR_S);
     expect(await phone.listSessions()).toMatchObject([
@@ -106,7 +106,7 @@ test('correcting a set leaves the rest clock untouched', async () => {
 });
 
 test('a session that fails to save is stored by the retry', async () => {
-    const runSql = jest.fn(sqliteAt());
+    const runSql = jest.fn(openTestSqlite());
     const phone = await startPhone(aRoutine(), { openSql: async () => runSql });
     runSql.mockRejectedValueOnce(new Error('SQLITE_FULL'));
     await phone.suspendFor(HOUR_S);
@@ -141,14 +141,14 @@ describe('editing the live workout', () => {
 
     test('a corrected weight is offered as a change to the routine', async () => {
         const phone = await startPhone(routine);
-        for (const command of [complete, correctLastSet({ weightKg: 65 }), end])
+        for (const command of [completePhase, correctLastSet({ weightKg: 65 }), end])
             await phone.sendCommand(command);
         expect(getOfferedChange(phone).edited.items).toEqual([{ ...bench, weightKg: 65 }, row]);
     });
 
     test('missed reps are not offered as a change to the routine', async () => {
         const phone = await startPhone(routine);
-        for (const command of [complete, correctLastSet({ reps: 6 }), end])
+        for (const command of [completePhase, correctLastSet({ reps: 6 }), end])
             await phone.sendCommand(command);
         expect(getOfferedChange(phone)).toBeNull();
     });
@@ -156,7 +156,7 @@ describe('editing the live workout', () => {
 
 test('a last set that is corrected after saving is offered as a change to the routine', async () => {
     const phone = await startPhone(aRoutine({ items: [anItem({ sets: 1 })] }));
-    await phone.sendCommand(complete);
+    await phone.sendCommand(completePhase);
     const { liveSession, session } = phone.runner.store.getState().finished;
     const savedExercises = [{ ...session.exercises[0], sets: [aSet({ weightKg: 90 })] }];
     expect(getProgrammeChange(liveSession, savedExercises).edited.items).toMatchObject([

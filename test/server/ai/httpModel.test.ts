@@ -196,13 +196,13 @@ test('without AI_BASE_URL the server says that AI is not configured', async () =
 });
 
 test('the release server keeps a photo out of its log and database, even when the host echoes it', async () => {
-    const copy = cloud.spawnCopy(getSettings());
-    const user = await createUserAt(await copy.url());
+    const instance = cloud.spawnCopy(getSettings());
+    const user = await createUserAt(await instance.url());
     await sendPhoto(user);
     host.handler = (body, reply) =>
         reply.code(400).send({ error: { message: JSON.stringify(body) } });
     await sendPhoto(user);
-    const { output } = await copy.stop();
+    const { output } = await instance.stop();
     expect(output).toContain('http400');
     expect(output).not.toContain(JPEG_BASE64);
     expect(await rowsMentioning(cloud.db, JPEG_BASE64)).toEqual({});

@@ -29,12 +29,12 @@ const NEXT_MONDAY = Date.UTC(2027, 0, 18);
 
 let now: number;
 let cloud: Cloud;
-let secondCopyUrl: string;
+let secondInstanceUrl: string;
 const generateText = jest.fn();
 
 beforeAll(async () => {
     cloud = await startCloud({ now: () => now, model: { isSample: false, generateText } });
-    secondCopyUrl = await cloud.startCopy();
+    secondInstanceUrl = await cloud.startCopy();
 });
 beforeEach(async () => {
     now = WEDNESDAY;
@@ -87,20 +87,20 @@ describe('quotas', () => {
         expect(await readRemainingUses(await cloud.addUser())).toBe(7);
     });
 
-    test('of fifty simultaneous requests over two copies, exactly three succeed', async () => {
+    test('of fifty simultaneous requests over two instances, exactly three succeed', async () => {
         generateText.mockImplementation((request) =>
             delay(50).then(() => sampleModel.generateText(request)),
         );
         const user = await cloud.addUser();
         const responses = await Promise.all([
             spendPhotoUses(user, 25),
-            spendPhotoUses({ call: callAt(secondCopyUrl, user.token) }, 25),
+            spendPhotoUses({ call: callAt(secondInstanceUrl, user.token) }, 25),
         ]);
         expect(countBy(responses.flat(), ({ status }) => status)).toEqual({ 200: 3, 429: 47 });
         expect(generateText).toHaveBeenCalledTimes(3);
     });
 
-    test('a request that is retried, even on another copy while it runs, is charged once', async () => {
+    test('a request that is retried, even on another instance while it runs, is charged once', async () => {
         generateText.mockImplementation((request) =>
             delay(100).then(() => sampleModel.generateText(request)),
         );
@@ -108,7 +108,7 @@ describe('quotas', () => {
         const request = createRecipeRequest();
         const [first, concurrent] = await Promise.all([
             user.call(aiApi.generateRecipe, request),
-            callAt(secondCopyUrl, user.token)(aiApi.generateRecipe, request),
+            callAt(secondInstanceUrl, user.token)(aiApi.generateRecipe, request),
         ]);
         expect([concurrent, await user.call(aiApi.generateRecipe, request)]).toEqual([
             first,
@@ -157,14 +157,15 @@ describe('the coach', () => {
         expect((await pollPlan(await cloud.addUser())).status).toBe(402);
     });
 
-    test('reports progress through any copy', async () => {
+    test('reports progress through any instance', async () => {
         const user = await cloud.addUser('pro');
         const request = createPlanRequest();
         const unblock = blockNextModelCall();
         await user.call(aiApi.generatePlan, request);
-        const pollSecondCopy = () => callAt(secondCopyUrl, user.token)(aiApi.generatePlan, request);
-        await waitUntil(async () => (await pollSecondCopy()).body.progress > 0);
-        expect(await pollSecondCopy()).toMatchObject({ status: 202, body: { plan: null } });
+        const pollSecondInstance = () =>
+            callAt(secondInstanceUrl, user.token)(aiApi.generatePlan, request);
+        await waitUntil(async () => (await pollSecondInstance()).body.progress > 0);
+        expect(await pollSecondInstance()).toMatchObject({ status: 202, body: { plan: null } });
         unblock();
         await pollPlan(user, request);
     });
@@ -184,7 +185,7 @@ describe('the coach', () => {
         expect(await readRemainingUses(user, 'coach')).toBe(4);
     });
 
-    test('restarts a job whose copy stopped responding', async () => {
+    test('restarts a job whose instance stopped responding', async () => {
         const user = await cloud.addUser('pro');
         const request = createPlanRequest();
         const { promise, resolve } = createDeferred();

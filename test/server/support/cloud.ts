@@ -8,7 +8,7 @@ import { applyMigrations, connectPostgres } from '@server/database/connect';
 import type { ServerDependencies } from '@server/dependencies';
 import type { Mail } from '@server/mail/mailer';
 import { settingsSchema } from '@server/settings';
-import { dependenciesFrom } from '@server/start';
+import { createServerDependencies } from '@server/start';
 import { createThrowawayDatabase } from './database';
 import { runEntry } from './entry';
 import { callAt } from './http';
@@ -40,7 +40,7 @@ export const startCloud = async (shared: Partial<ServerDependencies> = {}) => {
     /** Another copy in this process, with its own port and connections. */
     const startCopy = async (own: Partial<ServerDependencies> = {}) => {
         const app = await buildServer({
-            ...dependenciesFrom(settingsSchema.parse(settings)),
+            ...createServerDependencies(settingsSchema.parse(settings)),
             purchaseVerifier: grantingVerifier,
             logLevel: 'silent',
             ...shared,

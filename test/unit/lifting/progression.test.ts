@@ -8,7 +8,7 @@ import { anItem, aSet } from '../../support/records';
 const buildSets = (weightKg: number, repCounts: number[]) =>
     repCounts.map((reps) => aSet({ weightKg, reps }));
 
-const proposeAfter = (weightKg: number, pastRepCounts: number[][], unit: WeightUnit = 'kg') =>
+const getProposal = (weightKg: number, pastRepCounts: number[][], unit: WeightUnit = 'kg') =>
     proposeWeight(
         buildSets(weightKg, [5, 5]),
         pastRepCounts.map((repCounts) => buildSets(weightKg, repCounts)),
@@ -23,19 +23,19 @@ const THREE_MISSES = [
 ];
 
 test('hitting every rep proposes the next loadable weight', () => {
-    expect(proposeAfter(60, [[5, 5]])).toEqual({ reason: 'allRepsHit', fromKg: 60, toKg: 62.5 });
+    expect(getProposal(60, [[5, 5]])).toEqual({ reason: 'allRepsHit', fromKg: 60, toKg: 62.5 });
 });
 
 test('two missed workouts propose nothing', () => {
-    expect(proposeAfter(60, THREE_MISSES.slice(1))).toBeNull();
+    expect(getProposal(60, THREE_MISSES.slice(1))).toBeNull();
 });
 
 test('a workout that ended early proposes nothing', () => {
-    expect(proposeAfter(60, [[5]])).toBeNull();
+    expect(getProposal(60, [[5]])).toBeNull();
 });
 
 test('three misses at 140 lb propose 125 lb', () => {
-    expect(fromKg(proposeAfter(toKg(140, 'lb'), THREE_MISSES, 'lb').toKg, 'lb')).toBe(125);
+    expect(fromKg(getProposal(toKg(140, 'lb'), THREE_MISSES, 'lb').toKg, 'lb')).toBe(125);
 });
 
 test('a proposed weight can always be loaded on the bar', () => {
@@ -46,7 +46,7 @@ test('a proposed weight can always be loaded on the bar', () => {
             fc.constantFrom([[5, 5]], THREE_MISSES),
             (weight, unit, pastRepCounts) => {
                 const proposedWeight = fromKg(
-                    proposeAfter(toKg(weight, unit), pastRepCounts, unit).toKg,
+                    getProposal(toKg(weight, unit), pastRepCounts, unit).toKg,
                     unit,
                 );
                 expect(loadBar(proposedWeight, BARS[unit][0], unit).loaded).toBe(proposedWeight);
@@ -63,7 +63,7 @@ test('accepting a proposal leaves warm-ups unchanged', () => {
     ]);
     const { items } = acceptProposal(
         item.id,
-        proposeAfter(60, [[5, 5]]),
+        getProposal(60, [[5, 5]]),
     )({ items: [item], blocks: [] });
     expect(items[0].setTargets.map(({ weightKg }) => weightKg)).toEqual([20, 62.5]);
 });

@@ -11,7 +11,7 @@ import { buildFoodEntry, TODAY } from '@test/support/progress';
 
 const body: Body = { sex: 'male', ageYears: 32, weightKg: 85, heightCm: 180 };
 
-const reviewWith = (overrides) =>
+const getReview = (overrides) =>
     reviewTargets({
         body,
         measuredKcal: 2750,
@@ -48,7 +48,7 @@ test.each([
     [80, 2200],
     [90, 3030],
 ])('with a goal weight of %s, 2,750 kcal measured offers %d', (goalWeightKg, kcalTarget) => {
-    expect(reviewWith({ goalWeightKg })).toMatchObject({
+    expect(getReview({ goalWeightKg })).toMatchObject({
         status: 'offer',
         targets: { kcalTarget },
     });
@@ -56,7 +56,7 @@ test.each([
 
 test("an offer keeps the user's pace and water target", () => {
     const ownSettings = { paceKgPerWeek: -0.25, waterMl: 3100 };
-    const review = reviewWith({
+    const review = getReview({
         goalWeightKg: 80,
         currentTargets: { ...DEFAULT_TARGETS, ...ownSettings },
     });
@@ -64,11 +64,11 @@ test("an offer keeps the user's pace and water target", () => {
 });
 
 test('a target that already fits gets no offer', () => {
-    expect(reviewWith({ measuredKcal: 2020 })).toEqual({ status: 'upToDate' });
+    expect(getReview({ measuredKcal: 2020 })).toEqual({ status: 'upToDate' });
 });
 
 test('an expenditure below the resting rate gets no offer', () => {
-    expect(reviewWith({ measuredKcal: 900 })).toEqual({ status: 'implausible' });
+    expect(getReview({ measuredKcal: 900 })).toEqual({ status: 'implausible' });
 });
 
 test.each([

@@ -3,9 +3,9 @@ import { forecastGoal, selectGoalStart } from '@src/core/progress/goalForecast';
 import { calculateWeightTrend } from '@src/core/progress/weightTrend';
 import { buildWeighIns, TODAY } from '@test/support/progress';
 
-const LOSING_GOAL = { goalKg: 80, startKg: 95 };
+const WEIGHT_LOSS_GOAL = { goalKg: 80, startKg: 95 };
 
-const forecastFrom = (weighIns, goal = LOSING_GOAL) =>
+const getForecast = (weighIns, goal = WEIGHT_LOSS_GOAL) =>
     forecastGoal(goal, calculateWeightTrend(weighIns), TODAY);
 
 /** Standard normal values, by the Box–Muller transform. */
@@ -27,7 +27,7 @@ test('a steady change gives the exact date in either direction, whichever days a
                     (_, index) => !skippedIndexes.includes(index),
                 );
                 const goal = { goalKg: 85 + kgPerDay * dayCount, startKg: weighIns[0].kg };
-                expect(forecastFrom(weighIns, goal)).toMatchObject({ status: 'onTrack', dayCount });
+                expect(getForecast(weighIns, goal)).toMatchObject({ status: 'onTrack', dayCount });
             },
         ),
         { seed: 8 },
@@ -44,7 +44,7 @@ test('0.5 kg of daily noise hides the date of 0.5 kg a week in under 2% of runs'
             ...weighIn,
             kg: weighIn.kg + 0.5 * noise[index],
         }));
-        if (forecastFrom(weighIns).status !== 'onTrack') hiddenCount++;
+        if (getForecast(weighIns).status !== 'onTrack') hiddenCount++;
     }
     expect(hiddenCount / runCount).toBeLessThan(0.02);
 });
@@ -52,12 +52,12 @@ test('0.5 kg of daily noise hides the date of 0.5 kg a week in under 2% of runs'
 test('one weigh-in that is 2 kg too high does not hide the date', () => {
     const weighIns = buildWeighIns(28, 85, -0.5 / 7);
     weighIns[27].kg += 2;
-    expect(forecastFrom(weighIns).status).toBe('onTrack');
+    expect(getForecast(weighIns).status).toBe('onTrack');
 });
 
 test('the date does not move on days without a weigh-in', () => {
     const trend = calculateWeightTrend(buildWeighIns(14, 85, -0.1));
-    expect(forecastGoal(LOSING_GOAL, trend, '2027-01-10')).toMatchObject({
+    expect(forecastGoal(WEIGHT_LOSS_GOAL, trend, '2027-01-10')).toMatchObject({
         date: '2027-02-26',
         dayCount: 47,
     });
@@ -72,7 +72,7 @@ test.each([
     ['the goal weight', 'reached', buildWeighIns(14, 80, -0.1)],
     ['a weight past the goal', 'reached', buildWeighIns(28, 75, -0.1)],
 ])('%s gives the status %s', (_, status, weighIns) => {
-    expect(forecastFrom(weighIns)).toEqual({ status });
+    expect(getForecast(weighIns)).toEqual({ status });
 });
 
 test.each([

@@ -1,7 +1,15 @@
 import { mapValues, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import type { Programme } from '@src/core/routines/routine';
-import { adjust, back, catchUp, complete, pause, resume, skip } from '@src/core/timer/clock';
+import {
+    adjust,
+    goBackToSetStart,
+    catchUp,
+    completePhase,
+    pause,
+    resume,
+    skipPhase,
+} from '@src/core/timer/clock';
 import { dueCue, NOTHING_CUED } from '@src/core/timer/cues';
 import { pausedAtCheckpoint } from '@src/core/timer/liveSession';
 import { planOf, type Plan, type PlanOptions } from '@src/core/timer/plan';
@@ -40,7 +48,7 @@ const createTimerUnderTest = (programme: Programme, options: PlanOptions) => {
     const plan = planOf(programme, options);
     let now = 1_800_000_000_000;
     let run = runFrom(now);
-    const send = (command) => (run = command(plan, run, now));
+    const applyCommand = (command) => (run = command(plan, run, now));
 
     return {
         getState: () => {
@@ -53,14 +61,17 @@ const createTimerUnderTest = (programme: Programme, options: PlanOptions) => {
         },
         advance: (seconds: number) => {
             now += seconds * 1000;
-            send(catchUp);
+            applyCommand(catchUp);
         },
         restartProcess: (downtimeS: number) => {
             run = pausedAtCheckpoint(plan, JSON.parse(JSON.stringify(run)), now);
             now += downtimeS * 1000;
         },
-        adjust: (seconds: number) => send(adjust(seconds * 1000)),
-        ...mapValues({ pause, resume, skip, complete, back }, (command) => () => send(command)),
+        adjust: (seconds: number) => applyCommand(adjust(seconds * 1000)),
+        ...mapValues(
+            { pause, resume, skip: skipPhase, complete: completePhase, back: goBackToSetStart },
+            (command) => () => applyCommand(command),
+        ),
     };
 };
 
@@ -72,7 +83,7 @@ const collectCues = (plan: Plan, gapsMs: number[]) => {
     for (let tick = 0, now = 0; phaseOf(plan, run); now += gapsMs[tick++ % gapsMs.length]) {
         run =
             phaseOf(plan, run).isOpen && tick > 0
-                ? complete(plan, run, now)
+                ? completePhase(plan, run, now)
                 : catchUp(plan, run, now);
         const result = dueCue(plan, run, cued, now);
         cued = result.cued;

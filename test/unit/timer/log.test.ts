@@ -1,4 +1,4 @@
-import { back, catchUp, complete, updateLog } from '@src/core/timer/clock';
+import { goBackToSetStart, catchUp, completePhase, updateLog } from '@src/core/timer/clock';
 import { correctEntry } from '@src/core/timer/log';
 import { PLAIN_OPTIONS, planOf } from '@src/core/timer/plan';
 import { runFrom } from '@src/core/timer/run';
@@ -20,6 +20,7 @@ test('a set that is done again after Previous keeps its corrections', () => {
     const corrections = { weightKg: 80, note: 'Paused reps' };
     const correctSet = updateLog((log) => correctEntry(log, log[0].key, aSet(corrections)));
     let run = runFrom(0);
-    for (const command of [complete, correctSet, back, complete]) run = command(plan, run, 0);
+    for (const command of [completePhase, correctSet, goBackToSetStart, completePhase])
+        run = command(plan, run, 0);
     expect(run.log).toMatchObject([{ set: corrections }]);
 });

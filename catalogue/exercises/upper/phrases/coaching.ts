@@ -174,7 +174,7 @@ export const turnAroundUpperArm: Advice = {
     ],
 };
 
-export const wanderingElbow: Advice = {
+export const movingElbow: Advice = {
     oneArm: [
         'Moving the elbow instead of rotating the shoulder.',
         'Desplazar el codo en lugar de rotar el hombro.',

@@ -1,6 +1,6 @@
 import type { Translated } from '@src/core/language';
 import { defineFamily } from '../../family';
-import { turnAroundUpperArm, wanderingElbow } from '../phrases/coaching';
+import { turnAroundUpperArm, movingElbow } from '../phrases/coaching';
 import { elbowAtSide, returnSlowly } from '../phrases/movements';
 import { lieOnSide, standTall } from '../phrases/positions';
 import { switchSides } from '../phrases/sides';
@@ -37,7 +37,7 @@ export const externalRotation = defineFamily({
     side: 'one',
     measure: 'reps',
     cue: turnAroundUpperArm,
-    mistake: wanderingElbow,
+    mistake: movingElbow,
     steps: {
         setup: [
             'Stand side-on to an elbow-high pulley and take the handle in your far hand.',

@@ -1,5 +1,5 @@
 import { defineFamily } from '../../family';
-import { turnAroundUpperArm, wanderingElbow } from '../phrases/coaching';
+import { turnAroundUpperArm, movingElbow } from '../phrases/coaching';
 import { elbowAtSide, returnSlowly } from '../phrases/movements';
 import { switchSides } from '../phrases/sides';
 
@@ -30,7 +30,7 @@ export const internalRotation = defineFamily({
     side: 'one',
     measure: 'reps',
     cue: turnAroundUpperArm,
-    mistake: wanderingElbow,
+    mistake: movingElbow,
     steps: {
         setup: [
             'Stand side-on to an elbow-high pulley and take the handle in your nearer hand.',

@@ -6,8 +6,7 @@ import { beam, block, tube, type Prop } from '@catalogue/figure/props/shapes';
 import { SIDES, type Arm } from '@catalogue/figure/rig/pose';
 import { add, cosDeg, sinDeg, type Vec } from '@catalogue/figure/space/vector';
 import { hinged } from '@catalogue/motions/shared/standing';
-import { cycle } from '@catalogue/motions/shared/tempo';
-import { passPose, stopAtPose } from '../common/timing';
+import { cycle, passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
 
 const createRowingPose = (
     seatX: number,
@@ -50,11 +49,11 @@ export const ergometerMotions: Motions = {
     'rowing-machine': {
         keys: [
             stopAtPose(createRowingPose(-5, 20, 72, 68), 0.8),
-            passPose(createRowingPose(-36, 16, 38, 71), 0.45),
-            passPose(createRowingPose(-46, -18, 2, 75), 0.25),
+            passThroughPose(createRowingPose(-36, 16, 38, 71), 0.45),
+            passThroughPose(createRowingPose(-46, -18, 2, 75), 0.25),
             stopAtPose(createRowingPose(-46, -28, -40, 79), 0.3),
-            passPose(createRowingPose(-46, -18, 4, 75), 0.35),
-            passPose(createRowingPose(-44, 18, 33, 70), 0.35),
+            passThroughPose(createRowingPose(-46, -18, 4, 75), 0.35),
+            passThroughPose(createRowingPose(-44, 18, 33, 70), 0.35),
         ],
         props: [rower],
         view: 'side',
@@ -62,7 +61,7 @@ export const ergometerMotions: Motions = {
     'ski-erg': {
         keys: [
             stopAtPose(SKI_REACH, 0.9),
-            passPose(
+            passThroughPose(
                 { ...hinged(35, 42), bend: 14, arms: { raise: 40, elbow: 75, isPlumb: true } },
                 0.35,
             ),

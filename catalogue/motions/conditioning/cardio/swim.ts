@@ -3,9 +3,9 @@ import type { Key, Motion, Motions, Posture } from '@catalogue/figure/motion';
 import { block, sphere, tube, type Prop } from '@catalogue/figure/props/shapes';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import { add, cosDeg, lerp, sinDeg, type Vec } from '@catalogue/figure/space/vector';
-import { cycle } from '@catalogue/motions/shared/tempo';
+import { cycle, passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { extendLegs } from '../common/postures';
-import { passPose, stopAtPose, type PoseOverrides } from '../common/timing';
+import { type PoseOverrides } from '../common/timing';
 
 const WATER_CM = 72;
 const FLOATING: Posture = { at: [0, WATER_CM - 8, 0], lean: 87, nod: -12 };
@@ -103,8 +103,8 @@ const reachFromChest = (hand: Vec): Arm => ({
 const GLIDE: Posture = { ...FLOATING, arms: reachFromChest([6, 66, 6]), legs: extendLegs() };
 const BREASTSTROKE = [
     stopAtPose(GLIDE, 0.3, 0.5),
-    passPose({ ...GLIDE, bend: -14, arms: reachFromChest([22, 36, 52]) }, 0.4),
-    passPose(
+    passThroughPose({ ...GLIDE, bend: -14, arms: reachFromChest([22, 36, 52]) }, 0.4),
+    passThroughPose(
         {
             ...GLIDE,
             lean: 72,
@@ -114,7 +114,7 @@ const BREASTSTROKE = [
         },
         0.35,
     ),
-    passPose(
+    passThroughPose(
         {
             ...GLIDE,
             lean: 80,
@@ -123,7 +123,10 @@ const BREASTSTROKE = [
         },
         0.25,
     ),
-    passPose({ ...GLIDE, legs: { hip: 16, knee: 35, out: 26, rotate: -20, point: -10 } }, 0.25),
+    passThroughPose(
+        { ...GLIDE, legs: { hip: 16, knee: 35, out: 26, rotate: -20, point: -10 } },
+        0.25,
+    ),
 ];
 
 export const swimMotions: Motions = {

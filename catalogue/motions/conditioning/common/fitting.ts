@@ -40,12 +40,12 @@ export const placeHipsBetween = (ankle: Vec, ahead: Vec, reachCm: number = SIZE.
     const spanCm = distance(from, ahead);
     const [x, y] = direction(from, ahead);
     const alongCm = Math.min(LEG_CM, (LEG_CM ** 2 - reachCm ** 2 + spanCm ** 2) / (2 * spanCm));
-    const at = along(
+    const hipPosition = along(
         along(from, [x, y, 0], alongCm),
         [-y, x, 0],
         Math.sqrt(LEG_CM ** 2 - alongCm ** 2),
     );
-    return { at, lean: atanDeg(ahead[0] - at[0], ahead[1] - at[1]) };
+    return { at: hipPosition, lean: atanDeg(ahead[0] - hipPosition[0], ahead[1] - hipPosition[1]) };
 };
 
 /** As `placeHipsBetween`, from planted feet. */
@@ -91,10 +91,10 @@ export const placeHands = (
     options?: HandOptions,
 ): Posture => {
     const [x, y, z] = spotOn(bodyIn(pose), spot);
-    const arm = (out: number): Arm => ({
+    const createArm = (out: number): Arm => ({
         hand: [x, y, out + apartCm / 2],
         grip: 'neutral',
         ...options,
     });
-    return { ...pose, rightArm: arm(z), leftArm: arm(-z) };
+    return { ...pose, rightArm: createArm(z), leftArm: createArm(-z) };
 };

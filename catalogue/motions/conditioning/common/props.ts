@@ -65,7 +65,7 @@ export const drawBosu = (x: number, up: 'dome' | 'platform'): Prop => {
     ];
 };
 
-/** Lies where it is put, along the figure's forward axis. */
+/** Rests at `at`, along the figure's forward axis. */
 export const drawRestingDumbbell = (at: Spot) =>
     dumbbell((body) => yawed(placed(WORLD, spotOn(body, at)), 90));
 

@@ -1,6 +1,6 @@
 import { clamp, range } from 'es-toolkit';
 import type { Key, Motion, Posture } from '@catalogue/figure/motion';
-import { alternate, rep } from '@catalogue/motions/shared/tempo';
+import { alternate, passThroughPose, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 
 /** The fields that replace those of a base posture. */
 export type PoseOverrides = Partial<Posture>;
@@ -9,14 +9,6 @@ export type PoseOverrides = Partial<Posture>;
 export type SceneOptions = Omit<Motion, 'keys'>;
 
 const BRISK = { outS: 0.6, backS: 0.6, holdS: 0.1 };
-
-export const stopAtPose = (pose: Posture, moveS: number, holdS = 0): Key => ({
-    ...pose,
-    moveS,
-    holdS,
-});
-
-export const passPose = (pose: Posture, moveS: number): Key => ({ ...pose, moveS, flows: true });
 
 export const buildRep = (
     start: Posture,
@@ -35,7 +27,7 @@ export const buildAlternatingReps = (
 export const buildSideToSide = (pose: Posture, moveS: number, middle?: Posture) =>
     alternate(
         middle
-            ? [stopAtPose(pose, moveS / 2), passPose(middle, moveS / 2)]
+            ? [stopAtPose(pose, moveS / 2), passThroughPose(middle, moveS / 2)]
             : [stopAtPose(pose, moveS)],
     );
 
@@ -48,7 +40,7 @@ export const buildRoundTrip = (poses: readonly Posture[], moveS: number, holdS =
     const out = poses.map((pose, index) =>
         index === 0 || index === poses.length - 1
             ? stopAtPose(pose, moveS, index === 0 ? 0.2 : holdS)
-            : passPose(pose, moveS),
+            : passThroughPose(pose, moveS),
     );
     return [...out, ...out.slice(1, -1).reverse()];
 };

@@ -9,7 +9,7 @@ import type { Leg } from '@catalogue/figure/rig/pose';
 import { placed, rolled } from '@catalogue/figure/space/frame';
 import { supine } from '@catalogue/motions/shared/floor';
 import { SEATED_CM, support } from '@catalogue/motions/shared/furnished';
-import { alternate, rep } from '@catalogue/motions/shared/tempo';
+import { alternate, passThroughPose, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { createLeverPose, STRAIGHT_HANG } from '../common/hanging';
 import {
     ARMS_SPREAD,
@@ -20,13 +20,7 @@ import {
     TABLETOP_LEGS,
 } from '../common/lying';
 import { extendLegs, FLOOR_VIEW } from '../common/postures';
-import {
-    buildAlternatingReps,
-    buildRep,
-    buildSideToSide,
-    passPose,
-    stopAtPose,
-} from '../common/timing';
+import { buildAlternatingReps, buildRep, buildSideToSide } from '../common/timing';
 
 const KNEES_UP: Leg = { hip: 112, knee: 112, point: 30 };
 const LEGS_HOVERING: Posture = { ...supine(), legs: extendLegs(7) };
@@ -180,9 +174,9 @@ export const legRaiseMotions: Motions = {
     'toes-to-bar': {
         keys: [
             stopAtPose(createLeverPose(24, 196, { ...extendLegs(-8), knee: 20 }, -22), 0.45),
-            passPose(createLeverPose(-30, 145, extendLegs(35), 22), 0.4),
+            passThroughPose(createLeverPose(-30, 145, extendLegs(35), 22), 0.4),
             stopAtPose(TOES_AT_BAR, 0.45),
-            passPose(createLeverPose(-30, 145, extendLegs(25), 22), 0.45),
+            passThroughPose(createLeverPose(-30, 145, extendLegs(25), 22), 0.45),
         ],
         view: [66, 8],
     },

@@ -2,7 +2,7 @@ import type { Motions, Posture } from '@catalogue/figure/motion';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import { add } from '@catalogue/figure/space/vector';
 import { ELBOW_CM, KNEE_CM, kneelingLeg, quadruped } from '@catalogue/motions/shared/floor';
-import { alternate, mirror, rep } from '@catalogue/motions/shared/tempo';
+import { alternate, mirror, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { buildFloorMotion } from '../common/lying';
 import {
     createDownwardDog,
@@ -16,7 +16,6 @@ import {
     buildAlternatingReps,
     buildRep,
     buildSideToSide,
-    stopAtPose,
     type PoseOverrides,
 } from '../common/timing';
 

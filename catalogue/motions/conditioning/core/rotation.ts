@@ -12,9 +12,9 @@ import { add, type Vec } from '@catalogue/figure/space/vector';
 import { backRack } from '@catalogue/motions/shared/arms';
 import { halfKneeling, kneeling } from '@catalogue/motions/shared/floor';
 import { seated } from '@catalogue/motions/shared/furnished';
-import { mirror, rep } from '@catalogue/motions/shared/tempo';
+import { mirror, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { drawBandToHands, drawCableToHands, holdInFront, type Resistance } from '../common/loads';
-import { buildRep, buildSideToSide, stopAtPose, type PoseOverrides } from '../common/timing';
+import { buildRep, buildSideToSide, type PoseOverrides } from '../common/timing';
 
 const BRACED: Posture = { at: [-5, 89, 0], lean: 5, legs: { foot: [0, 0, 25], turn: 12 } };
 const ANCHOR_Z = -115;

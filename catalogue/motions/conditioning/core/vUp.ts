@@ -7,7 +7,7 @@ import type { Arm } from '@catalogue/figure/rig/pose';
 import { between } from '@catalogue/figure/space/vector';
 import { HANDS_BEHIND_HEAD } from '@catalogue/motions/shared/arms';
 import { floorSeated, supine } from '@catalogue/motions/shared/floor';
-import { hold } from '@catalogue/motions/shared/tempo';
+import { hold, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { holdInFront } from '../common/loads';
 import { buildFloorMotion, SUPINE_REACH, TABLETOP, TABLETOP_LEGS } from '../common/lying';
 import { ARMS_UP, extendLegs } from '../common/postures';
@@ -16,7 +16,6 @@ import {
     buildHold,
     buildRep,
     buildSideToSide,
-    stopAtPose,
     type PoseOverrides,
 } from '../common/timing';
 

@@ -22,10 +22,10 @@ import {
     STANCES,
     standing,
 } from '@catalogue/motions/shared/standing';
-import { alternate } from '@catalogue/motions/shared/tempo';
+import { alternate, passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { placeHands } from '../common/fitting';
 import { holdInFront } from '../common/loads';
-import { passPose, stopAtPose, type SceneOptions } from '../common/timing';
+import { type SceneOptions } from '../common/timing';
 
 const BALL_RADIUS_CM = 12;
 const BALL = medicineBall(loose, BALL_RADIUS_CM);
@@ -45,9 +45,9 @@ const PUSHED = holdInFront(61, 0, 13);
 /** The ball leaves the hands at `release`, reaches `target` and returns to them. */
 const buildThrow = (windUp: Posture, release: Posture, target: Vec, flightS = 0.3): Key[] => [
     stopAtPose(windUp, 0.7, 0.25),
-    passPose(release, 0.3),
-    passPose({ ...release, loose: target }, flightS),
-    passPose(release, flightS + 0.1),
+    passThroughPose(release, 0.3),
+    passThroughPose({ ...release, loose: target }, flightS),
+    passThroughPose(release, flightS + 0.1),
 ];
 
 const AT_WALL: SceneOptions = {
@@ -69,13 +69,13 @@ const EXTENDED: Posture = {
 /** The ball lands where `pickUp` has its hands. */
 const buildSlam = (top: Posture, release: Posture, pickUp: Posture, landing: Vec): Key[] => [
     stopAtPose(top, 0.55, 0.1),
-    passPose(release, 0.28),
+    passThroughPose(release, 0.28),
     stopAtPose(
         { ...pickUp, at: between(release.at, pickUp.at, 0.4), arms: holdBall(0), loose: landing },
         0.14,
     ),
     stopAtPose({ ...placeHands(pickUp, landing, 26), loose: landing }, 0.45),
-    passPose({ ...top, bend: 5, arms: holdBall(20, 85) }, 0.7),
+    passThroughPose({ ...top, bend: 5, arms: holdBall(20, 85) }, 0.7),
 ];
 
 const gripHammer = (pose: Posture, hand: Vec, degrees: number, spacingCm: number): Posture => ({
@@ -160,8 +160,8 @@ export const ballMotions: Motions = {
     'backward-medicine-ball-throw': {
         keys: [
             stopAtPose(LOW_HOLD, 0.6, 0.3),
-            passPose(EXTENDED, 0.45),
-            passPose({ ...EXTENDED, loose: [-95, 250, 0] }, 0.3),
+            passThroughPose(EXTENDED, 0.45),
+            passThroughPose({ ...EXTENDED, loose: [-95, 250, 0] }, 0.3),
             stopAtPose({ ...standing('shoulder'), loose: [-180, BALL_RADIUS_CM, 0] }, 0.65, 0.3),
             stopAtPose(
                 {
@@ -208,12 +208,12 @@ export const ballMotions: Motions = {
     },
     'sledgehammer-swing': {
         keys: [
-            passPose(gripHammer(READY, [24, 100, 8], 35, 40), 0.7),
+            passThroughPose(gripHammer(READY, [24, 100, 8], 35, 40), 0.7),
             stopAtPose(
                 gripHammer({ ...standing('shoulder'), twist: 30 }, [22, 168, 20], 140, 32),
                 0.7,
             ),
-            passPose(gripHammer(READY, [48, 155, 6], 55, 16), 0.25),
+            passThroughPose(gripHammer(READY, [48, 155, 6], 55, 16), 0.25),
             stopAtPose(gripHammer(squatting(0.4, 'shoulder', 45), [42, 62, 0], -18, 9), 0.2, 0.2),
         ],
         props: [drawSledgehammer, hoop([142, 14, 0], WORLD.y, 32, 14, 'iron')],

@@ -5,8 +5,7 @@ import type { Arm } from '@catalogue/figure/rig/pose';
 import { cosDeg, sinDeg } from '@catalogue/figure/space/vector';
 import { kneeling } from '@catalogue/motions/shared/floor';
 import { squatting, TALL_CM } from '@catalogue/motions/shared/standing';
-import { alternate, cycle } from '@catalogue/motions/shared/tempo';
-import { passPose, stopAtPose } from '../common/timing';
+import { alternate, cycle, passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
 
 const STANCE: Posture = {
     ...squatting(0.36, 'shoulder', 28),
@@ -54,7 +53,7 @@ export const battleRopeMotions: Motions = {
     ),
     'battle-rope-side-slam': buildRopeMotion(
         alternate([
-            passPose(RAISED, 0.6),
+            passThroughPose(RAISED, 0.6),
             stopAtPose(
                 {
                     ...STANCE,

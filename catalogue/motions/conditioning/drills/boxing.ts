@@ -3,8 +3,8 @@ import { rod, sphere, tube, type Prop } from '@catalogue/figure/props/shapes';
 import { SIDES, type Arm, type Heading, type LegPlant } from '@catalogue/figure/rig/pose';
 import { add, type Vec } from '@catalogue/figure/space/vector';
 import { hinged } from '@catalogue/motions/shared/standing';
-import { alternate } from '@catalogue/motions/shared/tempo';
-import { buildRep, passPose, stopAtPose, type PoseOverrides } from '../common/timing';
+import { alternate, passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
+import { buildRep, type PoseOverrides } from '../common/timing';
 
 const placeFist = (hand: Vec, elbowTo: Heading = [0, -1, 0.15], grip = 0): Arm => ({
     hand,
@@ -38,7 +38,7 @@ const REAR_TURN: PoseOverrides = {
 const JAB_CROSS = [
     stopAtPose(GUARD, 0.3, 0.35),
     stopAtPose({ ...GUARD, ...LEAD_TURN, leftArm: placeFist([75, 8, 4], [0, -1, 0.5], 80) }, 0.2),
-    passPose(GUARD, 0.22),
+    passThroughPose(GUARD, 0.22),
     stopAtPose({ ...GUARD, ...REAR_TURN, rightArm: placeFist([72, 8, 2], [0, -1, 0.5], 80) }, 0.22),
 ];
 
@@ -47,10 +47,10 @@ const buildPunchPair = (windUp: Arm, impact: Arm, dipCm: number): Key[] => {
     const loaded: Posture = { ...GUARD, at: add(GUARD.at, [0, -dipCm, 0]) };
     return [
         stopAtPose(GUARD, 0.35, 0.15),
-        passPose({ ...loaded, twist: 0, look: 0, leftArm: windUp }, 0.22),
+        passThroughPose({ ...loaded, twist: 0, look: 0, leftArm: windUp }, 0.22),
         stopAtPose({ ...GUARD, ...LEAD_TURN, leftArm: impact }, 0.2, 0.05),
         stopAtPose(GUARD, 0.35, 0.1),
-        passPose({ ...loaded, rightArm: windUp }, 0.22),
+        passThroughPose({ ...loaded, rightArm: windUp }, 0.22),
         stopAtPose({ ...GUARD, ...REAR_TURN, rightArm: impact }, 0.2, 0.05),
     ];
 };
@@ -97,13 +97,13 @@ export const boxingMotions: Motions = {
     'front-kick': {
         keys: alternate([
             stopAtPose(SQUARE_GUARD, 0.35, 0.2),
-            passPose(CHAMBER, 0.3),
+            passThroughPose(CHAMBER, 0.3),
             stopAtPose(
                 { ...CHAMBER, lean: -18, bend: 12, rightLeg: { hip: 80, knee: 4, point: -5 } },
                 0.2,
                 0.05,
             ),
-            passPose(CHAMBER, 0.25),
+            passThroughPose(CHAMBER, 0.25),
         ]),
         view: [66, 8],
     },

@@ -9,11 +9,10 @@ import { movePose } from '@catalogue/figure/timeline/movePose';
 import { armsHanging, armsOverhead } from '@catalogue/motions/shared/arms';
 import { plank } from '@catalogue/motions/shared/floor';
 import { hanging } from '@catalogue/motions/shared/furnished';
-import { alternate, mirror } from '@catalogue/motions/shared/tempo';
+import { alternate, mirror, passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { plantToes } from '../common/fitting';
 import { ARMS_UP, HIGH_PLANK } from '../common/postures';
 import { drawRestingDumbbell } from '../common/props';
-import { passPose, stopAtPose } from '../common/timing';
 
 /** Where the figure stands when its plank has the palms at x = 0. */
 const STAND_X = -48;
@@ -43,9 +42,9 @@ const LOADED: Posture = {
     legs: FEET,
 };
 
-const JUMP_BACK = [passPose(KICK, 0.22), stopAtPose(HIGH_PLANK, 0.22)];
+const JUMP_BACK = [passThroughPose(KICK, 0.22), stopAtPose(HIGH_PLANK, 0.22)];
 const PUSH_UP = [stopAtPose(CHEST_DOWN, 0.45), stopAtPose(HIGH_PLANK, 0.45)];
-const JUMP_IN = [passPose(KICK, 0.22), stopAtPose(CROUCH, 0.22)];
+const JUMP_IN = [passThroughPose(KICK, 0.22), stopAtPose(CROUCH, 0.22)];
 const FLOOR_PHASE = [stopAtPose(CROUCH, 0.55), ...JUMP_BACK, ...PUSH_UP, ...JUMP_IN];
 
 const createJumpApex = (heightCm: number, tuckCm = 0): Posture => ({
@@ -58,8 +57,8 @@ const createJumpApex = (heightCm: number, tuckCm = 0): Posture => ({
 /** The floor phase and a jump that lands `offset` from the take-off. */
 const buildBurpee = (apex: Posture, offset = WORLD.origin): Key[] => [
     ...FLOOR_PHASE,
-    passPose(LOADED, 0.25),
-    passPose(movePose(apex, scale(offset, 0.5)), 0.38),
+    passThroughPose(LOADED, 0.25),
+    passThroughPose(movePose(apex, scale(offset, 0.5)), 0.38),
     stopAtPose(movePose(LOADED, offset), 0.38),
 ];
 
@@ -80,12 +79,12 @@ const STEPPING_UP_TO_BOX: Posture = {
     rightLeg: movePose(UPRIGHT, NEAR_BOX).legs,
 };
 const BOX_JUMP = [
-    passPose(STEPPING_UP_TO_BOX, 0.6),
+    passThroughPose(STEPPING_UP_TO_BOX, 0.6),
     stopAtPose(movePose(LOADED, NEAR_BOX), 0.45),
-    passPose(movePose(createJumpApex(38, 24), [76, 0, 0]), 0.38),
+    passThroughPose(movePose(createJumpApex(38, 24), [76, 0, 0]), 0.38),
     stopAtPose(movePose(LOADED, ON_BOX), 0.3),
     stopAtPose(movePose(UPRIGHT, ON_BOX), 0.5, 0.2),
-    passPose(
+    passThroughPose(
         {
             ...movePose(UPRIGHT, NEAR_BOX),
             at: [20, 91, 0],
@@ -94,7 +93,7 @@ const BOX_JUMP = [
         },
         0.7,
     ),
-    passPose(STEPPING_UP_TO_BOX, 0.7),
+    passThroughPose(STEPPING_UP_TO_BOX, 0.7),
     stopAtPose(UPRIGHT, 0.45),
 ];
 
@@ -122,12 +121,12 @@ const LOWERED: Posture = { ...LOADED, arms: armsHanging(28, 'neutral', 10) };
 const WIDE_FEET: LegPlant = { foot: [STAND_X, 0, 38], turn: 25 };
 const WIDE_CROUCH: Posture = { ...CROUCH, legs: { ...WIDE_FEET, heel: 20 } };
 const DEVIL_PRESS_SWING = [
-    passPose({ at: [-70, 66, 0], lean: 62, arms: armsHanging(8, 'neutral', 12) }, 0.35),
+    passThroughPose({ at: [-70, 66, 0], lean: 62, arms: armsHanging(8, 'neutral', 12) }, 0.35),
     stopAtPose({ at: [-72, 76, 0], lean: 68, arms: armsHanging(8, 'neutral', -28) }, 0.3),
-    passPose({ ...UPRIGHT, arms: { ...armsHanging(12, 'neutral', 75), elbow: 35 } }, 0.4),
+    passThroughPose({ ...UPRIGHT, arms: { ...armsHanging(12, 'neutral', 75), elbow: 35 } }, 0.4),
     stopAtPose(LOCKOUT, 0.4, 0.3),
-    passPose({ ...UPRIGHT, arms: RACKED }, 0.5),
-    passPose({ ...LOADED, lean: 50, arms: armsHanging(18, 'neutral', 22) }, 0.5),
+    passThroughPose({ ...UPRIGHT, arms: RACKED }, 0.5),
+    passThroughPose({ ...LOADED, lean: 50, arms: armsHanging(18, 'neutral', 22) }, 0.5),
 ].map((key): Key => ({ ...key, legs: WIDE_FEET }));
 
 const SIDE_VIEW: ViewAngles = [68, 10];
@@ -164,7 +163,7 @@ export const burpeeMotions: Motions = {
     'burpee-pull-up': {
         keys: [
             ...FLOOR_PHASE,
-            passPose(LOADED, 0.25),
+            passThroughPose(LOADED, 0.25),
             stopAtPose(hangAboveFeet(0), 0.5),
             stopAtPose(hangAboveFeet(1), 0.7, 0.1),
             stopAtPose(hangAboveFeet(0), 0.7),
@@ -178,7 +177,7 @@ export const burpeeMotions: Motions = {
         view: SIDE_VIEW,
     },
     'half-burpee': {
-        keys: [stopAtPose(HIGH_PLANK, 0.25, 0.2), ...JUMP_IN, passPose(KICK, 0.3)],
+        keys: [stopAtPose(HIGH_PLANK, 0.25, 0.2), ...JUMP_IN, passThroughPose(KICK, 0.3)],
         view: SIDE_VIEW,
     },
     'step-back-burpee': {
@@ -193,7 +192,7 @@ export const burpeeMotions: Motions = {
                 stopAtPose(WIDE_CROUCH, 0.55),
                 ...JUMP_BACK,
                 ...PUSH_UP,
-                passPose(KICK, 0.22),
+                passThroughPose(KICK, 0.22),
                 stopAtPose(WIDE_CROUCH, 0.22),
             ].map(gripDumbbells),
             ...DEVIL_PRESS_SWING,
@@ -210,12 +209,12 @@ export const burpeeMotions: Motions = {
                 ...alternate(ROW),
                 ...JUMP_IN,
             ].map(gripDumbbells),
-            passPose({ ...UPRIGHT, arms: { ...armsHanging(27), elbow: 40 } }, 0.55),
+            passThroughPose({ ...UPRIGHT, arms: { ...armsHanging(27), elbow: 40 } }, 0.55),
             stopAtPose({ ...LOADED, at: [-70, 46, 0], arms: RACKED }, 0.55),
-            passPose({ ...UPRIGHT, arms: RACKED }, 0.6),
+            passThroughPose({ ...UPRIGHT, arms: RACKED }, 0.6),
             stopAtPose(LOCKOUT, 0.45, 0.3),
-            passPose({ ...UPRIGHT, arms: RACKED }, 0.5),
-            passPose(LOWERED, 0.5),
+            passThroughPose({ ...UPRIGHT, arms: RACKED }, 0.5),
+            passThroughPose(LOWERED, 0.5),
         ],
         props: LEVEL_DUMBBELLS,
     },

@@ -6,7 +6,7 @@ import { add, lerp } from '@catalogue/figure/space/vector';
 import { movePose } from '@catalogue/figure/timeline/movePose';
 import { armsHanging } from '@catalogue/motions/shared/arms';
 import { plank } from '@catalogue/motions/shared/floor';
-import { mirror } from '@catalogue/motions/shared/tempo';
+import { mirror, passThroughPose } from '@catalogue/motions/shared/tempo';
 import { createPikePose, plantToes } from '../common/fitting';
 import { stepSideways } from '../common/locomotion';
 import {
@@ -20,7 +20,6 @@ import {
     buildAlternatingReps,
     buildRoundTrip,
     buildSideToSide,
-    passPose,
     splitIntoSteps,
     type PoseOverrides,
 } from '../common/timing';
@@ -38,7 +37,7 @@ const CRAB = createCrabPose(30, -62);
 const buildCrawl = (base: Posture, stepCm: number, stepS: number): Motion => {
     const ahead = movePose(base, [stepCm / 2, 0, 0]);
     const behind = movePose(base, [-stepCm / 2, 0, 0]);
-    const key = passPose(
+    const key = passThroughPose(
         {
             ...base,
             rightArm: ahead.arms,

@@ -7,15 +7,9 @@ import { pointIn, WORLD, yawed } from '@catalogue/figure/space/frame';
 import type { Vec } from '@catalogue/figure/space/vector';
 import { movePose } from '@catalogue/figure/timeline/movePose';
 import { gait, RUN } from '@catalogue/motions/shared/gait';
-import { alternate, mirror } from '@catalogue/motions/shared/tempo';
+import { alternate, mirror, passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { HIGH_KNEE_STEP, JOG_STEP, pumpArm, stepInPlace, stepSideways } from '../common/locomotion';
-import {
-    buildAlternatingReps,
-    buildRoundTrip,
-    buildSideToSide,
-    passPose,
-    stopAtPose,
-} from '../common/timing';
+import { buildAlternatingReps, buildRoundTrip, buildSideToSide } from '../common/timing';
 
 const ATHLETIC: Posture = {
     at: [-16, 77, 0],
@@ -27,7 +21,7 @@ const ATHLETIC: Posture = {
 
 /** `rightZ` and `leftZ` are the positions of the feet across the floor. */
 const createCariocaStep = (rightZ: number, leftZ: number, leftX: number, roll: number): Key =>
-    passPose(
+    passThroughPose(
         {
             at: [-2, 88, (rightZ + leftZ) / 2],
             roll,
@@ -112,9 +106,9 @@ export const footworkMotions: Motions = {
     'butt-kicks': { keys: stepInPlace({ ...JOG_STEP, hip: 8, knee: 142 }), view: 'side' },
     'a-skip': {
         keys: alternate([
-            passPose(A_SKIP_CONTACT, 0.14),
-            passPose(A_SKIP_HOP, 0.24),
-            passPose(
+            passThroughPose(A_SKIP_CONTACT, 0.14),
+            passThroughPose(A_SKIP_HOP, 0.24),
+            passThroughPose(
                 {
                     ...A_SKIP_HOP,
                     at: [0, 92, 0],

@@ -2,8 +2,9 @@ import type { Key, Motions, Posture } from '@catalogue/figure/motion';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import { add } from '@catalogue/figure/space/vector';
 import { squatting, standing } from '@catalogue/motions/shared/standing';
+import { passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { HIGH_PLANK, PALMS_TOGETHER } from '../common/postures';
-import { buildAlternatingReps, buildSideToSide, passPose, stopAtPose } from '../common/timing';
+import { buildAlternatingReps, buildSideToSide } from '../common/timing';
 
 const createJackPose = (footOut: number, arms: Arm, hipsCm = 88): Posture => ({
     at: [-3, hipsCm, 0],
@@ -25,9 +26,9 @@ const openAtShoulderHeight = (plane: number): Arm => ({
 
 const buildJack = (closed: Posture, flight: Posture, open: Posture, moveS = 0.24): Key[] => [
     stopAtPose(closed, moveS),
-    passPose(flight, moveS),
+    passThroughPose(flight, moveS),
     stopAtPose(open, moveS),
-    passPose(flight, moveS),
+    passThroughPose(flight, moveS),
 ];
 
 const spreadPlankFeet = (heightCm: number, outCm: number): Posture => ({

@@ -2,12 +2,11 @@ import type { Key, Motions, Posture } from '@catalogue/figure/motion';
 import { wall } from '@catalogue/figure/props/furniture';
 import type { Arm, ArmPlant, Leg } from '@catalogue/figure/rig/pose';
 import { add, cosDeg, lerp, sinDeg } from '@catalogue/figure/space/vector';
-import { hold, rep } from '@catalogue/motions/shared/tempo';
+import { hold, passThroughPose, rep } from '@catalogue/motions/shared/tempo';
 import { extendLegs, HIGH_PLANK, TUCKED_LEGS } from '../common/postures';
 import {
     buildAlternatingReps,
     buildRoundTrip,
-    passPose,
     splitIntoSteps,
     type SceneOptions,
 } from '../common/timing';
@@ -82,7 +81,7 @@ const createCrowPose = (x: number, lean: number, legs: Leg): Posture => ({
 const STRIDE_CM = 50;
 
 const createHandStep = (step: number): Key => ({
-    ...passPose(createHandstand(184, (step * STRIDE_CM) / 2 + 9), 0.45),
+    ...passThroughPose(createHandstand(184, (step * STRIDE_CM) / 2 + 9), 0.45),
     bend: -10,
     tilt: step ? 2 : -2,
     legs: { hip: -4, knee: 18, out: 4, point: 40 },

@@ -7,17 +7,11 @@ import {
     quadruped,
     supine,
 } from '@catalogue/motions/shared/floor';
-import { rep } from '@catalogue/motions/shared/tempo';
+import { passThroughPose, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { placeHands } from '../common/fitting';
 import { FLOOR_VIEW, RUNNERS_LUNGE } from '../common/postures';
 import { DEEP_SQUAT, LEANING_ON_HANDS } from '../common/stretching';
-import {
-    buildAlternatingReps,
-    buildRep,
-    buildSideToSide,
-    passPose,
-    stopAtPose,
-} from '../common/timing';
+import { buildAlternatingReps, buildRep, buildSideToSide } from '../common/timing';
 
 const ALL_FOURS = quadruped();
 
@@ -27,7 +21,7 @@ const SEATED_WIDE: Posture = {
 };
 
 const circleKnee = (hip: number, out: number): Key =>
-    passPose(
+    passThroughPose(
         {
             ...ALL_FOURS,
             pin: 'leftKnee',

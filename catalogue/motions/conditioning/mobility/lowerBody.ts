@@ -7,7 +7,14 @@ import { cosDeg, sinDeg } from '@catalogue/figure/space/vector';
 import { armsHanging, HANDS_ON_HIPS } from '@catalogue/motions/shared/arms';
 import { kneelingLeg } from '@catalogue/motions/shared/floor';
 import { hinged, STANCES, standing, TALL_CM } from '@catalogue/motions/shared/standing';
-import { alternate, cycle, mirror, rep } from '@catalogue/motions/shared/tempo';
+import {
+    alternate,
+    cycle,
+    mirror,
+    passThroughPose,
+    rep,
+    stopAtPose,
+} from '@catalogue/motions/shared/tempo';
 import { placeHands } from '../common/fitting';
 import {
     buildStretch,
@@ -17,14 +24,7 @@ import {
     KNEELING_LUNGE,
     ON_LEFT_LEG,
 } from '../common/stretching';
-import {
-    buildAlternatingReps,
-    buildRep,
-    buildRoundTrip,
-    buildSideToSide,
-    passPose,
-    stopAtPose,
-} from '../common/timing';
+import { buildAlternatingReps, buildRep, buildRoundTrip, buildSideToSide } from '../common/timing';
 
 const STANDING = standing();
 const HANDS_ON_WAIST: Posture = { ...ON_LEFT_LEG, arms: HANDS_ON_HIPS };
@@ -140,8 +140,8 @@ export const lowerBodyMobilityMotions: Motions = {
     'standing-hip-opener': {
         keys: alternate([
             stopAtPose(HANDS_ON_WAIST, 0.7, 0.1),
-            passPose({ ...HANDS_ON_WAIST, rightLeg: KNEE_LIFTED }, 0.6),
-            passPose(
+            passThroughPose({ ...HANDS_ON_WAIST, rightLeg: KNEE_LIFTED }, 0.6),
+            passThroughPose(
                 {
                     ...HANDS_ON_WAIST,
                     rightLeg: { ankle: [10, 54, 36], kneeTo: [0.4, 1, 1], point: -12 },
@@ -188,9 +188,15 @@ export const lowerBodyMobilityMotions: Motions = {
     'hamstring-sweep': {
         keys: alternate([
             stopAtPose(STANDING, 0.6),
-            passPose({ ...HEEL_FORWARD, lean: 25, arms: armsHanging(26, 'neutral', -35) }, 0.6),
-            passPose({ ...SWEEP_LOW, arms: armsHanging(24, 'neutral', 8) }, 0.7),
-            passPose({ ...HEEL_FORWARD, lean: 15, arms: armsHanging(22, 'neutral', 85) }, 0.7),
+            passThroughPose(
+                { ...HEEL_FORWARD, lean: 25, arms: armsHanging(26, 'neutral', -35) },
+                0.6,
+            ),
+            passThroughPose({ ...SWEEP_LOW, arms: armsHanging(24, 'neutral', 8) }, 0.7),
+            passThroughPose(
+                { ...HEEL_FORWARD, lean: 15, arms: armsHanging(22, 'neutral', 85) },
+                0.7,
+            ),
         ]),
         view: [70, 8],
         posterKey: 2,

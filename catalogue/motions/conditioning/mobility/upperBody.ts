@@ -7,14 +7,13 @@ import type { Arm } from '@catalogue/figure/rig/pose';
 import { cosDeg, sinDeg } from '@catalogue/figure/space/vector';
 import { kneelingLeg, ON_HANDS_CM, plank, prone, quadruped } from '@catalogue/motions/shared/floor';
 import { hinged, STANCES, standing } from '@catalogue/motions/shared/standing';
-import { alternate, cycle, rep } from '@catalogue/motions/shared/tempo';
+import { alternate, cycle, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { plantPalms } from '../common/postures';
 import {
     buildAlternatingReps,
     buildRep,
     buildRoundTrip,
     buildSideToSide,
-    stopAtPose,
     type PoseOverrides,
 } from '../common/timing';
 

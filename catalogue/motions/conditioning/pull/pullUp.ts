@@ -7,11 +7,11 @@ import type { HandShape } from '@catalogue/figure/rig/pose';
 import { pointIn } from '@catalogue/figure/space/frame';
 import { between, lerp } from '@catalogue/figure/space/vector';
 import { hanging } from '@catalogue/motions/shared/furnished';
-import { hold, rep } from '@catalogue/motions/shared/tempo';
+import { hold, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { createBarPose, createLeverPose, gripBar, ON_RINGS } from '../common/hanging';
 import { extendLegs } from '../common/postures';
 import { ASSIST_MACHINE, drawDipBelt, ON_ASSIST_PAD } from '../common/props';
-import { stopAtPose, type PoseOverrides } from '../common/timing';
+import { type PoseOverrides } from '../common/timing';
 
 interface BarGrip {
     out: number;

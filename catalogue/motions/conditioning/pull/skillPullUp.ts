@@ -5,7 +5,13 @@ import { BAR_HEIGHT_CM } from '@catalogue/figure/props/stations';
 import type { Arm, Heading, Leg } from '@catalogue/figure/rig/pose';
 import { lerp } from '@catalogue/figure/space/vector';
 import { hanging } from '@catalogue/motions/shared/furnished';
-import { alternate, mirror, rep } from '@catalogue/motions/shared/tempo';
+import {
+    alternate,
+    mirror,
+    passThroughPose,
+    rep,
+    stopAtPose,
+} from '@catalogue/motions/shared/tempo';
 import {
     ABOVE_BAR,
     ARCH,
@@ -16,7 +22,6 @@ import {
     OVER_BAR,
 } from '../common/hanging';
 import { extendLegs } from '../common/postures';
-import { passPose, stopAtPose } from '../common/timing';
 
 const SWING_VIEW: ViewAngles = [66, 8];
 const PULLING = gripBar([0.1, -1, 0.6]);
@@ -59,19 +64,19 @@ const ELBOWS_BACK: Heading = [-0.7, -0.8, 0.5];
 
 const buildMuscleUp = (ascentKeys: Key[]): Key[] => [
     ...ascentKeys,
-    passPose(createTransitionPose(gripBar(ELBOWS_BACK)), 0.3),
-    passPose(OVER_BAR, 0.35),
+    passThroughPose(createTransitionPose(gripBar(ELBOWS_BACK)), 0.3),
+    passThroughPose(OVER_BAR, 0.35),
     stopAtPose(ABOVE_BAR, 0.6, 0.4),
-    passPose(OVER_BAR, 0.6),
-    passPose(createTransitionPose(gripBar(ELBOWS_BACK)), 0.4),
-    passPose(PUSHED_AWAY, 0.4),
+    passThroughPose(OVER_BAR, 0.6),
+    passThroughPose(createTransitionPose(gripBar(ELBOWS_BACK)), 0.4),
+    passThroughPose(PUSHED_AWAY, 0.4),
 ];
 
-const STRICT = buildMuscleUp([stopAtPose(hanging(), 0.6, 0.3), passPose(PUSHED_AWAY, 0.5)]);
+const STRICT = buildMuscleUp([stopAtPose(hanging(), 0.6, 0.3), passThroughPose(PUSHED_AWAY, 0.5)]);
 const KIPPING = buildMuscleUp([
     stopAtPose(ARCH, 0.55),
-    passPose(HOLLOW, 0.4),
-    passPose({ ...HIPS_UP, lean: -68 }, 0.25),
+    passThroughPose(HOLLOW, 0.4),
+    passThroughPose({ ...HIPS_UP, lean: -68 }, 0.25),
 ]);
 
 /** Rings let the body pass between the hands, so it stays more upright than on a bar. */
@@ -87,26 +92,29 @@ const adaptKeyToRings = (key: Key): Key => {
 
 export const skillPullUpMotions: Motions = {
     'kip-swing': {
-        keys: [ARCH, HOLLOW].flatMap((pose) => [stopAtPose(pose, 0.33), passPose(hanging(), 0.33)]),
+        keys: [ARCH, HOLLOW].flatMap((pose) => [
+            stopAtPose(pose, 0.33),
+            passThroughPose(hanging(), 0.33),
+        ]),
         view: SWING_VIEW,
     },
     'kipping-pull-up': {
         keys: [
             stopAtPose(ARCH, 0.5),
-            passPose(HOLLOW, 0.4),
-            passPose(HIPS_UP, 0.2),
+            passThroughPose(HOLLOW, 0.4),
+            passThroughPose(HIPS_UP, 0.2),
             stopAtPose(CHIN_OVER, 0.3),
-            passPose(PUSHED_AWAY, 0.35),
+            passThroughPose(PUSHED_AWAY, 0.35),
         ],
         view: SWING_VIEW,
     },
     'butterfly-pull-up': {
         keys: [
-            passPose(ARCH, 0.25),
-            passPose(HOLLOW, 0.3),
-            passPose(HIPS_UP, 0.18),
-            passPose({ ...CHIN_OVER, legs: extendLegs(-12) }, 0.25),
-            passPose(
+            passThroughPose(ARCH, 0.25),
+            passThroughPose(HOLLOW, 0.3),
+            passThroughPose(HIPS_UP, 0.18),
+            passThroughPose({ ...CHIN_OVER, legs: extendLegs(-12) }, 0.25),
+            passThroughPose(
                 createBarPose(-4, -38, {
                     lean: 16,
                     bend: -24,

@@ -2,7 +2,13 @@ import type { Motion, Motions, Posture } from '@catalogue/figure/motion';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import { add, type Vec } from '@catalogue/figure/space/vector';
 import { plank } from '@catalogue/motions/shared/floor';
-import { alternate, LOWER_FIRST, rep } from '@catalogue/motions/shared/tempo';
+import {
+    alternate,
+    LOWER_FIRST,
+    passThroughPose,
+    rep,
+    stopAtPose,
+} from '@catalogue/motions/shared/tempo';
 import { plantToes } from '../common/fitting';
 import {
     createDownwardDog,
@@ -11,7 +17,6 @@ import {
     HIGH_PLANK,
     plantPalms,
 } from '../common/postures';
-import { passPose, stopAtPose } from '../common/timing';
 
 const createAirbornePlank = (arms: Arm): Posture => ({
     ...plank(),
@@ -22,9 +27,9 @@ const createAirbornePlank = (arms: Arm): Posture => ({
 const buildExplosivePushUp = (airborneArms: Arm): Motion => ({
     keys: [
         stopAtPose(plank(1), 0.6, 0.15),
-        passPose(plank(), 0.3),
-        passPose(createAirbornePlank(airborneArms), 0.22),
-        passPose(plank(0.1), 0.24),
+        passThroughPose(plank(), 0.3),
+        passThroughPose(createAirbornePlank(airborneArms), 0.22),
+        passThroughPose(plank(0.1), 0.24),
     ],
     view: [42, 14],
     posterKey: 2,
@@ -105,7 +110,7 @@ export const advancedPushUpMotions: Motions = {
         keys: alternate([
             stopAtPose(HIGH_PLANK, 0.8),
             stopAtPose(BOTTOM, 0.9),
-            passPose(HIGH_PLANK, 0.7),
+            passThroughPose(HIGH_PLANK, 0.7),
             stopAtPose(OPENED, 0.9, 0.4),
         ]),
         posterKey: 3,
@@ -113,10 +118,10 @@ export const advancedPushUpMotions: Motions = {
     'hindu-push-up': {
         keys: [
             stopAtPose(createDownwardDog({ foot: [-128, 0, 14], heel: 22 }), 0.5, 0.2),
-            passPose(createDivePose([-50, 56, 0], 122, -10, 50), 0.8),
-            passPose(createDivePose([-39, 28, 0], 100, -20, 56), 0.5),
+            passThroughPose(createDivePose([-50, 56, 0], 122, -10, 50), 0.8),
+            passThroughPose(createDivePose([-39, 28, 0], 100, -20, 56), 0.5),
             stopAtPose(createDivePose([-35, 22, 0], 68, -48, 68), 0.7, 0.3),
-            passPose(createHalfPike({ foot: [-128, 0, 14] }), 0.7),
+            passThroughPose(createHalfPike({ foot: [-128, 0, 14] }), 0.7),
         ],
         view: 'side',
     },

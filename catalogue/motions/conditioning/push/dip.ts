@@ -14,11 +14,11 @@ import type { Arm, Leg } from '@catalogue/figure/rig/pose';
 import { placed } from '@catalogue/figure/space/frame';
 import { movePose } from '@catalogue/figure/timeline/movePose';
 import { support } from '@catalogue/motions/shared/furnished';
-import { hold, LOWER_FIRST, rep } from '@catalogue/motions/shared/tempo';
+import { hold, LOWER_FIRST, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { ABOVE_BAR, ON_RINGS, OVER_BAR } from '../common/hanging';
 import { createCrabPose, extendLegs } from '../common/postures';
 import { ASSIST_MACHINE, drawDipBelt, ON_ASSIST_PAD } from '../common/props';
-import { buildRep, stopAtPose, type PoseOverrides } from '../common/timing';
+import { buildRep, type PoseOverrides } from '../common/timing';
 
 const buildDip = (overrides: PoseOverrides = {}, ...props: Prop[]): Motion => ({
     keys: rep({ ...support(0), ...overrides }, { ...support(1, 20), ...overrides }, LOWER_FIRST),

@@ -2,11 +2,11 @@ import type { Motion, Motions, Posture } from '@catalogue/figure/motion';
 import { box, wall } from '@catalogue/figure/props/furniture';
 import type { Prop } from '@catalogue/figure/props/shapes';
 import type { Arm, LegPlant } from '@catalogue/figure/rig/pose';
-import { LOWER_FIRST, rep } from '@catalogue/motions/shared/tempo';
+import { LOWER_FIRST, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { createPikePose } from '../common/fitting';
 import { extendLegs } from '../common/postures';
 import { drawPlateStacks } from '../common/props';
-import { stopAtPose, type SceneOptions } from '../common/timing';
+import { type SceneOptions } from '../common/timing';
 
 const plantPressingPalms = (heightCm = 0): Arm => ({
     palm: [0, heightCm, 28],

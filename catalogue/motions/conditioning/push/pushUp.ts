@@ -5,7 +5,7 @@ import { bothSides, sphere } from '@catalogue/figure/props/shapes';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import { add, type Vec } from '@catalogue/figure/space/vector';
 import { KNEE_CM, kneeling, kneelingLeg, plank } from '@catalogue/motions/shared/floor';
-import { LOWER_FIRST, rep } from '@catalogue/motions/shared/tempo';
+import { LOWER_FIRST, rep, stopAtPose } from '@catalogue/motions/shared/tempo';
 import {
     createRaisedPlank,
     createSlantedPose,
@@ -14,7 +14,7 @@ import {
     plantPalms,
 } from '../common/postures';
 import { drawBosu, drawPlateStacks, drawRestingDumbbell, PLATE_ON_BACK } from '../common/props';
-import { stopAtPose, type PoseOverrides, type SceneOptions } from '../common/timing';
+import { type PoseOverrides, type SceneOptions } from '../common/timing';
 
 type PlankOptions = Parameters<typeof plank>[1];
 

@@ -4,11 +4,17 @@ import type { Arm, ArmReach, Heading } from '@catalogue/figure/rig/pose';
 import { placed, WORLD } from '@catalogue/figure/space/frame';
 import type { Vec } from '@catalogue/figure/space/vector';
 import { plank } from '@catalogue/motions/shared/floor';
-import { alternate, LOWER_FIRST, rep } from '@catalogue/motions/shared/tempo';
+import {
+    alternate,
+    LOWER_FIRST,
+    passThroughPose,
+    rep,
+    stopAtPose,
+} from '@catalogue/motions/shared/tempo';
 import { createRaisedPlank, createSlantedPose, FLOOR_VIEW } from '../common/postures';
 import { FOOT_STRAP_CM, FOOT_STRAPS } from '../common/props';
 import { buildStrapRep, createKneeTuck } from '../common/suspension';
-import { passPose, stopAtPose, type PoseOverrides, type SceneOptions } from '../common/timing';
+import { type PoseOverrides, type SceneOptions } from '../common/timing';
 
 const ANCHOR: Vec = [-70, 250, 0];
 const PRESSED: ArmReach = {
@@ -84,7 +90,7 @@ export const suspendedPressMotions: Motions = {
     'atomic-push-up': {
         keys: [
             ...HUNG_PUSH_UP,
-            passPose(createRaisedPlank(FOOT_STRAP_CM), 0.8),
+            passThroughPose(createRaisedPlank(FOOT_STRAP_CM), 0.8),
             stopAtPose(createKneeTuck(FOOT_STRAP_CM + 5), 0.8, 0.2),
         ],
         ...FEET_HUNG,

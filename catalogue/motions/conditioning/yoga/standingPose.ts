@@ -2,7 +2,7 @@ import type { Motions, Posture } from '@catalogue/figure/motion';
 import type { Arm, LegPlant } from '@catalogue/figure/rig/pose';
 import { plank } from '@catalogue/motions/shared/floor';
 import { squatting, standing, TALL_CM } from '@catalogue/motions/shared/standing';
-import { mirror } from '@catalogue/motions/shared/tempo';
+import { mirror, passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { plantToes } from '../common/fitting';
 import {
     ARMS_UP,
@@ -13,7 +13,7 @@ import {
     RUNNERS_LUNGE,
 } from '../common/postures';
 import { buildStretch, DEEP_SQUAT, ON_LEFT_LEG } from '../common/stretching';
-import { passPose, stopAtPose, type PoseOverrides } from '../common/timing';
+import { type PoseOverrides } from '../common/timing';
 
 const ARMS_LEVEL: Arm = { raise: 90, plane: 90 };
 
@@ -47,9 +47,9 @@ const SALUTATION_DESCENT = [
 ];
 const SUN_SALUTATION = [
     ...SALUTATION_DESCENT.map((pose) => stopAtPose(pose, 0.9, 0.12)),
-    passPose(createHalfPike(HIGH_PLANK.legs), 0.65),
+    passThroughPose(createHalfPike(HIGH_PLANK.legs), 0.65),
     stopAtPose(createDownwardDog({ ...HIGH_PLANK.legs, heel: 22 }), 0.45, 0.12),
-    passPose(createHalfPike(HIGH_PLANK.legs), 0.45),
+    passThroughPose(createHalfPike(HIGH_PLANK.legs), 0.45),
     ...[mirror(LUNGE), FOLDED, UPWARD_SALUTE].map((pose) => stopAtPose(pose, 0.9, 0.12)),
 ];
 

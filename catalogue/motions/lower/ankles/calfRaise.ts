@@ -13,6 +13,7 @@ import { movePose } from '@catalogue/figure/timeline/movePose';
 import { HANDS_ON_HIPS } from '../../shared/arms';
 import { seated } from '../../shared/furnished';
 import { STANCES, TALL_CM } from '../../shared/standing';
+import { passThroughPose, stopAtPose } from '../../shared/tempo';
 import { BAR_PAD, drawFootPlate, holdPostAndDumbbell, holdRail } from '../common/apparatus';
 import { addProps, createLoad, createMotion, type Load } from '../common/load';
 import {
@@ -24,7 +25,7 @@ import {
     holdSmithBarOnBack,
     KETTLEBELLS,
 } from '../common/loads';
-import { createRoundTrip, passThrough, pivotOnForefoot, stopAt } from '../common/poses';
+import { createRoundTrip, pivotOnForefoot } from '../common/poses';
 import { createCarriageLoad, UNDER_SHOULDER_PADS } from '../squats/carriage';
 
 const STEP_HEIGHT_CM = 14;
@@ -148,12 +149,12 @@ const SEATED_MACHINE: Prop = [
 ];
 
 const ECCENTRIC_DROP = [
-    stopAt(poseOnStep(-18), 0.6, 0.2),
-    passThrough(poseOnStep(0), 0.3),
-    stopAt(poseOnStep(42), 0.6, 0.3),
-    stopAt({ ...poseOnStep(42), leftLeg: LIFTED_LEG }, 0.5),
-    ...[21, 0].map((heel) => passThrough({ ...poseOnStep(heel), leftLeg: LIFTED_LEG }, 1.35)),
-    stopAt({ ...poseOnStep(-18), leftLeg: LIFTED_LEG }, 1.3),
+    stopAtPose(poseOnStep(-18), 0.6, 0.2),
+    passThroughPose(poseOnStep(0), 0.3),
+    stopAtPose(poseOnStep(42), 0.6, 0.3),
+    stopAtPose({ ...poseOnStep(42), leftLeg: LIFTED_LEG }, 0.5),
+    ...[21, 0].map((heel) => passThroughPose({ ...poseOnStep(heel), leftLeg: LIFTED_LEG }, 1.35)),
+    stopAtPose({ ...poseOnStep(-18), leftLeg: LIFTED_LEG }, 1.3),
 ];
 
 export const calfRaiseMotions: Motions = {

@@ -6,10 +6,6 @@ import { movePose } from '@catalogue/figure/timeline/movePose';
 import { KNEE_CM, quadruped } from '../../shared/floor';
 import { standing, TALL_CM } from '../../shared/standing';
 
-export const stopAt = (pose: Posture, moveS: number, holdS = 0): Key => ({ ...pose, moveS, holdS });
-
-export const passThrough = (pose: Posture, moveS: number): Key => ({ ...pose, moveS, flows: true });
-
 /** Visits `poses` in order and then in reverse, stopping only at the first and the last. */
 export const createRoundTrip = (poses: readonly Key[], outS = 1.2, backS = 1.4): Key[] => {
     const moveCount = poses.length - 1;
@@ -29,8 +25,8 @@ export const createRoundTrip = (poses: readonly Key[], outS = 1.2, backS = 1.4):
     ];
 };
 
-export const translateKeys = (keys: readonly Key[], angle: Vec) =>
-    keys.map((key) => movePose(key, angle));
+export const translateKeys = (keys: readonly Key[], offset: Vec) =>
+    keys.map((key) => movePose(key, offset));
 
 /** Rotates `key` and its planted feet `degrees` to the right about the origin. */
 export const rotateKey = (key: Key, degrees: number): Key => {

@@ -14,6 +14,7 @@ import {
 import { placed, WORLD, yawed } from '@catalogue/figure/space/frame';
 import { add, type Vec } from '@catalogue/figure/space/vector';
 import { drawBandsFromAbove, drawBandsToFloor, drawChains } from '../../shared/barResistance';
+import { passThroughPose, stopAtPose } from '../../shared/tempo';
 import { drawBlocks, drawSafetyPins } from '../common/apparatus';
 import {
     AT_SIDES,
@@ -37,7 +38,7 @@ import {
     ONE_KETTLEBELL,
     TRAP_BAR,
 } from '../common/loads';
-import { createRoundTrip, passThrough, stopAt, translateKeys } from '../common/poses';
+import { createRoundTrip, translateKeys } from '../common/poses';
 
 interface DeadliftStyle {
     /** Height of the hands above the floor at the start. */
@@ -62,10 +63,10 @@ const createDeadlift = (
 const PAUSE_DEADLIFT = createMotion(
     BARBELL,
     [
-        stopAt(posePull(CLEAN_GRIP, PLATE_RADIUS_CM, 62), 0.7, 0.3),
-        stopAt(posePull(CLEAN_GRIP, 41, 60), 0.6, 2),
-        stopAt(poseStandingHang(CLEAN_GRIP), 0.9, 0.3),
-        passThrough(poseKneePull(CLEAN_GRIP), 0.7),
+        stopAtPose(posePull(CLEAN_GRIP, PLATE_RADIUS_CM, 62), 0.7, 0.3),
+        stopAtPose(posePull(CLEAN_GRIP, 41, 60), 0.6, 2),
+        stopAtPose(poseStandingHang(CLEAN_GRIP), 0.9, 0.3),
+        passThroughPose(poseKneePull(CLEAN_GRIP), 0.7),
     ],
     { posterKey: 1 },
 );

@@ -4,8 +4,8 @@ import type { Vec } from '@catalogue/figure/space/vector';
 import { movePose } from '@catalogue/figure/timeline/movePose';
 import { SEATED_CM } from '../../shared/furnished';
 import { STANCES, standing } from '../../shared/standing';
-import { alternate, flight } from '../../shared/tempo';
-import { liftFoot, passThrough, stopAt } from '../common/poses';
+import { alternate, flight, passThroughPose, stopAtPose } from '../../shared/tempo';
+import { liftFoot } from '../common/poses';
 import {
     BOX,
     BOX_DISTANCE_CM,
@@ -33,7 +33,7 @@ const createStepDownKeys = (heightCm: number): Key[] => {
     const rightLeg = plantFoot(-4, heightCm);
     return [
         standAt([-4, heightCm, 0]),
-        passThrough(
+        passThroughPose(
             {
                 at: [-22, heightCm + 78, 0],
                 lean: 20,
@@ -42,11 +42,11 @@ const createStepDownKeys = (heightCm: number): Key[] => {
             },
             0.5,
         ),
-        stopAt(
+        stopAtPose(
             { at: [-44, 91, 0], lean: 14, rightLeg, leftLeg: plantFoot(-BOX_DISTANCE_CM, 0) },
             0.5,
         ),
-        passThrough(
+        passThroughPose(
             {
                 at: [-52, 92, 0],
                 lean: 6,
@@ -65,8 +65,8 @@ const SEATED: Posture = {
 };
 
 const SEATED_BOX_JUMP = [
-    stopAt(SEATED, 0.9, 0.3),
-    stopAt({ ...SEATED, lean: 36, nod: -18, arms: swingArms(-50) }, 0.5),
+    stopAtPose(SEATED, 0.9, 0.3),
+    stopAtPose({ ...SEATED, lean: 36, nod: -18, arms: swingArms(-50) }, 0.5),
     ...createJumpOntoBox(BOX_HEIGHT_CM).slice(1),
     ...createStepDownKeys(BOX_HEIGHT_CM),
     standAt(FLOOR_POSITION),
@@ -77,7 +77,7 @@ const LATERAL_BOX_JUMP = [
     standAt(SIDE_POSITION),
     ...createJumpOntoBox(LOW_BOX_HEIGHT_CM, SIDE_POSITION),
     standAt([-4, LOW_BOX_HEIGHT_CM, 0]),
-    stopAt(
+    stopAtPose(
         {
             at: [-14, 84, -36],
             lean: 16,
@@ -97,7 +97,7 @@ const STEP_TAKE_OFF: Posture = {
     arms: swingArms(100),
 };
 const STEP_UP_JUMP = [
-    stopAt(
+    stopAtPose(
         {
             at: [-38, 84, 0],
             lean: 28,
@@ -136,10 +136,10 @@ const SHUFFLE_TAKE_OFF: Posture = {
     rightLeg: liftFoot([0, 16, 40]),
 };
 const LATERAL_SHUFFLE = alternate([
-    passThrough(SHUFFLE_TAKE_OFF, 0.15),
-    stopAt(SHUFFLE_LANDING, 0.2),
-    passThrough(SHUFFLE_TAKE_OFF, 0.2),
-    passThrough(
+    passThroughPose(SHUFFLE_TAKE_OFF, 0.15),
+    stopAtPose(SHUFFLE_LANDING, 0.2),
+    passThroughPose(SHUFFLE_TAKE_OFF, 0.2),
+    passThroughPose(
         {
             at: [-6, 118, 0],
             lean: 12,
@@ -176,7 +176,7 @@ export const boxJumpMotions: Motions = {
             ]),
             ...createStepDownKeys(LOW_BOX_HEIGHT_CM),
             standAt(FLOOR_POSITION),
-            passThrough(
+            passThroughPose(
                 {
                     ...movePose(standing(), FLOOR_POSITION),
                     leftLeg: liftFoot([-BOX_DISTANCE_CM, 8, 12]),

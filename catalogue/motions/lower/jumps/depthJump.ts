@@ -1,7 +1,8 @@
 import type { Key, Motion, Motions } from '@catalogue/figure/motion';
 import type { Vec } from '@catalogue/figure/space/vector';
 import { movePose } from '@catalogue/figure/timeline/movePose';
-import { createTurnKeys, passThrough, rotateKey, stopAt, translateKeys } from '../common/poses';
+import { passThroughPose, stopAtPose } from '../../shared/tempo';
+import { createTurnKeys, rotateKey, translateKeys } from '../common/poses';
 import { BOX, BOX_DISTANCE_CM, BOX_HEIGHT_CM, CLIMB, plantFoot } from '../lunges/stepUp';
 import { createJumpKeys, FLIGHT_LEG, poseCrouch, standAt, swingArms } from './jump';
 
@@ -12,7 +13,7 @@ const EDGE_POSITION: Vec = [8, BOX_HEIGHT_CM, 0];
 const createDepthDrop = (landingKeys: readonly Key[]): Motion => ({
     keys: [
         standAt(EDGE_POSITION),
-        passThrough(
+        passThroughPose(
             {
                 at: [18, BOX_HEIGHT_CM + 90, 0],
                 lean: 5,
@@ -22,7 +23,7 @@ const createDepthDrop = (landingKeys: readonly Key[]): Motion => ({
             },
             0.6,
         ),
-        passThrough(
+        passThroughPose(
             {
                 at: [44, BOX_HEIGHT_CM + 80, 0],
                 lean: 6,
@@ -32,7 +33,7 @@ const createDepthDrop = (landingKeys: readonly Key[]): Motion => ({
             },
             0.25,
         ),
-        passThrough(
+        passThroughPose(
             {
                 at: [BOX_DISTANCE_CM - 5, 94, 0],
                 lean: 12,
@@ -45,9 +46,9 @@ const createDepthDrop = (landingKeys: readonly Key[]): Motion => ({
         standAt(DROP_POSITION),
         ...translateKeys(createTurnKeys(false), DROP_POSITION),
         ...[
-            stopAt(standAt([-BOX_DISTANCE_CM, 0, 0]), 0.28),
-            ...CLIMB.map((pose) => passThrough(pose, 0.38)),
-            stopAt(standAt([-8, BOX_HEIGHT_CM, 0]), 0.3),
+            stopAtPose(standAt([-BOX_DISTANCE_CM, 0, 0]), 0.28),
+            ...CLIMB.map((pose) => passThroughPose(pose, 0.38)),
+            stopAtPose(standAt([-8, BOX_HEIGHT_CM, 0]), 0.3),
         ].map((key) => rotateKey(key, 180)),
         ...translateKeys(createTurnKeys(true), EDGE_POSITION),
     ],
@@ -61,12 +62,12 @@ const poseDropLanding = (depth: number, armRaise: number) =>
 
 export const depthJumpMotions: Motions = {
     'depth-jump': createDepthDrop([
-        stopAt(poseDropLanding(0.35, -50), 0.14),
+        stopAtPose(poseDropLanding(0.35, -50), 0.14),
         ...createJumpKeys({
             from: DROP_POSITION,
             riseCm: 40,
             apex: { arms: swingArms(168, 5) },
         }).slice(1),
     ]),
-    'depth-drop': createDepthDrop([stopAt(poseDropLanding(0.55, 80), 0.25, 2)]),
+    'depth-drop': createDepthDrop([stopAtPose(poseDropLanding(0.55, 80), 0.25, 2)]),
 };

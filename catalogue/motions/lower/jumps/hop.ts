@@ -12,8 +12,7 @@ import {
 } from '@catalogue/figure/space/vector';
 import { movePose } from '@catalogue/figure/timeline/movePose';
 import { STANCES, type Stance } from '../../shared/standing';
-import { flight } from '../../shared/tempo';
-import { passThrough } from '../common/poses';
+import { flight, passThroughPose } from '../../shared/tempo';
 import { FLIGHT_LEG, liftLeftLeg, swingArms, TAKE_OFF_HEIGHT_CM, TUCKED_LEG } from './jump';
 
 const BENT_ARMS = swingArms(5, 85);
@@ -34,7 +33,7 @@ const createHopKeys = (
     const stride = subtract(to, from);
     const extendedHips: Vec = [0, TAKE_OFF_HEIGHT_CM - 1, 0];
     return [
-        passThrough(
+        passThroughPose(
             poseContact(from, [-4, TAKE_OFF_HEIGHT_CM - 0.8 * riseCm, 0], 10),
             0.06 + riseCm / 250,
         ),

@@ -5,8 +5,7 @@ import { WORLD } from '@catalogue/figure/space/frame';
 import { add, subtract, type Vec } from '@catalogue/figure/space/vector';
 import { movePose } from '@catalogue/figure/timeline/movePose';
 import { squatting, STANCES, standing, type Stance } from '../../shared/standing';
-import { flight } from '../../shared/tempo';
-import { stopAt } from '../common/poses';
+import { flight, stopAtPose } from '../../shared/tempo';
 
 export const swingArms = (raise: number, elbow = 20): Arm => ({
     raise,
@@ -70,9 +69,9 @@ export const createJumpKeys = ({
         arms: swingArms(60),
     };
     return [
-        stopAt(movePose(poseCrouch(depth, stance, swingArms(-50)), from), 0.35 + 0.4 * depth),
+        stopAtPose(movePose(poseCrouch(depth, stance, swingArms(-50)), from), 0.35 + 0.4 * depth),
         ...flight(movePose(takeOff, from), movePose(top, from), movePose(touchdown, to)),
-        stopAt(
+        stopAtPose(
             movePose(poseCrouch(landingDepth, stance, swingArms(62)), to),
             0.12 + 0.25 * landingDepth,
             0.1,
@@ -81,7 +80,7 @@ export const createJumpKeys = ({
 };
 
 export const standAt = (position: Vec, stance: Stance = 'hip') =>
-    stopAt(movePose(standing(stance), position), 0.55, 0.25);
+    stopAtPose(movePose(standing(stance), position), 0.55, 0.25);
 
 /** Removes the arm swing from `keys`, so that a load poses the arms. */
 export const clearArms = (keys: readonly Key[]) =>

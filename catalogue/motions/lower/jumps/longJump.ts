@@ -4,8 +4,8 @@ import { WORLD } from '@catalogue/figure/space/frame';
 import type { Vec } from '@catalogue/figure/space/vector';
 import { armsHanging } from '../../shared/arms';
 import { squatting } from '../../shared/standing';
-import { alternate, mirror } from '../../shared/tempo';
-import { passThrough, stopAt, translateKeys } from '../common/poses';
+import { alternate, mirror, passThroughPose, stopAtPose } from '../../shared/tempo';
+import { translateKeys } from '../common/poses';
 import { createJumpKeys, FLIGHT_LEG, liftLeftLeg, standAt, swingArms, TUCKED_LEG } from './jump';
 
 const REACHING_APEX: Partial<Posture> = {
@@ -32,7 +32,7 @@ const LATERAL_JUMP = alternate([
 
 const FROG_TRAVEL: Vec = [80, 0, 0];
 const FROG_JUMP = [
-    stopAt(
+    stopAtPose(
         { ...squatting(1.02, 'wide', 50), bend: 8, arms: armsHanging(10, 'overhand', -8) },
         0.4,
         0.2,
@@ -52,8 +52,8 @@ const SKATER_CONTACT: Posture = {
     arms: swingArms(10, 50),
 };
 const SKATER_JUMP = alternate([
-    passThrough(SKATER_CONTACT, 0.17),
-    stopAt(
+    passThroughPose(SKATER_CONTACT, 0.17),
+    stopAtPose(
         {
             at: [-20, 72, 54],
             lean: 42,
@@ -67,8 +67,8 @@ const SKATER_JUMP = alternate([
         0.26,
         0.05,
     ),
-    passThrough(SKATER_CONTACT, 0.24),
-    passThrough(
+    passThroughPose(SKATER_CONTACT, 0.24),
+    passThroughPose(
         {
             at: [-6, 106, 0],
             lean: 18,
@@ -83,7 +83,7 @@ const BOUND_CM = 190;
 const BOUND_ARMS = { rightArm: swingArms(60, 85), leftArm: swingArms(-55, 65) };
 const KNEE_DRIVE: Leg = { hip: 84, knee: 95, isPlumb: true };
 const BOUND_KEYS = [
-    passThrough(
+    passThroughPose(
         {
             at: [-24, 88, 0],
             lean: 8,
@@ -94,7 +94,7 @@ const BOUND_KEYS = [
         },
         0.23,
     ),
-    passThrough(
+    passThroughPose(
         {
             at: [4, 84, 0],
             lean: 12,
@@ -104,7 +104,7 @@ const BOUND_KEYS = [
         },
         0.09,
     ),
-    passThrough(
+    passThroughPose(
         {
             at: [42, 92, 0],
             lean: 12,
@@ -114,7 +114,7 @@ const BOUND_KEYS = [
         },
         0.13,
     ),
-    passThrough(
+    passThroughPose(
         {
             at: [102, 114, 0],
             lean: 9,

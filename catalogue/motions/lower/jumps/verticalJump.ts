@@ -2,10 +2,10 @@ import type { Motion, Motions, Posture } from '@catalogue/figure/motion';
 import type { LegPlant } from '@catalogue/figure/rig/pose';
 import { WORLD } from '@catalogue/figure/space/frame';
 import { splitStance, squatting, STANCES, type Stance } from '../../shared/standing';
-import { alternate, flight } from '../../shared/tempo';
+import { alternate, flight, passThroughPose, stopAtPose } from '../../shared/tempo';
 import { createMotion, type Load } from '../common/load';
 import { BAR_ON_BACK, DUMBBELLS, HANDS_AT_HIPS, HANDS_CLASPED, TRAP_BAR } from '../common/loads';
-import { createRoundTrip, passThrough, rotateKey, stopAt } from '../common/poses';
+import { createRoundTrip, rotateKey } from '../common/poses';
 import { poseRearFootOnBench } from '../lunges/splitSquat';
 import { poseExtension } from '../weightlifting/phases';
 import {
@@ -58,10 +58,10 @@ const LUNGE_TAKE_OFF: Posture = {
 };
 const LUNGE_ARMS = { leftArm: swingArms(40, 85), rightArm: swingArms(-35, 75) };
 const JUMPING_LUNGE = alternate([
-    passThrough({ ...LUNGE_TAKE_OFF, ...LUNGE_ARMS }, 0.24),
-    stopAt({ ...splitStance(0.95), ...LUNGE_ARMS }, 0.32),
-    passThrough({ ...LUNGE_TAKE_OFF, ...LUNGE_ARMS }, 0.28),
-    passThrough(
+    passThroughPose({ ...LUNGE_TAKE_OFF, ...LUNGE_ARMS }, 0.24),
+    stopAtPose({ ...splitStance(0.95), ...LUNGE_ARMS }, 0.32),
+    passThroughPose({ ...LUNGE_TAKE_OFF, ...LUNGE_ARMS }, 0.28),
+    passThroughPose(
         {
             at: [-43, 118, 0],
             lean: 4,
@@ -78,7 +78,7 @@ const BULGARIAN_TAKE_OFF: Posture = {
     rightLeg: { foot: [0, 0, 10], heel: 35 },
 };
 const BULGARIAN_JUMP = [
-    stopAt(poseRearFootOnBench(0.85), 0.6, 0.1),
+    stopAtPose(poseRearFootOnBench(0.85), 0.6, 0.1),
     ...flight(
         BULGARIAN_TAKE_OFF,
         {
@@ -93,10 +93,10 @@ const BULGARIAN_JUMP = [
 
 const KNEELING_FOOT: LegPlant = { foot: [-52, 0, 12], heel: 78 };
 const KNEELING_JUMP = [
-    stopAt({ at: [0, 49, 0], legs: KNEELING_FOOT }, 0.7, 0.3),
-    stopAt({ at: [-26, 42, 0], lean: 46, legs: KNEELING_FOOT, arms: swingArms(-55) }, 0.7),
-    passThrough({ at: [-4, 56, 0], lean: 10, legs: KNEELING_FOOT, arms: swingArms(100) }, 0.22),
-    passThrough(
+    stopAtPose({ at: [0, 49, 0], legs: KNEELING_FOOT }, 0.7, 0.3),
+    stopAtPose({ at: [-26, 42, 0], lean: 46, legs: KNEELING_FOOT, arms: swingArms(-55) }, 0.7),
+    passThroughPose({ at: [-4, 56, 0], lean: 10, legs: KNEELING_FOOT, arms: swingArms(100) }, 0.22),
+    passThroughPose(
         {
             at: [-8, 84, 0],
             lean: 18,
@@ -105,9 +105,12 @@ const KNEELING_JUMP = [
         },
         0.2,
     ),
-    stopAt(poseCrouch(0.8, 'shoulder', swingArms(75)), 0.25, 0.4),
-    stopAt(poseCrouch(0.3, 'shoulder'), 0.6),
-    stopAt({ at: [-12, 52, 0], lean: 14, rightLeg: STANCES.shoulder, leftLeg: KNEELING_FOOT }, 0.8),
+    stopAtPose(poseCrouch(0.8, 'shoulder', swingArms(75)), 0.25, 0.4),
+    stopAtPose(poseCrouch(0.3, 'shoulder'), 0.6),
+    stopAtPose(
+        { at: [-12, 52, 0], lean: 14, rightLeg: STANCES.shoulder, leftLeg: KNEELING_FOOT },
+        0.8,
+    ),
 ];
 
 export const verticalJumpMotions: Motions = {
@@ -149,8 +152,8 @@ export const verticalJumpMotions: Motions = {
     'snap-down': {
         keys: [
             standAt(WORLD.origin),
-            stopAt(poseExtension('hip', swingArms(172, 5)), 0.7, 0.3),
-            stopAt(poseCrouch(0.4, 'hip', swingArms(-35)), 0.32, 2),
+            stopAtPose(poseExtension('hip', swingArms(172, 5)), 0.7, 0.3),
+            stopAtPose(poseCrouch(0.4, 'hip', swingArms(-35)), 0.32, 2),
         ],
     },
     'jump-squat': createVerticalJump({ stance: 'shoulder', depth: 0.92, landingDepth: 0.5 }),

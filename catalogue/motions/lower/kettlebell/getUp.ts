@@ -5,9 +5,10 @@ import type { Arm, LegPlant } from '@catalogue/figure/rig/pose';
 import { KETTLEBELL_RACK } from '../../shared/arms';
 import { supine } from '../../shared/floor';
 import { TALL_CM } from '../../shared/standing';
+import { passThroughPose, stopAtPose } from '../../shared/tempo';
 import { BALANCING_ARM, createMotion } from '../common/load';
 import { holdInRightHand } from '../common/loads';
-import { createRoundTrip, passThrough, stopAt } from '../common/poses';
+import { createRoundTrip } from '../common/poses';
 
 const VERTICAL_ARM: Arm = { raise: 180, elbow: 2, isPlumb: true, isFist: true, grip: 60 };
 const PLANTED_FOOT: LegPlant = { foot: [45, 0, 18], turn: 8 };
@@ -76,14 +77,14 @@ const STANDING: Posture = {
     leftLeg: { foot: [45, 0, 11] },
 };
 
-const TO_BRIDGE = [SUPINE, ON_ELBOW, ON_HAND, BRIDGED].map((pose) => stopAt(pose, 0.7, 0.05));
+const TO_BRIDGE = [SUPINE, ON_ELBOW, ON_HAND, BRIDGED].map((pose) => stopAtPose(pose, 0.7, 0.05));
 const TO_STANDING = [
     ...TO_BRIDGE,
-    passThrough(SWEEPING, 0.5),
-    stopAt(KNEELING_ON_HAND, 0.6),
-    stopAt(HALF_KNEELING, 0.7, 0.1),
-    passThrough(RISING, 0.6),
-    stopAt(STANDING, 0.6, 0.4),
+    passThroughPose(SWEEPING, 0.5),
+    stopAtPose(KNEELING_ON_HAND, 0.6),
+    stopAtPose(HALF_KNEELING, 0.7, 0.1),
+    passThroughPose(RISING, 0.6),
+    stopAtPose(STANDING, 0.6, 0.4),
 ];
 
 const createGetUp = (prop: Prop, keys = TO_STANDING): Motion => ({
@@ -115,8 +116,8 @@ const FOLDED: Posture = {
 const BENT_PRESS = createMotion(
     holdInRightHand(KETTLEBELL),
     [
-        stopAt({ ...ANGLED_STANCE, rightArm: KETTLEBELL_RACK }, 1.1, 0.3),
-        passThrough(
+        stopAtPose({ ...ANGLED_STANCE, rightArm: KETTLEBELL_RACK }, 1.1, 0.3),
+        passThroughPose(
             {
                 ...ANGLED_STANCE,
                 at: [-6, 89, 10],
@@ -128,8 +129,8 @@ const BENT_PRESS = createMotion(
             },
             1,
         ),
-        stopAt(FOLDED, 1.4, 0.4),
-        stopAt({ ...ANGLED_STANCE, rightArm: VERTICAL_ARM }, 1.5, 0.3),
+        stopAtPose(FOLDED, 1.4, 0.4),
+        stopAtPose({ ...ANGLED_STANCE, rightArm: VERTICAL_ARM }, 1.5, 0.3),
     ],
     { view: [8, 10], posterKey: 2 },
 );

@@ -4,11 +4,10 @@ import { dumbbell, kettlebell, kettlebells } from '@catalogue/figure/props/weigh
 import { rolled, shifted } from '@catalogue/figure/space/frame';
 import { armsHanging } from '../../shared/arms';
 import { hinged } from '../../shared/standing';
-import { mirror } from '../../shared/tempo';
+import { mirror, passThroughPose, stopAtPose } from '../../shared/tempo';
 import { BETWEEN_LEGS, type Hang } from '../common/hang';
 import { BALANCING_ARM, createLoad, createMotion, type Load } from '../common/load';
 import { BOTTOMS_UP, holdInRightHand } from '../common/loads';
-import { passThrough, stopAt } from '../common/poses';
 import { createClean, createSnatch } from '../weightlifting/cleanAndSnatch';
 import {
     KETTLEBELL_PAIR,
@@ -31,10 +30,10 @@ const poseFloat = ({ handOut, grip }: Hang, raise = 86) => armsHanging(handOut, 
 const createSwingKeys = (hang: Hang, topKeys: readonly Key[]): Key[] => {
     const armsAtHips = { ...hinged(16, 18, hang.stance), arms: poseFloat(hang, 12) };
     return [
-        stopAt(poseBackswing(hang), 0.32),
-        passThrough(armsAtHips, 0.28),
+        stopAtPose(poseBackswing(hang), 0.32),
+        passThroughPose(armsAtHips, 0.28),
         ...topKeys,
-        passThrough(armsAtHips, 0.42),
+        passThroughPose(armsAtHips, 0.42),
     ];
 };
 
@@ -42,7 +41,7 @@ const createSwing = (load: Load, hang = BETWEEN_LEGS, raise = 86) =>
     createMotion(
         load,
         createSwingKeys(hang, [
-            stopAt(poseStanding(hang.stance, poseFloat(hang, raise)), 0.25 + raise / 450, 0.05),
+            stopAtPose(poseStanding(hang.stance, poseFloat(hang, raise)), 0.25 + raise / 450, 0.05),
         ]),
         { view: [66, 10], posterKey: 2 },
     );
@@ -53,11 +52,11 @@ const FLOATING = poseStanding('shoulder', poseFloat(BETWEEN_LEGS));
 const createAlternatingSwing = () => {
     const armsAtHips = { ...hinged(16, 18, 'shoulder'), arms: poseFloat(BETWEEN_LEGS, 12) };
     const rightHandKeys = [
-        { ...stopAt(FLOATING, 0.42, 0.08), dial: 0.5 },
+        { ...stopAtPose(FLOATING, 0.42, 0.08), dial: 0.5 },
         ...[
-            passThrough(armsAtHips, 0.42),
-            stopAt(poseBackswing(BETWEEN_LEGS), 0.32),
-            passThrough(armsAtHips, 0.28),
+            passThroughPose(armsAtHips, 0.42),
+            stopAtPose(poseBackswing(BETWEEN_LEGS), 0.32),
+            passThroughPose(armsAtHips, 0.28),
         ].map((key) => ({ ...key, leftArm: BALANCING_ARM, dial: 1 })),
     ];
     const leftHandKeys = rightHandKeys.map((key) => ({ ...mirror(key), dial: 1 - key.dial }));
@@ -77,8 +76,8 @@ const HIGH_PULL_FLOAT = poseStanding('shoulder', {
 });
 
 const HIGH_PULL_KEYS = [
-    passThrough(HIGH_PULL_FLOAT, 0.2),
-    stopAt(
+    passThroughPose(HIGH_PULL_FLOAT, 0.2),
+    stopAtPose(
         poseStanding('shoulder', {
             hand: [24, 4, 24],
             from: 'shoulders',
@@ -87,7 +86,7 @@ const HIGH_PULL_KEYS = [
         }),
         0.26,
     ),
-    passThrough(HIGH_PULL_FLOAT, 0.26),
+    passThroughPose(HIGH_PULL_FLOAT, 0.26),
 ];
 
 /** A snatch swings the kettlebell farther from the body than a clean does. */

@@ -8,7 +8,7 @@ import { lerp } from '@catalogue/figure/space/vector';
 import { ARMS_CROSSED } from '../../shared/arms';
 import { kneeling, kneelingLeg } from '../../shared/floor';
 import { SEATED_CM } from '../../shared/furnished';
-import { rep } from '../../shared/tempo';
+import { passThroughPose, rep, stopAtPose } from '../../shared/tempo';
 import {
     drawAnkleBand,
     drawBandAround,
@@ -18,7 +18,6 @@ import {
     locateAnkle,
 } from '../common/apparatus';
 import { addProps, createLoad, createMotion } from '../common/load';
-import { passThrough, stopAt } from '../common/poses';
 import { drawExtensionBench } from '../hinges/backExtension';
 import { PRONE_ON_HANDS } from '../hips/lying';
 import { drawShinLever } from './legExtension';
@@ -109,14 +108,14 @@ export const legCurlMotions: Motions = {
     'nordic-hamstring-curl': createMotion(
         READY_TO_CATCH,
         [
-            stopAt(poseNordic(0), 0.9, 0.4),
-            passThrough(poseNordic(50), 2.6),
-            stopAt(
+            stopAtPose(poseNordic(0), 0.9, 0.4),
+            passThroughPose(poseNordic(50), 2.6),
+            stopAtPose(
                 { ...poseNordic(70), arms: { palm: [92, 0, 27], elbowTo: [-0.5, -1, 0.6] } },
                 0.5,
                 0.15,
             ),
-            passThrough(poseNordic(46), 0.45),
+            passThroughPose(poseNordic(46), 0.45),
         ],
         { posterKey: 1 },
     ),

@@ -12,14 +12,13 @@ import { bodyIn } from '@catalogue/figure/rig/body';
 import type { LegAngles } from '@catalogue/figure/rig/pose';
 import { SIZE } from '@catalogue/figure/rig/proportions';
 import { SEATED_CM } from '../../shared/furnished';
-import { rep } from '../../shared/tempo';
+import { rep, stopAtPose } from '../../shared/tempo';
 import {
     drawAnkleBand,
     drawChair,
     drawDialStack,
     DUMBBELL_BETWEEN_FEET,
 } from '../common/apparatus';
-import { stopAt } from '../common/poses';
 
 const poseSeatedLeg = (knee: number, hip = 90): LegAngles => ({ hip, knee, isPlumb: true });
 
@@ -104,9 +103,9 @@ export const legExtensionMotions: Motions = {
     'eccentric-leg-extension': {
         ...createMachineExtension('both'),
         keys: [
-            stopAt(MACHINE_SEAT, 4, 0.3),
-            stopAt({ ...MACHINE_SEAT, legs: STRAIGHT, dial: 32 }, 1, 0.2),
-            stopAt({ ...MACHINE_SEAT, rightLeg: STRAIGHT, dial: 32 }, 0.7),
+            stopAtPose(MACHINE_SEAT, 4, 0.3),
+            stopAtPose({ ...MACHINE_SEAT, legs: STRAIGHT, dial: 32 }, 1, 0.2),
+            stopAtPose({ ...MACHINE_SEAT, rightLeg: STRAIGHT, dial: 32 }, 0.7),
         ],
     },
     'band-leg-extension': createBenchRep(drawAnkleBand([-72, 12, 24]), { rightLeg: STRAIGHT }),

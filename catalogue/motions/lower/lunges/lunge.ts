@@ -97,14 +97,14 @@ const createDipKeys = (transform: (pose: Posture) => Key): Key[] => [
 
 /** `dial` is 0 with the bell in the left hand and 1 with it in the right. */
 const createPassThroughLunge = () => {
-    const under: Key = {
+    const handoverKey: Key = {
         ...BOTTOM,
         lean: 38,
         bend: 14,
         leftArm: { hand: [-20, 31, -9] },
         rightArm: { hand: [-20, 31, 13], elbowTo: 'out' },
     };
-    const side = createRoundTrip([AT_BACK, STRIDING, under], 1.4, 1.2).map((key, index) => ({
+    const side = createRoundTrip([AT_BACK, STRIDING, handoverKey], 1.4, 1.2).map((key, index) => ({
         ...key,
         dial: [0, 0, 0.5, 1][index] ?? 0,
     }));

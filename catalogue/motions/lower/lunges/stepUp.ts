@@ -111,19 +111,24 @@ const createCrossoverStepUp = () => {
     ]);
 };
 
-const createStepDown = (hanging: Vec, tapping: Vec, bottom: Posture, view: Motion['view']) => {
+const createStepDown = (
+    topFootPosition: Vec,
+    bottomFootPosition: Vec,
+    bottom: Posture,
+    view: Motion['view'],
+) => {
     const rightLeg: LegPlant = { foot: [0, 20, 9] };
     return createMotion(
         HANDS_AT_HIPS,
         createRoundTrip(
             [
-                { at: [-3, 113, 3], rightLeg, leftLeg: liftFoot(hanging, -5) },
-                { ...bottom, rightLeg, leftLeg: liftFoot(tapping, -15) },
+                { at: [-3, 113, 3], rightLeg, leftLeg: liftFoot(topFootPosition, -5) },
+                { ...bottom, rightLeg, leftLeg: liftFoot(bottomFootPosition, -15) },
             ],
             1.7,
             1,
         ),
-        { props: [box([-6, 20, hanging[0] > 10 ? 0 : 24], 40, 50)], view },
+        { props: [box([-6, 20, topFootPosition[0] > 10 ? 0 : 24], 40, 50)], view },
     );
 };
 

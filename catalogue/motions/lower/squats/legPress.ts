@@ -24,7 +24,7 @@ const createPressMachine = (angle: number, hipsCm: number, lean: number) => {
         const far = pointIn(track, [135, -26, sign * 34]);
         return [beam(near, far), post(near, 14), post(far, 14)];
     });
-    const platform: Prop = ({ dial }) => [
+    const drawPlatform: Prop = ({ dial }) => [
         block(shifted(track, [dial + 1.5, 16, 0]), [3, 52, 76], 'plate'),
         bothSides((sign) => [
             beam(
@@ -39,7 +39,7 @@ const createPressMachine = (angle: number, hipsCm: number, lean: number) => {
         seat,
         track,
         slope: 90 + angle,
-        props: [seatUnder(seat), backrestBehind(seat), handles(), rails, platform, stack],
+        props: [seatUnder(seat), backrestBehind(seat), handles(), rails, drawPlatform, stack],
     };
 };
 

@@ -7,8 +7,9 @@ import type { LegPlant } from '@catalogue/figure/rig/pose';
 import { placed, WORLD, yawed } from '@catalogue/figure/space/frame';
 import { subtract, type Vec } from '@catalogue/figure/space/vector';
 import { standing, TALL_CM } from '../../shared/standing';
+import { passThroughPose, stopAtPose } from '../../shared/tempo';
 import { poseSingleArm } from '../common/load';
-import { createRoundTrip, createTurnKeys, passThrough, rotateKey, stopAt } from '../common/poses';
+import { createRoundTrip, createTurnKeys, rotateKey } from '../common/poses';
 import { STEADYING_SHOULDER_LOAD } from './carry';
 
 const FEET: LegPlant = { foot: [0, 0, 30], turn: 24 };
@@ -35,7 +36,7 @@ const holdObject = (pose: Posture, centre: Vec, radiusCm: number): Posture => {
 
 /** Floor, knees, lap and standing. */
 const createLapKeys = (radiusCm: number): Key[] => [
-    stopAt(
+    stopAtPose(
         holdObject(
             { at: [-29, 44 + radiusCm / 2, 0], lean: 64, bend: 12, nod: -25 },
             [PICKUP_X, radiusCm, 0],
@@ -44,7 +45,7 @@ const createLapKeys = (radiusCm: number): Key[] => [
         0.7,
         0.3,
     ),
-    passThrough(
+    passThroughPose(
         holdObject(
             { at: [-24, 74, 0], lean: 52, bend: 12, nod: -20 },
             [12 + radiusCm, 48 + radiusCm / 2, 0],
@@ -52,7 +53,7 @@ const createLapKeys = (radiusCm: number): Key[] => [
         ),
         0.65,
     ),
-    stopAt(
+    stopAtPose(
         holdObject(
             { at: [-25, 52, 0], lean: 22, bend: 10, nod: -12 },
             [radiusCm - 3, 57 + radiusCm, 0],
@@ -61,7 +62,7 @@ const createLapKeys = (radiusCm: number): Key[] => [
         0.55,
         0.3,
     ),
-    passThrough(
+    passThroughPose(
         holdObject({ at: [2, TALL_CM, 0], lean: -10 }, [7 + radiusCm, 128, 0], radiusCm),
         0.7,
     ),
@@ -70,7 +71,7 @@ const createLapKeys = (radiusCm: number): Key[] => [
 const createPlatformLift = (prop: Prop, radiusCm: number): Motion => ({
     keys: createRoundTrip([
         ...createLapKeys(radiusCm),
-        stopAt(
+        stopAtPose(
             holdObject(
                 { at: [10, TALL_CM, 0], lean: 18, legs: { ...FEET, heel: 18 } },
                 [70, PLATFORM_HEIGHT_CM + radiusCm, 0],
@@ -106,10 +107,10 @@ const createOverShoulderThrow = (): Motion => {
     const dropPosition: Vec = [-PICKUP_X, SANDBAG_RADIUS_CM, 0];
     const throwKeys = [
         ...SANDBAG_LAP_KEYS,
-        passThrough(HEAVING, 0.22),
-        passThrough({ ...SHOULDERED, lean: -10, loose: [-10, 162, 22] }, 0.22),
-        passThrough({ ...UPRIGHT, loose: [-52, 140, 20], dial: 0.8 }, 0.25),
-        stopAt({ ...UPRIGHT, loose: dropPosition }, 0.4, 0.2),
+        passThroughPose(HEAVING, 0.22),
+        passThroughPose({ ...SHOULDERED, lean: -10, loose: [-10, 162, 22] }, 0.22),
+        passThroughPose({ ...UPRIGHT, loose: [-52, 140, 20], dial: 0.8 }, 0.25),
+        stopAtPose({ ...UPRIGHT, loose: dropPosition }, 0.4, 0.2),
     ];
     const createTurn = (isReturning: boolean, loose: Vec) =>
         createTurnKeys(isReturning).map((key) => ({ ...key, loose }));
@@ -130,8 +131,8 @@ export const oddObjectMotions: Motions = {
     'sandbag-to-shoulder': {
         keys: createRoundTrip([
             ...SANDBAG_LAP_KEYS,
-            passThrough(HEAVING, 0.28),
-            stopAt(SHOULDERED, 0.35, 0.6),
+            passThroughPose(HEAVING, 0.28),
+            stopAtPose(SHOULDERED, 0.35, 0.6),
         ]),
         props: [TURNING_SANDBAG],
         posterKey: 5,

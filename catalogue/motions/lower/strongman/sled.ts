@@ -6,9 +6,10 @@ import { SIDES, type Arm } from '@catalogue/figure/rig/pose';
 import { add } from '@catalogue/figure/space/vector';
 import { armsHanging } from '../../shared/arms';
 import { gait, WALK, type Gait } from '../../shared/gait';
+import { stopAtPose } from '../../shared/tempo';
 import { addProps, createLoad, createMotion, type Arms } from '../common/load';
 import { HANDS_CLASPED } from '../common/loads';
-import { rotateKey, stopAt } from '../common/poses';
+import { rotateKey } from '../common/poses';
 import { poseQuarterSquat } from '../hips/bandWalk';
 import { createWalk } from './carry';
 
@@ -73,9 +74,12 @@ const pullToRibs = (handOut: number): Arm => ({
 
 const SLED_ROW: Motion = {
     keys: [
-        stopAt(poseBraced(0, 0, 135, { arms: reachForward(18) }), 0.45, 0.2),
-        stopAt({ ...poseBraced(0, 0, 85, { arms: pullToRibs(22) }), lean: 8 }, 0.7, 0.2),
-        stopAt(poseBraced(0, -50, 85, { arms: { ...pullToRibs(20), hand: [30, -32, 20] } }), 0.5),
+        stopAtPose(poseBraced(0, 0, 135, { arms: reachForward(18) }), 0.45, 0.2),
+        stopAtPose({ ...poseBraced(0, 0, 85, { arms: pullToRibs(22) }), lean: 8 }, 0.7, 0.2),
+        stopAtPose(
+            poseBraced(0, -50, 85, { arms: { ...pullToRibs(20), hand: [30, -32, 20] } }),
+            0.5,
+        ),
     ],
     props: [({ loose: [x] }) => [sled(x), drawHandStraps(x)]],
     travel: [-50, 0, 0],
@@ -107,16 +111,16 @@ const SLED_ON_ROPE: Prop = ({ left, right, loose: [sledX] }) => {
 
 const SLED_PULL: Motion = {
     keys: [
-        stopAt(poseBraced(0, 0, 185, RIGHT_HAND_FORWARD), 0.4),
+        stopAtPose(poseBraced(0, 0, 185, RIGHT_HAND_FORWARD), 0.4),
         ...[160, 135, 110, 85].map((sledX, index) =>
-            stopAt(
+            stopAtPose(
                 poseBraced(0, 0, sledX, index % 2 === 0 ? LEFT_HAND_FORWARD : RIGHT_HAND_FORWARD),
                 0.6,
             ),
         ),
-        stopAt(poseBraced(0, -35, 85, RIGHT_HAND_FORWARD), 0.4),
-        stopAt(poseBraced(-68, -35, 85, RIGHT_HAND_FORWARD), 0.4),
-        stopAt(poseBraced(-68, -100, 85, RIGHT_HAND_FORWARD), 0.4),
+        stopAtPose(poseBraced(0, -35, 85, RIGHT_HAND_FORWARD), 0.4),
+        stopAtPose(poseBraced(-68, -35, 85, RIGHT_HAND_FORWARD), 0.4),
+        stopAtPose(poseBraced(-68, -100, 85, RIGHT_HAND_FORWARD), 0.4),
     ],
     props: [SLED_ON_ROPE],
     travel: [-100, 0, 0],

@@ -4,7 +4,7 @@ import type { LegPlant } from '@catalogue/figure/rig/pose';
 import { pitched, placed, pointIn, WORLD } from '@catalogue/figure/space/frame';
 import type { Vec } from '@catalogue/figure/space/vector';
 import { movePose } from '@catalogue/figure/timeline/movePose';
-import { passThrough, stopAt } from '../common/poses';
+import { passThroughPose, stopAtPose } from '../../shared/tempo';
 
 const TIRE_RADIUS_CM = 48;
 const TREAD_RADIUS_CM = 17;
@@ -47,12 +47,12 @@ const TIRE_SETUP: Posture = {
 const TIRE_FLIP: Motion = {
     keys: [
         // A flat tire is identical at 180° and 0°, so `dial` resets between two video frames.
-        stopAt(TIRE_SETUP, 0.001, 0.3),
-        passThrough(
+        stopAtPose(TIRE_SETUP, 0.001, 0.3),
+        passThroughPose(
             { at: [-10, 80, 0], lean: 42, nod: -20, legs: plantFootAt(-20, 28), ...gripTire(28) },
             0.8,
         ),
-        passThrough(
+        passThroughPose(
             {
                 at: [20, 84, 0],
                 lean: 20,
@@ -62,7 +62,7 @@ const TIRE_FLIP: Motion = {
             },
             0.5,
         ),
-        passThrough(
+        passThroughPose(
             {
                 at: [56, 85, 0],
                 lean: 24,
@@ -72,8 +72,8 @@ const TIRE_FLIP: Motion = {
             },
             0.55,
         ),
-        stopAt({ at: [72, 91, 0], lean: 6, legs: plantFootAt(76), dial: 180 }, 0.65, 0.2),
-        stopAt({ ...movePose(TIRE_SETUP, FLIP_TRAVEL), dial: 180 }, 0.9),
+        stopAtPose({ at: [72, 91, 0], lean: 6, legs: plantFootAt(76), dial: 180 }, 0.65, 0.2),
+        stopAtPose({ ...movePose(TIRE_SETUP, FLIP_TRAVEL), dial: 180 }, 0.9),
     ],
     props: [TIRE],
     travel: FLIP_TRAVEL,

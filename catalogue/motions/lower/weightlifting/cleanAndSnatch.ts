@@ -1,10 +1,11 @@
 import type { Key, Motions } from '@catalogue/figure/motion';
 import { kettlebell, PLATE_RADIUS_CM } from '@catalogue/figure/props/weights';
 import { squatting } from '../../shared/standing';
+import { stopAtPose } from '../../shared/tempo';
 import { BETWEEN_LEGS, SUMO_GRIP, type Hang } from '../common/hang';
 import { createLoad, createMotion, createSmithLoad, type Load } from '../common/load';
 import { BARBELL, poseLockout, SNATCH_GRIP_CM } from '../common/loads';
-import { createRoundTrip, stopAt } from '../common/poses';
+import { createRoundTrip } from '../common/poses';
 import {
     BALL_IMPLEMENT,
     CLEAN_BAR,
@@ -47,7 +48,7 @@ export const createSnatch = (implement: Implement, start: Start, style: Catch) =
 
 const createHighPull = (implement: Implement, start: Start) =>
     createLift(implement, start, [
-        stopAt(poseExtension(implement.hang.stance, implement.highPull), 0.28, 0.05),
+        stopAtPose(poseExtension(implement.hang.stance, implement.highPull), 0.28, 0.05),
     ]);
 
 const createSumoHighPull = (load: Load, hang: Hang, floorHeightCm: number) =>

@@ -4,10 +4,10 @@ import { loadedSleeve, PLATE_RADIUS_CM } from '@catalogue/figure/props/weights';
 import type { Arm, Heading } from '@catalogue/figure/rig/pose';
 import { placed, WORLD } from '@catalogue/figure/space/frame';
 import { squatting } from '../../shared/standing';
+import { passThroughPose, stopAtPose } from '../../shared/tempo';
 import { CLEAN_GRIP, posePull } from '../common/hang';
 import { BARBELL_VIEW, createLoad, createMotion } from '../common/load';
 import { poseLockout } from '../common/loads';
-import { passThrough, stopAt } from '../common/poses';
 import { createClean, createSnatch } from './cleanAndSnatch';
 import {
     BALL_IMPLEMENT,
@@ -90,12 +90,12 @@ const LOG_ON_LAP: Posture = {
 const LOG_CLEAN_AND_PRESS = createMotion(
     LOG.load,
     [
-        stopAt(posePull(LOG.hang, PLATE_RADIUS_CM, 66), 0.7, 0.3),
-        passThrough(posePull(LOG.hang, 66, 44), 0.7),
-        stopAt(LOG_ON_LAP, 0.6, 0.3),
-        stopAt({ ...poseStanding('shoulder', LOG.rack), lean: -6 }, 0.8, 0.4),
+        stopAtPose(posePull(LOG.hang, PLATE_RADIUS_CM, 66), 0.7, 0.3),
+        passThroughPose(posePull(LOG.hang, 66, 44), 0.7),
+        stopAtPose(LOG_ON_LAP, 0.6, 0.3),
+        stopAtPose({ ...poseStanding('shoulder', LOG.rack), lean: -6 }, 0.8, 0.4),
         ...createJerkKeys(LOG, 'standing'),
-        passThrough(posePull(LOG.hang, 66, 44), 0.8),
+        passThroughPose(posePull(LOG.hang, 66, 44), 0.8),
     ],
     { posterKey: 7 },
 );

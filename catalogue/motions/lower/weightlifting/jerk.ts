@@ -2,11 +2,10 @@ import type { Motions, Posture } from '@catalogue/figure/motion';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import type { Vec } from '@catalogue/figure/space/vector';
 import { standing } from '../../shared/standing';
-import { rep } from '../../shared/tempo';
+import { passThroughPose, rep, stopAtPose } from '../../shared/tempo';
 import { BETWEEN_LEGS } from '../common/hang';
 import { createMotion } from '../common/load';
 import { BAR_RACKED, BARBELL, SNATCH_GRIP_CM } from '../common/loads';
-import { passThrough, stopAt } from '../common/poses';
 import {
     createBackRackBar,
     DUMBBELL_PAIR,
@@ -40,12 +39,12 @@ const poseSplit = (at: Vec, frontFootX: number, arms: Arm): Posture => ({
 const JERK_BALANCE = createMotion(
     BARBELL,
     [
-        stopAt(poseSplit([-10, 89, 0], 20, PRESS_BAR.rack), 0.4, 0.4),
-        stopAt(poseSplit([-10, 78, 0], 20, PRESS_BAR.rack), 0.5),
-        passThrough(poseSplit([-7, 90, 0], 20, PRESS_BAR.press), 0.28),
-        stopAt(poseSplit([6, 73, 0], 50, PRESS_BAR.lockout), 0.28, 0.6),
-        stopAt(poseSplit([-10, 89, 0], 20, PRESS_BAR.lockout), 0.7),
-        passThrough(poseSplit([-10, 89, 0], 20, PRESS_BAR.press), 0.45),
+        stopAtPose(poseSplit([-10, 89, 0], 20, PRESS_BAR.rack), 0.4, 0.4),
+        stopAtPose(poseSplit([-10, 78, 0], 20, PRESS_BAR.rack), 0.5),
+        passThroughPose(poseSplit([-7, 90, 0], 20, PRESS_BAR.press), 0.28),
+        stopAtPose(poseSplit([6, 73, 0], 50, PRESS_BAR.lockout), 0.28, 0.6),
+        stopAtPose(poseSplit([-10, 89, 0], 20, PRESS_BAR.lockout), 0.7),
+        passThroughPose(poseSplit([-10, 89, 0], 20, PRESS_BAR.press), 0.45),
     ],
     { posterKey: 3 },
 );

@@ -3,6 +3,7 @@ import type { Arm, LegPlant } from '@catalogue/figure/rig/pose';
 import { add } from '@catalogue/figure/space/vector';
 import { armsHanging } from '../../shared/arms';
 import { hinged, squatting, STANCES, standing, TALL_CM, type Stance } from '../../shared/standing';
+import { passThroughPose, stopAtPose } from '../../shared/tempo';
 import { drawBlocks } from '../common/apparatus';
 import {
     hangArms,
@@ -13,7 +14,6 @@ import {
     type Hang,
 } from '../common/hang';
 import { createMotion } from '../common/load';
-import { passThrough, stopAt } from '../common/poses';
 import type { Implement } from './implements';
 
 export type Start = 'floor' | 'blocks' | 'hang' | 'lowHang' | 'dip' | 'swing';
@@ -55,7 +55,7 @@ const createStartKeys = (
     { hang, floorHeightCm }: Implement,
     start: Start,
 ): { ascent: Key[]; descent: Key[] } => {
-    const upright = stopAt(
+    const upright = stopAtPose(
         poseStanding(hang.stance, reachDown(hang, hang.standingX + 2)),
         0.35,
         0.25,
@@ -65,38 +65,41 @@ const createStartKeys = (
         case 'floor':
             return {
                 ascent: [
-                    stopAt(
+                    stopAtPose(
                         posePull(hang, floorHeightCm, 62 - floorHeightCm / 2 + hang.loweredX / 2),
                         0.5,
                         0.4,
                     ),
-                    passThrough(atKnees, 0.5),
+                    passThroughPose(atKnees, 0.5),
                 ],
-                descent: [upright, passThrough(atKnees, 0.5)],
+                descent: [upright, passThroughPose(atKnees, 0.5)],
             };
         case 'blocks':
-            return { ascent: [stopAt(atKnees, 0.8, 0.6)], descent: [upright] };
+            return { ascent: [stopAtPose(atKnees, 0.8, 0.6)], descent: [upright] };
         case 'hang':
-            return { ascent: [stopAt(posePull(hang, 57, 44), 0.8, 0.1)], descent: [upright] };
+            return { ascent: [stopAtPose(posePull(hang, 57, 44), 0.8, 0.1)], descent: [upright] };
         case 'lowHang':
             return {
                 ascent: [
-                    stopAt(posePull(hang, 40, 60), 1, 0.1),
-                    passThrough(posePull(hang, 57, 48), 0.3),
+                    stopAtPose(posePull(hang, 40, 60), 1, 0.1),
+                    passThroughPose(posePull(hang, 57, 48), 0.3),
                 ],
                 descent: [upright],
             };
         case 'dip':
             return {
                 ascent: [
-                    stopAt(hangArms({ ...poseDip(hang.stance), at: [-8, 85, 0] }, hang, 10), 0.6),
+                    stopAtPose(
+                        hangArms({ ...poseDip(hang.stance), at: [-8, 85, 0] }, hang, 10),
+                        0.6,
+                    ),
                 ],
                 descent: [upright],
             };
         case 'swing':
             return {
-                ascent: [stopAt(poseBackswing(hang), 0.35)],
-                descent: [passThrough(hangArms(hinged(14, 16, hang.stance), hang, 20), 0.18)],
+                ascent: [stopAtPose(poseBackswing(hang), 0.35)],
+                descent: [passThroughPose(hangArms(hinged(14, 16, hang.stance), hang, 20), 0.18)],
             };
     }
 };
@@ -109,7 +112,9 @@ export const createLift = (implement: Implement, start: Start, finishKeys: reado
     const extension =
         start === 'swing' ? poseStanding(hang.stance, arms) : poseExtension(hang.stance, arms);
     const extensionKey =
-        finishKeys.length > 0 ? passThrough(extension, 0.28) : stopAt(extension, 0.35, 0.15);
+        finishKeys.length > 0
+            ? passThroughPose(extension, 0.28)
+            : stopAtPose(extension, 0.35, 0.15);
     const keys = [...ascent, extensionKey, ...finishKeys, ...descent];
     return createMotion(load, keys, {
         props: start === 'blocks' ? [drawBlocks(KNEE_HEIGHT_CM)] : [],
@@ -124,19 +129,19 @@ const REAR_FOOT: LegPlant = { foot: [-58, 0, 14], heel: 50 };
 const createCatchKeys = (implement: Implement, style: Catch, arms: Arm): Key[] => {
     const { stance } = implement.hang;
     const upright = poseStanding(stance, arms);
-    if (style === 'standing') return [stopAt(upright, 0.25, 0.45)];
+    if (style === 'standing') return [stopAtPose(upright, 0.25, 0.45)];
     if (style === 'split')
         return [
-            stopAt(
+            stopAtPose(
                 { at: [-5, 72, 0], lean: 2, leftLeg: FRONT_FOOT, rightLeg: REAR_FOOT, arms },
                 0.25,
                 0.45,
             ),
-            stopAt(
+            stopAtPose(
                 { at: [-18, 87, 0], lean: 2, leftLeg: STANCES[stance], rightLeg: REAR_FOOT, arms },
                 0.55,
             ),
-            stopAt(upright, 0.5, 0.3),
+            stopAtPose(upright, 0.5, 0.3),
         ];
     const catchStance = getCatchStance(implement);
     const isSquat = style === 'squat';
@@ -144,14 +149,17 @@ const createCatchKeys = (implement: Implement, style: Catch, arms: Arm): Key[] =
     const stepsIn =
         catchStance === stance
             ? []
-            : [stopAt({ ...recovered, rightLeg: STANCES[stance] }, 0.22), stopAt(upright, 0.22)];
+            : [
+                  stopAtPose({ ...recovered, rightLeg: STANCES[stance] }, 0.22),
+                  stopAtPose(upright, 0.22),
+              ];
     return [
-        stopAt(
+        stopAtPose(
             { ...squatting(isSquat ? 1 : 0.34, catchStance, isSquat ? 23 : 15), arms },
             isSquat ? 0.38 : 0.2,
             0.15,
         ),
-        stopAt(recovered, isSquat ? 0.95 : 0.5, 0.2),
+        stopAtPose(recovered, isSquat ? 0.95 : 0.5, 0.2),
         ...stepsIn,
     ];
 };
@@ -165,8 +173,8 @@ const poseTransition = ({ hang }: Implement, style: Catch, arms: Arm): Posture =
 const createTurnoverKeys = (implement: Implement, style: Catch): Key[] => {
     const poseTop = style === 'standing' ? poseStanding : poseExtension;
     return [
-        passThrough(poseTop(implement.hang.stance, implement.highPull), 0.2),
-        passThrough(poseTransition(implement, style, implement.turnover), 0.12),
+        passThroughPose(poseTop(implement.hang.stance, implement.highPull), 0.2),
+        passThroughPose(poseTransition(implement, style, implement.turnover), 0.12),
     ];
 };
 
@@ -179,7 +187,7 @@ export const createSnatchKeys = (implement: Implement, style: Catch): Key[] => {
     const transition = poseTransition(implement, style, implement.press);
     return [
         ...createTurnoverKeys(implement, style),
-        passThrough({ ...transition, at: add(transition.at, [0, -6, 0]) }, 0.1),
+        passThroughPose({ ...transition, at: add(transition.at, [0, -6, 0]) }, 0.1),
         ...createCatchKeys(implement, style, implement.lockout),
     ];
 };
@@ -187,26 +195,26 @@ export const createSnatchKeys = (implement: Implement, style: Catch): Key[] => {
 /** Lowers the load through each of `armPoses` without stopping. */
 export const createLoweringKeys = ({ hang }: Implement, armPoses: readonly Arm[]): Key[] =>
     armPoses.map((arms, index) =>
-        passThrough(poseStanding(hang.stance, arms), index === 0 ? 0.4 : 0.2),
+        passThroughPose(poseStanding(hang.stance, arms), index === 0 ? 0.4 : 0.2),
     );
 
 /** From the lockout back to the rack. */
 export const createRerackKeys = (implement: Implement): Key[] => [
     ...createLoweringKeys(implement, [implement.press]),
-    stopAt(poseStanding(implement.hang.stance, implement.rack), 0.4, 0.25),
+    stopAtPose(poseStanding(implement.hang.stance, implement.rack), 0.4, 0.25),
 ];
 
 /** From the rack to the lockout and back. A `standing` catch is a push press. */
 export const createJerkKeys = (implement: Implement, style: Catch): Key[] => [
-    stopAt(poseDip(implement.hang.stance, implement.rack), 0.5),
-    passThrough({ ...poseStanding(implement.hang.stance, implement.rack), nod: -10 }, 0.2),
-    passThrough({ ...poseExtension(implement.hang.stance, implement.press), lean: -2 }, 0.16),
+    stopAtPose(poseDip(implement.hang.stance, implement.rack), 0.5),
+    passThroughPose({ ...poseStanding(implement.hang.stance, implement.rack), nod: -10 }, 0.2),
+    passThroughPose({ ...poseExtension(implement.hang.stance, implement.press), lean: -2 }, 0.16),
     ...createCatchKeys(implement, style, implement.lockout),
     ...createRerackKeys(implement),
 ];
 
 export const createStrictPressKeys = (implement: Implement): Key[] => [
-    passThrough({ ...poseStanding(implement.hang.stance, implement.press), nod: -10 }, 0.55),
-    stopAt(poseStanding(implement.hang.stance, implement.lockout), 0.55, 0.3),
+    passThroughPose({ ...poseStanding(implement.hang.stance, implement.press), nod: -10 }, 0.55),
+    stopAtPose(poseStanding(implement.hang.stance, implement.lockout), 0.55, 0.3),
     ...createRerackKeys(implement),
 ];

@@ -5,9 +5,9 @@ import { landmine } from '@catalogue/figure/props/stations';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import { atChest } from '../../shared/arms';
 import { squatting, TALL_CM } from '../../shared/standing';
+import { passThroughPose, stopAtPose } from '../../shared/tempo';
 import { addProps, createLoad, createMotion, type Load } from '../common/load';
 import { BAND_AT_SHOULDERS, holdInRightHand, MEDICINE_BALL } from '../common/loads';
-import { passThrough, stopAt } from '../common/poses';
 import {
     BALL_IMPLEMENT,
     DUMBBELL_PAIR,
@@ -23,19 +23,19 @@ const SQUAT = squatting(1, 'shoulder', 24);
 
 /** From the bottom of a front squat to the lockout, in one movement. */
 export const createDriveKeys = ({ rack, press, lockout }: Implement): Key[] => [
-    passThrough({ ...squatting(0.2, 'shoulder', 8), arms: rack }, 0.5),
-    passThrough(poseStanding('shoulder', press), 0.2),
-    stopAt(poseStanding('shoulder', lockout), 0.3, 0.2),
+    passThroughPose({ ...squatting(0.2, 'shoulder', 8), arms: rack }, 0.5),
+    passThroughPose(poseStanding('shoulder', press), 0.2),
+    stopAtPose(poseStanding('shoulder', lockout), 0.3, 0.2),
 ];
 
 const createThruster = (implement: Implement) =>
     createMotion(
         implement.load,
         [
-            passThrough(poseStanding('shoulder', implement.rack), 0.25),
-            stopAt({ ...SQUAT, arms: implement.rack }, 0.85),
+            passThroughPose(poseStanding('shoulder', implement.rack), 0.25),
+            stopAtPose({ ...SQUAT, arms: implement.rack }, 0.85),
             ...createDriveKeys(implement),
-            passThrough(poseStanding('shoulder', implement.press), 0.4),
+            passThroughPose(poseStanding('shoulder', implement.press), 0.4),
         ],
         { posterKey: 1 },
     );
@@ -50,15 +50,15 @@ const BALL_RELEASE = poseExtension('shoulder', {
 const WALL_BALL = createMotion(
     addProps(MEDICINE_BALL, wall(82, 'x', 300), hoop([81, 272, 0], [1, 0, 0], 18, 1.5, 'band')),
     [
-        stopAt(SQUAT, 0.55),
-        passThrough(squatting(0.2, 'shoulder', 8), 0.4),
-        passThrough(BALL_RELEASE, 0.18),
-        passThrough(
+        stopAtPose(SQUAT, 0.55),
+        passThroughPose(squatting(0.2, 'shoulder', 8), 0.4),
+        passThroughPose(BALL_RELEASE, 0.18),
+        passThroughPose(
             { ...poseStanding('shoulder', BALL_RELEASE.arms), nod: -25, loose: [67, 272, 0] },
             0.38,
         ),
-        passThrough({ ...poseStanding('shoulder', BALL_RELEASE.arms), nod: -15 }, 0.4),
-        passThrough(squatting(0.2, 'shoulder', 8), 0.22),
+        passThroughPose({ ...poseStanding('shoulder', BALL_RELEASE.arms), nod: -15 }, 0.4),
+        passThroughPose(squatting(0.2, 'shoulder', 8), 0.22),
     ],
     { view: [104, 8], posterKey: 2 },
 );
@@ -80,10 +80,10 @@ const createLandminePress = (load: Load, bottom: Posture, rack: Arm, handOut: nu
     return createMotion(
         load,
         [
-            passThrough(racked, 0.7),
-            stopAt({ ...bottom, arms: rack }, 0.8),
-            passThrough(racked, 0.45),
-            stopAt(lockout, 0.4, 0.25),
+            passThroughPose(racked, 0.7),
+            stopAtPose({ ...bottom, arms: rack }, 0.8),
+            passThroughPose(racked, 0.45),
+            stopAtPose(lockout, 0.4, 0.25),
         ],
         { view: [66, 10], posterKey: 3 },
     );

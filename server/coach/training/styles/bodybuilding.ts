@@ -91,25 +91,27 @@ const createSession = (day: SplitDay, questionnaire: Questionnaire): SessionTemp
     const { level, goal } = questionnaire;
     const isBeginner = level === 'beginner';
     const isForStrength = goal === 'gainStrength';
-    const main = {
+    const mainScheme = {
         setCount: isBeginner ? 3 : 4,
         warmupSetCount: 2,
         reps: isForStrength ? 5 : 8,
         restS: isForStrength ? 180 : 120,
     };
-    const secondary = {
+    const secondaryScheme = {
         setCount: level === 'advanced' ? 4 : 3,
         reps: isForStrength ? 8 : 10,
         restS: 105,
     };
-    const isolation = { setCount: isBeginner ? 2 : 3, reps: 12, restS: 60 };
+    const isolationScheme = { setCount: isBeginner ? 2 : 3, reps: 12, restS: 60 };
     return {
         name: day.name,
         warmup: createWarmup(...day.mobility),
         parts: [
-            createLift(day.main, main),
-            ...day.secondary.map((movement) => createLift(movement, secondary)),
-            ...markOptional(...day.isolation.map((movement) => createLift(movement, isolation))),
+            createLift(day.main, mainScheme),
+            ...day.secondary.map((movement) => createLift(movement, secondaryScheme)),
+            ...markOptional(
+                ...day.isolation.map((movement) => createLift(movement, isolationScheme)),
+            ),
             ...createCardioFinisher(questionnaire),
         ],
     };

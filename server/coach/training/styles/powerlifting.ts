@@ -16,14 +16,14 @@ const ACCESSORY_SCHEME = { setCount: 3, reps: 10, restS: 90 };
 /** Squat, bench press and deadlift at percentages of the user's one-rep maxes. */
 export const listPowerliftingSplits: ListSplits = (questionnaire) => {
     const { level, sessionMinutes } = questionnaire;
-    const heavy = {
+    const heavyScheme = {
         ...HEAVY_SCHEMES[level],
         restS: 180,
         warmupSetCount: sessionMinutes >= 60 ? 3 : 2,
     };
-    const heavySquat = createLift('competitionSquat', heavy);
-    const heavyBench = createLift('competitionBench', heavy);
-    const heavyDeadlift = createLift('competitionDeadlift', { ...heavy, setCount: 3 });
+    const heavySquat = createLift('competitionSquat', heavyScheme);
+    const heavyBench = createLift('competitionBench', heavyScheme);
+    const heavyDeadlift = createLift('competitionDeadlift', { ...heavyScheme, setCount: 3 });
     const volumeBench = createLift('competitionBench', VOLUME_SCHEME);
     const lightSquat = createLift('squatVariation', VARIATION_SCHEME);
     const lightBench = createLift('benchVariation', VARIATION_SCHEME);

@@ -27,7 +27,7 @@ export const PlannedRows = ({
     onOpen,
 }: PlannedRowsProps) => {
     const { t } = useTranslation();
-    const { withAddedToast } = useUndoToast();
+    const { createAddedToastCallback } = useUndoToast();
     const loggableMeals = meals.filter((meal) => uneatenMeals?.includes(meal));
     const buttonLabel = t(
         loggableMeals.length > 1 ? 'nutrition.day.ateAll' : 'nutrition.day.ateThis',
@@ -35,7 +35,7 @@ export const PlannedRows = ({
 
     const logMeals = (eatenMeals: PlannedMeal[]) => {
         const portions = eatenMeals.map(portionOfMeal);
-        onEat(portions, withAddedToast(portions, moment));
+        onEat(portions, createAddedToastCallback(portions, moment));
     };
 
     const renderRow = (meal: PlannedMeal, index: number) => {

@@ -24,11 +24,16 @@ interface WaterCardProps {
 export const WaterCard = ({ waterLogs, goalMl, onLog, onRemove, onEditGoal }: WaterCardProps) => {
     const { t } = useTranslation();
     const format = useFormat();
-    const { withUndoToast } = useUndoToast();
+    const { createUndoToastCallback } = useUndoToast();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const totalMl = sumBy(waterLogs, ({ ml }) => ml);
     const logWater = (ml: number) =>
-        onLog(ml, withUndoToast(t('nutrition.water.added', { amount: format.amount(ml, 'ml') })));
+        onLog(
+            ml,
+            createUndoToastCallback(
+                t('nutrition.water.added', { amount: format.amount(ml, 'ml') }),
+            ),
+        );
 
     return (
         <Card

@@ -45,7 +45,7 @@ export const PackOptions = ({
             {packing.password !== null && (
                 <>
                     <PasswordField
-                        startsShown
+                        isInitiallyVisible
                         autoFocus
                         hint={passwordHint}
                         value={packing.password}

@@ -5,25 +5,25 @@ import { IconButton } from '../../ui/IconButton/IconButton';
 
 /** A file's password is no sign-in, so password managers are kept out of it. */
 export const PasswordField = ({
-    startsShown = false,
+    isInitiallyVisible = false,
     ...field
-}: Omit<TextFieldProps, 'label'> & { label?: string; startsShown?: boolean }) => {
+}: Omit<TextFieldProps, 'label'> & { label?: string; isInitiallyVisible?: boolean }) => {
     const { t } = useTranslation();
-    const [isShown, setIsShown] = useState(startsShown);
+    const [isVisible, setIsVisible] = useState(isInitiallyVisible);
     return (
         <TextField
             label={t('transfer.password.label')}
             isRequired
-            secureTextEntry={!isShown}
+            secureTextEntry={!isVisible}
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}
             after={
                 <IconButton
-                    icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+                    icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
                     color="muted"
-                    label={t(isShown ? 'transfer.password.hide' : 'transfer.password.show')}
-                    onPress={() => setIsShown(!isShown)}
+                    label={t(isVisible ? 'transfer.password.hide' : 'transfer.password.show')}
+                    onPress={() => setIsVisible(!isVisible)}
                 />
             }
             {...field}

@@ -41,15 +41,15 @@ export const createExerciseSearch = ({
     language,
     usedIds,
 }: ExerciseSearchOptions): ExerciseSearch => {
-    const custom = library.all.filter(({ isCustom }) => isCustom);
-    const available = new Set(library.all);
-    const used = usedIds
+    const customExercises = library.all.filter(({ isCustom }) => isCustom);
+    const availableExercises = new Set(library.all);
+    const usedExercises = usedIds
         .flatMap((id) => library.byId.get(id) ?? [])
-        .filter((exercise) => available.has(exercise));
-    const own = new Set([...used, ...custom]);
-    const indexes = [buildSearchIndex(custom, language), catalogueIndex];
+        .filter((exercise) => availableExercises.has(exercise));
+    const ownExercises = new Set([...usedExercises, ...customExercises]);
+    const indexes = [buildSearchIndex(customExercises, language), catalogueIndex];
     const parser = createQueryParser(indexes.map(({ vocabulary }) => vocabulary));
-    const ownIds = new Set([...own].map(({ id }) => id));
+    const ownIds = new Set([...ownExercises].map(({ id }) => id));
     const documentsByName = new Map(
         indexes
             .flatMap(({ documents }) => documents)
@@ -96,7 +96,7 @@ export const createExerciseSearch = ({
         documents.map(({ id }) => library.byId.get(id)).filter((exercise) => !!exercise);
 
     const listAll = (): ExerciseSection[] => [
-        { kind: 'own', exercises: [...own] },
+        { kind: 'own', exercises: [...ownExercises] },
         {
             kind: 'catalogue',
             exercises: getExercises(catalogueIndex.documents.filter(({ id }) => !ownIds.has(id))),

@@ -40,7 +40,7 @@ const selectPhrases = (query: string) => {
     return (significant.length > 0 ? significant : phrases).slice(0, MAX_PHRASE_COUNT);
 };
 
-/** Lookups are memoized, so a keystroke only pays for the word that it changes. */
+/** Lookups are memoized, so a keystroke recomputes only the word that it changes. */
 export const createQueryParser = (vocabularies: MiniSearch[]) => {
     const hasTerm = (term: string) => vocabularies.some((vocabulary) => vocabulary.has(term));
     const findTerms = (text: string, options?: SearchOptions) =>

@@ -1,7 +1,7 @@
 import { difference, intersection, memoize, sortBy, sumBy } from 'es-toolkit';
 import type { ExerciseFacts } from '../../exercises/exercise';
 import { plainly } from '../text';
-import { isImplement, termsIn } from './terms';
+import { isImplement, extractNameTerms } from './terms';
 import { GENERIC_NAMES } from './vocabulary';
 
 interface IndexedExercise extends Pick<ExerciseFacts, 'id' | 'muscleGroup' | 'commonness'> {
@@ -57,7 +57,7 @@ export const createNameMatcher = ({ exercises, postings }: NameIndex) => {
     const getTermWeight = memoize((term: string) =>
         Math.log(exercises.length / (getPostings(term).length + FREQUENCY_SMOOTHING)),
     );
-    const genericTerms = termsIn(GENERIC_NAMES);
+    const genericTerms = extractNameTerms(GENERIC_NAMES);
 
     const findMostSimilar = (terms: string[]): Match | null => {
         const sharedWeights = new Map<number, number>();
@@ -93,7 +93,7 @@ export const createNameMatcher = ({ exercises, postings }: NameIndex) => {
     /** `hasLoad` tells a "Torso Rotation" on a machine from the warm-up drill of that name. */
     return (name: string, hasLoad: boolean): Match | null => {
         const title = plainly(name);
-        const terms = termsIn(name);
+        const terms = extractNameTerms(name);
         if (terms.length === 0) return null;
 
         const candidates = terms

@@ -7,7 +7,7 @@ import { groupInMap } from '../../transfer/groupInMap';
 import type { NamedExercise, Workout } from '../log';
 import { fingerprint, glossary } from '../text';
 import { createNameMatcher, type Match, type NameIndex } from './match';
-import { isImplement, termsIn } from './terms';
+import { isImplement, extractNameTerms } from './terms';
 
 /** Exercise ids that the user chose, by the fingerprint of the name. */
 export type Choices = Record<string, string>;
@@ -45,7 +45,7 @@ const customFor = (key: string, first: NamedExercise, match: Match | null): Cust
     name: first.name,
     instructions: '',
     muscleGroup: groupNamed(first.category) ?? match?.exercise.muscleGroup ?? 'fullBody',
-    equipment: termsIn(first.name).filter(isImplement),
+    equipment: extractNameTerms(first.name).filter(isImplement),
     measure: measureOf(first.sets),
     oneSided: false,
     isArchived: false,

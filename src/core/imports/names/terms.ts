@@ -46,7 +46,7 @@ export const parsePhrases = (name: string): Phrase[] => {
 };
 
 /** Returns the sorted canonical terms of `name`: "Curl (Dumbbell)" and "DB curls" give the same. */
-export const termsIn = (name: string): string[] =>
+export const extractNameTerms = (name: string): string[] =>
     uniq(
         parsePhrases(name)
             .map(({ term }) => term)

@@ -21,7 +21,7 @@ export const RepeatMeal = ({ slot, previousDayEntries }: RepeatMealProps) => {
     const { formatKcal } = useFoodFormat();
     const navigator = useNavigator();
     const copyEntries = useCopyEntries();
-    const { withAddedToast } = useUndoToast();
+    const { createAddedToastCallback } = useUndoToast();
     const entries = previousDayEntries.filter(({ moment }) => moment === slot.moment);
     if (entries.length < 2) return null;
 
@@ -37,7 +37,7 @@ export const RepeatMeal = ({ slot, previousDayEntries }: RepeatMealProps) => {
             onPress={() =>
                 copyEntries(
                     { entries, destination: slot },
-                    withAddedToast(entries, slot.moment, () => navigator.goBack()),
+                    createAddedToastCallback(entries, slot.moment, () => navigator.goBack()),
                 )
             }
         />

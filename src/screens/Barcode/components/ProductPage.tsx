@@ -33,14 +33,14 @@ export const ProductPage = ({ food, slot, onScanAgain }: ProductPageProps) => {
     const { formatKcal } = useFoodFormat();
     const navigator = useNavigator();
     const logPortions = useLogPortions();
-    const { withAddedToast } = useUndoToast();
+    const { createAddedToastCallback } = useUndoToast();
     const [moment, setMoment] = useState(slot.moment);
     const [portion, setPortion] = useState(() => getDefaultPortion(food));
 
     const logProduct = () =>
         logPortions(
             { date: slot.date, moment, portions: [portion] },
-            withAddedToast([portion], moment, () => navigator.goBack()),
+            createAddedToastCallback([portion], moment, () => navigator.goBack()),
         );
 
     return (

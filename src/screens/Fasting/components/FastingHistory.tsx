@@ -60,7 +60,7 @@ export const FastingHistory = () => {
     // The extra row indicates whether another page exists.
     const historyQuery = useFastingHistory(rowCount + 1);
     const editFasts = useEditFasts();
-    const { withUndoToast } = useUndoToast();
+    const { createUndoToastCallback } = useUndoToast();
 
     return (
         <Card label={t('nutrition.fasting.history')} gap="tight" testID="fasting-history">
@@ -104,7 +104,7 @@ export const FastingHistory = () => {
                     onDelete={() =>
                         editFasts(
                             { remove: [editedFast.id] },
-                            withUndoToast(t('nutrition.fasting.deletedToast')),
+                            createUndoToastCallback(t('nutrition.fasting.deletedToast')),
                         )
                     }
                     onClose={() => setEditedFast(null)}

@@ -23,7 +23,7 @@ export const CopyMealsSheet = ({ plan, sourceWeekday, moment, onClose }: CopyMea
     const { t } = useTranslation();
     const { firstWeekday } = useFormat();
     const editPlans = useEditMealPlans();
-    const { withUndoToast } = useUndoToast();
+    const { createUndoToastCallback } = useUndoToast();
     const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
     const otherWeekdays = without(weekdaysFrom(firstWeekday), sourceWeekday);
     const updatedPlan = copyPlannedMeals(plan, sourceWeekday, targetWeekdays, moment);
@@ -33,7 +33,7 @@ export const CopyMealsSheet = ({ plan, sourceWeekday, moment, onClose }: CopyMea
         onClose();
         editPlans(
             { save: [updatedPlan] },
-            withUndoToast(t('nutrition.plan.copied', { count: targetWeekdays.length })),
+            createUndoToastCallback(t('nutrition.plan.copied', { count: targetWeekdays.length })),
         );
     };
 

@@ -23,7 +23,7 @@ export const PlannedDay = ({ meals, weekday, onAdd, onOpenMenu }: PlannedDayProp
     const todayEntries = useNutritionDay(today).data?.entries;
     const logPortions = useLogPortions();
     const updateDay = useUpdatePlannedDay(weekday);
-    const { withDeletedToast } = useUndoToast();
+    const { createDeletedToastCallback } = useUndoToast();
     const [editedIndex, setEditedIndex] = useState<number | null>(null);
     const editedMeal = editedIndex === null ? undefined : meals[editedIndex];
     const uneatenMeals =
@@ -73,7 +73,7 @@ export const PlannedDay = ({ meals, weekday, onAdd, onOpenMenu }: PlannedDayProp
                     onDelete={() =>
                         updateDay(
                             (savedMeals) => savedMeals.filter((_, index) => index !== editedIndex),
-                            withDeletedToast(editedMeal.text),
+                            createDeletedToastCallback(editedMeal.text),
                         )
                     }
                     onClose={() => setEditedIndex(null)}

@@ -39,7 +39,7 @@ export const usePlanMenus = (plan: MealPlan, weekday: number) => {
     const activatePlan = useActivateMealPlan();
     const editPlans = useEditMealPlans();
     const updateDay = useUpdatePlannedDay(weekday);
-    const { withUndoToast, withDeletedToast } = useUndoToast();
+    const { createUndoToastCallback, createDeletedToastCallback } = useUndoToast();
     const canFillFromLog =
         loggedEntries.length > 0 && loggedEntries.length <= PLANNED_MEALS_PER_DAY_MAX;
 
@@ -49,7 +49,9 @@ export const usePlanMenus = (plan: MealPlan, weekday: number) => {
                 loggedEntries.map((entry) =>
                     plannedMealOf(toPortion(entry), entry.moment, isRecipe(entry)),
                 ),
-            withUndoToast(t('nutrition.day.copied', { name: formatFoods(loggedEntries) })),
+            createUndoToastCallback(
+                t('nutrition.day.copied', { name: formatFoods(loggedEntries) }),
+            ),
         );
 
     const duplicatePlan = () => {
@@ -108,7 +110,8 @@ export const usePlanMenus = (plan: MealPlan, weekday: number) => {
                     label: t('nutrition.plan.delete'),
                     icon: 'trash-outline',
                     isDestructive: true,
-                    onPress: () => editPlans({ remove: [plan.id] }, withDeletedToast(plan.name)),
+                    onPress: () =>
+                        editPlans({ remove: [plan.id] }, createDeletedToastCallback(plan.name)),
                 },
             ],
         });
@@ -129,7 +132,7 @@ export const usePlanMenus = (plan: MealPlan, weekday: number) => {
                     onPress: () =>
                         updateDay(
                             (meals) => meals.filter((meal) => meal.moment !== moment),
-                            withDeletedToast(formatMoment(moment)),
+                            createDeletedToastCallback(formatMoment(moment)),
                         ),
                 },
             ],

@@ -27,7 +27,7 @@ interface SavedFoodListProps {
 export const SavedFoodList = ({ kind, rows, searchText, slot }: SavedFoodListProps) => {
     const { t } = useTranslation();
     const logPortions = useLogPortions();
-    const { withAddedToast } = useUndoToast();
+    const { createAddedToastCallback } = useUndoToast();
     const query = foldText(searchText.trim());
 
     const emptyState =
@@ -53,7 +53,7 @@ export const SavedFoodList = ({ kind, rows, searchText, slot }: SavedFoodListPro
                     onPress: () =>
                         logPortions(
                             { ...slot, portions: [portion] },
-                            withAddedToast([portion], slot.moment),
+                            createAddedToastCallback([portion], slot.moment),
                         ),
                 },
             ]}

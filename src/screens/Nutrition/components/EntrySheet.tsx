@@ -16,12 +16,12 @@ export const EntrySheet = ({ entry, onClose }: { entry: FoodEntry; onClose: () =
     const library = useFoodLibrary(entry.moment).data;
     const setFavourite = useSetFavouriteFood();
     const editEntries = useEditEntries();
-    const { withUndoToast, withDeletedToast } = useUndoToast();
+    const { createUndoToastCallback, createDeletedToastCallback } = useUndoToast();
 
     const saveEntry = (portion: Portion) =>
         editEntries(
             { save: [{ ...entry, ...portion, moment, date }] },
-            withUndoToast(t('nutrition.saved', { name: portion.name })),
+            createUndoToastCallback(t('nutrition.saved', { name: portion.name })),
         );
 
     return (
@@ -30,7 +30,9 @@ export const EntrySheet = ({ entry, onClose }: { entry: FoodEntry; onClose: () =
             library={library}
             onFavouriteChange={setFavourite}
             onConfirm={saveEntry}
-            onDelete={() => editEntries({ remove: [entry.id] }, withDeletedToast(entry.name))}
+            onDelete={() =>
+                editEntries({ remove: [entry.id] }, createDeletedToastCallback(entry.name))
+            }
             onClose={onClose}
         >
             <Field label={t('nutrition.portion.move')}>

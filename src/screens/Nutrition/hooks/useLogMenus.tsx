@@ -23,18 +23,18 @@ export const useLogMenus = (date: LocalDate) => {
     const previousDayEntries = useNutritionDay(shiftDate(date, -1)).data?.entries ?? [];
     const copyEntries = useCopyEntries();
     const editEntries = useEditEntries();
-    const { withUndoToast, withDeletedToast } = useUndoToast();
+    const { createUndoToastCallback, createDeletedToastCallback } = useUndoToast();
 
     const copyEntriesTo = (entries: FoodEntry[], destination: Partial<MealSlot>) =>
         copyEntries(
             { entries, destination },
-            withUndoToast(t('nutrition.day.copied', { name: formatFoods(entries) })),
+            createUndoToastCallback(t('nutrition.day.copied', { name: formatFoods(entries) })),
         );
 
     const moveEntriesTo = (entries: FoodEntry[], destination: Partial<MealSlot>) =>
         editEntries(
             { save: entries.map((entry) => ({ ...entry, ...destination })) },
-            withUndoToast(t('nutrition.day.moved', { name: formatFoods(entries) })),
+            createUndoToastCallback(t('nutrition.day.moved', { name: formatFoods(entries) })),
         );
 
     const createCopyItem = (label: string, entries: FoodEntry[], slot?: MealSlot): MenuItem => ({
@@ -81,7 +81,7 @@ export const useLogMenus = (date: LocalDate) => {
                     onPress: () =>
                         editEntries(
                             { remove: entries.map(({ id }) => id) },
-                            withDeletedToast(formatFoods(entries)),
+                            createDeletedToastCallback(formatFoods(entries)),
                         ),
                 },
             ],

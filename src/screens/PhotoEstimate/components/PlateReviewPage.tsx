@@ -27,7 +27,7 @@ export const PlateReviewPage = ({ initialItems, isSample, slot }: PlateReviewPag
     const { t } = useTranslation();
     const navigator = useNavigator();
     const logPortions = useLogPortions();
-    const { withAddedToast } = useUndoToast();
+    const { createAddedToastCallback } = useUndoToast();
     const [discardDialog, markSaved] = useDiscardGuard(true);
     const [moment, setMoment] = useState(slot.moment);
     const [unscaledItems, setUnscaledItems] = useState(initialItems);
@@ -40,7 +40,7 @@ export const PlateReviewPage = ({ initialItems, isSample, slot }: PlateReviewPag
     const saveMeal = () =>
         logPortions(
             { date: slot.date, moment, portions: [meal], source: 'photo' },
-            withAddedToast([meal], moment, () => {
+            createAddedToastCallback([meal], moment, () => {
                 markSaved();
                 navigator.goBack();
             }),

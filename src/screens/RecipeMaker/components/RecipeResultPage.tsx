@@ -36,7 +36,7 @@ export const RecipeResultPage = ({
 }: RecipeResultPageProps) => {
     const { t } = useTranslation();
     const { formatMoment } = useFoodFormat();
-    const { withAddedToast } = useUndoToast();
+    const { createAddedToastCallback } = useUndoToast();
     const logPortions = useLogPortions();
     const saveMutation = useSaveRecipe();
     const [discardDialog, requestStartOver] = useConfirmedClose(!isSaved, onStartOver);
@@ -47,7 +47,7 @@ export const RecipeResultPage = ({
         const portions = [servingOfRecipe(recipe)];
         logPortions(
             { date, moment: recipe.mealType, portions, source: 'recipe' },
-            withAddedToast(portions, recipe.mealType, onLogged),
+            createAddedToastCallback(portions, recipe.mealType, onLogged),
         );
     };
 

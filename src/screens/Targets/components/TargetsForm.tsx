@@ -30,7 +30,7 @@ export const TargetsForm = ({ savedTargets, latestWeightKg }: TargetsFormProps) 
     const today = useToday();
     const saveTargets = useSaveTargets();
     const updateProfile = useUpdateProfile();
-    const { withUndoToast } = useUndoToast();
+    const { createUndoToastCallback } = useUndoToast();
     const { draft, proposal, targets, hasChanges, hasBodyChanges, updateDraft } = useTargetsDraft(
         savedTargets,
         latestWeightKg,
@@ -45,7 +45,7 @@ export const TargetsForm = ({ savedTargets, latestWeightKg }: TargetsFormProps) 
             updateProfile.mutate(weightKg === latestWeightKg ? profileFields : draft.body);
         saveTargets(
             targets,
-            withUndoToast(t('nutrition.targets.saved'), () => {
+            createUndoToastCallback(t('nutrition.targets.saved'), () => {
                 markSaved();
                 navigator.goBack();
             }),

@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Row } from '@src/components/layout/Stack/Stack';
-import { back, complete, end, pause, resume, skip, updateLog } from '@src/core/timer/clock';
+import {
+    goBackToSetStart,
+    completePhase,
+    end,
+    pause,
+    resume,
+    skipPhase,
+    updateLog,
+} from '@src/core/timer/clock';
 import { addRound } from '@src/core/timer/log';
 import { isEffort } from '@src/core/timer/plan';
 import { nextSetOf, setOf } from '@src/core/timer/run';
@@ -38,7 +46,7 @@ export const TimerControls = ({ workout, phase, onEnd }: PhaseProps & { onEnd: (
             icon: 'checkmark',
             label: t('timer.done'),
             isDisabled: !isEffort(phase) || hasFixedInterval,
-            onPress: () => send(complete),
+            onPress: () => send(completePhase),
         };
     };
 
@@ -52,7 +60,7 @@ export const TimerControls = ({ workout, phase, onEnd }: PhaseProps & { onEnd: (
                 icon="play-skip-back"
                 label={t('timer.previous')}
                 isDisabled={!set}
-                onPress={() => send(back)}
+                onPress={() => send(goBackToSetStart)}
             />
             <RoundControl
                 {...(isCompleteMain ? getCompleteControl() : pauseControl)}
@@ -62,7 +70,7 @@ export const TimerControls = ({ workout, phase, onEnd }: PhaseProps & { onEnd: (
                 icon="play-skip-forward"
                 label={t('timer.skip')}
                 isDisabled={isIdle}
-                onPress={() => send(skip)}
+                onPress={() => send(skipPhase)}
             />
             <RoundControl {...(isCompleteMain ? pauseControl : getCompleteControl())} />
         </Row>

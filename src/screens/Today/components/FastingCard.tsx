@@ -24,12 +24,12 @@ export const FastingCard = ({ plan, entries }: { plan: FastingPlan; entries: Foo
     const { statusText, detailText } = useFastingText(plan, window);
     const startFast = useStartFast();
     const endFast = useEndFast();
-    const { withUndoToast } = useUndoToast();
+    const { createUndoToastCallback } = useUndoToast();
     const title = t('common.drawer.Fasting');
     const breakingEntry = findFastBreakingEntry(plan, entries);
 
     const endFastAt = (endedAt?: number) =>
-        endFast(endedAt, withUndoToast(t('nutrition.fasting.endedToast')));
+        endFast(endedAt, createUndoToastCallback(t('nutrition.fasting.endedToast')));
     const action =
         window?.state === 'fasting'
             ? {
@@ -39,7 +39,10 @@ export const FastingCard = ({ plan, entries }: { plan: FastingPlan; entries: Foo
             : {
                   label: t('nutrition.fasting.start'),
                   onPress: () =>
-                      startFast('now', withUndoToast(t('nutrition.fasting.startedToast'))),
+                      startFast(
+                          'now',
+                          createUndoToastCallback(t('nutrition.fasting.startedToast')),
+                      ),
               };
 
     return (

@@ -20,7 +20,7 @@ export const MealShortcuts = ({ slot, entries }: { slot: MealSlot; entries: Food
     const { formatMoment } = useFoodFormat();
     const logPortions = useLogPortions();
     const editEntries = useEditEntries();
-    const { withAddedToast, withDeletedToast } = useUndoToast();
+    const { createAddedToastCallback, createDeletedToastCallback } = useUndoToast();
     const { data: plan } = useActiveMealPlan();
     const { data: frequentPortions = [] } = useFrequentPortions(slot);
 
@@ -37,10 +37,13 @@ export const MealShortcuts = ({ slot, entries }: { slot: MealSlot; entries: Food
         );
         const toggleEntry = () =>
             loggedEntry
-                ? editEntries({ remove: [loggedEntry.id] }, withDeletedToast(loggedEntry.name))
+                ? editEntries(
+                      { remove: [loggedEntry.id] },
+                      createDeletedToastCallback(loggedEntry.name),
+                  )
                 : logPortions(
                       { ...slot, portions: [portion] },
-                      withAddedToast([portion], slot.moment),
+                      createAddedToastCallback([portion], slot.moment),
                   );
         return (
             <PortionRow

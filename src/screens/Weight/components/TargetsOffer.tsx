@@ -18,7 +18,7 @@ export const TargetsOffer = (input: TargetsReviewInput) => {
     const { t } = useTranslation();
     const format = useFormat();
     const { formatKcal } = useFoodFormat();
-    const { withUndoToast } = useUndoToast();
+    const { createUndoToastCallback } = useUndoToast();
     const today = useToday();
     const saveTargets = useSaveTargets();
     const review = reviewTargets(input);
@@ -45,7 +45,7 @@ export const TargetsOffer = (input: TargetsReviewInput) => {
                 onPress: () =>
                     saveTargets(
                         { ...targets, id: today },
-                        withUndoToast(t('nutrition.targets.saved')),
+                        createUndoToastCallback(t('nutrition.targets.saved')),
                     ),
             }}
         />
