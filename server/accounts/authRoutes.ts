@@ -13,7 +13,8 @@ import { users } from './tables';
 
 const REFUSALS: Record<string, RefusalCode> = {
     INVALID_EMAIL_OR_PASSWORD: 'wrongCredentials',
-    EMAIL_NOT_VERIFIED: 'unverified',
+    // A distinct code would show that a sign-up created the user, so the address had no account.
+    EMAIL_NOT_VERIFIED: 'wrongCredentials',
     // One answer for all four, or it would tell who has an account.
     INVALID_OTP: 'wrongCode',
     OTP_EXPIRED: 'wrongCode',

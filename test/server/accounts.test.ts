@@ -25,7 +25,7 @@ describe('signing up', () => {
         const email = newEmail();
         await askToJoin(email);
         const early = await cloud.call(accountApi.signIn, { email, password });
-        expect(early).toEqual({ status: 409, body: { code: 'unverified' } });
+        expect(early).toEqual({ status: 401, body: { code: 'wrongCredentials' } });
 
         const { body } = await confirm(email);
         const account = await callAt(cloud.url, body.token)(accountApi.read);
@@ -124,6 +124,15 @@ describe('signing in and out', () => {
         expect(await repliesFor(user.email)).toEqual(await repliesFor(newEmail()));
         expect(cloud.lastMailTo(user.email).subject).toBe('You already have a Repique account');
         expect((await cloud.call(accountApi.signIn, user)).status).toBe(200);
+    });
+
+    it('answers alike after a sign-up with a registered address and with a new one', async () => {
+        const signInAfterSignUp = async (email: string) => {
+            await cloud.call(accountApi.signUp, { email, password, language: 'en' });
+            return cloud.call(accountApi.signIn, { email, password });
+        };
+        const user = await cloud.addUser();
+        expect(await signInAfterSignUp(user.email)).toEqual(await signInAfterSignUp(newEmail()));
     });
 
     it('ends other sign-ins and the old password on a reset', async () => {

@@ -11,7 +11,6 @@ export const REFUSAL_STATUS = {
     signedOut: 401,
     needsPro: 402,
     notFound: 404,
-    unverified: 409,
     purchaseTaken: 409,
     adUnavailable: 409,
     tooLarge: 413,

@@ -48,7 +48,6 @@ export const useSignInFlow = (initialMode: Mode) => {
     const handleResult = (result: SignInResult) => {
         if (result.status === 'ok') finishSignIn();
         else if (result.status === 'otherOwner') setPendingSignIn(result.signIn);
-        else if (result.status === 'unverified') sendCode();
         else setFailure(result);
     };
 
