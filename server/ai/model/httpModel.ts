@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import OpenAI, { APIError } from 'openai';
 import pLimit from 'p-limit';
 import { z } from 'zod';
@@ -101,11 +102,14 @@ export const createHttpModel = (settings: ModelSettings): Model | null => {
                     request.jpegBase64 ? visionModel : textModel,
                     request,
                 );
-                const completion = await client.chat.completions
-                    .create(body, { signal })
-                    .catch((error: unknown) => {
-                        throw toModelError(error);
-                    });
+                // The library ignores `signal` during a Retry-After delay, which would hold this slot.
+                const cancellation = once(signal, 'abort').then(() => signal.throwIfAborted());
+                const completion = await Promise.race([
+                    client.chat.completions.create(body, { signal }),
+                    cancellation,
+                ]).catch((error: unknown) => {
+                    throw toModelError(error);
+                });
                 return extractText(completion);
             }),
     };
