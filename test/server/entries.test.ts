@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { applyMigrations, connectPostgres } from '@server/database/connect';
+import { rateCounts } from '@server/limits/tables';
 import { accountApi } from '@src/core/account/endpoints';
 import { syncApi } from '@src/core/sync/endpoints';
 import { startCloud, type Cloud } from './support/cloud';
@@ -55,6 +57,17 @@ describe('the release entry', () => {
             'MAIL_FROM is missing',
         ]);
         expect(output).not.toContain('hunter2');
+    });
+
+    it('erases expired rows at start-up', async () => {
+        const subject = newEmail();
+        await cloud.db
+            .insert(rateCounts)
+            .values({ subject, name: 'mailsPerHour', count: 1, resetsAt: 0 });
+        const copy = cloud.spawnCopy();
+        await copy.url();
+        await copy.stop();
+        expect(await cloud.db.$count(rateCounts, eq(rateCounts.subject, subject))).toBe(0);
     });
 
     it('grants nothing, outlives a lost connection, logs no data and stops gracefully', async () => {
