@@ -32,6 +32,7 @@ const createSignedInPhone = async (plan: 'free' | 'pro') => {
     return {
         ...phone,
         user,
+        callBackend,
         failNextRequest: () => callBackend.mockResolvedValueOnce({ status: 'offline' }),
         getAccountState: phone.resolve(createAccountStore).getState,
         ...phone.resolve(createSignInService),
@@ -163,6 +164,18 @@ describe('deleteAccount', () => {
         expect(await phone.storage.getItem('settings')).toBeNull();
         expect([...videos, ...clips]).toEqual([]);
         expect(await phone.notifier.pendingIds()).toEqual([]);
+    });
+
+    it('clears the phone when a concurrent sync receives its 401 first', async () => {
+        const phone = await createSignedInPhone('pro');
+        phone.callBackend.mockImplementationOnce(async (...request) => {
+            const result = await createHttpBackend(cloud.url)(...request);
+            await phone.syncNow();
+            return result;
+        });
+
+        await phone.deleteAccount();
+        expect(await phone.all('waterLog')).toEqual([]);
     });
 
     it('deletes nothing while the server is unreachable', async () => {

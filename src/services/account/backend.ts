@@ -64,8 +64,11 @@ export const createBackendService = ({
         }
 
         const result = await callBackend(endpoint, input, { token, signal });
-        // The reply is for someone who has since signed out.
-        if (store.getState().token !== token) return { status: 'signedOut' };
+        const current = store.getState();
+        // The reply is for an account that has since signed out.
+        if (current.account?.id !== account.id) return { status: 'signedOut' };
+        // The reply is still valid for this account, but says nothing about `current.token`.
+        if (current.token !== token) return result;
 
         if (result.status === 'signedOut') {
             await keep({ account, token: null });
