@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { aiApi } from '@src/core/ai/endpoints';
 import type { BackendFailure } from '@src/core/backend/result';
@@ -35,6 +36,8 @@ export const createCoachService = (context: ServiceContext) => {
     // Separate stores, so that typing an answer does not serialise a whole plan.
     const { store: draftStore } = createPersistedStore(context, 'coachDraft', draftSchema);
     const { store, hydration } = createPersistedStore(context, 'coach', stateSchema);
+    // A second, concurrent adoption would overwrite what undo needs to restore.
+    const runExclusively = pLimit(1);
 
     return {
         draftStore,
@@ -70,12 +73,13 @@ export const createCoachService = (context: ServiceContext) => {
             return progress;
         },
 
-        adoptPlan: async ({ plan, mealPlanName }: { plan: CoachPlan; mealPlanName: string }) => {
-            if (store.getState().adoption) return;
-            store.setState({
-                adoption: await context.change((tx) => adoptPlan(tx, plan, mealPlanName)),
-            });
-        },
+        adoptPlan: ({ plan, mealPlanName }: { plan: CoachPlan; mealPlanName: string }) =>
+            runExclusively(async () => {
+                if (store.getState().adoption) return;
+                store.setState({
+                    adoption: await context.change((tx) => adoptPlan(tx, plan, mealPlanName)),
+                });
+            }),
 
         undoAdoption: async () => {
             const { adoption } = store.getState();

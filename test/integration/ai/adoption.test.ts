@@ -81,6 +81,13 @@ test('undo restores the routines, the meal plan and the targets', async () => {
     expect(await readState()).toEqual(initialState);
 });
 
+test('undo restores everything after two concurrent adoptions', async () => {
+    const initialState = await readState();
+    await Promise.all([adoptPlan(), adoptPlan()]);
+    await undoAdoption();
+    expect(await readState()).toEqual(initialState);
+});
+
 test('undo keeps targets that were edited after the adoption', async () => {
     await adoptPlan();
     await phone
