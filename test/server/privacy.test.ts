@@ -1,16 +1,33 @@
 import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { grantingAdVerifier } from '@dev/server/grantingAdVerifier';
 import { sampleModel } from '@dev/server/sampleModel';
 import { accountApi } from '@src/core/account/endpoints';
 import type { Endpoint } from '@src/core/backend/endpoint';
 import { aiApi } from '@src/core/ai/endpoints';
 import { syncApi } from '@src/core/sync/endpoints';
-import { createPhotoRequest, createPlanRequest, createRecipeRequest } from './ai/support';
+import {
+    createPhotoRequest,
+    createPlanRequest,
+    createRecipeRequest,
+    LONG_AI_TIMEOUTS,
+    pollPlan,
+    readQuota,
+} from './ai/support';
 import { startCloud, type Cloud } from './support/cloud';
 import { rowsMentioning } from './support/database';
 import { callAt } from './support/http';
 
 let cloud: Cloud;
-beforeAll(async () => void (cloud = await startCloud({ model: sampleModel })));
+beforeAll(async () => {
+    const now = Date.now();
+    cloud = await startCloud({
+        model: sampleModel,
+        adVerifier: grantingAdVerifier,
+        aiTimeouts: LONG_AI_TIMEOUTS,
+        now: () => now,
+    });
+});
 afterAll(() => cloud?.stop());
 
 const endpoints: Endpoint[] = [
@@ -28,12 +45,19 @@ const noteSaying = (text: string, updatedAt: number) => ({
 
 /** An account with a row in every table that can hold one. */
 const busyUser = async () => {
-    const user = await cloud.addUser('pro');
+    const user = await cloud.addUser();
+    const { ticketId } = (await user.call(aiApi.issueAdTicket, { feature: 'photo' })).body;
     const receipt = { store: 'local', proof: `${user.id}:${Date.now() + 1e9}` };
     await user.call(accountApi.redeem, receipt);
     const { body } = await user.call(syncApi.upload, { records: [noteSaying('private', 1)] });
     await cloud.call(accountApi.forgotPassword, { email: user.email, language: 'en' });
-    return { ...user, receipt, cursor: body.echo.from };
+    const requestId = randomUUID();
+    await user.call(aiApi.estimatePhoto, createPhotoRequest({ requestId }));
+    const { recipe } = (await user.call(aiApi.generateRecipe, createRecipeRequest({ requestId })))
+        .body;
+    const { plan } = (await pollPlan(user, { ...createPlanRequest(), requestId })).body;
+    const secrets = [user.id, user.email, 'private', ticketId, recipe.id, plan.id];
+    return { ...user, receipt, cursor: body.echo.from, ticketId, requestId, secrets };
 };
 
 describe('every route', () => {
@@ -51,7 +75,7 @@ describe('every route', () => {
     it.each(endpoints)(
         'neither shows nor changes another user’s data: $method $path',
         async (endpoint) => {
-            const caller = await cloud.addUser('pro');
+            const caller = await cloud.addUser(endpoint.access === 'pro' ? 'pro' : 'free');
             if (endpoint === accountApi.confirm)
                 await cloud.call(accountApi.forgotPassword, {
                     email: caller.email,
@@ -64,7 +88,9 @@ describe('every route', () => {
                 ...createPlanRequest(),
                 ...other.receipt,
                 feature: 'photo',
-                ticketId: other.id,
+                requestId: other.requestId,
+                ticketId: other.ticketId,
+                ...(endpoint === aiApi.redeemAdTicket && { proof: `local:${other.ticketId}` }),
                 id: other.id,
                 userId: other.id,
                 email: other.email,
@@ -77,18 +103,32 @@ describe('every route', () => {
 
             expect(status).toBeLessThan(500);
             expect(body.code).not.toBe('badRequest');
-            for (const secret of [other.id, other.email, 'private'])
-                expect(JSON.stringify(body)).not.toContain(secret);
+            for (const secret of other.secrets) expect(JSON.stringify(body)).not.toContain(secret);
             expect(await rowsMentioning(cloud.db, other.id)).toEqual(before);
         },
     );
+
+    it('does not return another user’s photo estimate for the same requestId', async () => {
+        const request = createPhotoRequest({ requestId: other.requestId, hint: 'empty' });
+        const { body } = await (await cloud.addUser()).call(aiApi.estimatePhoto, request);
+        expect(body.items).toEqual([]);
+    });
+
+    it('does not count another user’s AI uses', async () => {
+        expect((await readQuota(await cloud.addUser('pro'))).used).toBe(0);
+    });
 });
 
 describe('deleting an account', () => {
     it('leaves no row of that user, and every row of the others', async () => {
         const [user, other] = [await busyUser(), await busyUser()];
         const kept = await rowsMentioning(cloud.db, other.id, other.email);
-        expect(Object.keys(kept).length).toBeGreaterThanOrEqual(8);
+        const { rows: userTables } = await cloud.db.execute(`
+            select tablename from pg_tables where schemaname = 'repique'
+                and tablename not in ('limit_overrides', '__drizzle_migrations')`);
+        expect(Object.keys(kept).sort()).toEqual(
+            userTables.map(({ tablename }) => tablename).sort(),
+        );
 
         expect((await user.call(accountApi.remove)).status).toBe(200);
         expect(await rowsMentioning(cloud.db, user.id, user.email)).toEqual({});
@@ -111,9 +151,10 @@ describe('deleting an account', () => {
     });
 
     it('is not undone by a second phone that is uploading', async () => {
-        const user = await busyUser();
+        const user = await cloud.addUser('pro');
         const upload = (stamp: number) =>
             user.call(syncApi.upload, { records: [noteSaying('late', stamp)] });
+        await upload(0);
         const uploads = range(12).map(upload);
         const removal = user.call(accountApi.remove);
         uploads.push(...range(12).map(upload));

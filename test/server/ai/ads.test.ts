@@ -5,13 +5,21 @@ import { DEFAULT_LIMITS } from '@server/limits/limits';
 import { aiApi } from '@src/core/ai/endpoints';
 import { startCloud, type Cloud, type CloudUser } from '../support/cloud';
 import { callAt } from '../support/http';
-import { readQuota, readRemainingUses, spendPhotoUses } from './support';
+import { LONG_AI_TIMEOUTS, readQuota, readRemainingUses, spendPhotoUses } from './support';
 
 jest.setTimeout(60_000);
 
+/** Fixed, so that no quota period ends during a test. */
+const NOW = Date.UTC(2021, 0, 13, 15);
+
 let cloud: Cloud;
 beforeAll(async () => {
-    cloud = await startCloud({ model: sampleModel, adVerifier: grantingAdVerifier });
+    cloud = await startCloud({
+        model: sampleModel,
+        adVerifier: grantingAdVerifier,
+        aiTimeouts: LONG_AI_TIMEOUTS,
+        now: () => NOW,
+    });
 });
 afterAll(() => cloud?.stop());
 

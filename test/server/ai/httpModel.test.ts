@@ -11,6 +11,7 @@ import {
     createPhotoRequest,
     createRecipeRequest,
     JPEG_BASE64,
+    LONG_AI_TIMEOUTS,
     pollPlan,
     readRemainingUses,
     waitUntil,
@@ -42,7 +43,7 @@ const replyWithStatus = (status: number) => (_, reply) =>
 
 beforeAll(async () => {
     host = await startModelHost();
-    cloud = await startCloud({ model: createModel() });
+    cloud = await startCloud({ model: createModel(), aiTimeouts: LONG_AI_TIMEOUTS });
 });
 beforeEach(() => {
     host.handler = replyWithSample;
@@ -160,16 +161,13 @@ describe('a failure is free and hides the host’s status', () => {
 
 test('a client disconnect cancels the model call and frees the use', async () => {
     const user = await cloud.addUser();
-    const serverUrl = await cloud.startCopy({
-        aiTimeouts: { requestMs: 600_000, coachPlanMs: 600_000 },
-    });
     const controller = new AbortController();
     let hostConnectionClosed;
     host.handler = (_, reply) => {
         hostConnectionClosed = once(reply.hijack().raw, 'close');
         controller.abort();
     };
-    const response = fetch(serverUrl + aiApi.estimatePhoto.path, {
+    const response = fetch(cloud.url + aiApi.estimatePhoto.path, {
         method: 'POST',
         headers: { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' },
         body: JSON.stringify(createPhotoRequest()),

@@ -15,6 +15,7 @@ import {
     createPhotoRequest,
     createPlanRequest,
     createRecipeRequest,
+    LONG_AI_TIMEOUTS,
     pollPlan,
     readQuota,
     readRemainingUses,
@@ -24,8 +25,9 @@ import {
 
 jest.setTimeout(60_000);
 
-const WEDNESDAY = Date.UTC(2027, 0, 13, 15);
-const NEXT_MONDAY = Date.UTC(2027, 0, 18);
+// In the past, so that `eraseExpired` keeps the sessions, which expire by the real clock.
+const WEDNESDAY = Date.UTC(2021, 0, 13, 15);
+const NEXT_MONDAY = Date.UTC(2021, 0, 18);
 
 let now: number;
 let cloud: Cloud;
@@ -33,7 +35,11 @@ let secondInstanceUrl: string;
 const generateText = jest.fn();
 
 beforeAll(async () => {
-    cloud = await startCloud({ now: () => now, model: { isSample: false, generateText } });
+    cloud = await startCloud({
+        now: () => now,
+        model: { isSample: false, generateText },
+        aiTimeouts: LONG_AI_TIMEOUTS,
+    });
     secondInstanceUrl = await cloud.startCopy();
 });
 beforeEach(async () => {
@@ -56,9 +62,9 @@ describe('quotas', () => {
     test.each([
         ['free', 'photo', 3, NEXT_MONDAY],
         ['free', 'recipe', 3, NEXT_MONDAY],
-        ['pro', 'photo', 30, Date.UTC(2027, 0, 14)],
-        ['pro', 'recipe', 30, Date.UTC(2027, 0, 14)],
-        ['pro', 'coach', 4, Date.UTC(2027, 1, 1)],
+        ['pro', 'photo', 30, Date.UTC(2021, 0, 14)],
+        ['pro', 'recipe', 30, Date.UTC(2021, 0, 14)],
+        ['pro', 'coach', 4, Date.UTC(2021, 1, 1)],
     ])('a %s account has a %s limit of %d', async (plan, feature, limit, resetsAt) => {
         expect(await readQuota(await cloud.addUser(plan), feature)).toMatchObject({
             limit,

@@ -10,6 +10,9 @@ export const JPEG_BASE64 = Buffer.from(
     'latin1',
 ).toString('base64');
 
+/** Longer than any test, so that a slow machine cannot cause an `aiTimeout`. */
+export const LONG_AI_TIMEOUTS = { requestMs: 600_000, coachPlanMs: 600_000 };
+
 export const createPhotoRequest = (overrides = {}) => ({
     requestId: randomUUID(),
     language: 'en',

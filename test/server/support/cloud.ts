@@ -16,9 +16,9 @@ import { seedUser } from './users';
 
 /**
  * The real server on a throwaway database, with an SMTP catcher and the granting verifier.
- * `shared` replaces dependencies in every copy.
+ * `shared` replaces dependencies in every copy. `initialSql` runs before the migrations.
  */
-export const startCloud = async (shared: Partial<ServerDependencies> = {}) => {
+export const startCloud = async (shared: Partial<ServerDependencies> = {}, initialSql = '') => {
     const database = await createThrowawayDatabase();
     const mails: Mail[] = [];
     const catcher = await startMailCatcher((mail) => mails.push(mail));
@@ -60,7 +60,9 @@ export const startCloud = async (shared: Partial<ServerDependencies> = {}) => {
         return copy;
     };
 
-    const url = await applyMigrations(db)
+    const url = await db.$client
+        .query(initialSql)
+        .then(() => applyMigrations(db))
         .then(() => startCopy())
         .catch((error) => stop().then(() => Promise.reject(error)));
     const call = callAt(url);

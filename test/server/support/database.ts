@@ -24,7 +24,15 @@ export const createThrowawayDatabase = async () => {
 
     const url = new URL(serverUrl);
     url.pathname = name;
-    return { url: url.href, drop: () => onServer(serverUrl, `drop database ${name} with (force)`) };
+    // `with (force)` fails for a role that is not a superuser while autovacuum is connected.
+    const drop = async () => {
+        await onServer(
+            serverUrl,
+            `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+        );
+        await onServer(serverUrl, `drop database ${name}`);
+    };
+    return { url: url.href, drop };
 };
 
 /** By table, each row in which any column holds one of the texts. */
