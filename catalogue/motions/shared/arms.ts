@@ -1,5 +1,6 @@
 import { BACK_RACK, FRONT_RACK } from '@catalogue/figure/props/mounts';
-import type { ArmAngles, ArmReach, HandShape } from '@catalogue/figure/rig/pose';
+import type { ArmAngles, ArmReach, HandShape, Heading } from '@catalogue/figure/rig/pose';
+import type { Vec } from '@catalogue/figure/space/vector';
 
 type Grip = HandShape['grip'];
 
@@ -80,3 +81,10 @@ export const ARMS_CROSSED = {
     leftArm: { hand: [12, -3, -10], from: 'chest', elbowTo: [0.7, -1, 0.1], palmTo: 'back' },
     rightArm: { hand: [16, -4, -10], from: 'chest', elbowTo: [1, -0.8, 0.1], palmTo: 'back' },
 } as const satisfies Record<string, ArmReach>;
+
+/** `hand` is relative to the chest, in the world's axes. */
+export const reachFromShoulders = (
+    hand: Vec,
+    elbowTo: Heading,
+    grip: Grip = 'overhand',
+): ArmReach => ({ hand, from: 'shoulders', elbowTo, grip });

@@ -8,10 +8,16 @@ import {
     PLATE_RADIUS_CM,
     sandbag,
 } from '@catalogue/figure/props/weights';
-import type { Arm, ArmReach, HandShape, Heading } from '@catalogue/figure/rig/pose';
+import type { Arm } from '@catalogue/figure/rig/pose';
 import { placed, WORLD } from '@catalogue/figure/space/frame';
-import { add, between, smoothStep, type Vec } from '@catalogue/figure/space/vector';
-import { backRack, frontRack, KETTLEBELL_RACK, pressRack } from '../../shared/arms';
+import { add, between, smoothStep } from '@catalogue/figure/space/vector';
+import {
+    backRack,
+    frontRack,
+    KETTLEBELL_RACK,
+    pressRack,
+    reachFromShoulders,
+} from '../../shared/arms';
 import { AT_SIDES, BETWEEN_LEGS, CLEAN_GRIP, SNATCH_GRIP, type Hang } from '../common/hang';
 import { createLoad, type Load } from '../common/load';
 import {
@@ -38,12 +44,6 @@ export interface Implement {
     press: Arm;
     lockout: Arm;
 }
-
-const reachFromShoulders = (
-    hand: Vec,
-    elbowTo: Heading,
-    grip: HandShape['grip'] = 'overhand',
-): ArmReach => ({ hand, from: 'shoulders', elbowTo, grip });
 
 export const CLEAN_BAR: Implement = {
     load: BARBELL,

@@ -4,6 +4,7 @@ import { PULLEY_CM } from '@catalogue/figure/props/cables';
 import { stabilityBall } from '@catalogue/figure/props/furniture';
 import { kettlebell } from '@catalogue/figure/props/weights';
 import type { Vec } from '@catalogue/figure/space/vector';
+import { reachFromShoulders } from '@catalogue/motions/shared/arms';
 import {
     buildMotion,
     type Position,
@@ -29,7 +30,7 @@ import {
     SWISS_BAR,
 } from '../kit/freeWeights';
 import { KNEELING, SEATED, STAGGERED, STANDING, WIDE_STANDING } from '../kit/positions';
-import { adjustRep, createJointRep, reachFromShoulders, STATIC_HOLD, type Grip } from '../kit/reps';
+import { adjustRep, createJointRep, STATIC_HOLD, type Grip } from '../kit/reps';
 import {
     createBarCurl,
     createZottmanCurl,

@@ -27,14 +27,6 @@ export const reachFromChest = (hand: Vec, elbowTo: Heading, grip: Grip): ArmReac
     grip,
 });
 
-/** `hand` is relative to the chest, in the world's axes. */
-export const reachFromShoulders = (hand: Vec, elbowTo: Heading, grip: Grip): ArmReach => ({
-    hand,
-    from: 'shoulders',
-    elbowTo,
-    grip,
-});
-
 /** A rep in which only the joint angles in `change` move. */
 export const createJointRep = (
     start: ArmAngles,

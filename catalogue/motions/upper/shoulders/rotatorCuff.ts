@@ -3,11 +3,12 @@ import { bench, BENCH_HEIGHT_CM } from '@catalogue/figure/props/furniture';
 import type { Arm, ArmAngles } from '@catalogue/figure/rig/pose';
 import { SEATED_CM } from '../../shared/furnished';
 import { mirror } from '../../shared/tempo';
+import { reachFromShoulders } from '@catalogue/motions/shared/arms';
 import { buildMotion, type ArmKey, type Position, type Sequence } from '../kit/buildMotion';
 import { BAND_BETWEEN_HANDS, createSingleBand, createSingleCable } from '../kit/cables';
 import { DUMBBELLS, LIGHT_BARBELL, ONE_DUMBBELL } from '../kit/freeWeights';
 import { HIGH_PRONE_BENCH, SEATED, SIDE_LYING, STANDING } from '../kit/positions';
-import { adjustRep, createJointRep, getLockout, reachFromShoulders, reverseRep } from '../kit/reps';
+import { adjustRep, createJointRep, getLockout, reverseRep } from '../kit/reps';
 import { reachOverhead } from './overheadPress';
 
 const ELBOW_AT_SIDE: ArmAngles = { raise: 6, out: 5, elbow: 86 };

@@ -1,11 +1,12 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { kettlebell } from '@catalogue/figure/props/weights';
 import type { ArmReach } from '@catalogue/figure/rig/pose';
+import { reachFromShoulders } from '@catalogue/motions/shared/arms';
 import { buildMotion, type Rep } from '../kit/buildMotion';
 import { BAND_UNDER_FEET, createCableBar, LOW_FRONT_PULLEY } from '../kit/cables';
 import { DUMBBELLS, EZ_BAR, LIGHT_BARBELL, ONE_DUMBBELL, SMITH_MACHINE } from '../kit/freeWeights';
 import { STANDING } from '../kit/positions';
-import { adjustRep, getLockout, reachFromShoulders } from '../kit/reps';
+import { adjustRep, getLockout } from '../kit/reps';
 
 const createUprightRow = (handOut: number, endOut = handOut): Rep<ArmReach> => ({
     start: reachFromShoulders([14, getLockout(13, handOut)[1], handOut], [-0.4, 0, 1], 'overhand'),

@@ -5,6 +5,7 @@ import type { Body } from '@catalogue/figure/rig/body';
 import { SIDES } from '@catalogue/figure/rig/pose';
 import { along, between, direction, type Vec } from '@catalogue/figure/space/vector';
 import { hinged } from '../../shared/standing';
+import { reachFromShoulders } from '@catalogue/motions/shared/arms';
 import { PREACHER_BENCH, PREACHER_CURL } from '../biceps/supportedCurl';
 import { buildMotion, type Rep, type Setup } from '../kit/buildMotion';
 import {
@@ -33,7 +34,6 @@ import {
     createJointRep,
     getLockout,
     reachFromChest,
-    reachFromShoulders,
     reverseRep,
     type Grip,
 } from '../kit/reps';
