@@ -1,10 +1,12 @@
 import type { Motion, Motions, Posture } from '@catalogue/figure/motion';
+import { bodyIn } from '@catalogue/figure/rig/body';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import { add, type Vec } from '@catalogue/figure/space/vector';
 import { plank } from '@catalogue/motions/shared/floor';
 import {
     alternate,
     LOWER_FIRST,
+    mirror,
     passThroughPose,
     rep,
     stopAtPose,
@@ -42,6 +44,10 @@ const createWidePlank = (depth: number, turn = 0): Posture => ({
     arms: { palm: [-6, 0, 53], turn: 75, elbowTo: [-1, -0.7, 0.3] },
 });
 
+const ARCHER_BOTTOM = createWidePlank(0.95, 9);
+/** On the arc of the left shoulder around its hand, which keeps that elbow straight. */
+const ARCHER_MIDPOINT = createWidePlank(0.45, 5.4);
+
 const createOneArmPlank = (depth: number): Posture => ({
     ...plank(depth),
     at: add(plank().at, [5, 0, 0]),
@@ -51,6 +57,12 @@ const createOneArmPlank = (depth: number): Posture => ({
 });
 
 const BOTTOM = plantToes(plank(0.95, { handOut: 21 }));
+/** Has the same pin as `OPENED`, so that the supporting arm stays straight between the two. */
+const PLANK_ON_LEFT_ARM: Posture = {
+    ...HIGH_PLANK,
+    pin: 'leftShoulder',
+    at: bodyIn(HIGH_PLANK).left.shoulder,
+};
 const OPENED: Posture = {
     ...HIGH_PLANK,
     pin: 'leftShoulder',
@@ -75,14 +87,18 @@ export const advancedPushUpMotions: Motions = {
     'plyometric-push-up': buildExplosivePushUp(plantPalms(0, 25, 22)),
     'clap-push-up': buildExplosivePushUp({ hand: [48, -4, 1], from: 'chest', grip: 'neutral' }),
     'archer-push-up': {
-        keys: alternate(rep(createWidePlank(0), createWidePlank(0.95, 9), LOWER_FIRST)),
+        keys: alternate(
+            rep(createWidePlank(0), ARCHER_BOTTOM, { ...LOWER_FIRST, via: ARCHER_MIDPOINT }),
+        ),
         view: [18, 22],
     },
     'side-to-side-push-up': {
         keys: alternate([
-            stopAtPose(createWidePlank(0), 0.9, 0.2),
-            stopAtPose(createWidePlank(0.95, 8), 1),
-            stopAtPose(createWidePlank(0.95, -8), 1.2),
+            stopAtPose(createWidePlank(0), 0.5, 0.2),
+            passThroughPose(ARCHER_MIDPOINT, 0.5),
+            stopAtPose(ARCHER_BOTTOM, 0.5),
+            stopAtPose(mirror(ARCHER_BOTTOM), 1.2),
+            passThroughPose(mirror(ARCHER_MIDPOINT), 0.5),
         ]),
         view: [18, 22],
     },
@@ -108,9 +124,9 @@ export const advancedPushUpMotions: Motions = {
     },
     'push-up-with-rotation': {
         keys: alternate([
-            stopAtPose(HIGH_PLANK, 0.8),
+            stopAtPose(mirror(PLANK_ON_LEFT_ARM), 0.8),
             stopAtPose(BOTTOM, 0.9),
-            passThroughPose(HIGH_PLANK, 0.7),
+            passThroughPose(PLANK_ON_LEFT_ARM, 0.7),
             stopAtPose(OPENED, 0.9, 0.4),
         ]),
         posterKey: 3,
@@ -121,7 +137,8 @@ export const advancedPushUpMotions: Motions = {
             passThroughPose(createDivePose([-50, 56, 0], 122, -10, 50), 0.8),
             passThroughPose(createDivePose([-39, 28, 0], 100, -20, 56), 0.5),
             stopAtPose(createDivePose([-35, 22, 0], 68, -48, 68), 0.7, 0.3),
-            passThroughPose(createHalfPike({ foot: [-128, 0, 14] }), 0.7),
+            passThroughPose(createDivePose([-44, 55, 0], 97, -22, 57), 0.4),
+            passThroughPose(createHalfPike({ foot: [-128, 0, 14] }), 0.35),
         ],
         view: 'side',
     },

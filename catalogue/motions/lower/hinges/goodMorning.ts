@@ -22,9 +22,10 @@ import {
 } from '../common/loads';
 
 const BOTTOM = hinged(74, 26);
+const TEMPO = { outS: 1.7, backS: 1.2, holdS: 0.1 };
 
-const createGoodMorning = (load: Load, bottom = BOTTOM, holdS = 0.1) =>
-    createMotion(load, rep({ ...standing(), lean: 3 }, bottom, { outS: 1.7, backS: 1.2, holdS }), {
+const createGoodMorning = (load: Load, bottom = BOTTOM, tempo?: Parameters<typeof rep>[2]) =>
+    createMotion(load, rep({ ...standing(), lean: 3 }, bottom, { ...TEMPO, ...tempo }), {
         view: [70, 10],
     });
 
@@ -70,16 +71,18 @@ export const goodMorningMotions: Motions = {
             dumbbell(({ chest, hands }) => rolled(shifted(placed(chest, hands), [0, -5, 0]), 90)),
         ),
     ),
-    'smith-machine-good-morning': createGoodMorning(holdSmithBarOnBack(2), {
-        ...hinged(62),
-        at: [-38, 82, 0],
-    }),
+    'smith-machine-good-morning': createGoodMorning(
+        holdSmithBarOnBack(2),
+        { ...hinged(62), at: [-38, 82, 0] },
+        // The hips follow an arc around the ankles. A straight path would bend the knees.
+        { via: { ...hinged(31), at: [-19, 90.8, 0] } },
+    ),
     'safety-bar-good-morning': createGoodMorning(SAFETY_BAR),
     'zercher-good-morning': createGoodMorning(BAR_IN_ELBOWS, hinged(62, 28)),
     'good-morning-from-pins': createGoodMorning(
         addProps(BAR_ON_BACK, drawSafetyPins(PINS_HEIGHT_CM, PINS_X - 10)),
         BOTTOM,
-        0.9,
+        { holdS: 0.9 },
     ),
     'seated-barbell-good-morning': createMotion(
         BAR_ON_BACK,
