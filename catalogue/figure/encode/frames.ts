@@ -3,9 +3,11 @@ import { serializeSnapshot } from '../fingerprint';
 import type { Scene } from '../scene';
 import { lerp } from '../space/vector';
 
-const FRAME_RATE = 24;
-/** The slower half of a rep may drop to this rate, so that the faster half can reuse its images. */
-const MIN_FRAME_RATE = 20;
+/** The faster half of a rep exceeds this rate, because it reuses the images of the slower half. */
+const FRAME_RATE = 20;
+const QUICK_FRAME_RATE = 24;
+/** Quick cycles, such as a running stride, use `QUICK_FRAME_RATE`. */
+const MAX_QUICK_DURATION_S = 1.4;
 /** Moves along one path share their images up to this ratio between their durations. */
 const MAX_DURATION_RATIO = 1.7;
 
@@ -17,8 +19,8 @@ export interface PlannedFrame {
     imageKey: string;
 }
 
-const planUniformFrames = (durationS: number): PlannedFrame[] => {
-    const frameCount = Math.round(durationS * FRAME_RATE);
+const planUniformFrames = (durationS: number, frameRate: number): PlannedFrame[] => {
+    const frameCount = Math.round(durationS * frameRate);
     return range(frameCount).map((index) => ({
         timeS: (durationS * index) / frameCount,
         durationS: durationS / frameCount,
@@ -31,8 +33,9 @@ const planUniformFrames = (durationS: number): PlannedFrame[] => {
  * use the same images.
  */
 export const planFrames = ({ motion, timeline, snapshotAt }: Scene): PlannedFrame[] => {
+    const frameRate = timeline.durationS > MAX_QUICK_DURATION_S ? FRAME_RATE : QUICK_FRAME_RATE;
     if (timeline.spans.every(({ from }) => from.key.flows))
-        return planUniformFrames(timeline.durationS);
+        return planUniformFrames(timeline.durationS, frameRate);
 
     // The floor scrolls under a travelling figure, so none of its images repeats.
     const getImageKey = (timeS: number) =>
@@ -49,13 +52,7 @@ export const planFrames = ({ motion, timeline, snapshotAt }: Scene): PlannedFram
             .filter((other) => other.midpointKey === midpointKey)
             .map((other) => other.moveS)
             .filter((otherS) => Math.max(otherS / moveS, moveS / otherS) < MAX_DURATION_RATIO);
-        const frameCount = Math.round(
-            Math.max(
-                1,
-                FRAME_RATE * Math.min(...durationsS),
-                MIN_FRAME_RATE * Math.max(...durationsS),
-            ),
-        );
+        const frameCount = Math.round(Math.max(1, frameRate * Math.max(...durationsS)));
         return range(frameCount).map((index) => {
             const timeS = leaveS + (moveS * index) / frameCount;
             const durationS = moveS / frameCount + (index === 0 ? holdS : 0);

@@ -1,30 +1,35 @@
-import { clamp, sum } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import { createH264MP4Encoder } from 'h264-mp4-encoder';
 
 /** The first multiple of the 16 px macroblock from 540. */
 export const CLIP_SIZE_PX = 544;
 
 const MIN_QUANTISER = 25;
-/** Above this, moving edges leave trails and greys turn purple. */
+/** A clip that needs more than this at the fast speed is encoded at the slow speed. */
+const MAX_FAST_QUANTISER = 33;
+/** Above this, moving edges leave trails. */
 const MAX_QUANTISER = 38;
-/** The size estimate is too high for busy clips, so only a measured size justifies more. */
-const MAX_ESTIMATED_QUANTISER = 35;
 /** Raising the quantiser by this much halves the size of a typical clip. */
-const QUANTISER_STEPS_PER_HALVING = 6.6;
-/** A file may exceed its target by this factor before it is encoded again. */
-const SIZE_TOLERANCE = 1.38;
+const QUANTISER_STEPS_PER_HALVING = 6;
+/** The slow speed saves about half of these steps. Its files exceed the target by the rest. */
+const SLOW_QUANTISER_OFFSET = -3;
 
-// The size estimate at `MIN_QUANTISER`, fitted to rendered clips.
+// The size estimate at `MIN_QUANTISER` and the fast speed, fitted to rendered clips.
 const KEY_FRAME_BYTES = 7000;
-const BYTES_PER_FRAME = 270;
-const BYTES_PER_DIFFERENCE = 0.285;
+const BYTES_PER_FRAME = 400;
+const BYTES_PER_DIFFERENCE = 0.2;
 const SAMPLE_STRIDE_PX = 23;
-const MAX_PIXEL_DIFFERENCE = 12;
+const MAX_PIXEL_DIFFERENCE = 20;
 
 /** The highest speed that keeps the deblocking filter. */
 const FAST_ENCODER_SPEED = 9;
-/** Takes twice as long and saves a fifth of the size. */
-const SLOW_ENCODER_SPEED = 1;
+/** Takes half as long again and saves a sixth of the size. */
+const SLOW_ENCODER_SPEED = 5;
+/**
+ * Intra prediction spreads a small chroma error from the figure across the floor, as a purple tint.
+ * Each slice restarts the prediction from neutral grey.
+ */
+const SLICE_BYTES = 600;
 
 const measureLumaDifference = (previous: Uint8Array, current: Uint8Array) => {
     let difference = 0;
@@ -53,6 +58,7 @@ const encodeFrames = async (frames: readonly Uint8Array[], quantiser: number, sp
     encoder.speed = speed;
     encoder.quantizationParameter = quantiser;
     encoder.groupOfPictures = frames.length;
+    encoder.desiredNaluBytes = SLICE_BYTES;
     encoder.initialize();
     for (const frame of frames) encoder.addFrameYuv(frame);
     encoder.finalize();
@@ -62,21 +68,21 @@ const encodeFrames = async (frames: readonly Uint8Array[], quantiser: number, sp
     return file;
 };
 
-/** Encodes YUV `frames` as an MP4 at one quantiser, chosen to give about `targetBytes` or less. */
-export const encodeToSize = async (frames: readonly Uint8Array[], targetBytes: number) => {
+/**
+ * Encodes YUV `frames` in one pass, at a quantiser chosen to give about `targetBytes`. The result
+ * is an MP4 with one sample per slice.
+ */
+export const encodeToSize = (frames: readonly Uint8Array[], targetBytes: number) => {
     const estimatedQuantiser = Math.round(
         MIN_QUANTISER + calculateQuantiserSteps(estimateSizeBytes(frames) / targetBytes),
     );
-    const quantiser = clamp(estimatedQuantiser, MIN_QUANTISER, MAX_ESTIMATED_QUANTISER);
-    const speed = estimatedQuantiser > quantiser ? SLOW_ENCODER_SPEED : FAST_ENCODER_SPEED;
-    const file = await encodeFrames(frames, quantiser, speed);
+    if (estimatedQuantiser <= MAX_FAST_QUANTISER)
+        return encodeFrames(
+            frames,
+            Math.max(MIN_QUANTISER, estimatedQuantiser),
+            FAST_ENCODER_SPEED,
+        );
 
-    const maxBytes = SIZE_TOLERANCE * targetBytes;
-    if (file.length <= maxBytes) return file;
-    const extraSteps = Math.ceil(calculateQuantiserSteps(file.length / maxBytes));
-    return encodeFrames(
-        frames,
-        Math.min(MAX_QUANTISER, quantiser + extraSteps),
-        SLOW_ENCODER_SPEED,
-    );
+    const quantiser = Math.min(MAX_QUANTISER, estimatedQuantiser + SLOW_QUANTISER_OFFSET);
+    return encodeFrames(frames, quantiser, SLOW_ENCODER_SPEED);
 };

@@ -88,6 +88,16 @@ export const rasterise = (
         const cx = (litVertices[c] ?? 0) - 0.5 - ax;
         const cy = (litVertices[c + 1] ?? 0) - 0.5 - ay;
 
+        const startRow = max(0, ceil(ay) | 0);
+        const endRow = min(size, ceil(ay + (by > cy ? by : cy)) | 0);
+        if (startRow >= endRow) continue;
+
+        // The change in the barycentric weights of b and c, per column (X) and per row (Y).
+        const inverseArea = 1 / (bx * cy - cx * by);
+        const bPerX = cy * inverseArea;
+        const cPerX = -by * inverseArea;
+        const bPerY = -cx * inverseArea;
+        const cPerY = bx * inverseArea;
         const near = litVertices[a + 2] ?? 0,
             nearB = (litVertices[b + 2] ?? 0) - near,
             nearC = (litVertices[c + 2] ?? 0) - near;
@@ -100,32 +110,40 @@ export const rasterise = (
         const blue = litVertices[a + 5] ?? 0,
             blueB = (litVertices[b + 5] ?? 0) - blue,
             blueC = (litVertices[c + 5] ?? 0) - blue;
-        const perArea = 1 / (bx * cy - cx * by);
+        const nearPerX = nearB * bPerX + nearC * cPerX,
+            nearPerY = nearB * bPerY + nearC * cPerY;
+        const redPerX = redB * bPerX + redC * cPerX,
+            redPerY = redB * bPerY + redC * cPerY;
+        const greenPerX = greenB * bPerX + greenC * cPerX,
+            greenPerY = greenB * bPerY + greenC * cPerY;
+        const bluePerX = blueB * bPerX + blueC * cPerX,
+            bluePerY = blueB * bPerY + blueC * cPerY;
         const leftSlope = bx / by;
         const rightSlope = cx / cy;
         const baseSlope = (cx - bx) / (cy - by);
 
-        const endRow = min(size, ceil(ay + (by > cy ? by : cy)) | 0);
-        for (let row = max(0, ceil(ay) | 0); row < endRow; row++) {
+        for (let row = startRow; row < endRow; row++) {
             const y = row - ay;
             const left = y < by ? y * leftSlope : bx + (y - by) * baseSlope;
             const right = y < cy ? y * rightSlope : cx + (y - cy) * baseSlope;
             const endColumn = min(size, ceil(ax + right) | 0);
             const tileRow = (row >> TILE_BITS) * (size >> TILE_BITS);
+            const rowNear = near + nearPerY * y;
+            const rowRed = red + redPerY * y;
+            const rowGreen = green + greenPerY * y;
+            const rowBlue = blue + bluePerY * y;
             for (let column = max(0, ceil(ax + left) | 0); column < endColumn; column++) {
                 const x = column - ax;
-                const toB = (x * cy - cx * y) * perArea;
-                const toC = (bx * y - x * by) * perArea;
-                const own = near + nearB * toB + nearC * toC;
+                const sampleNear = rowNear + nearPerX * x;
                 const sample = row * size + column;
-                if (own <= (nearness[sample] ?? 0)) continue;
-                nearness[sample] = own;
+                if (sampleNear <= (nearness[sample] ?? 0)) continue;
+                nearness[sample] = sampleNear;
                 touched[tileRow + (column >> TILE_BITS)] = 1;
                 colours[sample] =
                     coverBits |
-                    (red + redB * toB + redC * toC) |
-                    ((green + greenB * toB + greenC * toC) << 8) |
-                    ((blue + blueB * toB + blueC * toC) << 16);
+                    (rowRed + redPerX * x) |
+                    ((rowGreen + greenPerX * x) << 8) |
+                    ((rowBlue + bluePerX * x) << 16);
             }
         }
     }

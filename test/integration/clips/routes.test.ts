@@ -1,6 +1,6 @@
 import { loadImage } from '@napi-rs/canvas';
 import { fastify } from 'fastify';
-import { BufferSource, Input, MP4 } from 'mediabunny';
+import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 import { mkdirSync, mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -47,6 +47,15 @@ describe('a clip', () => {
         const durationS = await (await parseClip()).computeDuration();
         expect(durationS).toBeGreaterThan(2);
         expect(durationS).toBeLessThan(5);
+    });
+
+    test('starts each sample at the first slice of a frame', async () => {
+        const track = await (await parseClip()).getPrimaryVideoTrack();
+        const firstSliceBits = new Set<number>();
+        // The slice header follows a 4-byte length and the NAL header. Its first bit is 1 at macroblock 0.
+        for await (const { data } of new EncodedPacketSink(track!).packets())
+            firstSliceBits.add(data[5]! >> 7);
+        expect([...firstSliceBits]).toEqual([1]);
     });
 
     test('is about 100 KB or less', async () => {
