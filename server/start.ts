@@ -25,8 +25,7 @@ export const createServerDependencies = (settings: Settings): ServerDependencies
 
 /** Serves until the process is told to stop, and then finishes the requests it has begun. */
 export const serveUntilStopped = async (dependencies: ServerDependencies, settings: Settings) => {
-    const clips = { ...dependencies.clips, shouldPreload: true };
-    const app = await buildServer({ ...dependencies, clips });
+    const app = await buildServer(dependencies);
     const address = await app
         .listen({ port: settings.PORT, host: settings.HOST })
         .catch((cause: unknown) => {

@@ -18,8 +18,7 @@ export const isRenderedFileName = (fileName: string) =>
 
 /**
  * The rendered files in `directory`. The catalogue and the renderer load only in worker threads, at
- * `preloadWorkers` or the first request. Posters have their own pool, so that a list never waits
- * for a video.
+ * the first request. Posters have their own pool, so that a list never waits for a video.
  */
 export const createClipStore = ({ directory, threadCount, maxQueueLength }: ClipStoreOptions) => {
     let pools: Record<ClipRequest['format'], WorkerPool> | undefined;
@@ -53,8 +52,6 @@ export const createClipStore = ({ directory, threadCount, maxQueueLength }: Clip
     };
 
     return {
-        preloadWorkers: () => getPool('mp4').warmUpRenderer(),
-
         getExerciseIds: async () => (exerciseIds ??= await getPool('jpg').listExerciseIds()),
 
         /** Renders the file if it is missing, and returns its path. */

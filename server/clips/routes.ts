@@ -1,5 +1,4 @@
 import fastifyStatic from '@fastify/static';
-import { noop } from 'es-toolkit';
 import type { FastifyError, FastifyPluginAsync } from 'fastify';
 import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
@@ -13,8 +12,6 @@ export interface ClipOptions {
     directory: string;
     /** A file `ID.mp4` or `ID.jpg` in this directory replaces that exercise's clip or poster. */
     footageDirectory?: string;
-    /** Starts the worker threads once the server listens, instead of at the first request. */
-    shouldPreload?: boolean;
     threadCount?: number;
     maxQueueLength?: number;
 }
@@ -29,16 +26,10 @@ export const clipRoutes: FastifyPluginAsync<ClipOptions> = async (app, options) 
     const {
         directory,
         footageDirectory,
-        shouldPreload = false,
         threadCount = Math.min(MAX_THREAD_COUNT, Math.ceil(availableParallelism() / 2)),
         maxQueueLength = QUEUED_CLIPS_PER_THREAD * threadCount,
     } = options;
     const store = createClipStore({ directory, threadCount, maxQueueLength });
-    app.addHook('onListen', (done) => {
-        // A shutdown rejects the preload. Any other failure recurs at the first request.
-        if (shouldPreload) store.preloadWorkers().catch(noop);
-        done();
-    });
     app.addHook('onClose', () => store.close());
     await app.register(fastifyStatic, { serve: false, maxAge: CLIP_MAX_AGE_MS });
 

@@ -1,9 +1,7 @@
 import { demonstrations } from '@catalogue/demonstrations';
 import { encodeClip } from '@catalogue/figure/encode/clip';
-import { CLIP_SIZE_PX } from '@catalogue/figure/encode/h264';
 import { encodePoster } from '@catalogue/figure/encode/poster';
 import { fingerprintScene } from '@catalogue/figure/fingerprint';
-import { createPainter } from '@catalogue/figure/render/painter';
 import { buildScene } from '@catalogue/figure/scene';
 import { once } from 'es-toolkit';
 import { createHash, randomUUID } from 'node:crypto';
@@ -12,7 +10,6 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const ENCODERS = { mp4: encodeClip, jpg: encodePoster };
-const WARM_UP_EXERCISE_ID = 'push-up';
 
 export interface ClipRequest {
     exerciseId: string;
@@ -35,12 +32,6 @@ const getDemonstration = (exerciseId: string) => {
 };
 
 export const listExerciseIds = () => new Set(demonstrations.keys());
-
-/** Paints one frame, which builds the mesh that all clips of this thread share. */
-export const warmUpRenderer = () => {
-    const demonstration = getDemonstration(WARM_UP_EXERCISE_ID);
-    createPainter(buildScene(demonstration.motion), demonstration, CLIP_SIZE_PX).paint(0);
-};
 
 /** Hashes every input of the exercise's clip and poster. */
 export const hashContent = (exerciseId: string) => {

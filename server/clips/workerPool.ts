@@ -11,7 +11,7 @@ export class QueueFullError extends Error {}
 const NICE_INCREMENT = 5;
 const IDLE_TIMEOUT_MS = 60_000;
 
-/** At most `maxQueueLength` renders wait for a thread. The other tasks bypass that queue. */
+/** At most `maxQueueLength` renders wait for a thread. Hashing and listing bypass that queue. */
 export const createWorkerPool = (threadCount: number, maxQueueLength: number) => {
     const pool = new Piscina({
         filename: path.join(__dirname, 'worker.ts'),
@@ -31,7 +31,6 @@ export const createWorkerPool = (threadCount: number, maxQueueLength: number) =>
 
     return {
         listExerciseIds: () => runTask('listExerciseIds', undefined),
-        warmUpRenderer: () => runTask('warmUpRenderer', undefined),
         hashContent: (exerciseId: string) => runTask('hashContent', exerciseId),
         renderFile: async (request: worker.ClipRequest, filePath: string) => {
             if (renderQueue.activeCount + renderQueue.pendingCount >= threadCount + maxQueueLength)
