@@ -3,6 +3,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { noop } from 'es-toolkit';
 import { loadAsync } from 'expo-font';
 import { showToast } from '@src/components/modals/Toasts/Toasts';
+import { preferredLanguage, type Region } from '@src/core/region';
 import { localDateOf } from '@src/core/time/localDate';
 import { profileQuery } from '@src/data/profile';
 import { createQueryClient } from '@src/data/queryClient';
@@ -16,16 +17,22 @@ import { createWorkoutRunner } from '@src/services/workout/runner';
 import { createSettingsStore } from '@src/state/settings';
 import { WORDMARK_FONT } from '@src/theme/metrics';
 
+/** Runs while the database opens. The profile's language is usually the phone's. */
+const preloadInterface = async (region: Region) => {
+    // A font that fails to load must not block access to the data.
+    await loadAsync({ ...Ionicons.font, [WORDMARK_FONT]: BricolageGrotesque_800ExtraBold }).catch(
+        noop,
+    );
+    translatorFor(preferredLanguage(region));
+};
+
 /** Everything that the splash screen waits for. */
 export const startUp = async (dependencies: Dependencies) => {
-    const opening = dependencies.openSql();
-    // A font that fails to load is no reason to keep people from their data.
-    const fonts = loadAsync({
-        ...Ionicons.font,
-        [WORDMARK_FONT]: BricolageGrotesque_800ExtraBold,
-    }).catch(noop);
-
-    const context = createServiceContext(dependencies, await openDatabase(await opening));
+    const [database] = await Promise.all([
+        dependencies.openSql().then(openDatabase),
+        preloadInterface(dependencies.device.region),
+    ]);
+    const context = createServiceContext(dependencies, database);
     const profile = profileQuery(context);
     const queryClient = createQueryClient(context, (retry) => {
         const { t } = translatorFor(queryClient.getQueryData(profile.queryKey)?.language ?? 'en');
@@ -37,7 +44,6 @@ export const startUp = async (dependencies: Dependencies) => {
 
     const today = localDateOf(context.now());
     await Promise.all([
-        fonts,
         queryClient.query(profile),
         // Lets the first frame show Start. Today reports a failed query itself.
         Promise.allSettled([

@@ -65,7 +65,7 @@ export const browserConfig = defineConfig({
     webServer: process.env.APP_URL
         ? undefined
         : {
-              command: `npm run -s export:web && sirv dev/dist --port ${PORT} --quiet`,
+              command: `npm run -s export:web && sirv dev/dist --port ${PORT} --maxage 3600 --quiet`,
               cwd: root,
               port: Number(PORT),
               timeout: 600_000,

@@ -37,15 +37,13 @@ export const createHttpBackend = (
     timeoutMs = TIMEOUT_MS,
 ): CallBackend => {
     if (!serverUrl) return () => Promise.resolve({ status: 'noServer' });
-    const http = axios.create({
-        baseURL: serverUrl,
-        timeout: timeoutMs,
-        validateStatus: () => true,
-    });
 
     return (endpoint, input, { token, signal } = {}) =>
-        http
+        axios
             .request({
+                baseURL: serverUrl,
+                timeout: timeoutMs,
+                validateStatus: () => true,
                 method: endpoint.method,
                 url: endpoint.path,
                 [hasBody(endpoint) ? 'data' : 'params']: input,
