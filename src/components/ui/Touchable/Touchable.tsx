@@ -1,8 +1,11 @@
-import { useRef, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from './Touchable.styles';
 
 const DOUBLE_TAP_MS = 300;
+
+/** Shared by all controls: two presses with another control pressed between them are no double tap. */
+let lastPress = { controlId: '', pressedAt: 0 };
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
     onPress?: () => void;
@@ -21,11 +24,14 @@ export const Touchable = ({
     ...props
 }: TouchableProps) => {
     const styles = useStyles();
-    const pressedAt = useRef(-Infinity);
+    const controlId = useId();
 
-    const press = () => {
-        if (!repeats && performance.now() - pressedAt.current < DOUBLE_TAP_MS) return;
-        pressedAt.current = performance.now();
+    const handlePress = () => {
+        const pressedAt = performance.now();
+        const isDoubleTap =
+            lastPress.controlId === controlId && pressedAt - lastPress.pressedAt < DOUBLE_TAP_MS;
+        if (isDoubleTap && !repeats) return;
+        lastPress = { controlId, pressedAt };
         onPress?.();
     };
 
@@ -33,7 +39,7 @@ export const Touchable = ({
         <Pressable
             role={role}
             disabled={disabled}
-            onPress={press}
+            onPress={handlePress}
             style={({ pressed }) => [
                 styles.target,
                 style,
