@@ -2,8 +2,16 @@ import { expect, type Page } from '@playwright/test';
 import { grantPro } from '@server/billing/entitlements';
 import { getServerDatabase, signInAsNewUser } from '../support/account';
 import { continueToStep, storeAiConsent } from '../support/ai';
-import { button, field, openApp, openDrawerScreen, shown, test } from '../support/browser';
-import { aRoutine } from '../support/records';
+import {
+    button,
+    field,
+    installApp,
+    openApp,
+    openDrawerScreen,
+    shown,
+    test,
+} from '../support/browser';
+import { aProfile, aRoutine } from '../support/records';
 import { installManualClock } from '../support/timer';
 
 const MONDAY_MORNING = new Date(2027, 0, 4, 10).getTime();
@@ -72,7 +80,9 @@ test('undo gives the earlier routine its weekday back @coach', async ({ page }) 
 test('the coach leaves the drawer when Pro lapses @coach', async ({ page }) => {
     const user = await signInAsNewUser(page, 'pro');
     await grantPro(getServerDatabase(), user.id, Date.now() - 1000);
-    await openApp(page);
+    await installApp(page, { records: { profile: [aProfile()] } });
+    await shown(page, 'Your Pro has ended').waitFor();
+    await button(page, 'Back').click();
     await button(page, 'Open menu').click();
     await expect(page.getByRole('link', { name: 'History' })).toBeVisible();
     await expect(page.getByRole('link', { name: 'AI coach' })).toHaveCount(0);
