@@ -67,6 +67,14 @@ test('stats step back and compare with the week before, in pounds @progress', as
     await expect(page.getByTestId('muscle-stats')).toContainText(/Chest.*3 sets/);
 });
 
+test('the period title opens the week of a chosen date @progress', async ({ page }) => {
+    await openScreen(page, 'Stats', { foodEntry: [buildFoodEntry('2025-03-12', 1234)] });
+    await button(page, /Choose a day/).click();
+    await page.getByLabel('Date', { exact: true }).fill('2025-03-12');
+    await button(page, 'Done').click();
+    await expect(page.getByTestId('nutrition-stats')).toContainText(/1,234\skcalDaily average/);
+});
+
 test('a weight in pounds is logged, backdated and read back as typed @progress', async ({
     page,
 }) => {

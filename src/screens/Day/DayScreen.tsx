@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
-import { PeriodPicker } from '@src/components/progress/PeriodPicker/PeriodPicker';
 import { usePeriodSelection } from '@src/components/progress/PeriodPicker/usePeriodSelection';
+import { PeriodStepper } from '@src/components/progress/PeriodStepper/PeriodStepper';
 import { useToday } from '@src/data/device';
 import { useDayDetails } from '@src/data/progress/stats';
 import type { ScreenProps } from '@src/navigation/params';
@@ -13,11 +13,14 @@ import { DayWorkoutsCard } from './components/DayWorkoutsCard';
 export const DayScreen = ({ route }: ScreenProps<'Day'>) => {
     const { t } = useTranslation();
     const today = useToday();
-    const selection = usePeriodSelection(today, 'day', route.params.date);
-    const dayQuery = useDayDetails(selection.period.from);
+    const { period, selectDate } = usePeriodSelection(today, 'day', route.params.date);
+    const dayQuery = useDayDetails(period.from);
 
     return (
-        <Page title={t('progress.period.unit.day')} header={<PeriodPicker selection={selection} />}>
+        <Page
+            title={t('progress.period.unit.day')}
+            header={<PeriodStepper period={period} today={today} onSelectDate={selectDate} />}
+        >
             <Loaded query={dayQuery}>
                 {(day) => (
                     <>

@@ -4,6 +4,7 @@ import { Loaded } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
 import { DaySummary } from '@src/components/nutrition/DaySummary/DaySummary';
 import { WaterCard } from '@src/components/nutrition/WaterCard/WaterCard';
+import { PeriodStepper } from '@src/components/progress/PeriodStepper/PeriodStepper';
 import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
 import { IconButton } from '@src/components/ui/IconButton/IconButton';
@@ -12,7 +13,6 @@ import type { LocalDate } from '@src/core/time/localDate';
 import { useLogWater, useNutritionDay, useRemoveWaterLog } from '@src/data/nutrition/foodLog';
 import { useCurrentMealSlot } from '@src/data/nutrition/reminders';
 import { useNavigator, type DrawerParams, type ScreenProps } from '@src/navigation/params';
-import { DayStepper } from './components/DayStepper';
 import { LoggedWeek } from './components/LoggedWeek';
 import { Meals } from './components/Meals';
 import { useLogMenus } from './hooks/useLogMenus';
@@ -43,7 +43,14 @@ export const NutritionScreen = ({ route: { params } }: ScreenProps<'Nutrition'>)
                     onPress: () => menus.openDayMenu(dayQuery.data?.entries ?? []),
                 },
             ]}
-            header={<DayStepper date={date} today={today} onChange={selectDate} />}
+            header={
+                <PeriodStepper
+                    allowsFuture
+                    period={{ unit: 'day', from: date, to: date }}
+                    today={today}
+                    onSelectDate={selectDate}
+                />
+            }
             footer={
                 <>
                     <IconButton

@@ -1,10 +1,6 @@
 import { defineStrings } from '../../defineStrings';
 
 export const day = defineStrings({
-    previous: ['Previous day', 'Día anterior', 'Dia anterior'],
-    next: ['Next day', 'Día siguiente', 'Próximo dia'],
-    choose: ['Choose a day', 'Elegir un día', 'Escolher um dia'],
-    backToToday: ['Back to today', 'Volver a hoy', 'Voltar para hoje'],
     left: ['kcal left', 'restantes', 'restantes'],
     over: ['kcal over', 'kcal de más', 'kcal a mais'],
     of: ['{{value}} of {{target}}', '{{value}} de {{target}}', '{{value}} de {{target}}'],

@@ -16,14 +16,16 @@ export const period = defineStrings({
         week: ['Next week', 'Semana siguiente', 'Próxima semana'],
         month: ['Next month', 'Mes siguiente', 'Próximo mês'],
     },
+    chooseDay: ['Choose a day', 'Elegir un día', 'Escolher um dia'],
+    backToToday: ['Back to today', 'Volver a hoy', 'Voltar para hoje'],
 });
 
 export const calendar = defineStrings({
     legend: {
         trained: ['Trained', 'Entrenaste', 'Treinou'],
         onTarget: ['Calories on target', 'Calorías en objetivo', 'Calorias na meta'],
-        over: ['Over', 'Más', 'Acima'],
-        under: ['Under', 'Menos', 'Abaixo'],
+        over: ['Over', 'Por encima', 'Acima'],
+        under: ['Under', 'Por debajo', 'Abaixo'],
     },
     adherence: {
         onTarget: ['On target', 'En el objetivo', 'Na meta'],

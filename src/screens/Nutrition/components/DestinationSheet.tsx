@@ -53,7 +53,7 @@ export const DestinationSheet = ({
             )}
             <Segments
                 isLabelHidden
-                label={t('nutrition.day.choose')}
+                label={t('progress.period.chooseDay')}
                 options={[-1, 0, 1].map((offset) => shiftDate(today, offset))}
                 labelOf={(date) => formatDay(date, today)}
                 value={destination.date}
