@@ -2,11 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { TARGET_SIZE } from '@src/theme/metrics';
 import { test } from '../support/browser';
+import { CONTROL_SELECTOR } from '../support/layout';
 import { allTours, guideFor } from '../support/tour';
 
 const SAMPLE_DAY_COUNT = 30;
-const CONTROL_SELECTOR =
-    '[role=button], [role=link], [role=radio], [role=checkbox], [role=switch], [role=tab]';
 
 const findSeriousViolations = async (page: Page) => {
     // Legacy mode scans in the page itself, which is enough for an app without iframes.
