@@ -36,19 +36,20 @@ export const DrawerMenu = ({ state, navigation }: DrawerContentComponentProps) =
     const { top, bottom } = useSafeAreaInsets();
     const isClosed = useDrawerStatus() === 'closed';
 
-    const row = ([route, icon]: (typeof GROUPS)[number][number]) => {
+    const renderLink = ([route, icon]: (typeof GROUPS)[number][number]) => {
         const isActive = state.routeNames[state.index] === route;
-        const ink = isActive ? 'onAccent' : 'text';
+        const color = isActive ? 'onAccent' : 'text';
         return (
             <Touchable
                 key={route}
                 role="link"
                 tabIndex={isClosed ? -1 : 0}
-                onPress={() => navigation.navigate(route)}
+                // The router closes the drawer only when the route changes.
+                onPress={() => (isActive ? navigation.closeDrawer() : navigation.navigate(route))}
                 style={[styles.row, isActive && styles.active]}
             >
-                <Icon name={icon} color={ink} />
-                <Text variant="strong" color={ink}>
+                <Icon name={icon} color={color} />
+                <Text variant="strong" color={color}>
                     {t(`common.drawer.${route}`)}
                 </Text>
             </Touchable>
@@ -63,9 +64,11 @@ export const DrawerMenu = ({ state, navigation }: DrawerContentComponentProps) =
                 </View>
             </View>
             <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
-                {GROUPS.map((group, position) => (
-                    <View key={position} style={[styles.group, position > 0 && styles.divided]}>
-                        {group.filter(([route]) => state.routeNames.includes(route)).map(row)}
+                {GROUPS.map((group, index) => (
+                    <View key={index} style={[styles.group, index > 0 && styles.divided]}>
+                        {group
+                            .filter(([route]) => state.routeNames.includes(route))
+                            .map(renderLink)}
                     </View>
                 ))}
             </ScrollView>
