@@ -16,6 +16,8 @@ export const radius = { small: 8, card: 14, dialog: 16, tile: 20, drawer: 56, ro
 /** The smallest side of anything that can be tapped. */
 export const TARGET_SIZE = 44;
 
+export const THUMBNAIL_SIZE = 52;
+
 /** Content stays this narrow on a tablet. */
 export const CONTENT_MAX_WIDTH = 640;
 

@@ -1,12 +1,8 @@
-import { compact, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
 import { Section } from '@src/components/layout/Section/Section';
 import { showToast } from '@src/components/modals/Toasts/Toasts';
-import { Card } from '@src/components/ui/Card/Card';
-import { ListRow } from '@src/components/ui/ListRow/ListRow';
-import { Text } from '@src/components/ui/Text/Text';
 import type { ExerciseLibrary } from '@src/core/exercises/library';
 import type { Programme } from '@src/core/routines/routine';
 import {
@@ -16,13 +12,12 @@ import {
 } from '@src/core/routines/starters';
 import { useExerciseLibrary } from '@src/data/exercises';
 import { useAddRoutines } from '@src/data/routines';
-import { useTrainingText } from '@src/i18n/trainingText';
 import { useNavigator, type ScreenProps } from '@src/navigation/params';
+import { StarterCard } from './components/StarterCard';
 
 export const StartersScreen = ({ route }: ScreenProps<'Starters'>) => {
     const { weekday } = route.params;
     const { t } = useTranslation();
-    const { describeProgramme } = useTrainingText();
     const navigator = useNavigator();
     const libraryQuery = useExerciseLibrary();
     const { mutate: addRoutines, isPending } = useAddRoutines();
@@ -38,26 +33,15 @@ export const StartersScreen = ({ route }: ScreenProps<'Starters'>) => {
     const renderStarter = (starterId: StarterId, library: ExerciseLibrary) => {
         const name = t(`starters.name.${starterId}`);
         const programme = buildStarterProgramme(starterId, library);
-        const exerciseNames = programme.items.map(
-            ({ exerciseId }) => library.byId.get(exerciseId)?.name,
-        );
         return (
-            <Card key={starterId} gap="tight">
-                <ListRow
-                    title={name}
-                    detail={describeProgramme(programme)}
-                    actions={[
-                        {
-                            icon: 'add',
-                            fill: 'accent',
-                            label: t('starters.addNamed', { name }),
-                            isDisabled: isPending,
-                            onPress: () => addStarter(name, programme),
-                        },
-                    ]}
-                />
-                <Text variant="small">{compact(uniq(exerciseNames)).join(', ')}</Text>
-            </Card>
+            <StarterCard
+                key={starterId}
+                name={name}
+                programme={programme}
+                library={library}
+                isAdding={isPending}
+                onAdd={() => addStarter(name, programme)}
+            />
         );
     };
 

@@ -1,6 +1,5 @@
+import { THUMBNAIL_SIZE } from '@src/theme/metrics';
 import { themed } from '@src/theme/theme';
-
-const THUMBNAIL_SIZE = 52;
 
 export const useStyles = themed(({ colors, radius, space }) => ({
     thumbnail: {
