@@ -9,16 +9,18 @@ import { Card } from '@src/components/ui/Card/Card';
 import { Icon } from '@src/components/ui/Icon/Icon';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import { Touchable } from '@src/components/ui/Touchable/Touchable';
+import { ExerciseThumbnail } from '@src/components/videos/ExerciseThumbnail/ExerciseThumbnail';
 import type { LoggedSet } from '@src/core/sessions/session';
 import { space, TARGET_SIZE } from '@src/theme/metrics';
 
 interface ExerciseSetsCardProps {
+    exerciseId: string;
     name: string;
     sets: LoggedSet[];
     onChange: (sets: LoggedSet[]) => void;
 }
 
-export const ExerciseSetsCard = ({ name, sets, onChange }: ExerciseSetsCardProps) => {
+export const ExerciseSetsCard = ({ exerciseId, name, sets, onChange }: ExerciseSetsCardProps) => {
     const { t } = useTranslation();
     const [editedIndex, setEditedIndex] = useState<number | null>(null);
     const editedSet = editedIndex === null ? undefined : sets[editedIndex];
@@ -35,6 +37,7 @@ export const ExerciseSetsCard = ({ name, sets, onChange }: ExerciseSetsCardProps
     return (
         <Card gap="none">
             <ListRow
+                leading={<ExerciseThumbnail exerciseId={exerciseId} />}
                 title={name}
                 actions={[
                     {

@@ -118,6 +118,7 @@ export const SessionForm = ({ title, library, createDraft }: SessionFormProps) =
                 {draft.exercises.map(({ exerciseId, sets }, index) => (
                     <ExerciseSetsCard
                         key={index}
+                        exerciseId={exerciseId}
                         name={getExerciseName(exerciseId, library.byId.get(exerciseId)?.name)}
                         sets={sets}
                         onChange={(changedSets) => replaceSets(index, changedSets)}
