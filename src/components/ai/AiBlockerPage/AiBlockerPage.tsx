@@ -1,85 +1,68 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AiAccess } from '@src/core/ai/access';
 import { EmptyState } from '../../layout/EmptyState/EmptyState';
 import { Pending } from '../../layout/Loaded/Loaded';
 import { Page } from '../../layout/Page/Page';
-import { Button } from '../../ui/Button/Button';
+import { Button, type ButtonProps } from '../../ui/Button/Button';
 import type { IconButtonProps } from '../../ui/IconButton/IconButton';
 import { Explanation } from './Explanation';
-import { SpentQuota, SpentQuotaActions } from './SpentQuota';
+import { getSpentQuotaButtons, SpentQuota } from './SpentQuota';
 
-interface AiBlockerPageProps {
-    title: string;
-    actions?: IconButtonProps[];
-    access: AiAccess;
+interface BlockerView {
+    content: ReactNode;
+    buttons?: ButtonProps[];
 }
 
-/** Displayed instead of an AI feature while `access.blocker` is set, with the way to remove it. */
-export const AiBlockerPage = ({ access, ...pageProps }: AiBlockerPageProps) => {
-    const { t } = useTranslation();
-
+const getBlockerView = (access: AiAccess, t: TFunction): BlockerView => {
     switch (access.blocker) {
         case 'notConfigured':
-            return (
-                <Page {...pageProps}>
+            return {
+                content: (
                     <EmptyState
                         icon="construct-outline"
                         title={t('ai.notConfigured.title')}
                         message={t('ai.notConfigured.message')}
                     />
-                </Page>
-            );
+                ),
+            };
         case 'offline':
-            return (
-                <Page
-                    {...pageProps}
-                    footer={
-                        <Button
-                            grows
-                            label={t('common.retry')}
-                            isBusy={access.isRefreshing}
-                            onPress={access.refreshStatus}
-                        />
-                    }
-                >
+            return {
+                content: (
                     <EmptyState
                         icon="cloud-offline-outline"
                         title={t('common.needsConnection')}
                         message={t('ai.offline')}
                     />
-                </Page>
-            );
+                ),
+                buttons: [
+                    {
+                        label: t('common.retry'),
+                        isBusy: access.isRefreshing,
+                        onPress: access.refreshStatus,
+                    },
+                ],
+            };
         case 'signedOut':
-            return (
-                <Page
-                    {...pageProps}
-                    footer={
-                        <Button
-                            grows
-                            label={t('ai.signedOut.action')}
-                            onPress={() => access.openAccountScreen('SignIn')}
-                        />
-                    }
-                >
+            return {
+                content: (
                     <EmptyState
                         icon="sparkles-outline"
                         title={t(`ai.pitch.${access.feature}`)}
                         message={t('ai.signedOut.message')}
                     />
-                </Page>
-            );
+                ),
+                buttons: [
+                    {
+                        label: t('ai.signedOut.action'),
+                        onPress: () => access.openAccountScreen('SignIn'),
+                    },
+                ],
+            };
         case 'needsPro':
-            return (
-                <Page
-                    {...pageProps}
-                    footer={
-                        <Button
-                            grows
-                            label={t('ai.seePro')}
-                            onPress={() => access.openAccountScreen('Paywall')}
-                        />
-                    }
-                >
+            return {
+                content: (
                     <Explanation
                         icon="sparkles-outline"
                         title={t('ai.pitch.coach')}
@@ -90,20 +73,14 @@ export const AiBlockerPage = ({ access, ...pageProps }: AiBlockerPageProps) => {
                             ['swap-horizontal', t('ai.needsPro.review')],
                         ]}
                     />
-                </Page>
-            );
+                ),
+                buttons: [
+                    { label: t('ai.seePro'), onPress: () => access.openAccountScreen('Paywall') },
+                ],
+            };
         case 'needsConsent':
-            return (
-                <Page
-                    {...pageProps}
-                    footer={
-                        <Button
-                            grows
-                            label={t('ai.consent.action')}
-                            onPress={access.grantConsent}
-                        />
-                    }
-                >
+            return {
+                content: (
                     <Explanation
                         icon="shield-checkmark-outline"
                         title={t('ai.consent.title')}
@@ -113,22 +90,37 @@ export const AiBlockerPage = ({ access, ...pageProps }: AiBlockerPageProps) => {
                             ['alert-circle-outline', t('ai.consent.fallible')],
                         ]}
                     />
-                </Page>
-            );
+                ),
+                buttons: [{ label: t('ai.consent.action'), onPress: access.grantConsent }],
+            };
         case 'quotaSpent':
-            return (
-                <Page
-                    {...pageProps}
-                    footer={!access.isPro && <SpentQuotaActions access={access} />}
-                >
-                    {access.quota && <SpentQuota access={access} quota={access.quota} />}
-                </Page>
-            );
+            return {
+                content: access.quota && <SpentQuota access={access} quota={access.quota} />,
+                buttons: access.isPro ? undefined : getSpentQuotaButtons(access, t),
+            };
         default:
-            return (
-                <Page {...pageProps}>
-                    <Pending />
-                </Page>
-            );
+            return { content: <Pending /> };
     }
+};
+
+interface AiBlockerPageProps {
+    title: string;
+    actions?: IconButtonProps[];
+    access: AiAccess;
+}
+
+/** Displayed instead of an AI feature while `access.blocker` is set, with the way to remove it. */
+export const AiBlockerPage = ({ access, ...pageProps }: AiBlockerPageProps) => {
+    const { t } = useTranslation();
+    const { content, buttons } = getBlockerView(access, t);
+    return (
+        <Page
+            {...pageProps}
+            footer={buttons?.map((button) => (
+                <Button key={button.label} grows {...button} />
+            ))}
+        >
+            {content}
+        </Page>
+    );
 };

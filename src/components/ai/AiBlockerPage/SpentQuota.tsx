@@ -1,8 +1,9 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { AiAccess } from '@src/core/ai/access';
 import type { AiQuota } from '@src/core/ai/quota';
 import { EmptyState } from '../../layout/EmptyState/EmptyState';
-import { Button } from '../../ui/Button/Button';
+import type { ButtonProps } from '../../ui/Button/Button';
 import { Notice } from '../../ui/Notice/Notice';
 import { Tag } from '../../ui/Tag/Tag';
 import { useResetText } from '../useResetText';
@@ -24,25 +25,16 @@ export const SpentQuota = ({ access, quota }: { access: AiAccess; quota: AiQuota
     );
 };
 
-export const SpentQuotaActions = ({ access }: { access: AiAccess }) => {
-    const { t } = useTranslation();
-    return (
-        <>
-            <Button
-                grows
-                variant={access.canWatchAd ? 'secondary' : 'primary'}
-                label={t('ai.seePro')}
-                onPress={() => access.openAccountScreen('Paywall')}
-            />
-            {access.canWatchAd && (
-                <Button
-                    grows
-                    icon="play"
-                    label={t('ai.ad.watch')}
-                    isBusy={access.isAdPlaying}
-                    onPress={access.watchAd}
-                />
-            )}
-        </>
-    );
+export const getSpentQuotaButtons = (access: AiAccess, t: TFunction): ButtonProps[] => {
+    const proButton = { label: t('ai.seePro'), onPress: () => access.openAccountScreen('Paywall') };
+    if (!access.canWatchAd) return [proButton];
+    return [
+        { ...proButton, variant: 'secondary' },
+        {
+            icon: 'play',
+            label: t('ai.ad.watch'),
+            isBusy: access.isAdPlaying,
+            onPress: access.watchAd,
+        },
+    ];
 };
