@@ -8,18 +8,21 @@ import { useProfile } from '@src/data/profile';
 import { useSettings } from '@src/data/settings';
 import { FormatContext, formatFor } from '@src/i18n/format';
 import { translatorFor } from '@src/i18n/translator';
-import { ThemeContext, themeFor } from '@src/theme/theme';
+import { createTheme, ThemeContext } from '@src/theme/theme';
 
 /** Applies the user's theme, language and units to everything inside. */
 export const Preferences = ({ children }: { children: ReactNode }) => {
     const { language, units } = useProfile();
     const { region } = useDevice();
     const [{ themeMode, accent }] = useSettings();
-    const { fontScale } = useWindowDimensions();
+    const { width, fontScale } = useWindowDimensions();
     const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const scheme = themeMode === 'system' ? systemScheme : themeMode;
 
-    const theme = useMemo(() => themeFor(scheme, accent, fontScale), [scheme, accent, fontScale]);
+    const theme = useMemo(
+        () => createTheme(scheme, accent, { width, fontScale }),
+        [scheme, accent, width, fontScale],
+    );
     const format = useMemo(() => formatFor(language, units, region), [language, units, region]);
 
     useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);

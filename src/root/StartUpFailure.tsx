@@ -5,7 +5,7 @@ import { Button } from '@src/components/ui/Button/Button';
 import { preferredLanguage, type Region } from '@src/core/region';
 import { DatabaseInUseError } from '@src/core/sql';
 import { translatorFor } from '@src/i18n/translator';
-import { ThemeContext, themeFor } from '@src/theme/theme';
+import { createTheme, ThemeContext } from '@src/theme/theme';
 
 interface StartUpFailureProps {
     error: unknown;
@@ -16,10 +16,10 @@ interface StartUpFailureProps {
 /** The user's own language and theme could not be read, so this follows the phone's. */
 export const StartUpFailure = ({ error, region, onRetry }: StartUpFailureProps) => {
     const { t } = translatorFor(preferredLanguage(region));
-    const theme = themeFor(
+    const theme = createTheme(
         useColorScheme() === 'dark' ? 'dark' : 'light',
         'bronze',
-        useWindowDimensions().fontScale,
+        useWindowDimensions(),
     );
     const cause = error instanceof DatabaseInUseError ? 'inUse' : 'failed';
     return (

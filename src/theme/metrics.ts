@@ -11,7 +11,16 @@ export const space = {
 };
 export type Space = keyof typeof space;
 
-export const radius = { small: 8, card: 14, dialog: 16, tile: 20, drawer: 56, round: 999 };
+export const radius = {
+    small: 8,
+    card: 14,
+    dialog: 16,
+    tile: 20,
+    /** A pill around one line at any text size, whose corners stay clear of a wrapped label. */
+    control: 28,
+    drawer: 56,
+    round: 999,
+};
 
 /** The smallest side of anything that can be tapped. */
 export const TARGET_SIZE = 44;

@@ -32,7 +32,7 @@ export const ChartLegend = ({ entries }: { entries: LegendEntry[] }) => {
                     <Svg width={14} height={8}>
                         {symbols[symbol]}
                     </Svg>
-                    <Text variant="caption" color="muted" maxScale={1.5}>
+                    <Text variant="caption" color="muted">
                         {label}
                     </Text>
                 </Row>

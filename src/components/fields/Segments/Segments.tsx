@@ -28,7 +28,7 @@ export const Segments = <Value extends string | number>({
                         <Text
                             variant="button"
                             align="center"
-                            maxScale={1.5}
+
                             color={option === value ? 'onAccent' : 'text'}
                         >
                             {labelOf(option)}

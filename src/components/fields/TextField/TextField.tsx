@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { NAME_MAX_LENGTH, NOTE_MAX_LENGTH } from '@src/core/fields';
+import { MAX_TEXT_SCALE } from '@src/theme/textScale';
 import { useTheme } from '@src/theme/theme';
 import { Field, type FieldProps } from '../Field/Field';
 import { useStyles } from '../Field/Field.styles';
@@ -75,6 +76,7 @@ export const TextField = ({
                         onBlur?.(event);
                     }}
                     maxLength={input.multiline ? NOTE_MAX_LENGTH : NAME_MAX_LENGTH}
+                    maxFontSizeMultiplier={MAX_TEXT_SCALE}
                     placeholderTextColor={colors.muted}
                     keyboardAppearance={isDark ? 'dark' : 'light'}
                     style={[styles.input, input.multiline && styles.tallInput, style]}

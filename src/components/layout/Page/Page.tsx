@@ -8,6 +8,7 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@src/theme/theme';
 import { Form } from '../../fields/Form/Form';
 import { TopBar } from '../../navigation/TopBar/TopBar';
 import type { IconButtonProps } from '../../ui/IconButton/IconButton';
@@ -23,6 +24,8 @@ interface PageProps {
     header?: ReactNode;
     /** Pinned above the keyboard or home bar. Give its buttons `grows`. */
     footer?: ReactNode;
+    /** Small print above the footer. With `hasShortLines` it ends the scrolling content instead. */
+    footnote?: ReactNode;
     /** Off for content that scrolls by itself, which then sets its own padding. */
     scrolls?: boolean;
     scrollRef?: Ref<ScrollView>;
@@ -35,12 +38,14 @@ export const Page = ({
     actions = [],
     header,
     footer,
+    footnote,
     scrolls = true,
     scrollRef,
     children,
 }: PageProps) => {
     const { t } = useTranslation();
     const styles = useStyles();
+    const { hasShortLines } = useTheme();
     const { bottom, left, right } = useSafeAreaInsets();
     const navigation = useNavigation<NavigationProp<ParamListBase>>();
 
@@ -73,12 +78,16 @@ export const Page = ({
                                 contentContainerStyle={[styles.column, styles.content]}
                             >
                                 {children}
+                                {hasShortLines && footnote}
                             </ScrollView>
                         ) : (
                             <View style={[styles.column, styles.fill]}>{children}</View>
                         )}
                         {!!footer && (
                             <Row wraps style={[styles.column, styles.footer]}>
+                                {!!footnote && !hasShortLines && (
+                                    <View style={styles.column}>{footnote}</View>
+                                )}
                                 {footer}
                             </Row>
                         )}

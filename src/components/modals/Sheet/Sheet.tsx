@@ -52,7 +52,7 @@ export const Sheet = ({
                                 variant="subheading"
                                 role="heading"
                                 numberOfLines={3}
-                                maxScale={1.8}
+
                                 grows
                             >
                                 {title}

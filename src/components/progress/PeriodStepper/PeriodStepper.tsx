@@ -45,38 +45,40 @@ export const PeriodStepper = ({
     };
 
     return (
-        <Row gap="none">
+        <Row gap="none" style={styles.stepper}>
             <Touchable
                 aria-label={`${titles[unit]}. ${t('progress.period.chooseDay')}`}
                 onPress={() => setIsSheetOpen(true)}
                 style={styles.title}
             >
-                <Text variant="strong" aria-live="polite" maxScale={1.4}>
+                <Text variant="strong" aria-live="polite">
                     {titles[unit]}
                 </Text>
                 <Icon name="caret-down" size={14} color="muted" />
             </Touchable>
-            {!isCurrentPeriod && (
+            <Row gap="none">
+                {!isCurrentPeriod && (
+                    <IconButton
+                        icon="today-outline"
+                        color="accentText"
+                        label={t('progress.period.backToToday')}
+                        onPress={() => onSelectDate(today)}
+                    />
+                )}
                 <IconButton
-                    icon="today-outline"
-                    color="accentText"
-                    label={t('progress.period.backToToday')}
-                    onPress={() => onSelectDate(today)}
+                    repeats
+                    icon="chevron-back"
+                    label={t(`progress.period.previous.${unit}`)}
+                    onPress={() => onSelectDate(shiftDate(from, -1))}
                 />
-            )}
-            <IconButton
-                repeats
-                icon="chevron-back"
-                label={t(`progress.period.previous.${unit}`)}
-                onPress={() => onSelectDate(shiftDate(from, -1))}
-            />
-            <IconButton
-                repeats
-                icon="chevron-forward"
-                label={t(`progress.period.next.${unit}`)}
-                isDisabled={!allowsFuture && to >= today}
-                onPress={() => onSelectDate(shiftDate(to, 1))}
-            />
+                <IconButton
+                    repeats
+                    icon="chevron-forward"
+                    label={t(`progress.period.next.${unit}`)}
+                    isDisabled={!allowsFuture && to >= today}
+                    onPress={() => onSelectDate(shiftDate(to, 1))}
+                />
+            </Row>
             {isSheetOpen && (
                 <DateSheet
                     initialDate={isCurrentPeriod ? today : from}

@@ -10,7 +10,7 @@ export const useStyles = themed(({ colors, space, radius }) => ({
         maxWidth: '100%',
         paddingVertical: space.small,
         paddingHorizontal: space.page,
-        borderRadius: radius.round,
+        borderRadius: radius.control,
     },
     primary: { backgroundColor: colors.accent },
     secondary: { backgroundColor: colors.border },

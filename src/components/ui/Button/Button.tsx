@@ -7,9 +7,6 @@ import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './Button.styles';
 
-/** Keeps a pinned footer to one row on most screens. */
-const MAX_LABEL_SCALE = 1.6;
-
 const INKS = {
     primary: 'onAccent',
     secondary: 'text',
@@ -65,7 +62,7 @@ export const Button = ({
             ) : (
                 icon && <Icon scalesWithText name={icon} size={18} color={ink} />
             )}
-            <Text variant="button" color={ink} align="center" maxScale={MAX_LABEL_SCALE}>
+            <Text variant="button" color={ink} align="center">
                 {label}
             </Text>
         </Touchable>

@@ -9,7 +9,7 @@ export const useStyles = themed(({ colors, space, radius }) => ({
         maxWidth: '100%',
         paddingHorizontal: space.card,
         paddingVertical: space.tight,
-        borderRadius: radius.round,
+        borderRadius: radius.control,
         backgroundColor: colors.border,
     },
     selected: { backgroundColor: colors.accent },

@@ -19,14 +19,14 @@ export const Figures = ({ figures, isOnAccent }: FiguresProps) => {
                 <Stack key={caption} gap="none" accessible style={styles.figure}>
                     <Text
                         variant="subheading"
-                        maxScale={1.7}
+
                         color={isOnAccent ? 'onAccent' : color}
                     >
                         {value}
                     </Text>
                     <Text
                         variant="caption"
-                        maxScale={1.8}
+
                         color={isOnAccent ? 'onAccent' : 'muted'}
                     >
                         {caption}

@@ -1,7 +1,7 @@
 import { TARGET_SIZE } from '@src/theme/metrics';
 import { themed } from '@src/theme/theme';
 
-export const useStyles = themed(({ space }) => ({
+export const useStyles = themed(({ space, hasShortLines }) => ({
     row: {
         flex: 1,
         flexDirection: 'row',
@@ -11,4 +11,5 @@ export const useStyles = themed(({ space }) => ({
         paddingVertical: space.tight,
     },
     value: { maxWidth: '40%' },
+    actions: { flexDirection: hasShortLines ? 'column' : 'row' },
 }));

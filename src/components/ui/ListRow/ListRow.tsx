@@ -3,15 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@src/theme/colors';
 import { useTheme } from '@src/theme/theme';
-import { Row, Stack } from '../../layout/Stack/Stack';
+import { Row } from '../../layout/Stack/Stack';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconButton, type IconButtonProps } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './ListRow.styles';
-
-/** Beside a thumbnail or a button, larger text would break long words. */
-const NARROW_TEXT_MAX_SCALE = 1.6;
+import { ListRowText } from './ListRowText';
 
 interface ListRowProps {
     title: string;
@@ -46,10 +44,9 @@ export const ListRow = ({
     isDisabled,
 }: ListRowProps) => {
     const styles = useStyles();
+    const { isLargeText, hasShortLines } = useTheme();
     // With large text, a value column would leave too little width for the title.
-    const { isLargeText } = useTheme();
     const detailText = isLargeText ? compact([detail, value]).join(' · ') : detail;
-    const maxScale = leading || actions ? NARROW_TEXT_MAX_SCALE : undefined;
     const mark =
         isChecked === undefined ? (
             onPress && !actions && <Icon name="chevron-forward" size={18} color="muted" />
@@ -62,17 +59,13 @@ export const ListRow = ({
         );
     const content = (
         <>
-            {icon ? <Icon name={icon} color={color ?? 'muted'} /> : leading}
-            <Stack gap="none" grows>
-                <Text variant="strong" color={color} maxScale={maxScale}>
-                    {title}
-                </Text>
-                {!!detailText && (
-                    <Text variant="small" color="muted" maxScale={maxScale}>
-                        {detailText}
-                    </Text>
-                )}
-            </Stack>
+            {!hasShortLines && (icon ? <Icon name={icon} color={color ?? 'muted'} /> : leading)}
+            <ListRowText
+                title={title}
+                detail={detailText}
+                color={color}
+                detailLeading={hasShortLines && leading}
+            />
             {!!value && !isLargeText && (
                 <Text variant="small" color="muted" align="right" style={styles.value}>
                     {value}
@@ -96,9 +89,13 @@ export const ListRow = ({
             ) : (
                 <View style={styles.row}>{content}</View>
             )}
-            {actions?.map((action) => (
-                <IconButton key={action.icon} {...action} />
-            ))}
+            {actions && (
+                <View style={styles.actions}>
+                    {actions.map((action) => (
+                        <IconButton key={action.icon} {...action} />
+                    ))}
+                </View>
+            )}
         </Row>
     );
 };

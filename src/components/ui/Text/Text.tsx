@@ -1,6 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@src/theme/colors';
 import { TEXT_VARIANTS, type TextVariant } from '@src/theme/metrics';
+import { fitScaleToLine, getMaxScale } from '@src/theme/textScale';
 import { useTheme } from '@src/theme/theme';
 import { useStyles } from './Text.styles';
 
@@ -12,28 +13,34 @@ interface TextProps extends NativeTextProps {
     grows?: boolean;
     /** Caps enlarged text inside a shape that cannot grow. */
     maxScale?: number;
+    /** The width that the longest word of enlarged text must fit in. Defaults to a card's line. */
+    lineWidth?: number;
 }
 
 const LINE_HEIGHT = 1.3;
-/** As in the system's own text styles, large headings grow less than body text. */
-const DEFAULT_MAX_SCALES: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.7 };
 
 export const Text = ({
     variant = 'body',
     color = 'text',
     align,
     grows,
-    maxScale = DEFAULT_MAX_SCALES[variant],
+    maxScale,
+    lineWidth,
     style,
     ...props
 }: TextProps) => {
-    const { colors, textScale } = useTheme();
+    const { colors, textScale, isLargeText, cardLineWidth } = useTheme();
     const styles = useStyles();
     const { fontWeight, fontSize: baseSize } = TEXT_VARIANTS[variant];
-    const fontSize = baseSize * Math.min(textScale, maxScale ?? Infinity);
+    const defaultMaxScale =
+        isLargeText && typeof props.children === 'string'
+            ? fitScaleToLine(props.children, variant, lineWidth ?? cardLineWidth)
+            : getMaxScale(variant);
+    const scaleLimit = maxScale ?? defaultMaxScale;
+    const fontSize = baseSize * Math.min(textScale, scaleLimit);
     return (
         <NativeText
-            maxFontSizeMultiplier={maxScale}
+            maxFontSizeMultiplier={scaleLimit}
             style={[
                 styles.text,
                 {

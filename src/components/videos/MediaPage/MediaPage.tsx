@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Accent } from '@src/core/settings';
-import { ThemeContext, themeFor } from '@src/theme/theme';
+import { createTheme, ThemeContext } from '@src/theme/theme';
 import { Row } from '../../layout/Stack/Stack';
 import { IconButton } from '../../ui/IconButton/IconButton';
 import { Text } from '../../ui/Text/Text';
@@ -25,8 +25,11 @@ export const MediaPage = ({ title, accent, accessory, children }: MediaPageProps
     const styles = useStyles();
     const navigation = useNavigation();
     const isFocused = useIsFocused();
-    const { fontScale } = useWindowDimensions();
-    const theme = useMemo(() => themeFor('dark', accent, fontScale), [accent, fontScale]);
+    const { width, fontScale } = useWindowDimensions();
+    const theme = useMemo(
+        () => createTheme('dark', accent, { width, fontScale }),
+        [accent, width, fontScale],
+    );
     return (
         <ThemeContext value={theme}>
             {isFocused && <StatusBar style="light" />}

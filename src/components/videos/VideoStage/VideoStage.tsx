@@ -54,7 +54,7 @@ export const VideoStage = ({ demonstration, ownVideo, height, onFullScreen }: Vi
                 )}
             </Row>
             <Row gap="none" style={styles.controls}>
-                <Text variant="caption" color="onMedia" maxScale={1.5} grows>
+                <Text variant="caption" color="onMedia" grows>
                     {captions.join(' · ')}
                 </Text>
                 <Touchable

@@ -75,9 +75,9 @@ export const QuestionnairePage = ({ actions, quota }: QuestionnairePageProps) =>
                     {failure && isLastStep && <AiFailureNotice feature="coach" failure={failure} />}
                 </>
             }
+            footnote={isLastStep && quota && <QuotaLine quota={quota} />}
             footer={
                 <>
-                    {isLastStep && quota && <QuotaLine quota={quota} />}
                     {stepIndex > 0 && (
                         <Button
                             variant="secondary"

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@src/components/modals/Confirm/useConfirm';
 import { showToast } from '@src/components/modals/Toasts/Toasts';
 import { Button } from '@src/components/ui/Button/Button';
-import { Text } from '@src/components/ui/Text/Text';
 import type { CoachPlan } from '@src/core/coach/plan';
 import { useAdoptPlan, useUndoAdoption } from '@src/data/ai/coach';
 import { useNavigator } from '@src/navigation/params';
@@ -30,15 +29,6 @@ export const AdoptionFooter = ({ plan, isAdopted }: { plan: CoachPlan; isAdopted
 
     return (
         <>
-            <Text
-                variant="caption"
-                color="muted"
-                align="center"
-                maxScale={1.3}
-                style={{ width: '100%' }}
-            >
-                {t('onboarding.disclaimer')}
-            </Text>
             {isAdopted ? (
                 <>
                     <Button

@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 import { SampleNotice } from '@src/components/ai/SampleNotice/SampleNotice';
 import { Segments } from '@src/components/fields/Segments/Segments';
 import { Page } from '@src/components/layout/Page/Page';
+import { Text } from '@src/components/ui/Text/Text';
 import type { CoachPlan } from '@src/core/coach/plan';
 import { useCoach } from '@src/data/ai/coach';
 import { AdoptionFooter } from './AdoptionFooter';
@@ -41,6 +42,11 @@ export const ReviewPage = ({ plan }: { plan: CoachPlan }) => {
                     value={tab}
                     onChange={selectTab}
                 />
+            }
+            footnote={
+                <Text variant="caption" color="muted" align="center">
+                    {t('onboarding.disclaimer')}
+                </Text>
             }
             footer={<AdoptionFooter plan={plan} isAdopted={adoption !== null} />}
         >

@@ -28,7 +28,7 @@ export const MusclesCard = ({ exercise }: { exercise: Exercise }) => {
                 {SIDES.map((side) => (
                     <Stack key={side} gap="tight" align="center">
                         <BodyMap side={side} getFill={getFill} />
-                        <Text variant="caption" color="muted" maxScale={1.5}>
+                        <Text variant="caption" color="muted">
                             {t(`exercises.detail.${side}`)}
                         </Text>
                     </Stack>

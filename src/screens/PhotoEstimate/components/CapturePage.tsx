@@ -49,9 +49,9 @@ export const CapturePage = ({ quota, hasFoundNoFood, onPhoto, children }: Captur
     return (
         <Page
             title={t('ai.photo.title')}
+            footnote={quota && <QuotaLine quota={quota} />}
             footer={
                 <>
-                    {quota && <QuotaLine quota={quota} />}
                     <Button
                         grows
                         variant="secondary"

@@ -57,18 +57,16 @@ export const RecipeFormPage = ({
                     hasFoundNoFood && <Notice message={t('ai.recipe.noFood')} />
                 )
             }
+            footnote={quota && <QuotaLine quota={quota} />}
             footer={
-                <>
-                    {quota && <QuotaLine quota={quota} />}
-                    <Button
-                        grows
-                        submits
-                        icon="sparkles"
-                        label={t(isPending ? 'ai.recipe.generating' : 'ai.recipe.generate')}
-                        isBusy={isPending}
-                        onPress={onSubmit}
-                    />
-                </>
+                <Button
+                    grows
+                    submits
+                    icon="sparkles"
+                    label={t(isPending ? 'ai.recipe.generating' : 'ai.recipe.generate')}
+                    isBusy={isPending}
+                    onPress={onSubmit}
+                />
             }
         >
             <IngredientField

@@ -20,6 +20,7 @@ import { useProposals } from '@src/data/training';
 import { useFormat } from '@src/i18n/format';
 import { useNavigator } from '@src/navigation/params';
 import { createRoutineDraftStore, type RoutineDraft } from '@src/state/routineDraft';
+import { useTheme } from '@src/theme/theme';
 import { ProgrammeEditor } from './ProgrammeEditor';
 
 interface RoutineFormProps {
@@ -41,6 +42,7 @@ export const RoutineForm = ({
 }: RoutineFormProps) => {
     const { t } = useTranslation();
     const format = useFormat();
+    const { hasShortLines } = useTheme();
     const navigator = useNavigator();
     // Sync can change or delete `routine` while the form is open.
     const [initialRoutine] = useState(routine);
@@ -69,18 +71,22 @@ export const RoutineForm = ({
         updateMutation.mutate({ routine: initialRoutine, edit: mergeDraft }, { onSuccess });
     };
 
-    const footer = draft.items.length > 0 && (
+    const hasItems = draft.items.length > 0;
+    const totals = hasItems && (
+        <Stack gap="none" grows>
+            <Text variant="strong">
+                {t('routines.editor.totalDuration', {
+                    duration: format.duration(plan.totalMs / SECOND_MS),
+                })}
+            </Text>
+            <Text variant="caption" color="muted">
+                {t('routines.setCount', { count: plan.sets.length })}
+            </Text>
+        </Stack>
+    );
+    const footer = hasItems && (
         <>
-            <Stack gap="none" grows>
-                <Text variant="strong" maxScale={1.3}>
-                    {t('routines.editor.totalDuration', {
-                        duration: format.duration(plan.totalMs / SECOND_MS),
-                    })}
-                </Text>
-                <Text variant="caption" color="muted" maxScale={1.5}>
-                    {t('routines.setCount', { count: plan.sets.length })}
-                </Text>
-            </Stack>
+            {!hasShortLines && totals}
             <Stack grows>
                 <Button
                     submits
@@ -93,7 +99,7 @@ export const RoutineForm = ({
     );
 
     return (
-        <Page title={title} footer={footer}>
+        <Page title={title} footer={footer} footnote={hasShortLines && totals}>
             <TextField
                 label={t('common.name')}
                 placeholder={defaultName}

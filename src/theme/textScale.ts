@@ -1,0 +1,31 @@
+import { clamp } from 'es-toolkit';
+import { TEXT_VARIANTS, type TextVariant } from './metrics';
+
+export const MAX_TEXT_SCALE = 2;
+const MIN_FITTED_SCALE = 1.3;
+
+/** As in the system's own text styles, large headings grow less than body text. */
+const HEADING_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+    display: 1.3,
+    title: 1.5,
+    heading: 1.7,
+    subheading: 1.8,
+};
+
+/** An upper estimate of the mean character width of a long word, as a fraction of the font size. */
+const CHARACTER_WIDTHS = { regular: 0.54, bold: 0.58 };
+
+/** Whitespace, and the separators of compound words, email addresses and file names. */
+const WORD_SEPARATOR = /[\s@._/-]/;
+
+export const getMaxScale = (variant: TextVariant): number =>
+    HEADING_MAX_SCALES[variant] ?? MAX_TEXT_SCALE;
+
+/** The largest scale of `variant` at which the longest word of `text` fits in `lineWidth`. */
+export const fitScaleToLine = (text: string, variant: TextVariant, lineWidth: number): number => {
+    const { fontSize, fontWeight } = TEXT_VARIANTS[variant];
+    const characterWidth = fontSize * CHARACTER_WIDTHS[fontWeight === '400' ? 'regular' : 'bold'];
+    const longestWordLength = Math.max(1, ...text.split(WORD_SEPARATOR).map((word) => word.length));
+    const scale = lineWidth / (longestWordLength * characterWidth);
+    return clamp(scale, MIN_FITTED_SCALE, getMaxScale(variant));
+};
