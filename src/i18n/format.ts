@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import type { Language } from '@src/core/language';
 import { localeTagFor, type Region } from '@src/core/region';
 import { noonOf, shiftDate, type LocalDate } from '@src/core/time/localDate';
-import { fromKg, type WeightUnit } from '@src/core/units';
+import { fromKg, toDisplayLoad, toDisplayWeight, type WeightUnit } from '@src/core/units';
 
 const DATE_STYLES = {
     /** 7 Jan */
@@ -50,7 +50,10 @@ export const formatFor = (language: Language, unit: WeightUnit, region: Region) 
         number,
         amount,
         date,
-        weight: (kg: number, decimals = 2) => amount(fromKg(kg, unit), unit, decimals),
+        /** A calculated weight, such as a volume, a trend or a rate. */
+        weight: (kg: number, decimals: number) => amount(fromKg(kg, unit), unit, decimals),
+        bodyWeight: (kg: number) => amount(toDisplayWeight(kg, unit), unit, 2),
+        load: (kg: number) => amount(toDisplayLoad(kg, unit), unit, 2),
         distance: (metres: number) =>
             metres < 1000 ? amount(metres, 'm') : amount(metres / 1000, 'km', 2),
         time: (instant: number) => dates('time').format(instant),

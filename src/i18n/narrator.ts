@@ -7,7 +7,7 @@ import type { LiveSession, Workout } from '@src/core/timer/liveSession';
 import type { Narrator } from '@src/core/timer/narrator';
 import { isInSet, type PlannedSet } from '@src/core/timer/plan';
 import { nextSetOf, setOf } from '@src/core/timer/run';
-import { fromKg } from '@src/core/units';
+import { toDisplayLoad } from '@src/core/units';
 import type { Format } from './format';
 import { createTrainingText, getSetNumberKey, joinDetails } from './trainingText';
 
@@ -24,7 +24,7 @@ const createSpeech = (t: TFunction, format: Format): Narrator['speech'] => {
 
     const spellWeight = (weightKg: number) =>
         t(`timer.speech.${format.unit}`, {
-            weight: format.number(fromKg(weightKg, format.unit), 2),
+            weight: format.number(toDisplayLoad(weightKg, format.unit), 2),
         });
 
     const spellExercise = (item: RoutineItem, setIndex: number, { names }: LiveSession) => {

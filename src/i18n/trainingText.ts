@@ -9,7 +9,7 @@ import { getPlannedAmount, type SetAmount } from '@src/core/routines/setAmount';
 import type { RecordMetric } from '@src/core/sessions/figures';
 import { SECOND_MS } from '@src/core/time/localDate';
 import { planOf, type PlannedSet } from '@src/core/timer/plan';
-import { fromKg } from '@src/core/units';
+import { toDisplayLoad } from '@src/core/units';
 import { useFormat, type Format } from './format';
 
 export const joinDetails = (details: (string | false | null | undefined)[]): string =>
@@ -26,20 +26,20 @@ export const createTrainingText = (t: TFunction, format: Format) => {
         if (weightsKg.length === 0) return null;
         const minKg = Math.min(...weightsKg);
         const maxKg = Math.max(...weightsKg);
-        if (minKg === maxKg) return format.weight(maxKg);
-        return `${format.number(fromKg(minKg, format.unit), 2)}–${format.weight(maxKg)}`;
+        if (minKg === maxKg) return format.load(maxKg);
+        return `${format.number(toDisplayLoad(minKg, format.unit), 2)}–${format.load(maxKg)}`;
     };
 
     /** "60 kg × 8", "8 reps", "1 km" or "45 s". */
     const describeAmount = ({ reps, weightKg, durationS, distanceM }: SetAmount) => {
         if (reps !== null && weightKg && !distanceM)
-            return `${format.weight(weightKg)}\u00a0×\u00a0${reps}`;
+            return `${format.load(weightKg)}\u00a0×\u00a0${reps}`;
         const isHold = reps === null && !distanceM && durationS !== null;
         return joinDetails([
             reps !== null && t('routines.repCount', { count: reps }),
             !!distanceM && format.distance(distanceM),
             isHold && format.exactDuration(Math.round(durationS)),
-            !!weightKg && format.weight(weightKg),
+            !!weightKg && format.load(weightKg),
         ]);
     };
 
@@ -89,7 +89,7 @@ export const createTrainingText = (t: TFunction, format: Format) => {
                 case 'oneRepMaxKg':
                     return format.weight(value, 1);
                 case 'topWeightKg':
-                    return format.weight(value);
+                    return format.load(value);
                 case 'topReps':
                     return format.number(value);
                 case 'topDistanceM':

@@ -15,12 +15,17 @@ import { testPhone } from './testPhone';
 const HEARTBEAT_INTERVAL_MS = 200;
 
 /** A test phone whose workout runner is restored and has a narrator, as after the app's start-up. */
-export const createWorkoutPhone = async ({ language = 'en', settings = {}, ...overrides } = {}) => {
+export const createWorkoutPhone = async ({
+    language = 'en',
+    unit = 'kg',
+    settings = {},
+    ...overrides
+} = {}) => {
     const phone = await testPhone(overrides);
     const runner = phone.resolve(createWorkoutRunner);
     const narrator = createNarrator(
         translatorFor(language).t,
-        formatFor(language, 'kg', phone.device.region),
+        formatFor(language, unit, phone.device.region),
     );
     await runner.restore();
     runner.setVoice({ narrator, settings: settingsSchema.parse(settings) });

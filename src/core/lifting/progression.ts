@@ -2,7 +2,7 @@ import type { Equipment } from '../exercises/taxonomy';
 import { updateTargets, type Edit } from '../routines/edits';
 import { PLAN_LIMITS, type SetTarget } from '../routines/routine';
 import type { LoggedSet } from '../sessions/session';
-import { fromKg, toKg, type WeightUnit } from '../units';
+import { toDisplayLoad, toKg, type WeightUnit } from '../units';
 
 export const MISSES_BEFORE_DELOAD = 3;
 const DELOAD_SHARE = 0.9;
@@ -52,7 +52,7 @@ export const proposeWeight = (
     const topKg = Math.max(0, ...targets.map(({ weightKg }) => weightKg ?? 0));
     if (topKg === 0 || targets.some(({ reps }) => reps === null)) return null;
 
-    const top = fromKg(topKg, unit);
+    const top = toDisplayLoad(topKg, unit);
     // A 12.5 kg dumbbell comes from a rack that goes up by 2.5.
     const isOffOwnStep = top % loadStep(unit, equipment) !== 0 && top % loadStep(unit) === 0;
     const step = isOffOwnStep ? loadStep(unit) : loadStep(unit, equipment);

@@ -40,6 +40,11 @@ test("narration is in the user's language", async () => {
     expect(signals.spoken[0]).toBe('Série 1 de 2. Bench press, 8 repetições, 60 quilos');
 });
 
+test('a converted load is spoken without decimals', async () => {
+    const { signals } = await runTwoSets({ unit: 'lb' });
+    expect(signals.spoken[0]).toBe('Set 1 of 2. Bench press, 8 reps, 132 pounds');
+});
+
 test('three beeps precede every phase change', async () => {
     const countdown = ['count', 'count', 'count'];
     expect((await runTwoSets()).signals.sounds).toEqual([

@@ -26,6 +26,10 @@ test('hitting every rep proposes the next loadable weight', () => {
     expect(getProposal(60, [[5, 5]])).toEqual({ reason: 'allRepsHit', fromKg: 60, toKg: 62.5 });
 });
 
+test('a load that displays as 100 kg proposes 102.5 kg', () => {
+    expect(getProposal(toKg(220, 'lb'), [[5, 5]]).toKg).toBe(102.5);
+});
+
 test('two missed workouts propose nothing', () => {
     expect(getProposal(60, THREE_MISSES.slice(1))).toBeNull();
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clamp, type Range } from '@src/core/fields';
 import { parseNumber } from '@src/core/text/parseNumber';
-import { roundTo } from '@src/core/units';
+import { roundTo, stepToMultiple } from '@src/core/units';
 import { useFormat } from '@src/i18n/format';
 import { IconButton } from '../../ui/IconButton/IconButton';
 import { useStyles } from '../Field/Field.styles';
@@ -21,6 +21,8 @@ export interface NumberFieldProps extends Omit<
     decimals?: number;
     /** Adds minus and plus buttons. */
     step?: number;
+    /** Makes those buttons move to the next multiple of `step`. */
+    snapsToStep?: boolean;
     /** Converts a typed number to the field's unit, before the range check. */
     normalizeValue?: (typedValue: number) => number;
 }
@@ -32,6 +34,7 @@ export const NumberField = ({
     range,
     decimals = 0,
     step,
+    snapsToStep,
     normalizeValue = (typedValue) => typedValue,
     problem,
     ...props
@@ -66,17 +69,19 @@ export const NumberField = ({
         else if (isAccepted) onClear?.();
     };
 
-    const stepper = (by: number) => (
+    const renderStepButton = (delta: number) => (
         <IconButton
             repeats
-            icon={by > 0 ? 'add' : 'remove'}
-            label={t(by > 0 ? 'common.field.increase' : 'common.field.decrease', {
+            icon={delta > 0 ? 'add' : 'remove'}
+            label={t(delta > 0 ? 'common.field.increase' : 'common.field.decrease', {
                 label: props.label,
             })}
-            isDisabled={rounded === (by > 0 ? range.max : range.min)}
+            isDisabled={rounded === (delta > 0 ? range.max : range.min)}
             onPress={() => {
                 setTyped(null);
-                onChange(clamp(roundTo((rounded ?? 0) + by, decimals), range));
+                const current = rounded ?? 0;
+                const next = snapsToStep ? stepToMultiple(current, delta) : current + delta;
+                onChange(clamp(roundTo(next, decimals), range));
             }}
         />
     );
@@ -99,8 +104,8 @@ export const NumberField = ({
             selectTextOnFocus
             maxLength={12}
             {...(step !== undefined && {
-                before: stepper(-step),
-                after: stepper(step),
+                before: renderStepButton(-step),
+                after: renderStepButton(step),
                 style: styles.stepperInput,
             })}
             {...props}

@@ -49,7 +49,11 @@ export const BodyFields = ({ body, onChange }: { body: Body; onChange: (body: Bo
                     {...optional('birthYear')}
                     range={{ ...BODY_LIMITS.birthYear, max: new Date().getFullYear() - MIN_AGE }}
                 />
-                <WeightField label={t('settings.profile.weight')} {...optional('weightKg')} />
+                <WeightField
+                    isBodyWeight
+                    label={t('settings.profile.weight')}
+                    {...optional('weightKg')}
+                />
                 {!isImperial && (
                     <NumberField
                         label={t('settings.profile.height', { unit: 'cm' })}

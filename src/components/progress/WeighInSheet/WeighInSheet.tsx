@@ -59,6 +59,7 @@ export const WeighInSheet = ({ draft, today, onSave, onDelete, onClose }: WeighI
             }
         >
             <WeightField
+                isBodyWeight
                 autoFocus={draft.kg === null}
                 label={t('common.drawer.Weight')}
                 value={kg}

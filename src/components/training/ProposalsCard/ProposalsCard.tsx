@@ -25,7 +25,7 @@ export const ProposalsCard = ({ proposals, onAccept }: ProposalsCardProps) => {
         <Card label={t('timer.proposal.title')}>
             {proposals.map((proposal) => {
                 const acceptLabel = t('timer.proposal.accept', {
-                    weight: format.weight(proposal.toKg),
+                    weight: format.load(proposal.toKg),
                 });
                 return (
                     <Row key={proposal.itemId} wraps justify="flex-end">
@@ -33,7 +33,7 @@ export const ProposalsCard = ({ proposals, onAccept }: ProposalsCardProps) => {
                             <Text variant="strong">{proposal.name}</Text>
                             <Text variant="small" color="muted">
                                 {t(`timer.proposal.${proposal.reason}`, {
-                                    weight: format.weight(proposal.fromKg),
+                                    weight: format.load(proposal.fromKg),
                                 })}
                             </Text>
                         </Stack>

@@ -44,7 +44,7 @@ export const DayBodyCard = ({ day, isFuture }: { day: DayDetails; isFuture: bool
             <ListRow
                 icon="scale-outline"
                 title={t('common.drawer.Weight')}
-                detail={weighIn ? format.weight(weighIn.kg) : notLogged}
+                detail={weighIn ? format.bodyWeight(weighIn.kg) : notLogged}
                 onPress={
                     isFuture ? undefined : () => editWeighIn(weighIn ?? { date, kg: latestKg })
                 }

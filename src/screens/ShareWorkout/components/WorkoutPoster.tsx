@@ -76,7 +76,7 @@ export const WorkoutPoster = ({ session, recordCount, library }: WorkoutPosterPr
                         <PosterText size={14} color="accent">
                             {joinDetails([
                                 t('routines.setCount', { count: setCount }),
-                                topWeightKg > 0 && format.weight(topWeightKg, 1),
+                                topWeightKg > 0 && format.load(topWeightKg),
                             ])}
                         </PosterText>
                     </Stack>

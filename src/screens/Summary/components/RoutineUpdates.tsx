@@ -68,7 +68,7 @@ export const RoutineUpdates = ({ routine, programmeChange }: RoutineUpdatesProps
                 onAccept={(edit, { name, toKg }) => {
                     const message = t('timer.proposal.accepted', {
                         name,
-                        weight: format.weight(toKg),
+                        weight: format.load(toKg),
                     });
                     updateRoutine({ routine, edit }, { onSuccess: () => showToast(message) });
                 }}

@@ -17,7 +17,7 @@ import {
 } from '@src/core/timer/corrections';
 import type { Workout } from '@src/core/timer/liveSession';
 import type { PlannedSet } from '@src/core/timer/plan';
-import { fromKg, toKg } from '@src/core/units';
+import { stepToMultiple, toDisplayLoad, toKg } from '@src/core/units';
 import { useExerciseLibrary } from '@src/data/exercises';
 import { useWorkoutControls } from '@src/data/workout';
 import { useFormat } from '@src/i18n/format';
@@ -53,8 +53,10 @@ export const LoggedSetPanel = ({ set, workout, onCorrect }: LoggedSetPanelProps)
     const updateSet = (changes: Partial<LoggedSet>) =>
         correctSet(entry.key, { ...entry.set, ...changes });
     const stepWeight = (direction: number) => {
-        const weight =
-            fromKg(weightKg ?? 0, format.unit) + direction * loadStep(format.unit, equipment);
+        const weight = stepToMultiple(
+            toDisplayLoad(weightKg ?? 0, format.unit),
+            direction * loadStep(format.unit, equipment),
+        );
         updateSet({ weightKg: clamp(toKg(weight, format.unit), PLAN_LIMITS.weightKg) });
     };
     const upcomingSet = findUpcomingSet(workout, entry);
@@ -77,9 +79,7 @@ export const LoggedSetPanel = ({ set, workout, onCorrect }: LoggedSetPanelProps)
                     <Stepper
                         label={t('routines.fields.weight')}
                         valueText={
-                            weightKg === null
-                                ? t('routines.fields.weight')
-                                : format.weight(weightKg)
+                            weightKg === null ? t('routines.fields.weight') : format.load(weightKg)
                         }
                         onEdit={onCorrect}
                         onStep={stepWeight}
@@ -98,7 +98,7 @@ export const LoggedSetPanel = ({ set, workout, onCorrect }: LoggedSetPanelProps)
                 <Button
                     variant="quiet"
                     icon="arrow-forward"
-                    label={t('timer.applyWeight', { weight: format.weight(weightKg) })}
+                    label={t('timer.applyWeight', { weight: format.load(weightKg) })}
                     onPress={() => edit(applyWeightToLaterSets(upcomingSet, weightKg))}
                 />
             )}
@@ -106,7 +106,7 @@ export const LoggedSetPanel = ({ set, workout, onCorrect }: LoggedSetPanelProps)
                 <Button
                     variant="quiet"
                     icon="arrow-back"
-                    label={t('timer.backfillWeight', { weight: format.weight(weightKg) })}
+                    label={t('timer.backfillWeight', { weight: format.load(weightKg) })}
                     onPress={() => send(updateLog((log) => backfillWeight(log, entry)))}
                 />
             )}

@@ -2,7 +2,7 @@ import { Row } from '@src/components/layout/Stack/Stack';
 import { Chip } from '@src/components/ui/Chip/Chip';
 import { BARS } from '@src/core/lifting/plates';
 import type { PlannedSet } from '@src/core/timer/plan';
-import { fromKg } from '@src/core/units';
+import { toDisplayLoad } from '@src/core/units';
 import { useExerciseLibrary } from '@src/data/exercises';
 import { useFormat } from '@src/i18n/format';
 import { joinDetails } from '@src/i18n/trainingText';
@@ -21,12 +21,12 @@ export const PlatesButton = ({ set, onOpen }: PlatesButtonProps) => {
     const { weightKg } = set.target;
     if (!weightKg || exercise?.equipment[0] !== 'barbell') return null;
 
-    const platesText = describePlates(fromKg(weightKg, format.unit), BARS[format.unit][0]);
+    const platesText = describePlates(toDisplayLoad(weightKg, format.unit), BARS[format.unit][0]);
     return (
         <Row justify="center">
             <Chip
                 icon="barbell-outline"
-                label={joinDetails([format.weight(weightKg), platesText])}
+                label={joinDetails([format.load(weightKg), platesText])}
                 onPress={() => onOpen(weightKg)}
             />
         </Row>

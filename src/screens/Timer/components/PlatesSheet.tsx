@@ -9,7 +9,7 @@ import { Text } from '@src/components/ui/Text/Text';
 import { BARS, loadBar, PLATES } from '@src/core/lifting/plates';
 import { loadStep } from '@src/core/lifting/progression';
 import { PLAN_LIMITS } from '@src/core/routines/routine';
-import { fromKg } from '@src/core/units';
+import { toDisplayLoad } from '@src/core/units';
 import { useFormat } from '@src/i18n/format';
 import { usePlatesText } from '../hooks/usePlatesText';
 import { useStyles } from './PlatesSheet.styles';
@@ -29,7 +29,7 @@ export const PlatesSheet = ({ initialWeightKg, onClose }: PlatesSheetProps) => {
     const { unit } = format;
     const [weightKg, setWeightKg] = useState(initialWeightKg);
     const [barWeight, setBarWeight] = useState<number>(BARS[unit][0]);
-    const weight = fromKg(weightKg, unit);
+    const weight = toDisplayLoad(weightKg, unit);
 
     const getPlateHeight = (plate: number) =>
         PLATE_HEIGHT.min + ((PLATE_HEIGHT.max - PLATE_HEIGHT.min) * plate) / PLATES[unit][0];

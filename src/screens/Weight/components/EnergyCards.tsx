@@ -43,7 +43,7 @@ export const EnergyCards = ({
         );
         return t(`progress.energy.balance.${status}`, {
             kcal: formatKcal(kcalPerDay),
-            weight: format.weight(kgPerWeek),
+            weight: format.weight(kgPerWeek, 2),
         });
     };
 

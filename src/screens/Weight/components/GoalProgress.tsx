@@ -56,10 +56,10 @@ export const GoalProgress = ({
                 />
                 <Row justify="space-between">
                     <Text variant="caption" color="muted">
-                        {t('progress.goal.startValue', { weight: format.weight(goal.startKg) })}
+                        {t('progress.goal.startValue', { weight: format.bodyWeight(goal.startKg) })}
                     </Text>
                     <Text variant="label" align="right">
-                        {t('progress.goal.goalValue', { weight: format.weight(goal.goalKg) })}
+                        {t('progress.goal.goalValue', { weight: format.bodyWeight(goal.goalKg) })}
                     </Text>
                 </Row>
             </Stack>

@@ -45,6 +45,7 @@ export const GoalSheet = ({ latestKg, onClose }: { latestKg: number; onClose: ()
             }
         >
             <WeightField
+                isBodyWeight
                 autoFocus
                 label={t('progress.goal.weight')}
                 value={goalKg}

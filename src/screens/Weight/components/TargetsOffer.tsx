@@ -36,7 +36,7 @@ export const TargetsOffer = (input: TargetsReviewInput) => {
         <Notice
             icon="bulb"
             message={t(`progress.energy.offer.${getOfferKind(review)}`, {
-                pace: format.weight(Math.abs(targets.paceKgPerWeek)),
+                pace: format.weight(Math.abs(targets.paceKgPerWeek), 2),
                 proposed: formatKcal(targets.kcalTarget),
                 current: formatKcal(input.currentTargets.kcalTarget),
             })}

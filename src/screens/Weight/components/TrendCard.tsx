@@ -24,8 +24,8 @@ export const TrendCard = ({ overview, today }: { overview: WeightOverview; today
     const slopeKgPerDay = trend?.slopeKgPerDay ?? null;
 
     const formatChange = (kg: number) => {
-        const magnitude = format.weight(Math.abs(kg));
-        if (magnitude === format.weight(0)) return magnitude;
+        const magnitude = format.weight(Math.abs(kg), 2);
+        if (magnitude === format.weight(0, 2)) return magnitude;
         return `${kg < 0 ? '−' : '+'}${magnitude}`;
     };
 
@@ -35,7 +35,7 @@ export const TrendCard = ({ overview, today }: { overview: WeightOverview; today
                 figures={compact([
                     {
                         caption: formatDay(latestWeighIn.date, today),
-                        value: format.weight(latestWeighIn.kg),
+                        value: format.bodyWeight(latestWeighIn.kg),
                     },
                     trend && {
                         caption: t('progress.weight.trend'),

@@ -35,7 +35,7 @@ export const WeighInsCard = ({ today, onEdit }: WeighInsCardProps) => {
                             <ListRow
                                 key={weighIn.id}
                                 title={formatDay(weighIn.date, today)}
-                                value={format.weight(weighIn.kg)}
+                                value={format.bodyWeight(weighIn.kg)}
                                 onPress={() => onEdit(weighIn)}
                             />
                         ))}
