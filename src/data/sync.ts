@@ -11,9 +11,13 @@ export const useSyncNow = () => {
     return () => void syncNow();
 };
 
-export const useSyncSummary = () =>
-    useQuery({
+export const useSyncSummary = () => {
+    const isUploading = useSyncActivity().progress?.phase === 'upload';
+    return useQuery({
         queryKey: ['syncSummary'],
         queryFn: useService(createSyncService).summary,
+        // Counting after each page would make a large upload quadratic.
+        enabled: ({ state }) => !isUploading || state.data === undefined,
         meta: { tables: ['stamps', 'syncState', 'unreadRecords'] },
     });
+};

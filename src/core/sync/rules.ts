@@ -7,6 +7,8 @@ export interface SyncProgress {
     /** From 0 to 1. */
     share: number;
     records: number;
+    /** Records that an upload has yet to send. */
+    remainingCount?: number;
 }
 
 export interface ClockReading {

@@ -29,8 +29,15 @@ export const correctDirtyStamps = async (db: Db, byMs: number, latest: number) =
         .where(sql`${IS_DIRTY} and updatedAt not in (${PROVISIONAL_AT}, ${corrected})`);
 };
 
+const IS_WAITING = sql`${IS_DIRTY} and refusedAt is not updatedAt`;
+
+export const hasWaitingChanges = async (db: Db) => {
+    const rows = await db.select({ id: stamps.id }).from(stamps).where(IS_WAITING).limit(1);
+    return rows.length > 0;
+};
+
 export const countUnsynced = async (db: Db) => ({
-    waiting: await db.$count(stamps, sql`${IS_DIRTY} and refusedAt is not updatedAt`),
+    waiting: await db.$count(stamps, IS_WAITING),
     refused: await db.$count(stamps, sql`${IS_DIRTY} and refusedAt is updatedAt`),
     unread: await db.$count(unreadRecords, sql`data is not null`),
 });

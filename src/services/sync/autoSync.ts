@@ -2,7 +2,7 @@ import { debounce, noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { SyncProgress } from '@src/core/sync/rules';
 import { storeUnread } from '@src/db/repositories/syncInbox';
-import { countUnsynced, readSyncState } from '@src/db/repositories/syncState';
+import { countUnsynced, hasWaitingChanges, readSyncState } from '@src/db/repositories/syncState';
 import type { CallBackend } from '@src/ports/account';
 import { createAccountStore, type AccountState } from '../account/store';
 import { createSyncStore } from './activity';
@@ -79,8 +79,8 @@ export const createSyncService = ({ database, device, now, resolve }: ServiceCon
         let timer: ReturnType<typeof setTimeout> | undefined;
         let failures = 0;
         const syncChanges = debounce(() => {
-            database.read(countUnsynced).then((counts) => {
-                if (counts.waiting > 0 && !activity.getState().failure) sync();
+            database.read(hasWaitingChanges).then((hasChanges) => {
+                if (hasChanges && !activity.getState().failure) sync();
             }, noop);
         }, AFTER_CHANGE_MS);
 

@@ -87,7 +87,12 @@ export const uploadChanges = async (
 
         hasNews ||= !isCaughtUp;
         records += page.length;
-        onProgress({ phase: 'upload', share: Math.min(1, records / waiting), records });
+        onProgress({
+            phase: 'upload',
+            share: Math.min(1, records / waiting),
+            records,
+            remainingCount: Math.max(0, waiting - records),
+        });
     }
     return { status: 'ok', hasNews };
 };

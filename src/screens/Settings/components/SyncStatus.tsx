@@ -32,20 +32,21 @@ export const SyncStatus = () => {
     const { isPro, isSignedIn } = useAccount();
     const { isRunning, failure, progress } = useSyncActivity();
     const { waiting, refused, unread, syncedAt } = useSyncSummary().data ?? EMPTY_SUMMARY;
+    const waitingCount = progress?.remainingCount ?? waiting;
 
     const status = getSyncStatus({
         isEnabled: isPro && isSignedIn,
         isOnline,
         isRunning,
         failure,
-        waitingCount: waiting,
+        waitingCount,
         skippedCount: refused + unread,
         syncedAt,
     });
 
     const getDetail = () => {
         if (status === 'off') return t('account.sync.offHint');
-        if (waiting > 0) return t('account.sync.waiting', { count: waiting });
+        if (waitingCount > 0) return t('account.sync.waiting', { count: waitingCount });
         if (syncedAt === null) return undefined;
         return t('account.sync.syncedAt', {
             date: format.date(localDateOf(syncedAt), 'short'),
