@@ -1,18 +1,21 @@
-import { catalogueEntries, type CatalogueEntry } from './exercises/entries';
+import { catalogueEntries } from './exercises/entries';
 import type { Motion } from './figure/motion';
+import type { WorkedMuscles } from './figure/render/tints';
 import { motionsById } from './motions';
+import { getMuscleSides } from './muscleSides';
 
-export interface Demonstration extends Pick<
-    CatalogueEntry,
-    'id' | 'mainMuscles' | 'secondaryMuscles'
-> {
+export interface Demonstration extends WorkedMuscles {
+    id: string;
     motion: Motion;
 }
 
-/** All that a clip is made from, by exercise id. */
+/** Every input of a clip, by exercise id. */
 export const demonstrations: ReadonlyMap<string, Demonstration> = new Map(
-    catalogueEntries.flatMap(({ id, mainMuscles, secondaryMuscles }) => {
+    catalogueEntries.flatMap((entry) => {
+        const { id, mainMuscles, secondaryMuscles } = entry;
         const motion = motionsById.get(id);
-        return motion ? [[id, { id, mainMuscles, secondaryMuscles, motion }] as const] : [];
+        if (!motion) return [];
+        const muscleSides = getMuscleSides(entry);
+        return [[id, { id, mainMuscles, secondaryMuscles, muscleSides, motion }] as const];
     }),
 );

@@ -10,7 +10,8 @@ import {
     Output,
     type InputVideoTrack,
 } from 'mediabunny';
-import { createPainter, type Worked } from '../render/painter';
+import { createPainter } from '../render/painter';
+import type { WorkedMuscles } from '../render/tints';
 import type { Scene } from '../scene';
 import { planFrames, type PlannedFrame } from './frames';
 import { CLIP_SIZE_PX, encodeToSize } from './h264';
@@ -21,7 +22,7 @@ const MIN_DURATION_S = 1.4;
 /** Leaves a margin under 100 KB for the error of the size estimate. */
 const TARGET_BYTES = 73_000;
 
-const renderFrames = (scene: Scene, muscles: Worked, plan: readonly PlannedFrame[]) => {
+const renderFrames = (scene: Scene, muscles: WorkedMuscles, plan: readonly PlannedFrame[]) => {
     const { paint } = createPainter(scene, muscles, CLIP_SIZE_PX);
     const imagesByKey = new Map<string, Uint8Array>();
     return plan.map(({ imageKey, timeS }) => {
@@ -75,7 +76,7 @@ const remuxClip = async (file: Uint8Array, plan: readonly PlannedFrame[], cycleC
 };
 
 /** Encodes the scene as a silent MP4 that loops seamlessly. */
-export const encodeClip = async (scene: Scene, muscles: Worked) => {
+export const encodeClip = async (scene: Scene, muscles: WorkedMuscles) => {
     const plan = planFrames(scene);
     const cycleCount = Math.ceil(MIN_DURATION_S / scene.timeline.durationS);
     const file = await encodeToSize(renderFrames(scene, muscles, plan), TARGET_BYTES / cycleCount);

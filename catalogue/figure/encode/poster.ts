@@ -1,5 +1,6 @@
 import { createCanvas, ImageData } from '@napi-rs/canvas';
-import { createPainter, type Worked } from '../render/painter';
+import { createPainter } from '../render/painter';
+import type { WorkedMuscles } from '../render/tints';
 import { posterTimeOf, type Scene } from '../scene';
 
 const SIZE_PX = 360;
@@ -13,7 +14,7 @@ export const copyToCanvas = (pixels: Int32Array, sizePx: number) => {
 };
 
 /** Encodes the frame at the scene's poster key as a JPEG, with the clip's camera. */
-export const encodePoster = (scene: Scene, muscles: Worked) => {
+export const encodePoster = (scene: Scene, muscles: WorkedMuscles) => {
     const pixels = createPainter(scene, muscles, SIZE_PX).paint(posterTimeOf(scene));
     return copyToCanvas(pixels, SIZE_PX).encodeSync('jpeg', JPEG_QUALITY);
 };

@@ -1,49 +1,28 @@
-import type { ExerciseFacts } from '@src/core/exercises/exercise';
 import type { Shape } from '../props/shapes';
 import { SIDES } from '../rig/pose';
 import { sampleMoves, type Scene } from '../scene';
 import { displaceAbdomen } from '../skin/abdomen';
-import type { Region } from '../skin/anatomy';
 import { deformSkin } from '../skin/deform';
 import { handShapes } from '../skin/hands';
-import { skinOf, type Skin } from '../skin/skin';
+import { skinOf } from '../skin/skin';
 import { frameScene } from './camera';
 import { paintFloor, paintLayers, SAMPLES } from './compose';
 import { createFloor } from './floor';
 import { createLighting } from './light';
-import { ACCENT, FINISHES, HAIR, SHOE, SKIN, type Colour } from './palette';
+import { FINISHES, SKIN } from './palette';
 import { clearLayer, createLayer, rasterise, type Layer } from './raster';
 import { tessellate } from './tessellate';
+import { calculateTints, type WorkedMuscles } from './tints';
 
-export type Worked = Pick<ExerciseFacts, 'mainMuscles' | 'secondaryMuscles'>;
-
-const SECONDARY_STRENGTH = 0.42;
 const FINE_FROM_PX = 400;
 const FINE_CELL_CM = 1.25;
 const COARSE_CELL_CM = 1.7;
-
-const tintsOf = ({ positions, regions }: Skin, { mainMuscles, secondaryMuscles }: Worked) => {
-    const tints = positions.map((_, slot) => SKIN.colour[slot % 3] ?? 0);
-    const dye = (region: Region, colour: Colour, strength = 1) =>
-        regions.get(region)?.forEach((share, vertex) => {
-            if (share === 0) return;
-            for (let channel = 0, slot = 3 * vertex; channel < 3; channel++, slot++)
-                tints[slot] =
-                    (tints[slot] ?? 0) +
-                    share * strength * ((colour[channel] ?? 0) - (SKIN.colour[channel] ?? 0));
-        });
-    dye('hair', HAIR);
-    dye('shoe', SHOE);
-    for (const muscle of new Set([...mainMuscles, ...secondaryMuscles]))
-        dye(muscle, ACCENT, mainMuscles.includes(muscle) ? 1 : SECONDARY_STRENGTH);
-    return tints;
-};
 
 /**
  * Draws a scene at any time as square RGBA pixels, which the next drawing overwrites.
  * The size is a multiple of 8.
  */
-export const createPainter = (scene: Scene, worked: Worked, sizePx: number) => {
+export const createPainter = (scene: Scene, muscles: WorkedMuscles, sizePx: number) => {
     const camera = frameScene(scene, sampleMoves(scene).flat());
     const samples = sizePx * SAMPLES;
     const light = createLighting(camera, samples);
@@ -61,7 +40,7 @@ export const createPainter = (scene: Scene, worked: Worked, sizePx: number) => {
     const pixels = new Int32Array(sizePx * sizePx);
 
     const skin = skinOf(sizePx >= FINE_FROM_PX ? FINE_CELL_CM : COARSE_CELL_CM);
-    const tints = tintsOf(skin, worked);
+    const tints = calculateTints(skin, muscles);
     const posed = {
         positions: skin.positions.slice(),
         normals: skin.normals.slice(),

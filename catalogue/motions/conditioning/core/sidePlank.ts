@@ -28,7 +28,7 @@ export const sidePlankMotions: Motions = {
             at: [SHOULDER_X - 90, KNEE_CM, SHOULDER_Z],
             legs: { hip: 0, knee: 90, out: -3 },
         }),
-        view: [104, 26],
+        view: [104, 14],
     },
     'high-side-plank': buildSidePlank(hold(sidePlank('hand'))),
     'side-plank-hip-dip': buildSidePlank(

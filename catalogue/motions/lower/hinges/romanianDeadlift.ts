@@ -67,7 +67,7 @@ const createSingleLegDeadlift = (load: Load, hang = BEFORE_THIGHS, loweredX = 20
             hangArms(SINGLE_LEG_BOTTOM, hang, loweredX),
             { outS: 1.7, backS: 1.3 },
         ),
-        { view: [70, 10] },
+        { view: [108, 10] },
     );
 
 const STIFF_LEG = { lean: 90, knee: 8 };
@@ -128,7 +128,11 @@ export const romanianDeadliftMotions: Motions = {
     ),
     'dumbbell-single-leg-romanian-deadlift': createSingleLegDeadlift(DUMBBELLS),
     'kettlebell-single-leg-deadlift': createSingleLegDeadlift(holdInRightHand(ONE_KETTLEBELL.prop)),
-    'barbell-single-leg-romanian-deadlift': createSingleLegDeadlift(BARBELL, CLEAN_GRIP, 14),
+    'barbell-single-leg-romanian-deadlift': createSingleLegDeadlift(
+        { ...BARBELL, view: [134, 10] },
+        CLEAN_GRIP,
+        14,
+    ),
     'landmine-single-leg-romanian-deadlift': createSingleLegDeadlift(
         holdInRightHand(landmine([200, 0, 16], ({ right }) => right.hand)),
         BEFORE_THIGHS,

@@ -178,7 +178,7 @@ export const standingLegMotions: Motions = {
             1,
             1.3,
         ),
-        { view: 'front' },
+        { view: [-20, 8] },
     ),
     'standing-clamshell': createMotion(
         addProps(BAND_AT_KNEES, wall(-42)),
