@@ -1,9 +1,11 @@
+import { attempt } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { ByteSource } from '@src/core/bytes';
 import type { Files, Folder } from '@src/ports/files';
 
@@ -60,15 +62,15 @@ const stage = async (folder: Folder, name: string, make: (draft: File) => Promis
     }
 };
 
-/** Copies at once, because Android's permission to read the address does not last. */
-const receive = async (address: string): Promise<ByteSource> => {
-    const original = new File(address);
+/** Copies immediately, because Android's permission to read `uri` is temporary. */
+const copyReceivedFile = async (uri: string): Promise<ByteSource> => {
+    const original = new File(uri);
     const copy = new File(created(STAGING), randomUUID());
     await original.copy(copy);
-    // A provider that pipes its content gives `copy` nothing, while the older call streams it.
-    if (copy.size === 0) await copyAsync({ from: address, to: copy.uri });
-    // iOS delivers a copy of its own there, which would otherwise stay for ever.
-    discard(new Directory(Paths.document, 'Inbox'));
+    // `copy` yields an empty file if the content provider uses a pipe. The legacy API streams it.
+    if (copy.size === 0) await copyAsync({ from: uri, to: copy.uri });
+    // On iOS, `original` is a copy in Documents/Inbox. The app may delete it, but not that directory.
+    if (Platform.OS === 'ios') attempt(() => original.delete());
     return sourceOf(copy);
 };
 
@@ -127,12 +129,12 @@ export const deviceFiles: Files = {
     },
 
     onReceive: (listener) => {
-        const handle = (address: string | null) => {
-            if (!address || !/^(file|content):/.test(address)) return;
-            receive(address).then(listener, () => listener(null));
+        const handleUrl = (url: string | null) => {
+            if (!url || !/^(file|content):/.test(url)) return;
+            copyReceivedFile(url).then(listener, () => listener(null));
         };
-        void getInitialURL().then(handle);
-        const subscription = addEventListener('url', ({ url }) => handle(url));
+        void getInitialURL().then(handleUrl);
+        const subscription = addEventListener('url', ({ url }) => handleUrl(url));
         return () => subscription.remove();
     },
 };
