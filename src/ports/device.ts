@@ -13,6 +13,8 @@ export interface Device {
     isForeground: Watched<boolean>;
     /** Absent in a browser. */
     openSettings?: () => Promise<void>;
+    /** Absent in a browser. Hermes keeps its UTC offset until the JavaScript runtime restarts. */
+    reloadIfTimeZoneChanged?: () => Promise<void>;
     /** Only on Android, which delays notifications until exact alarms are allowed. */
     openExactAlarmSettings?: () => Promise<void>;
 }

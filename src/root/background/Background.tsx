@@ -6,16 +6,18 @@ import { AccountBackground } from './AccountBackground';
 import { NutritionBackground } from './NutritionBackground';
 import { ProgressBackground } from './ProgressBackground';
 import { TransferBackground } from './TransferBackground';
+import { useTimeZoneReload } from './useTimeZoneReload';
 import { VideosBackground } from './VideosBackground';
 import { WorkoutBackground } from './WorkoutBackground';
 
 /** Long enough for Today to be on screen first. */
 const PREFETCH_DELAY_MS = 500;
 
-/** What goes on whichever screen is open. */
+/** Runs the effects that are independent of the current screen. */
 export const Background = () => {
     const { packs } = useServiceContext();
     const { language } = useProfile();
+    useTimeZoneReload();
 
     useEffect(() => {
         const timer = setTimeout(() => {

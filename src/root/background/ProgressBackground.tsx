@@ -4,6 +4,7 @@ import type { Milestone } from '@src/core/progress/milestones';
 import { useToday } from '@src/data/device';
 import { useMarkCelebrated, usePendingMilestone } from '@src/data/progress/streaks';
 import { useWorkoutState } from '@src/data/workout';
+import { getTopRouteName } from './getTopRouteName';
 
 /** The stack routes that a celebration may cover. None of them is the timer or a form. */
 const INTERRUPTIBLE_ROUTES = ['Home', 'Summary', 'Workout', 'Day'];
@@ -22,7 +23,7 @@ export const ProgressBackground = () => {
         if (!milestone) openedMilestone.current = null;
         if (!milestone || !navigation || hasWorkout) return;
         const openMilestone = () => {
-            const routeName = navigation.getRootState()?.routes.at(-1)?.name ?? '';
+            const routeName = getTopRouteName(navigation) ?? '';
             if (openedMilestone.current === milestone || !INTERRUPTIBLE_ROUTES.includes(routeName))
                 return;
             openedMilestone.current = milestone;

@@ -6,6 +6,7 @@ import { useAccount } from '@src/data/account';
 import { useService } from '@src/data/context';
 import { useWorkoutState } from '@src/data/workout';
 import { createAccountStore } from '@src/services/account/store';
+import { getTopRouteName } from './getTopRouteName';
 
 /** Opens the account store's `prompt` as soon as `canShowPrompt` allows it. */
 export const useAccountPrompt = () => {
@@ -20,7 +21,7 @@ export const useAccountPrompt = () => {
     useEffect(() => {
         if (!prompt || !navigation) return;
         const showPrompt = () => {
-            const routeName = navigation.getRootState()?.routes.at(-1)?.name;
+            const routeName = getTopRouteName(navigation);
             const isPending = store.getState().prompt === prompt;
             if (!isPending || !canShowPrompt(prompt, { routeName, hasWorkout })) return;
             store.setState({ prompt: null });
