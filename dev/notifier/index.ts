@@ -1,5 +1,6 @@
+import { noop } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { LocalNotification, NotificationPermission, Notifier } from '@src/ports/notifier';
 
 const PHASE_SOUND = 'phase_bell.wav';
@@ -25,6 +26,14 @@ const readPermission = ({
     return canAskAgain ? 'undetermined' : 'denied';
 };
 
+/** Otherwise they accumulate, and Android drops an app's new notifications beyond a limit. */
+const dismissPhaseNotifications = async () => {
+    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+        if (request.content.data?.topic === 'phase')
+            await Notifications.dismissNotificationAsync(request.identifier);
+    }
+};
+
 /** The real notifier, injected by both the release entry and the dev entry. */
 export const createNotifier = (): Notifier => {
     const channelNames = new Map<string, string>();
@@ -39,6 +48,10 @@ export const createNotifier = (): Notifier => {
                 shouldSetBadge: false,
             });
         },
+    });
+
+    AppState.addEventListener('change', (state) => {
+        if (state === 'active') dismissPhaseNotifications().catch(noop);
     });
 
     return {

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { emitAppState } from './emitAppState';
 import { startHeartbeat } from './startHeartbeat';
 
 jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));
@@ -26,10 +26,17 @@ test('an interrupted loop restarts when the app becomes active', async () => {
     player.emitStatus({ playing: false });
     player.play.mockClear();
 
-    const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
     emitAppState('active');
 
     expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+test('a loop that the system resumes during a pause is paused again', async () => {
+    const { heartbeat, player } = await startHeartbeat();
+    heartbeat.pauseHeartbeat();
+    player.emitStatus({ playing: false });
+    player.emitStatus({ playing: true });
+    expect(player.pause).toHaveBeenCalledTimes(2);
 });
 
 test('a workout without sound plays no background audio', async () => {

@@ -1,15 +1,20 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createNotifier } from '@dev/notifier';
+import { emitAppState } from './emitAppState';
 
 jest.mock('expo-notifications', () => ({
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
+    dismissNotificationAsync: jest.fn(),
     getPermissionsAsync: jest.fn(),
+    getPresentedNotificationsAsync: jest.fn(),
     scheduleNotificationAsync: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
 }));
+jest.useFakeTimers();
+
 const library = jest.mocked(Notifications);
 beforeEach(() => jest.clearAllMocks());
 
@@ -94,4 +99,15 @@ test.each([
     library.getPermissionsAsync.mockResolvedValueOnce(status);
 
     expect(await createNotifier().permission()).toBe(expected);
+});
+
+test('opening the app dismisses delivered phase notifications, but no reminder', async () => {
+    createNotifier();
+    library.getPresentedNotificationsAsync.mockResolvedValueOnce([
+        { request: { identifier: 'phase-1', content: { data: { topic: 'phase' } } } },
+        { request: { identifier: 'nutrition-0', content: { data: { topic: 'reminder' } } } },
+    ]);
+    emitAppState('active');
+    await jest.runAllTimersAsync();
+    expect(library.dismissNotificationAsync.mock.calls).toEqual([['phase-1']]);
 });

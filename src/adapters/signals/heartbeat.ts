@@ -57,7 +57,9 @@ export const createHeartbeat = (): Pick<
             if (playing ? Date.now() >= releaseAt : hasChanged) releaseLoop();
         } else if (playing) {
             if (shouldPlay) listener.onBeat();
-            else if (hasChanged && isAndroid) listener.onRemote('resume');
+            // iOS resumes the loop after a phone call, even if the workout was paused during it.
+            else if (!isAndroid) player?.pause();
+            else if (hasChanged) listener.onRemote('resume');
         } else if (hasChanged && shouldPlay) {
             if (isAndroid) return listener.onRemote('pause');
             listener.onLost();
