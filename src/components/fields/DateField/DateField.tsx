@@ -13,6 +13,9 @@ import { Field } from '../Field/Field';
 import { useStyles } from '../Field/Field.styles';
 import type { DateFieldProps } from './props';
 
+/** Hermes applies today's standard UTC offset to past dates, but the native picker does not. */
+const parseTimeToday = (time: string) => parseISO(`${localDateOf(Date.now())}T${time}`);
+
 export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldProps) => {
     const format = useFormat();
     const styles = useStyles();
@@ -20,12 +23,12 @@ export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldPro
     const isDate = mode === 'date';
     const picker = {
         mode,
-        value: isDate ? noonOf(value) : parseISO(`2000-01-01T${value}`),
+        value: isDate ? noonOf(value) : parseTimeToday(value),
         maximumDate: max ? noonOf(max) : undefined,
         onValueChange: (_event: unknown, picked: Date) =>
             onChange(isDate ? localDateOf(picked) : lightFormat(picked, 'HH:mm')),
     };
-    const shown = isDate ? format.date(value) : format.time(picker.value.getTime());
+    const valueText = isDate ? format.date(value) : format.time(picker.value.getTime());
 
     return (
         <Field {...field}>
@@ -42,7 +45,7 @@ export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldPro
                 </Row>
             ) : (
                 <Touchable
-                    aria-label={`${field.label}, ${shown}`}
+                    aria-label={`${field.label}, ${valueText}`}
                     onPress={() => DateTimePickerAndroid.open(picker)}
                     style={[styles.box, styles.picker]}
                 >
@@ -51,7 +54,7 @@ export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldPro
                         size={18}
                         color="muted"
                     />
-                    <Text>{shown}</Text>
+                    <Text>{valueText}</Text>
                 </Touchable>
             )}
         </Field>
