@@ -2,13 +2,14 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useDevice } from '@src/data/device';
 import { useProfile } from '@src/data/profile';
 import { useSettings } from '@src/data/settings';
 import { FormatContext, formatFor } from '@src/i18n/format';
 import { translatorFor } from '@src/i18n/translator';
 import { createTheme, ThemeContext } from '@src/theme/theme';
+import { usePlatformPreferences } from './usePlatformPreferences';
 
 /** Applies the user's theme, language and units to everything inside. */
 export const Preferences = ({ children }: { children: ReactNode }) => {
@@ -26,9 +27,7 @@ export const Preferences = ({ children }: { children: ReactNode }) => {
     const format = useMemo(() => formatFor(language, units, region), [language, units, region]);
 
     useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);
-    useEffect(() => {
-        if (Platform.OS === 'web') document.documentElement.lang = language;
-    }, [language]);
+    usePlatformPreferences();
 
     return (
         <ThemeContext value={theme}>
