@@ -6,6 +6,7 @@ import { Stack } from '@src/components/layout/Stack/Stack';
 import { useFoodFormat } from '@src/components/nutrition/useFoodFormat';
 import { NotificationsOff } from '@src/components/training/NotificationsOff/NotificationsOff';
 import { Card } from '@src/components/ui/Card/Card';
+import { Notice } from '@src/components/ui/Notice/Notice';
 import { Text } from '@src/components/ui/Text/Text';
 import type { Reminder } from '@src/core/nutrition/records';
 import { useDevice, useNotificationPermission } from '@src/data/device';
@@ -19,6 +20,7 @@ export const RemindersScreen = () => {
     const { permission, request: requestPermission } = useNotificationPermission();
     const remindersQuery = useReminders();
     const { mutate: saveReminder } = useSaveReminder();
+    const hasEnabledReminder = remindersQuery.data?.some(({ enabled }) => enabled);
 
     const setEnabled = (reminder: Reminder, enabled: boolean) => {
         saveReminder({ ...reminder, enabled });
@@ -42,6 +44,17 @@ export const RemindersScreen = () => {
                 <NotificationsOff
                     message={t('nutrition.reminders.denied')}
                     openSettings={openSettings}
+                />
+            )}
+            {/* Reminders can arrive by sync, and Android may ask again after one refusal. */}
+            {permission === 'undetermined' && hasEnabledReminder && (
+                <Notice
+                    icon="notifications-off"
+                    message={t('nutrition.reminders.denied')}
+                    action={{
+                        label: t('nutrition.reminders.allow'),
+                        onPress: () => requestPermission(),
+                    }}
                 />
             )}
             <Text variant="small" color="muted">

@@ -92,6 +92,7 @@ export const reminders = defineStrings({
     count_zero: ['Off', 'Desactivados', 'Desativados'],
     count_one: ['{{count}} on', '{{count}} activo', '{{count}} ativo'],
     count_other: ['{{count}} on', '{{count}} activos', '{{count}} ativos'],
+    allow: ['Allow', 'Permitir', 'Permitir'],
     denied: [
         "Notifications are off for Repique, so it can't alert you.",
         'Las notificaciones de Repique están desactivadas, así que no puede avisarte.',
