@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@src/data/account';
 import { useTheme } from '@src/theme/theme';
 import { DrawerMenu } from './DrawerMenu/DrawerMenu';
+import { renderScreenLayout } from './renderScreenLayout';
 import { listScreens } from './screens';
 
 const Drawer = createDrawerNavigator();
@@ -19,6 +20,7 @@ export const HomeDrawer = () => {
         <Drawer.Navigator
             initialRouteName="Today"
             backBehavior="initialRoute"
+            screenLayout={renderScreenLayout}
             drawerContent={(props) => isMenuMounted && <DrawerMenu {...props} />}
             screenOptions={{
                 headerShown: false,

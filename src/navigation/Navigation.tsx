@@ -5,6 +5,7 @@ import { useProfile } from '@src/data/profile';
 import { OnboardingScreen } from '@src/screens/Onboarding/OnboardingScreen';
 import { useTheme } from '@src/theme/theme';
 import { HomeDrawer } from './HomeDrawer';
+import { renderScreenLayout } from './renderScreenLayout';
 import { listScreens } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -37,7 +38,7 @@ export const Navigation = ({ children }: { children: ReactNode }) => {
             documentTitle={{ enabled: false }}
             onReady={() => startTransition(() => setIsReady(true))}
         >
-            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
                 {disclaimerAccepted ? (
                     <Stack.Screen name="Home" component={HomeDrawer} />
                 ) : (

@@ -8,7 +8,8 @@ import {
     waitFor,
     within,
 } from '@testing-library/react-native/pure';
-import { partition } from 'es-toolkit';
+import { noop, partition } from 'es-toolkit';
+import { Appearance } from 'react-native';
 import { seedIfEmpty } from '@dev/seedIfEmpty';
 import { MILESTONES } from '@src/core/progress/milestones';
 import { listScreens } from '@src/navigation/screens';
@@ -24,6 +25,7 @@ const WORKOUT_ROUTES = ['Timer', 'WorkoutPlan'];
 
 const session = aSession({ date: '2026-12-01' });
 const routine = aRoutine();
+const reminder = { id: 'lunch', moment: 'lunch', time: '13:00', enabled: true };
 /** Passed to every route. Add to it when a route requires a new parameter. */
 const ROUTE_PARAMS = {
     exerciseId: 'barbell-bench-press',
@@ -42,7 +44,8 @@ const renderApp = (dependencies) => {
 /** Returns the navigation object of the Today screen. */
 const launchWithSampleData = async () => {
     const dependencies = testDependencies({ now: Date.now });
-    const records = { session: [session], routine: [routine] };
+    dependencies.notifier.answer = 'undetermined';
+    const records = { session: [session], routine: [routine], reminder: [reminder] };
     await seedIfEmpty(await dependencies.openSql(), { sampleDays: 30, records });
     renderApp(dependencies);
     await screen.findByLabelText(`Start ${routine.name}`, {}, WAIT_OPTIONS);
@@ -99,6 +102,26 @@ describe('with sample data', () => {
             await expectLoadedScreen(getScreen());
         },
     );
+
+    test('an enabled reminder offers to request the missing permission', async () => {
+        await act(async () => navigation.navigate('Reminders'));
+        expect(await screen.findByLabelText('Allow', {}, WAIT_OPTIONS)).toBeDefined();
+    });
+
+    test('the chosen theme also applies to native views', async () => {
+        const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+        await act(async () => navigation.navigate('Settings'));
+        await act(async () => fireEvent.press(screen.getByText('Dark')));
+        expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+    });
+
+    test('a render error replaces only its own screen', async () => {
+        consoleError.mockImplementationOnce(noop);
+        await act(async () => navigation.navigate('Day', undefined));
+        consoleError.mockClear();
+        expect(screen.getByText("Couldn't load this")).toBeDefined();
+        expect(screen.UNSAFE_getByType(TodayScreen)).toBeDefined();
+    });
 });
 
 describe('during a workout', () => {

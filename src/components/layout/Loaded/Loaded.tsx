@@ -11,12 +11,25 @@ interface Query<Data> {
     refetch: () => unknown;
 }
 
-/** What stands in for content until its queries have data: a spinner, or the failure and a retry. */
+export const LoadFailure = ({ onRetry }: { onRetry: () => void }) => {
+    const { t } = useTranslation();
+    return (
+        <EmptyState
+            icon="alert-circle-outline"
+            title={t('common.loadFailed')}
+            message={t('common.dataIsSafe')}
+        >
+            <Button label={t('common.retry')} onPress={onRetry} />
+        </EmptyState>
+    );
+};
+
+/** The placeholder for content whose `queries` have no data: a spinner, or the failure and a retry. */
 export const Pending = ({ queries = [] }: { queries?: Query<unknown>[] }) => {
     const { t } = useTranslation();
     const { colors, space } = useTheme();
-    const failed = queries.filter(({ isError }) => isError);
-    if (failed.length === 0) {
+    const failedQueries = queries.filter(({ isError }) => isError);
+    if (failedQueries.length === 0) {
         return (
             <ActivityIndicator
                 aria-label={t('common.loading')}
@@ -26,18 +39,7 @@ export const Pending = ({ queries = [] }: { queries?: Query<unknown>[] }) => {
             />
         );
     }
-    return (
-        <EmptyState
-            icon="alert-circle-outline"
-            title={t('common.loadFailed')}
-            message={t('common.dataIsSafe')}
-        >
-            <Button
-                label={t('common.retry')}
-                onPress={() => failed.forEach(({ refetch }) => refetch())}
-            />
-        </EmptyState>
-    );
+    return <LoadFailure onRetry={() => failedQueries.forEach(({ refetch }) => refetch())} />;
 };
 
 export const Loaded = <Data,>({
