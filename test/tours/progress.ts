@@ -12,7 +12,6 @@ export const tours: Tours = {
         await go('Calendar');
         await stop('calendar-month');
         await page.getByRole('radio', { name: t('progress.period.unit.week') }).click();
-        await page.getByTestId('milestones').scrollIntoViewIfNeeded();
         await stop('calendar-week');
         await button(page, t('progress.milestones.headline.weeks', { total: 12 })).click();
         await stop('milestone');
@@ -35,8 +34,6 @@ export const tours: Tours = {
         await button(page, t('progress.goal.edit')).click();
         await stop('weight-goal');
         await button(page, t('common.close')).click();
-        await page.getByTestId('expenditure').scrollIntoViewIfNeeded();
-        await stop('weight-energy');
         await clickRow(page, t('common.yesterday'));
         await stop('weigh-in');
         await button(page, t('common.close')).click();
@@ -45,7 +42,27 @@ export const tours: Tours = {
         await page
             .getByRole('radio', { name: t('progress.period.unit.month'), exact: true })
             .click();
-        await page.getByTestId('nutrition-stats').scrollIntoViewIfNeeded();
         await stop('stats-month');
+        await page.getByRole('radio', { name: t('progress.period.unit.day'), exact: true }).click();
+        await button(page, t('progress.period.previous.day')).click({ clickCount: 2 });
+        await stop('stats-day');
+        await clickRow(page, t('progress.period.chooseDay'));
+        await stop('period-date');
+    },
+
+    firstWeighIn: async ({ page, t, open, go, stop }) => {
+        await installManualClock(page, TOUR_TIME);
+        await open({ sampleDays: 0 });
+        await go('Calendar');
+        await clickRow(page, t('common.today'));
+        await stop('day-empty');
+        await clickRow(page, t('common.drawer.Weight'));
+        await stop('weigh-in-empty');
+        await page.getByRole('dialog').getByRole('textbox').first().fill('82');
+        await button(page, t('common.save')).click();
+        await button(page, t('common.back')).click();
+        await go('Weight');
+        await page.getByTestId('weight-trend').waitFor();
+        await stop('weight-first');
     },
 };
