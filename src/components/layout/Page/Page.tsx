@@ -22,6 +22,8 @@ interface PageProps {
     actions?: IconButtonProps[];
     /** Pinned under the top bar. */
     header?: ReactNode;
+    /** With `hasShortLines`, `header` scrolls with the content instead of staying pinned. */
+    unpinsHeader?: boolean;
     /** Pinned above the keyboard or home bar. Give its buttons `grows`. */
     footer?: ReactNode;
     /** Small print above the footer. With `hasShortLines` it ends the scrolling content instead. */
@@ -37,6 +39,7 @@ export const Page = ({
     leading,
     actions = [],
     header,
+    unpinsHeader = false,
     footer,
     footnote,
     scrolls = true,
@@ -48,6 +51,8 @@ export const Page = ({
     const { hasShortLines } = useTheme();
     const { bottom, left, right } = useSafeAreaInsets();
     const navigation = useNavigation<NavigationProp<ParamListBase>>();
+
+    const isHeaderScrolling = unpinsHeader && hasShortLines;
 
     const usualLeading: IconButtonProps =
         navigation.getState().type === 'drawer'
@@ -69,7 +74,9 @@ export const Page = ({
                         actions={actions}
                     />
                     <View style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
-                        {!!header && <View style={[styles.column, styles.header]}>{header}</View>}
+                        {!!header && !isHeaderScrolling && (
+                            <View style={[styles.column, styles.header]}>{header}</View>
+                        )}
                         {scrolls ? (
                             <ScrollView
                                 ref={scrollRef}
@@ -77,6 +84,7 @@ export const Page = ({
                                 keyboardShouldPersistTaps="handled"
                                 contentContainerStyle={[styles.column, styles.content]}
                             >
+                                {isHeaderScrolling && header}
                                 {children}
                                 {hasShortLines && footnote}
                             </ScrollView>

@@ -46,7 +46,7 @@ export const ListRow = ({
     const styles = useStyles();
     const { isLargeText, hasShortLines } = useTheme();
     // With large text, a value column would leave too little width for the title.
-    const detailText = isLargeText ? compact([detail, value]).join(' · ') : detail;
+    const detailText = isLargeText ? compact([detail, value]).join('\u00a0· ') : detail;
     const mark =
         isChecked === undefined ? (
             onPress && !actions && <Icon name="chevron-forward" size={18} color="muted" />
