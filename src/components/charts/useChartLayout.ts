@@ -1,19 +1,25 @@
-import { range } from 'es-toolkit';
-import { useWindowDimensions } from 'react-native';
+import { clamp, range } from 'es-toolkit';
 import { useFormat } from '@src/i18n/format';
-import { CONTENT_MAX_WIDTH, TEXT_VARIANTS } from '@src/theme/metrics';
+import { TEXT_VARIANTS } from '@src/theme/metrics';
 import { useTheme } from '@src/theme/theme';
 import { calculateAxisScale } from './axisScale';
 
 const AXIS_CHARACTER_WIDTH = 7;
 const AXIS_PADDING = 12;
+/** The chart width that unscaled axis labels fill. A wider chart lets them grow with the text. */
+const UNSCALED_LABELS_WIDTH = 260;
+const MAX_LABEL_SCALE = 1.5;
 export const TARGET_LINE = { dashWidth: 5, dashGap: 4, thickness: 1.5 };
 
 /** The size and axis props of a chart inside a page's card. `target` is drawn as a dashed line. */
 export const useChartLayout = (values: readonly number[], target?: number) => {
-    const { colors, space } = useTheme();
+    const { colors, fontScale, cardLineWidth } = useTheme();
     const format = useFormat();
-    const contentWidth = Math.min(useWindowDimensions().width, CONTENT_MAX_WIDTH);
+    const labelScale = clamp(
+        Math.min(fontScale, cardLineWidth / UNSCALED_LABELS_WIDTH),
+        1,
+        MAX_LABEL_SCALE,
+    );
 
     const { axisMin, step, sectionCount } = calculateAxisScale(
         target === undefined ? values : [...values, target],
@@ -22,8 +28,8 @@ export const useChartLayout = (values: readonly number[], target?: number) => {
         format.number(axisMin + index * step),
     );
     const maxLabelLength = Math.max(...axisLabels.map((label) => label.length));
-    const axisWidth = maxLabelLength * AXIS_CHARACTER_WIDTH + AXIS_PADDING;
-    const plotWidth = contentWidth - 2 * (space.page + space.card) - axisWidth;
+    const axisWidth = maxLabelLength * AXIS_CHARACTER_WIDTH * labelScale + AXIS_PADDING;
+    const plotWidth = cardLineWidth - axisWidth;
 
     const axisProps = {
         disableScroll: true,
@@ -33,7 +39,10 @@ export const useChartLayout = (values: readonly number[], target?: number) => {
         noOfSections: sectionCount,
         yAxisLabelTexts: axisLabels,
         yAxisLabelWidth: axisWidth,
-        yAxisTextStyle: { color: colors.muted, fontSize: TEXT_VARIANTS.micro.fontSize },
+        yAxisTextStyle: {
+            color: colors.muted,
+            fontSize: TEXT_VARIANTS.micro.fontSize * labelScale,
+        },
         yAxisThickness: 0,
         xAxisColor: colors.border,
         xAxisLabelsHeight: 0,
@@ -43,5 +52,5 @@ export const useChartLayout = (values: readonly number[], target?: number) => {
         referenceLine1Position: (target ?? axisMin) - axisMin,
         referenceLine1Config: { ...TARGET_LINE, type: 'dashed', color: colors.text },
     };
-    return { axisMin, axisWidth, plotWidth, axisProps };
+    return { axisMin, axisWidth, plotWidth, labelScale, axisProps };
 };

@@ -19,6 +19,7 @@ export const DayScreen = ({ route }: ScreenProps<'Day'>) => {
     return (
         <Page
             title={t('progress.period.unit.day')}
+            unpinsHeader
             header={<PeriodStepper period={period} today={today} onSelectDate={selectDate} />}
         >
             <Loaded query={dayQuery}>

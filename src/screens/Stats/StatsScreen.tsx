@@ -25,6 +25,7 @@ export const StatsScreen = () => {
     return (
         <Page
             title={t('common.drawer.Stats')}
+            unpinsHeader
             header={<PeriodPicker selection={selection} units={PERIOD_UNITS} />}
         >
             <Loaded query={statsQuery}>

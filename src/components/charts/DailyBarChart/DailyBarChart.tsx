@@ -25,7 +25,7 @@ interface DailyBarChartProps {
 export const DailyBarChart = ({ bars, target, summary }: DailyBarChartProps) => {
     const { colors } = useTheme();
     const format = useFormat();
-    const { axisWidth, plotWidth, axisProps } = useChartLayout(
+    const { axisWidth, plotWidth, labelScale, axisProps } = useChartLayout(
         [0, ...bars.map(({ value }) => value)],
         target,
     );
@@ -44,7 +44,7 @@ export const DailyBarChart = ({ bars, target, summary }: DailyBarChartProps) => 
                 disablePress
                 // Without `pointerConfig`, the bars are wrapped in an unlabelled, focusable Pressable.
                 pointerConfig={{}}
-                height={PLOT_HEIGHT}
+                height={PLOT_HEIGHT * labelScale}
                 data={bars.map(({ value, color }) => ({ value, frontColor: colors[color] }))}
                 barWidth={barWidth}
                 barBorderTopLeftRadius={barWidth / 4}
@@ -60,7 +60,7 @@ export const DailyBarChart = ({ bars, target, summary }: DailyBarChartProps) => 
                         variant="caption"
                         color="muted"
                         align={isWeek ? 'center' : 'left'}
-                        maxScale={1}
+                        maxScale={labelScale}
                         numberOfLines={1}
                         style={{ width: slotWidth * barsPerLabel, flexShrink: 0 }}
                     >

@@ -35,7 +35,7 @@ export const TimeSeriesChart = ({ points, trendValues, target, summary }: TimeSe
     const format = useFormat();
     const pointValues = points.map(({ value }) => value);
     const lineValues = trendValues ?? pointValues;
-    const { axisMin, axisWidth, plotWidth, axisProps } = useChartLayout(
+    const { axisMin, axisWidth, plotWidth, labelScale, axisProps } = useChartLayout(
         [...pointValues, ...lineValues],
         target,
     );
@@ -54,7 +54,7 @@ export const TimeSeriesChart = ({ points, trendValues, target, summary }: TimeSe
         <ChartFrame summary={summary}>
             <LineChart
                 {...axisProps}
-                height={PLOT_HEIGHT}
+                height={PLOT_HEIGHT * labelScale}
                 initialSpacing={points.length === 1 ? plotWidth / 2 : EDGE_SPACING}
                 endSpacing={EDGE_SPACING}
                 data={buildSeries(pointValues)}
@@ -71,7 +71,7 @@ export const TimeSeriesChart = ({ points, trendValues, target, summary }: TimeSe
                 style={{ paddingLeft: axisWidth }}
             >
                 {dateLabels.map((label) => (
-                    <Text key={label} variant="caption" color="muted" maxScale={1.3}>
+                    <Text key={label} variant="caption" color="muted" maxScale={labelScale}>
                         {label}
                     </Text>
                 ))}

@@ -7,28 +7,45 @@ import { Button } from '../../ui/Button/Button';
 
 interface DateSheetProps {
     initialDate: LocalDate;
-    maxDate?: LocalDate;
+    today: LocalDate;
+    allowsFuture: boolean;
     onConfirm: (date: LocalDate) => void;
     onClose: () => void;
 }
 
-export const DateSheet = ({ initialDate, maxDate, onConfirm, onClose }: DateSheetProps) => {
+export const DateSheet = ({
+    initialDate,
+    today,
+    allowsFuture,
+    onConfirm,
+    onClose,
+}: DateSheetProps) => {
     const { t } = useTranslation();
     const [date, setDate] = useState(initialDate);
-    const confirmDate = () => {
+    const confirmDate = (confirmedDate: LocalDate) => {
         onClose();
-        onConfirm(date);
+        onConfirm(confirmedDate);
     };
     return (
         <Sheet
             title={t('progress.period.chooseDay')}
             onClose={onClose}
-            footer={<Button grows label={t('common.done')} onPress={confirmDate} />}
+            footer={
+                <>
+                    <Button
+                        grows
+                        variant="secondary"
+                        label={t('common.today')}
+                        onPress={() => confirmDate(today)}
+                    />
+                    <Button grows label={t('common.done')} onPress={() => confirmDate(date)} />
+                </>
+            }
         >
             <DateField
                 mode="date"
                 label={t('common.date')}
-                max={maxDate}
+                max={allowsFuture ? undefined : today}
                 value={date}
                 onChange={setDate}
             />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { containsDate, type Period } from '@src/core/progress/periods';
 import { noonOf, shiftDate, type LocalDate } from '@src/core/time/localDate';
 import { useFormat } from '@src/i18n/format';
+import { useTheme } from '@src/theme/theme';
 import { Row } from '../../layout/Stack/Stack';
 import { useFoodFormat } from '../../nutrition/useFoodFormat';
 import { Icon } from '../../ui/Icon/Icon';
@@ -33,6 +34,7 @@ export const PeriodStepper = ({
     const { t } = useTranslation();
     const format = useFormat();
     const styles = useStyles();
+    const { hasShortLines } = useTheme();
     const { formatDay } = useFoodFormat();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const { unit, from, to } = period;
@@ -44,8 +46,9 @@ export const PeriodStepper = ({
         month: upperFirst(format.date(from, 'month')),
     };
 
+    // Top alignment keeps the buttons in place when the title changes its line count.
     return (
-        <Row gap="none" style={styles.stepper}>
+        <Row gap="none" align="flex-start">
             <Touchable
                 aria-label={`${titles[unit]}. ${t('progress.period.chooseDay')}`}
                 onPress={() => setIsSheetOpen(true)}
@@ -54,10 +57,10 @@ export const PeriodStepper = ({
                 <Text variant="strong" aria-live="polite">
                     {titles[unit]}
                 </Text>
-                <Icon name="caret-down" size={14} color="muted" />
+                <Icon scalesWithText name="caret-down" size={14} color="muted" />
             </Touchable>
             <Row gap="none">
-                {!isCurrentPeriod && (
+                {!isCurrentPeriod && !hasShortLines && (
                     <IconButton
                         icon="today-outline"
                         color="accentText"
@@ -82,7 +85,8 @@ export const PeriodStepper = ({
             {isSheetOpen && (
                 <DateSheet
                     initialDate={isCurrentPeriod ? today : from}
-                    maxDate={allowsFuture ? undefined : today}
+                    today={today}
+                    allowsFuture={allowsFuture}
                     onConfirm={onSelectDate}
                     onClose={() => setIsSheetOpen(false)}
                 />

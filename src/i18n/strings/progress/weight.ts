@@ -27,7 +27,7 @@ export const weight = defineStrings({
     range: {
         month: ['1 mo', '1 mes', '1 mês'],
         quarter: ['3 mo', '3 meses', '3 meses'],
-        year: ['1 year', '1 año', '1 ano'],
+        year: ['1 yr', '1 año', '1 ano'],
         all: ['All', 'Todo', 'Tudo'],
     },
     chartSummary: [

@@ -1,9 +1,11 @@
 import { TARGET_SIZE } from '@src/theme/metrics';
 import { themed } from '@src/theme/theme';
 
-export const useStyles = themed(({ colors, space, radius }) => ({
+export const useStyles = themed(({ colors, space, radius, hasShortLines }) => ({
     badge: {
-        flex: 1,
+        flexGrow: 1,
+        // Short lines wrap the badges into two columns.
+        flexBasis: hasShortLines ? '40%' : 0,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',

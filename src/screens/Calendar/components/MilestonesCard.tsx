@@ -37,11 +37,12 @@ export const MilestonesCard = ({ streaks, celebratedMilestones }: MilestonesCard
         const content = (
             <>
                 <Icon
+                    scalesWithText
                     name={isEarned ? MILESTONE_ICONS[milestone.unit] : 'lock-closed-outline'}
                     size={16}
                     color={color}
                 />
-                <Text variant="button" color={color} maxScale={1.3}>
+                <Text variant="button" color={color}>
                     {milestone.count}
                 </Text>
             </>
@@ -73,7 +74,7 @@ export const MilestonesCard = ({ streaks, celebratedMilestones }: MilestonesCard
             {MILESTONE_UNITS.map((unit) => (
                 <Stack key={unit} gap="tight">
                     <Text variant="label">{t(`progress.milestones.unit.${unit}`)}</Text>
-                    <Row>
+                    <Row wraps>
                         {MILESTONES.filter((milestone) => milestone.unit === unit).map(renderBadge)}
                     </Row>
                 </Stack>

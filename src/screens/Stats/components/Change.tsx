@@ -31,7 +31,12 @@ export const Change = ({
 
     return (
         <Row accessible role="img" aria-label={label} gap="hair">
-            <Icon name={isSame ? 'reorder-two' : `arrow-${direction}`} size={13} color="muted" />
+            <Icon
+                scalesWithText
+                name={isSame ? 'reorder-two' : `arrow-${direction}`}
+                size={13}
+                color="muted"
+            />
             <Text variant="caption" color="muted">
                 {isSame ? t('progress.stats.same') : amount}
             </Text>

@@ -11,12 +11,12 @@ interface MeterRowProps extends ComponentProps<typeof Meter> {
 
 export const MeterRow = ({ valueText, change, ...meter }: MeterRowProps) => (
     <Stack gap="tight" testID="meter-row">
-        <Row wraps justify="space-between" style={{ rowGap: 0 }}>
-            <Row>
-                <Text variant="label">{meter.label}</Text>
-                <Change {...change} />
-            </Row>
-            <Text variant="label">{valueText}</Text>
+        <Row wraps style={{ rowGap: 0 }}>
+            <Text variant="label">{meter.label}</Text>
+            <Change {...change} />
+            <Text variant="label" style={{ marginLeft: 'auto' }}>
+                {valueText}
+            </Text>
         </Row>
         <Meter {...meter} />
     </Stack>

@@ -33,12 +33,7 @@ export const GoalSheet = ({ latestKg, onClose }: { latestKg: number; onClose: ()
             footer={
                 <>
                     {profile.goalWeightKg !== null && (
-                        <Button
-                            grows
-                            variant="secondary"
-                            label={t('common.remove')}
-                            onPress={removeGoal}
-                        />
+                        <Button variant="danger" label={t('common.remove')} onPress={removeGoal} />
                     )}
                     <Button grows submits label={t('common.save')} onPress={saveGoal} />
                 </>

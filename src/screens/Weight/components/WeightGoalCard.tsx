@@ -31,6 +31,7 @@ export const WeightGoalCard = ({
                     ? [
                           {
                               icon: 'create-outline',
+                              color: 'accentText',
                               label: t('progress.goal.edit'),
                               onPress: openSheet,
                           },
