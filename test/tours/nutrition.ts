@@ -1,6 +1,6 @@
 import type { OwnFood } from '@src/core/nutrition/records';
 import { BARCODES } from '../stand-ins/openFoodFacts';
-import { button, clickRow, field, shown } from '../support/browser';
+import { button, field, shown } from '../support/browser';
 import { routeOpenFoodFacts } from '../support/openFoodFacts';
 import { installManualClock } from '../support/timer';
 import type { Tours } from '../support/tour';

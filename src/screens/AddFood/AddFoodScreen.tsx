@@ -81,7 +81,7 @@ export const AddFoodScreen = ({ route: { params } }: ScreenProps<'AddFood'>) => 
     return (
         <Page
             title={
-                slot.date === today ? momentName : `${momentName} · ${formatDay(slot.date, today)}`
+                slot.date === today ? momentName : `${momentName}\n${formatDay(slot.date, today)}`
             }
             actions={[
                 {
@@ -90,6 +90,7 @@ export const AddFoodScreen = ({ route: { params } }: ScreenProps<'AddFood'>) => 
                     onPress: openMomentMenu,
                 },
             ]}
+            unpinsHeader
             header={<FoodLineField line={line} onSubmit={submitLine} />}
             footer={hasItems ? <FoodLineButton line={line} onSubmit={submitLine} /> : doneButton}
         >

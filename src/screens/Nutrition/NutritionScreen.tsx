@@ -13,12 +13,14 @@ import type { LocalDate } from '@src/core/time/localDate';
 import { useLogWater, useNutritionDay, useRemoveWaterLog } from '@src/data/nutrition/foodLog';
 import { useCurrentMealSlot } from '@src/data/nutrition/reminders';
 import { useNavigator, type DrawerParams, type ScreenProps } from '@src/navigation/params';
+import { useTheme } from '@src/theme/theme';
 import { LoggedWeek } from './components/LoggedWeek';
 import { Meals } from './components/Meals';
 import { useLogMenus } from './hooks/useLogMenus';
 
 export const NutritionScreen = ({ route: { params } }: ScreenProps<'Nutrition'>) => {
     const { t } = useTranslation();
+    const { hasShortLines } = useTheme();
     const navigator = useNavigator();
     const drawerNavigation = useNavigation<NavigationProp<DrawerParams, 'Nutrition'>>();
     const { date: today, moment } = useCurrentMealSlot();
@@ -43,6 +45,7 @@ export const NutritionScreen = ({ route: { params } }: ScreenProps<'Nutrition'>)
                     onPress: () => menus.openDayMenu(dayQuery.data?.entries ?? []),
                 },
             ]}
+            unpinsHeader
             header={
                 <PeriodStepper
                     allowsFuture
@@ -67,7 +70,8 @@ export const NutritionScreen = ({ route: { params } }: ScreenProps<'Nutrition'>)
                     />
                     <Button
                         grows
-                        label={t('nutrition.addFood')}
+                        label={t(hasShortLines ? 'common.add' : 'nutrition.addFood')}
+                        spokenLabel={t('nutrition.addFood')}
                         onPress={() => navigator.navigate('AddFood', { date, moment })}
                     />
                 </>

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { Toggle } from '@src/components/fields/Toggle/Toggle';
 import { Loaded } from '@src/components/layout/Loaded/Loaded';
@@ -11,10 +12,12 @@ import { Text } from '@src/components/ui/Text/Text';
 import type { Reminder } from '@src/core/nutrition/records';
 import { useDevice, useNotificationPermission } from '@src/data/device';
 import { useReminders, useSaveReminder } from '@src/data/nutrition/reminders';
+import { useFormat } from '@src/i18n/format';
 import { ReminderTimeField } from './components/ReminderTimeField';
 
 export const RemindersScreen = () => {
     const { t } = useTranslation();
+    const format = useFormat();
     const { formatMoment } = useFoodFormat();
     const { openSettings } = useDevice();
     const { permission, request: requestPermission } = useNotificationPermission();
@@ -27,10 +30,14 @@ export const RemindersScreen = () => {
         if (enabled) requestPermission();
     };
 
+    const formatTime = ({ time }: Reminder) =>
+        format.time(parseISO(`2000-01-01T${time}`).getTime());
+
     const renderReminder = (reminder: Reminder) => (
         <Stack key={reminder.id} gap="tight">
             <Toggle
                 label={formatMoment(reminder.moment)}
+                hint={reminder.enabled ? undefined : formatTime(reminder)}
                 isOn={reminder.enabled}
                 onChange={(enabled) => setEnabled(reminder, enabled)}
             />

@@ -27,6 +27,7 @@ export const DaySummary = ({
     const styles = useStyles();
     const { isLargeText } = useTheme();
     const layout = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'narrow' : 'regular';
+    const ringLayout = isLargeText ? 'largeText' : layout;
     const total = sumMacros(items);
     const remainingKcal = targets.kcalTarget - Math.round(total.kcal);
     const remainingText = format.number(Math.abs(remainingKcal));
@@ -35,14 +36,14 @@ export const DaySummary = ({
     return (
         <Row wraps gap="card" justify="center">
             <Ring
-                size={RING_SIZES[isLargeText ? 'largeText' : layout]}
+                size={RING_SIZES[ringLayout]}
                 share={total.kcal / targets.kcalTarget}
                 label={`${remainingText} ${caption}`}
             >
-                <Text variant={layout === 'narrow' ? 'heading' : 'title'} maxScale={1.3}>
+                <Text variant={ringLayout === 'narrow' ? 'heading' : 'title'} maxScale={1.5}>
                     {remainingText}
                 </Text>
-                <Text variant="micro" color="muted" align="center" maxScale={1.3}>
+                <Text variant="micro" color="muted" align="center" maxScale={1.5}>
                     {caption}
                 </Text>
             </Ring>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { sumMacros } from '@src/core/nutrition/macros';
+import { useTheme } from '@src/theme/theme';
 import { SearchField } from '../../fields/SearchField/SearchField';
 import { Button } from '../../ui/Button/Button';
 import { useFoodFormat } from '../useFoodFormat';
@@ -13,6 +14,7 @@ interface FoodLineControlProps {
 
 export const FoodLineField = ({ line, onSubmit }: FoodLineControlProps) => {
     const { t } = useTranslation();
+    const { hasShortLines } = useTheme();
     // The return key also dismisses the keyboard, so it must not submit an unreviewed assumption.
     const isUnambiguous =
         line.items.length > 0 &&
@@ -21,7 +23,7 @@ export const FoodLineField = ({ line, onSubmit }: FoodLineControlProps) => {
         <SearchField
             autoFocus
             label={t('nutrition.add.field')}
-            placeholder={t('nutrition.add.example')}
+            placeholder={t(hasShortLines ? 'nutrition.add.shortExample' : 'nutrition.add.example')}
             hint={line.text === '' ? t('nutrition.add.hint') : undefined}
             value={line.text}
             onChange={line.changeText}
@@ -36,9 +38,11 @@ export const FoodLineField = ({ line, onSubmit }: FoodLineControlProps) => {
 export const FoodLineButton = ({ line: { portions }, onSubmit }: FoodLineControlProps) => {
     const { t } = useTranslation();
     const { formatKcal } = useFoodFormat();
+    const { hasShortLines } = useTheme();
     const count = portions.length;
     const kcalText = formatKcal(sumMacros(portions).kcal);
-    const summary = count > 1 ? `${t('nutrition.foods', { count })} · ${kcalText}` : kcalText;
+    const summary =
+        count > 1 && !hasShortLines ? `${t('nutrition.foods', { count })} · ${kcalText}` : kcalText;
     return (
         <Button
             grows

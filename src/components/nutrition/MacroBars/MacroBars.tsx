@@ -14,9 +14,9 @@ export const MacroBars = ({ total, target }: { total: Macros; target: Macros }) 
         <Stack gap="small">
             {NUTRIENTS.map((key) => (
                 <Stack key={key} gap="hair">
-                    <Row wraps gap="none" justify="space-between">
+                    <Row wraps gap="none">
                         <Text variant="label">{t(`nutrition.macros.${key}`)}</Text>
-                        <Text variant="caption" color="muted">
+                        <Text variant="caption" color="muted" style={{ marginLeft: 'auto' }}>
                             {format.number(total[key])}/{format.amount(target[key], 'g')}
                         </Text>
                     </Row>

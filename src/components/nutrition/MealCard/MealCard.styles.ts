@@ -6,6 +6,7 @@ export const useStyles = themed(({ colors, space, radius }) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.small,
+        paddingVertical: space.tight,
         paddingLeft: space.card,
         paddingRight: space.small + space.hair,
         borderRadius: radius.card,

@@ -33,11 +33,11 @@ export const MealCard = ({ moment, items, onAdd, onOpenMenu, children }: MealCar
     if (Children.toArray(children).length === 0) {
         return (
             <Touchable aria-label={addLabel} onPress={onAdd} style={styles.empty}>
-                <Icon name={MOMENT_ICONS[moment]} size={18} color="muted" />
+                <Icon scalesWithText name={MOMENT_ICONS[moment]} size={18} color="muted" />
                 <Text variant="button" color="muted" grows>
                     {name}
                 </Text>
-                <Icon name="add" color="accentText" />
+                <Icon scalesWithText name="add" color="accentText" />
             </Touchable>
         );
     }

@@ -106,7 +106,7 @@ export const PortionSheet = ({
             )}
             {children}
             {!isEditingMacros && (
-                <Row wraps justify="space-between">
+                <Row wraps>
                     {food && onFavouriteChange && (
                         <Chip
                             role="checkbox"
@@ -118,8 +118,8 @@ export const PortionSheet = ({
                             }
                         />
                     )}
-                    <Button
-                        variant="quiet"
+                    <Chip
+                        icon="create-outline"
                         label={t('nutrition.portion.editMacros')}
                         onPress={() => setIsEditingMacros(true)}
                     />

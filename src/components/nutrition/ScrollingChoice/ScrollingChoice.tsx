@@ -1,5 +1,6 @@
 import { useRef, type ComponentProps } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { CONTENT_MAX_WIDTH } from '@src/theme/metrics';
 import { Row } from '../../layout/Stack/Stack';
 import { Chip } from '../../ui/Chip/Chip';
 import { useStyles } from './ScrollingChoice.styles';
@@ -12,15 +13,27 @@ interface ScrollingChoiceProps {
     chips: ComponentProps<typeof Chip>[];
 }
 
-/** A radio group of chips in one horizontally scrolling row. */
+/** A radio group of chips in one horizontally scrolling row. On a tablet, the chips wrap. */
 export const ScrollingChoice = ({ label, chips }: ScrollingChoiceProps) => {
     const styles = useStyles();
     const scrollRef = useRef<ScrollView>(null);
+    const { width: windowWidth } = useWindowDimensions();
     const scrollToChip = ({ nativeEvent }: LayoutChangeEvent) =>
         scrollRef.current?.scrollTo({
             x: Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_OFFSET),
             animated: false,
         });
+
+    // A scrolling row would be clipped at the edges of the content column, which are invisible.
+    if (windowWidth > CONTENT_MAX_WIDTH) {
+        return (
+            <Row wraps role="radiogroup" aria-label={label}>
+                {chips.map((chip) => (
+                    <Chip key={chip.label} role="radio" {...chip} />
+                ))}
+            </Row>
+        );
+    }
 
     return (
         <ScrollView

@@ -7,6 +7,7 @@ export const add = defineStrings({
         '2 huevos y 150 g de arroz',
         '2 ovos e 150 g de arroz',
     ],
+    shortExample: ['2 eggs, rice', '2 huevos, pan', '2 ovos, arroz'],
     hint: [
         'Type a food, a whole meal, or just calories.',
         'Escribe un alimento, una comida entera o solo calorías.',
@@ -85,6 +86,6 @@ export const portion = defineStrings({
     grams: ['Grams', 'Gramos', 'Gramas'],
     measure: ['Measure', 'Medida', 'Medida'],
     favourite: ['Favourite', 'Favorito', 'Favorito'],
-    editMacros: ['Edit name and figures', 'Editar nombre y valores', 'Editar nome e valores'],
+    editMacros: ['Edit details', 'Editar datos', 'Editar dados'],
     move: ['Meal and day', 'Comida y día', 'Refeição e dia'],
 });

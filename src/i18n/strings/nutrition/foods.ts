@@ -107,7 +107,7 @@ export const myFoods = defineStrings({
     title: ['My foods', 'Mis alimentos', 'Meus alimentos'],
     foods: ['Foods', 'Alimentos', 'Alimentos'],
     recipes: ['Recipes', 'Recetas', 'Receitas'],
-    search: ['Search by name', 'Buscar por nombre', 'Buscar por nome'],
+    search: ['Search', 'Buscar', 'Buscar'],
     noMatch: ['Nothing by that name', 'Nada con ese nombre', 'Nada com esse nome'],
     create: {
         foods: ['New food', 'Nuevo alimento', 'Novo alimento'],

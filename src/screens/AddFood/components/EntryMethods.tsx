@@ -50,7 +50,7 @@ export const EntryMethods = ({ slot }: { slot: MealSlot }) => {
         >
             {methods.map(({ icon, label, onPress }) => (
                 <Touchable key={icon} aria-label={label} onPress={onPress} style={styles.tile}>
-                    <Icon name={icon} color="accentText" />
+                    <Icon scalesWithText name={icon} color="accentText" />
                     <Text variant="micro" align="center">
                         {label}
                     </Text>

@@ -53,6 +53,7 @@ export const ProductPage = ({ food, slot, onScanAgain }: ProductPageProps) => {
                     onPress: onScanAgain,
                 },
             ]}
+            unpinsHeader
             header={<MomentPicker value={moment} onChange={setMoment} />}
             footer={
                 <Button

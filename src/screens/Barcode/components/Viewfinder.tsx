@@ -7,6 +7,7 @@ import { Notice } from '@src/components/ui/Notice/Notice';
 import { Text } from '@src/components/ui/Text/Text';
 import { BARCODE_TYPES, readBarcode } from '@src/core/nutrition/barcode';
 import { usePrepareBarcodeDecoder } from '@src/data/nutrition/barcodes';
+import { useTheme } from '@src/theme/theme';
 import { useStyles } from './Viewfinder.styles';
 
 const SCANNER_SETTINGS = { barcodeTypes: [...BARCODE_TYPES] };
@@ -19,6 +20,7 @@ export const Viewfinder = ({
 }) => {
     const { t } = useTranslation();
     const styles = useStyles();
+    const { isLargeText } = useTheme();
     const [isTorchOn, setIsTorchOn] = useState(false);
     const [hasMountError, setHasMountError] = useState(false);
     const hasScanned = useRef(false);
@@ -34,33 +36,43 @@ export const Viewfinder = ({
     if (hasMountError)
         return <Notice icon="camera" message={t('nutrition.barcode.cameraFailed')} />;
 
+    // A large hint would cover the reticle, so it moves below the viewfinder.
     return (
-        <View style={styles.viewfinder}>
-            <CameraView
-                facing="back"
-                enableTorch={isTorchOn}
-                barcodeScannerSettings={SCANNER_SETTINGS}
-                onBarcodeScanned={handleScan}
-                onMountError={() => setHasMountError(true)}
-                style={styles.camera}
-            />
-            <View style={styles.reticle} />
-            <View style={styles.hint}>
-                <Text variant="label" color="onMedia" align="center" maxScale={1.3}>
+        <>
+            <View style={styles.viewfinder}>
+                <CameraView
+                    facing="back"
+                    enableTorch={isTorchOn}
+                    barcodeScannerSettings={SCANNER_SETTINGS}
+                    onBarcodeScanned={handleScan}
+                    onMountError={() => setHasMountError(true)}
+                    style={styles.camera}
+                />
+                <View style={styles.reticle} />
+                {!isLargeText && (
+                    <View style={styles.hint}>
+                        <Text variant="label" color="onMedia" align="center">
+                            {t('nutrition.barcode.aim')}
+                        </Text>
+                    </View>
+                )}
+                <View style={styles.torch}>
+                    <IconButton
+                        icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+                        label={t(
+                            isTorchOn ? 'nutrition.barcode.torchOff' : 'nutrition.barcode.torchOn',
+                        )}
+                        fill={isTorchOn ? 'accent' : 'media'}
+                        color={isTorchOn ? 'onAccent' : 'onMedia'}
+                        onPress={() => setIsTorchOn(!isTorchOn)}
+                    />
+                </View>
+            </View>
+            {isLargeText && (
+                <Text variant="caption" color="muted" align="center">
                     {t('nutrition.barcode.aim')}
                 </Text>
-            </View>
-            <View style={styles.torch}>
-                <IconButton
-                    icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-                    label={t(
-                        isTorchOn ? 'nutrition.barcode.torchOff' : 'nutrition.barcode.torchOn',
-                    )}
-                    fill={isTorchOn ? 'accent' : 'media'}
-                    color={isTorchOn ? 'onAccent' : 'onMedia'}
-                    onPress={() => setIsTorchOn(!isTorchOn)}
-                />
-            </View>
-        </View>
+            )}
+        </>
     );
 };

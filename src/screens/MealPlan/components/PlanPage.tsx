@@ -54,6 +54,7 @@ export const PlanPage = ({ plan }: { plan: MealPlan }) => {
                     onPress: menus.openPlanMenu,
                 },
             ]}
+            unpinsHeader
             header={<WeekStrip days={days} />}
             footer={
                 <>

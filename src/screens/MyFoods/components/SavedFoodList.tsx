@@ -69,7 +69,7 @@ export const SavedFoodList = ({ kind, rows, searchText, slot }: SavedFoodListPro
                 ListEmptyComponent={emptyState}
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={{ padding: space.page }}
+                contentContainerStyle={{ flexGrow: 1, padding: space.page }}
             />
         </ListBoundary>
     );
