@@ -27,5 +27,7 @@ export const fitScaleToLine = (text: string, variant: TextVariant, lineWidth: nu
     const characterWidth = fontSize * CHARACTER_WIDTHS[fontWeight === '400' ? 'regular' : 'bold'];
     const longestWordLength = Math.max(1, ...text.split(WORD_SEPARATOR).map((word) => word.length));
     const scale = lineWidth / (longestWordLength * characterWidth);
-    return clamp(scale, MIN_FITTED_SCALE, getMaxScale(variant));
+    // A heading is large at its default size, so it may stay at that size.
+    const minScale = variant in HEADING_MAX_SCALES ? 1 : MIN_FITTED_SCALE;
+    return clamp(scale, minScale, getMaxScale(variant));
 };

@@ -29,3 +29,7 @@ test('an email address does not count as one word', () => {
 test('a word that fits at no scale is still enlarged', () => {
     expect(fitScaleToLine('a'.repeat(80), 'body', SMALL_PHONE_LINE_WIDTH)).toBe(1.3);
 });
+
+test('a title keeps its default size when its longest word fills the line', () => {
+    expect(fitScaleToLine('Reacondicionamiento', 'title', SMALL_PHONE_LINE_WIDTH)).toBe(1);
+});

@@ -9,7 +9,7 @@ interface ListRowTextProps {
     title: string;
     detail: string | undefined;
     color: ColorName | undefined;
-    /** Rendered under the title, before the detail. */
+    /** Rendered under the title, before the detail. Omitted when there is no detail. */
     detailLeading: ReactNode;
 }
 
@@ -28,7 +28,7 @@ export const ListRowText = ({ title, detail, color, detailLeading }: ListRowText
             <Text variant="strong" color={color} lineWidth={lineWidth}>
                 {title}
             </Text>
-            {detailLeading ? (
+            {detailLeading && detailText ? (
                 <Row>
                     {detailLeading}
                     {detailText}
