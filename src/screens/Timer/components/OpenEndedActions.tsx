@@ -6,6 +6,7 @@ import type { Programme } from '@src/core/routines/routine';
 import type { PlannedSet } from '@src/core/timer/plan';
 import { useWorkoutControls } from '@src/data/workout';
 import { useAddToLiveWorkout } from '@src/navigation/hooks/useAddToLiveWorkout';
+import { space } from '@src/theme/metrics';
 
 interface OpenEndedActionsProps {
     lastSet: PlannedSet | undefined;
@@ -17,7 +18,7 @@ export const OpenEndedActions = ({ lastSet, programme }: OpenEndedActionsProps) 
     const { edit } = useWorkoutControls();
     const addExercises = useAddToLiveWorkout(programme);
     return (
-        <Row wraps>
+        <Row wraps style={{ marginTop: space.row }}>
             {lastSet && (
                 <Button
                     grows

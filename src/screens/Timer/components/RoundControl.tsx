@@ -1,14 +1,18 @@
-import { View } from 'react-native';
+import { clamp } from 'es-toolkit';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@src/components/ui/Icon/Icon';
 import { Text } from '@src/components/ui/Text/Text';
 import { Touchable } from '@src/components/ui/Touchable/Touchable';
 import type { ColorName } from '@src/theme/colors';
 import { TARGET_SIZE } from '@src/theme/metrics';
+import { MAX_TEXT_SCALE } from '@src/theme/textScale';
 import { useTheme } from '@src/theme/theme';
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useStyles } from './RoundControl.styles';
 
 const DIAMETERS = { regular: { main: 76, side: 52 }, short: { main: 56, side: TARGET_SIZE } };
+/** The window width that the five longest captions fill at the default text size. */
+const CAPTION_ROW_WIDTH = 320;
 
 export interface Control {
     icon: IconName;
@@ -31,6 +35,8 @@ export const RoundControl = ({
 }: RoundControlProps) => {
     const { colors } = useTheme();
     const styles = useStyles();
+    const { width } = useWindowDimensions();
+    const maxCaptionScale = clamp(width / CAPTION_ROW_WIDTH, 1, MAX_TEXT_SCALE);
     const diameters = useIsShortScreen() ? DIAMETERS.short : DIAMETERS.regular;
     const diameter = mainColor ? diameters.main : diameters.side;
     return (
@@ -52,7 +58,7 @@ export const RoundControl = ({
             >
                 <Icon name={icon} size={diameter * 0.42} color={mainColor ? 'onAccent' : 'text'} />
             </View>
-            <Text variant="micro" color="muted" numberOfLines={1} maxScale={1.2}>
+            <Text variant="micro" color="muted" numberOfLines={1} maxScale={maxCaptionScale}>
                 {label}
             </Text>
         </Touchable>

@@ -7,6 +7,8 @@ import { MINUTE_MS, SECOND_MS } from '@src/core/time/localDate';
 import { elapsedMs, passedSets, remainingMs, setOf } from '@src/core/timer/run';
 import { useClockValue } from '@src/data/device';
 import { useFormat } from '@src/i18n/format';
+import { useTheme } from '@src/theme/theme';
+import { useMaxTextScale } from '../hooks/useMaxTextScale';
 import type { PhaseProps } from './phaseProps';
 import { useStyles } from './WorkoutProgress.styles';
 
@@ -16,6 +18,7 @@ const MAX_SEGMENT_COUNT = 40;
 const WorkoutTime = ({ workout: { plan, session }, phase }: PhaseProps) => {
     const { t } = useTranslation();
     const format = useFormat();
+    const maxScale = useMaxTextScale();
     const { cursor, options } = session;
     const countsUp =
         options.isOpenEnded ||
@@ -28,7 +31,7 @@ const WorkoutTime = ({ workout: { plan, session }, phase }: PhaseProps) => {
     }, SECOND_MS / 4);
 
     return (
-        <Text variant="label" color="muted" maxScale={1.4} style={useStyles().time}>
+        <Text variant="label" color="muted" maxScale={maxScale} style={useStyles().time}>
             {countsUp
                 ? t('timer.totalTime', { time: format.clock(seconds) })
                 : t('timer.remaining', { duration: format.duration(Math.max(60, seconds)) })}
@@ -39,14 +42,16 @@ const WorkoutTime = ({ workout: { plan, session }, phase }: PhaseProps) => {
 export const WorkoutProgress = ({ workout, phase }: PhaseProps) => {
     const { t } = useTranslation();
     const styles = useStyles();
+    const { hasShortLines } = useTheme();
     const { sets } = workout.plan;
+    const maxSegmentCount = hasShortLines ? MAX_SEGMENT_COUNT / 2 : MAX_SEGMENT_COUNT;
     const passedCount = passedSets(phase);
     const label = t('today.setsDone', { done: passedCount, total: sets.length });
 
     return (
         <Row gap="row">
             <Stack grows>
-                {sets.length > MAX_SEGMENT_COUNT ? (
+                {sets.length > maxSegmentCount ? (
                     <Meter label={label} share={passedCount / sets.length} />
                 ) : (
                     <Row gap="hair" accessible role="img" aria-label={label}>
