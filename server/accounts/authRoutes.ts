@@ -7,7 +7,7 @@ import { accountOf } from '../billing/entitlements';
 import { bearerHeaders } from '../http/guard';
 import { Refused } from '../http/refused';
 import type { Routes } from '../http/serve';
-import { spendRate } from '../limits/rates';
+import { spendIpRate, spendRate } from '../limits/rates';
 import { composeMail } from '../mail/letters';
 import { users } from './tables';
 
@@ -34,7 +34,7 @@ export const authRoutes: Routes = (serve, context) => {
         (await db.select().from(users).where(eq(users.email, email))).at(0);
 
     const allowMail = async (email: string, ip: string) => {
-        await spendRate(context, 'authCallsPerIpPerHour', ip);
+        await spendIpRate(context, ip);
         await spendRate(context, 'mailsPerHour', email);
         await spendRate(context, 'mailsPerDay', email);
     };
@@ -82,13 +82,13 @@ export const authRoutes: Routes = (serve, context) => {
     });
 
     serve(accountApi.confirm, async ({ input: { email, code, password }, request }) => {
-        await spendRate(context, 'authCallsPerIpPerHour', request.ip);
+        await spendIpRate(context, request.ip);
         await auth.resetPasswordEmailOTP({ body: { email, otp: code, password } }).catch(refuse);
         return signIn(email, password);
     });
 
     serve(accountApi.signIn, async ({ input: { email, password }, request }) => {
-        await spendRate(context, 'authCallsPerIpPerHour', request.ip);
+        await spendIpRate(context, request.ip);
         await spendRate(context, 'signInsPerQuarterHour', email);
         return signIn(email, password);
     });

@@ -1,7 +1,8 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
-import type { ServerDependencies } from '../dependencies';
+import type { Queries } from '../database/connect';
 import { Refused } from '../http/refused';
+import { getClientNetwork } from './clientNetwork';
 import { readLimits, type LimitName } from './limits';
 import { rateCounts } from './tables';
 
@@ -15,26 +16,36 @@ const WINDOW_MS = {
     callsPerMinute: millisecondsInMinute,
 } satisfies Partial<Record<LimitName, number>>;
 
-/** Counts one use by an address or an account across all copies, and refuses it past the limit. */
+interface RateContext {
+    db: Queries;
+    now: () => number;
+}
+
+/** Counts one request by `caller` across all server instances, and throws past the limit `name`. */
 export const spendRate = async (
-    { db, now }: Pick<ServerDependencies, 'db' | 'now'>,
+    { db, now }: RateContext,
     name: keyof typeof WINDOW_MS,
-    who: string | { id: string },
+    caller: string | { id: string },
 ) => {
     const subject =
-        typeof who === 'string' ? { subject: who } : { subject: who.id, userId: who.id };
-    const isOver = sql`${rateCounts.resetsAt} <= ${now()}`;
-    const [spent] = await db
+        typeof caller === 'string'
+            ? { subject: caller }
+            : { subject: caller.id, userId: caller.id };
+    const isExpired = sql`${rateCounts.resetsAt} <= ${now()}`;
+    const [counter] = await db
         .insert(rateCounts)
         .values({ ...subject, name, count: 1, resetsAt: now() + WINDOW_MS[name] })
         .onConflictDoUpdate({
             target: [rateCounts.subject, rateCounts.name],
             set: {
-                count: sql`case when ${isOver} then 1 else ${rateCounts.count} + 1 end`,
-                resetsAt: sql`case when ${isOver} then excluded.resets_at else ${rateCounts.resetsAt} end`,
+                count: sql`case when ${isExpired} then 1 else ${rateCounts.count} + 1 end`,
+                resetsAt: sql`case when ${isExpired} then excluded.resets_at else ${rateCounts.resetsAt} end`,
             },
         })
         .returning();
-    if (spent && spent.count > (await readLimits(db))[name])
-        throw new Refused({ code: 'tooManyRequests', retryAt: spent.resetsAt });
+    if (counter && counter.count > (await readLimits(db))[name])
+        throw new Refused({ code: 'tooManyRequests', retryAt: counter.resetsAt });
 };
+
+export const spendIpRate = (context: RateContext, ip: string) =>
+    spendRate(context, 'authCallsPerIpPerHour', getClientNetwork(ip));
