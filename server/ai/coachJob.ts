@@ -7,7 +7,6 @@ import { generatePlan } from '../coach/generatePlan';
 import type { ServerDependencies } from '../dependencies';
 import { describeError } from '../http/failures';
 import { Refused } from '../http/refused';
-import { spendRate } from '../limits/rates';
 import type { Model } from './model/model';
 import { chargeUse, LEASE_MS, recordFailure, renewLease, reserveUse } from './reservations';
 import { runModelJob } from './runModelJob';
@@ -22,7 +21,7 @@ const runCoachJob = async (
     context: ServerDependencies,
     model: Model,
     useId: string,
-    { account, questionnaire, log }: CoachRequest,
+    { questionnaire, log }: CoachRequest,
 ) => {
     const logFailure = (error: unknown) =>
         log.error({ failure: describeError(error) }, 'coachJobFailed');
@@ -35,7 +34,6 @@ const runCoachJob = async (
     const heartbeatTimer = setInterval(sendHeartbeat, LEASE_MS / 4);
 
     try {
-        await spendRate(context, 'aiAttemptsPerHour', account);
         const plan = await runModelJob(model, context.aiTimeouts.coachPlanMs, (modelContext) =>
             generatePlan(modelContext, questionnaire, reportProgress),
         );
@@ -54,11 +52,10 @@ export const pollCoachJob = async (
     context: ServerDependencies,
     request: CoachRequest,
 ): Promise<ReplyOf<typeof aiApi.generatePlan>> => {
-    if (!context.model) throw new Refused({ code: 'aiNotConfigured' });
     const reservation = await reserveUse(context, { ...request, feature: 'coach' });
     switch (reservation.state) {
         case 'reserved':
-            void runCoachJob(context, context.model, reservation.useId, request);
+            void runCoachJob(context, reservation.model, reservation.useId, request);
             return { progress: 0, plan: null };
         case 'pending':
             return { progress: reservation.progress, plan: null };

@@ -2,7 +2,6 @@ import { delay } from 'es-toolkit';
 import type { FastifyReply } from 'fastify';
 import type { ServerDependencies } from '../dependencies';
 import { Refused } from '../http/refused';
-import { spendRate } from '../limits/rates';
 import type { ModelContext } from './model/model';
 import { chargeUse, releaseUse, reserveUse, type UseRequest } from './reservations';
 import { runModelJob } from './runModelJob';
@@ -20,9 +19,7 @@ export const runMeteredRequest = async <Result extends object>(
     context: ServerDependencies,
     { reply, generateResult, isChargeable, ...useRequest }: MeteredRequest<Result>,
 ): Promise<Result> => {
-    const { model, aiTimeouts, db } = context;
-    if (!model) throw new Refused({ code: 'aiNotConfigured' });
-
+    const { aiTimeouts, db } = context;
     const getRemainingMs = () => aiTimeouts.requestMs - reply.elapsedTime;
     const controller = new AbortController();
     reply.raw.once('close', () => controller.abort());
@@ -39,9 +36,13 @@ export const runMeteredRequest = async <Result extends object>(
     if (reservation.state === 'failed') throw new Refused({ code: reservation.code });
 
     try {
-        await spendRate(context, 'aiAttemptsPerHour', useRequest.account);
         if (isAbandoned()) throw new Refused({ code: 'aiTimeout' });
-        const result = await runModelJob(model, getRemainingMs(), generateResult, controller);
+        const result = await runModelJob(
+            reservation.model,
+            getRemainingMs(),
+            generateResult,
+            controller,
+        );
         if (isChargeable(result)) await chargeUse(context, reservation.useId, result);
         else await releaseUse(db, reservation.useId);
         return result;

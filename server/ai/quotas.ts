@@ -31,6 +31,9 @@ const ALLOWANCES: Record<Account['plan'], Record<AiFeature, Allowance>> = {
     },
 };
 
+export const isFeatureInPlan = (feature: AiFeature, plan: Account['plan']) =>
+    ALLOWANCES[plan][feature].limitName !== null;
+
 /** Serialises quota changes for `userId` across server instances until the transaction ends. */
 export const lockQuotas = (tx: Queries, userId: string) =>
     tx.execute(sql`select pg_advisory_xact_lock(hashtext('repique.ai'), hashtext(${userId}))`);

@@ -7,7 +7,9 @@ import type { RefusalCode } from '@src/core/backend/refusal';
 import { inTransaction, type Queries } from '../database/connect';
 import type { ServerDependencies } from '../dependencies';
 import { Refused } from '../http/refused';
-import { lockQuotas, readQuota } from './quotas';
+import { spendRate } from '../limits/rates';
+import type { Model } from './model/model';
+import { isFeatureInPlan, lockQuotas, readQuota } from './quotas';
 import { adTickets, aiUses } from './tables';
 
 /** A reservation whose worker crashed stops counting after this time. */
@@ -23,14 +25,15 @@ export interface UseRequest {
 }
 
 type Reservation =
-    | { state: 'reserved'; useId: string }
+    | { state: 'reserved'; useId: string; model: Model }
     | { state: 'pending'; progress: number }
     | { state: 'charged'; result: unknown }
     | { state: 'failed'; code: RefusalCode };
 
 /**
  * Reserves one use, or reports the state of an earlier request with the same `requestId`.
- * A failure is reported once; the next call starts a new attempt.
+ * A failure is reported once; the next call starts a new attempt. Only a new attempt needs a model,
+ * the right plan and quota, so a charged result is returned even after Pro has lapsed.
  */
 export const reserveUse = (
     context: ServerDependencies,
@@ -58,6 +61,8 @@ export const reserveUse = (
         if (existingUse) await releaseUse(tx, existingUse.id);
         if (existingUse?.failureCode) return { state: 'failed', code: existingUse.failureCode };
 
+        if (!isFeatureInPlan(feature, account.plan)) throw new Refused({ code: 'needsPro' });
+        if (!context.model) throw new Refused({ code: 'aiNotConfigured' });
         const quota = await readQuota({ ...context, db: tx, now: () => now }, account, feature);
         if (countRemainingUses(quota) === 0)
             throw new Refused({ code: 'quotaSpent', retryAt: quota.resetsAt });
@@ -73,7 +78,9 @@ export const reserveUse = (
             createdAt: now,
             leaseExpiresAt: now + LEASE_MS,
         });
-        return { state: 'reserved', useId };
+        // After the insert, which locks the user's row first, as account deletion does.
+        await spendRate({ ...context, db: tx }, 'aiAttemptsPerHour', account);
+        return { state: 'reserved', useId, model: context.model };
     });
 
 /** Returns `false` if the lease has expired, since the use may then belong to another request. */

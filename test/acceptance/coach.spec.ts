@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { grantPro } from '@server/billing/entitlements';
+import { createPlanRequest, pollPlan } from '../server/ai/support';
 import { getServerDatabase, signInAsNewUser } from '../support/account';
 import { continueToStep, storeAiConsent } from '../support/ai';
 import {
@@ -86,4 +87,22 @@ test('the coach leaves the drawer when Pro lapses @coach', async ({ page }) => {
     await button(page, 'Open menu').click();
     await expect(page.getByRole('link', { name: 'History' })).toBeVisible();
     await expect(page.getByRole('link', { name: 'AI coach' })).toHaveCount(0);
+});
+
+test('a plan that was started before Pro lapsed can be adopted @coach', async ({ page }) => {
+    const user = await signInAsNewUser(page, 'pro');
+    const request = createPlanRequest();
+    await pollPlan(user, request);
+    await grantPro(getServerDatabase(), user.id, Date.now() - 1000);
+    await page.addInitScript(
+        (state) => localStorage.setItem('coach', JSON.stringify({ state, version: 0 })),
+        { request },
+    );
+    await installApp(page, { records: { profile: [aProfile()] } });
+    await shown(page, 'Your Pro has ended').waitFor();
+    await button(page, 'Back').click();
+
+    await openDrawerScreen(page, 'Coach');
+    await button(page, 'Adopt this plan').click();
+    await expect(button(page, 'Go to Today')).toBeVisible();
 });

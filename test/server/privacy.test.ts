@@ -75,7 +75,8 @@ describe('every route', () => {
     it.each(endpoints)(
         'neither shows nor changes another user’s data: $method $path',
         async (endpoint) => {
-            const caller = await cloud.addUser(endpoint.access === 'pro' ? 'pro' : 'free');
+            const needsPro = endpoint.access === 'pro' || endpoint === aiApi.generatePlan;
+            const caller = await cloud.addUser(needsPro ? 'pro' : 'free');
             if (endpoint === accountApi.confirm)
                 await cloud.call(accountApi.forgotPassword, {
                     email: caller.email,

@@ -38,11 +38,14 @@ export const aiApi = {
         request: recipeInputSchema.extend({ requestId }),
         reply: z.object({ recipe: recipeSchema.nullable(), isSample }),
     },
-    /** Replies 202 with a `null` plan until the plan is ready. The client repeats the request. */
+    /**
+     * Replies 202 with a `null` plan until the plan is ready. The client repeats the request.
+     * Starting a plan requires Pro; polling a started one does not.
+     */
     generatePlan: {
         method: 'POST',
         path: '/ai/coach',
-        access: 'pro',
+        access: 'account',
         request: z.object({ requestId, questionnaire: questionnaireSchema }),
         reply: z.object({ progress: z.number().min(0).max(1), plan: coachPlanSchema.nullable() }),
     },

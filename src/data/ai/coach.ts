@@ -15,6 +15,7 @@ import { useLatestWeight, useProfile } from '../profile';
 import { useRoutines } from '../routines';
 
 const POLL_INTERVAL_MS = 1000;
+const RETRY_INTERVAL_MS = 5000;
 
 export const useCoach = () => {
     const { store, requestPlan } = useService(createCoachService);
@@ -25,6 +26,13 @@ export const useCoach = () => {
         setIsPlanOpen: (isPlanOpen: boolean) => void store.setState({ isPlanOpen, failure: null }),
     };
 };
+
+/** Whether a plan is being generated, or has arrived and is not adopted yet. */
+export const useHasPendingPlan = () =>
+    useStore(
+        useService(createCoachService).store,
+        ({ request, plan, adoption }) => request !== null || (plan !== null && adoption === null),
+    );
 
 export const useCoachDraft = () => {
     const { draftStore } = useService(createCoachService);
@@ -47,7 +55,8 @@ export const usePlanProgress = (): number | null => {
         queryKey: ['coachProgress'],
         queryFn: useService(createCoachService).pollPlan,
         enabled: isOnline && isFocused,
-        refetchInterval: POLL_INTERVAL_MS,
+        refetchInterval: ({ state }) =>
+            state.data === null ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS,
         staleTime: 0,
         gcTime: 0,
     });

@@ -6,8 +6,10 @@ import { Icon, type IconName } from '@src/components/ui/Icon/Icon';
 import { Logo } from '@src/components/ui/Logo/Logo';
 import { Text } from '@src/components/ui/Text/Text';
 import { Touchable } from '@src/components/ui/Touchable/Touchable';
+import { useAccount } from '@src/data/account';
 import type { DrawerParams } from '../params';
 import { useStyles } from './DrawerMenu.styles';
+import { PendingPlanGate } from './PendingPlanGate';
 
 const GROUPS: [route: keyof DrawerParams, icon: IconName][][] = [
     [
@@ -34,12 +36,13 @@ export const DrawerMenu = ({ state, navigation }: DrawerContentComponentProps) =
     const { t } = useTranslation();
     const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
+    const { hasLapsed } = useAccount();
     const isClosed = useDrawerStatus() === 'closed';
 
     const renderLink = ([route, icon]: (typeof GROUPS)[number][number]) => {
         const isActive = state.routeNames[state.index] === route;
         const color = isActive ? 'onAccent' : 'text';
-        return (
+        const link = (
             <Touchable
                 key={route}
                 role="link"
@@ -54,6 +57,9 @@ export const DrawerMenu = ({ state, navigation }: DrawerContentComponentProps) =
                 </Text>
             </Touchable>
         );
+        if (route === 'Coach' && hasLapsed)
+            return <PendingPlanGate key={route}>{link}</PendingPlanGate>;
+        return link;
     };
 
     return (
@@ -66,9 +72,7 @@ export const DrawerMenu = ({ state, navigation }: DrawerContentComponentProps) =
             <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
                 {GROUPS.map((group, index) => (
                     <View key={index} style={[styles.group, index > 0 && styles.divided]}>
-                        {group
-                            .filter(([route]) => state.routeNames.includes(route))
-                            .map(renderLink)}
+                        {group.map(renderLink)}
                     </View>
                 ))}
             </ScrollView>

@@ -3,6 +3,7 @@ import { AiBlockerPage } from '@src/components/ai/AiBlockerPage/AiBlockerPage';
 import { Pending } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
 import type { IconButtonProps } from '@src/components/ui/IconButton/IconButton';
+import { useAccount } from '@src/data/account';
 import { useAiAccess } from '@src/data/ai/access';
 import { useCoach } from '@src/data/ai/coach';
 import { ProgressPage } from './components/ProgressPage';
@@ -11,6 +12,7 @@ import { ReviewPage } from './review/ReviewPage';
 
 export const CoachScreen = () => {
     const { t } = useTranslation();
+    const { isSignedIn } = useAccount();
     const access = useAiAccess('coach');
     const { isHydrated, request, plan, isPlanOpen, setIsPlanOpen } = useCoach();
     const title = t('common.drawer.Coach');
@@ -34,8 +36,8 @@ export const CoachScreen = () => {
               },
           ]
         : [];
-    if (request && access.blocker !== 'signedOut' && access.blocker !== 'needsPro')
-        return <ProgressPage actions={actions} />;
+    // A started plan is collected even after Pro has lapsed.
+    if (request && isSignedIn) return <ProgressPage actions={actions} />;
     if (access.blocker) return <AiBlockerPage title={title} actions={actions} access={access} />;
     return <QuestionnairePage actions={actions} quota={access.quota} />;
 };

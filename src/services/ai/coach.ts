@@ -1,6 +1,8 @@
+import { isEqual } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { aiApi } from '@src/core/ai/endpoints';
+import type { RequestOf } from '@src/core/backend/endpoint';
 import type { BackendFailure } from '@src/core/backend/result';
 import { adoptionSchema } from '@src/core/coach/adoption';
 import { coachPlanSchema, type CoachPlan } from '@src/core/coach/plan';
@@ -30,6 +32,18 @@ const stateSchema = z.object({
     adoption: adoptionSchema.nullable().catch(null),
 });
 
+/** These mean that no job is running or charged. After any other failure, polling continues. */
+const FINAL_STATUSES: BackendFailure['status'][] = [
+    'aiFailed',
+    'aiNotConfigured',
+    'aiTimeout',
+    'badRequest',
+    'needsPro',
+    'planInfeasible',
+    'quotaSpent',
+    'tooLarge',
+];
+
 export const createCoachService = (context: ServiceContext) => {
     const { call } = context.resolve(createBackendService);
     const { refreshStatus } = context.resolve(createAiAccessService);
@@ -38,16 +52,20 @@ export const createCoachService = (context: ServiceContext) => {
     const { store, hydration } = createPersistedStore(context, 'coach', stateSchema);
     // A second, concurrent adoption would overwrite what undo needs to restore.
     const runExclusively = pLimit(1);
+    let failedRequest: RequestOf<typeof aiApi.generatePlan> | null = null;
 
     return {
         draftStore,
         store,
 
-        requestPlan: (questionnaire: Questionnaire) =>
-            void store.setState({
-                request: { requestId: context.newId(), questionnaire },
-                failure: null,
-            }),
+        requestPlan: (questionnaire: Questionnaire) => {
+            // A retry reuses the request id, because a proxy's 403 may have hidden a charged plan.
+            const request = isEqual(failedRequest?.questionnaire, questionnaire)
+                ? failedRequest
+                : { requestId: context.newId(), questionnaire };
+            failedRequest = null;
+            store.setState({ request, failure: null });
+        },
 
         /** Sends the pending request once. Resolves to its progress, or `null` without an answer. */
         pollPlan: async (): Promise<number | null> => {
@@ -56,10 +74,10 @@ export const createCoachService = (context: ServiceContext) => {
             if (!request) return null;
             const result = await call(aiApi.generatePlan, request, { isBackground: true });
             if (store.getState().request !== request) return null;
-            // The job may still succeed, and be charged, so the request is kept for the next poll.
-            if (['offline', 'serverError', 'signedOut'].includes(result.status)) return null;
 
             if (result.status !== 'ok') {
+                if (!FINAL_STATUSES.includes(result.status)) return null;
+                failedRequest = request;
                 store.setState({ request: null, failure: result });
                 await refreshStatus();
                 return null;

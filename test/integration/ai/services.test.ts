@@ -61,6 +61,26 @@ describe('the coach service', () => {
         );
     });
 
+    test.each(['tooManyRequests', 429, 'notFound', 503] as const)(
+        'collects the plan after a poll that failed with %s',
+        async (mode) => {
+            backend.setMode(mode);
+            const coach = await requestPlan(await startSignedInPhone());
+            backend.setMode('ok');
+            await coach.pollPlan();
+            expect(coach.store.getState().plan).toMatchObject({ isSample: true });
+        },
+    );
+
+    test('reuses the request id when the user retries after a 403', async () => {
+        backend.setMode(403);
+        const phone = await startSignedInPhone();
+        await requestPlan(phone);
+        await requestPlan(phone);
+        const [firstInput, secondInput] = listSentInputs(phone, aiApi.generatePlan);
+        expect(secondInput.requestId).toBe(firstInput.requestId);
+    });
+
     test('keeps the previous plan when a new one fails', async () => {
         const phone = await startSignedInPhone();
         await requestPlan(phone);

@@ -3,6 +3,7 @@ import { countBy, delay } from 'es-toolkit';
 import { sampleModel } from '@dev/server/sampleModel';
 import { eraseExpired } from '@server/accounts/erase';
 import { LEASE_MS } from '@server/ai/reservations';
+import { revokeGrant } from '@server/billing/entitlements';
 import { setLimit } from '@server/limits/limits';
 import { limitOverrides } from '@server/limits/tables';
 import { accountApi } from '@src/core/account/endpoints';
@@ -182,6 +183,32 @@ describe('the coach', () => {
         const response = await pollPlan(user, request);
         expect(await pollPlan(user, request)).toEqual(response);
         expect(await readRemainingUses(user, 'coach')).toBe(3);
+    });
+
+    test('delivers a plan whose Pro lapsed while it was generated', async () => {
+        const user = await cloud.addUser('pro');
+        const request = createPlanRequest();
+        const unblock = blockNextModelCall();
+        await user.call(aiApi.generatePlan, request);
+        await revokeGrant(cloud.db, user.id);
+        expect((await user.call(aiApi.generatePlan, request)).status).toBe(202);
+        unblock();
+        expect((await pollPlan(user, request)).status).toBe(200);
+    });
+
+    test('delivers a charged plan through an instance without a model', async () => {
+        const user = await cloud.addUser('pro');
+        const request = createPlanRequest();
+        const response = await pollPlan(user, request);
+        const call = callAt(await cloud.startCopy({ model: null }), user.token);
+        expect(await call(aiApi.generatePlan, request)).toEqual(response);
+    });
+
+    test('reserves no use for a rate-limited attempt', async () => {
+        await setLimit(cloud.db, 'aiAttemptsPerHour', 0);
+        const user = await cloud.addUser('pro');
+        expect((await user.call(aiApi.generatePlan, createPlanRequest())).status).toBe(429);
+        expect(await readRemainingUses(user, 'coach')).toBe(4);
     });
 
     test('does not charge for a failed plan', async () => {
