@@ -1,9 +1,11 @@
 import { syncApi } from '@src/core/sync/endpoints';
 import type { Routes } from '../http/serve';
 import { download } from './download';
-import { upload } from './upload';
+import { uploadRecords } from './upload';
 
 export const syncRoutes: Routes = (serve, { db, now }) => {
-    serve(syncApi.upload, ({ account, input }) => upload(db, account.id, input.records, now()));
+    serve(syncApi.upload, ({ account, input }) =>
+        uploadRecords(db, account.id, input.records, now()),
+    );
     serve(syncApi.download, ({ account, input }) => download(db, account.id, input.since, now));
 };

@@ -8,7 +8,7 @@ export const syncHeads = schema.table('sync_heads', {
     /** Changed after the database is restored from a backup, which voids every cursor. */
     epoch: uuid().notNull().defaultRandom(),
     revision: wholeNumber().default(0),
-    /** Never less than the account holds: what was replaced stays counted until the next recount. */
+    /** The total size of the account's records, which each upload adjusts. */
     bytes: wholeNumber().default(0),
 });
 

@@ -1,37 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
-import { sumBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import type { ReplyOf } from '@src/core/backend/endpoint';
 import type { syncApi, UploadResult } from '@src/core/sync/endpoints';
 import { inTransaction, type Postgres, type Queries } from '../database/connect';
-import { readLimits } from '../limits/limits';
 import { cursorAt, lockHead, type Head } from './head';
-import { ROW_BYTES, screenRecord, type Incoming } from './screen';
+import { screenRecord, type Incoming } from './screen';
+import { applyStorageLimit } from './storageLimit';
 import { syncHeads, syncRecords } from './tables';
-
-/** A full account must still be able to delete, and a tombstone is a row too. */
-const ROOM_FOR_TOMBSTONES = 1.1;
-
-const countBytes = async (db: Queries, userId: string) => {
-    const { rows } = await db.execute<{ bytes: string | null }>(sql`
-        select sum(${ROW_BYTES} + coalesce(octet_length(data), 0)) as bytes
-        from ${syncRecords} where user_id = ${userId}`);
-    return Number(rows[0]?.bytes);
-};
-
-const fitInAccount = async (db: Queries, head: Head, records: Incoming[]) => {
-    const room = (await readLimits(db)).syncMegabytes * 1e6;
-    const isRoomy = head.bytes + sumBy(records, ({ bytes }) => bytes) <= room;
-    let bytes = isRoomy ? head.bytes : await countBytes(db, head.userId);
-
-    const fitting = [];
-    for (const record of records) {
-        if (bytes + record.bytes > room * (record.data === null ? ROOM_FOR_TOMBSTONES : 1))
-            continue;
-        bytes += record.bytes;
-        fitting.push(record);
-    }
-    return { fitting, bytes };
-};
 
 /**
  * The later stamp wins, and the stored version keeps a tie. A stored version that wins gets a new
@@ -60,15 +35,15 @@ const writeLatest = async (db: Queries, head: Head, records: Incoming[]) => {
     return new Set(rows.map(({ position }) => records[position - 1]));
 };
 
-export const upload = (
+export const uploadRecords = (
     db: Postgres,
     userId: string,
-    sent: unknown[],
+    sentRecords: unknown[],
     now: number,
 ): Promise<ReplyOf<typeof syncApi.upload>> => {
-    const screened = sent.map((record) => screenRecord(record, now));
-    const latest = uniqBy(
-        screened
+    const validatedRecords = sentRecords.map((record) => screenRecord(record, now));
+    const latestRecords = uniqBy(
+        validatedRecords
             .filter((record) => typeof record !== 'string')
             .sort((a, b) => b.updatedAt - a.updatedAt),
         ({ kind, id }) => `${kind}/${id}`,
@@ -76,23 +51,23 @@ export const upload = (
 
     return inTransaction(db, async (tx) => {
         const head = await lockHead(tx, userId);
-        const { fitting, bytes } = await fitInAccount(tx, head, latest);
-        const losers = await writeLatest(tx, head, fitting);
-        const revision = head.revision + fitting.length;
+        const { acceptedRecords, bytes } = await applyStorageLimit(tx, head, latestRecords);
+        const supersededRecords = await writeLatest(tx, head, acceptedRecords);
+        const revision = head.revision + acceptedRecords.length;
         await tx.update(syncHeads).set({ revision, bytes }).where(eq(syncHeads.userId, userId));
 
         const outcomes = new Map<Incoming, UploadResult>(
-            latest.map((record) => [record, 'accountFull']),
+            latestRecords.map((record) => [record, 'accountFull']),
         );
-        for (const record of fitting) {
-            if (losers.has(record)) outcomes.delete(record);
+        for (const record of acceptedRecords) {
+            if (supersededRecords.has(record)) outcomes.delete(record);
             else outcomes.set(record, record.isClamped ? 'clamped' : 'stored');
         }
-        const results = screened.map((record) =>
+        const results = validatedRecords.map((record) =>
             typeof record === 'string' ? record : (outcomes.get(record) ?? 'superseded'),
         );
-        const hasNews = results.includes('clamped') || results.includes('superseded');
+        const needsDownload = results.includes('clamped') || results.includes('superseded');
         const echo = { from: cursorAt(head, head.revision), to: cursorAt(head, revision) };
-        return { results, echo: hasNews ? null : echo };
+        return { results, echo: needsDownload ? null : echo };
     });
 };
