@@ -50,8 +50,8 @@ export interface Layout {
     padsWithZeros?: boolean;
     /** Writes an exercise's note again on each of its sets. */
     repeatsNotes?: boolean;
-    /** Leaves commas in this field unquoted. */
-    spills?: Field;
+    /** The field in which the app leaves commas unquoted, then the fields that it writes after it. */
+    unquotedCommaFields?: readonly Field[];
     /** Puts an apostrophe before text that a spreadsheet would run as a formula. */
     escapesFormulas?: boolean;
 }
@@ -206,7 +206,17 @@ export const LAYOUTS: readonly Layout[] = [
         needs: ['date', 'exercise', 'category', 'weight', 'reps'],
         unless: /^sets$/,
         padsWithZeros: true,
-        spills: 'exercise',
+        unquotedCommaFields: [
+            'exercise',
+            'category',
+            'weight',
+            'weightUnit',
+            'reps',
+            'distance',
+            'distanceUnit',
+            'seconds',
+            'note',
+        ],
     },
     {
         app: 'myFitnessPal',

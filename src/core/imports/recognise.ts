@@ -70,7 +70,7 @@ const fieldsByName = (layout: Layout, headings: readonly Heading[]) => {
 };
 
 const isDate = (cell = '') => readingsOf(cell.trim().slice(0, SHORT_CELL_LENGTH)).length > 0;
-export const isFigure = (cell = '') => /^[\d\s.,+-]*$/.test(cell);
+export const isFigure = (cell = '') => /^[\d０-９\s.．,+-]*$/.test(cell);
 
 const LOOKS: Partial<Record<Field, (cell?: string) => boolean>> = {
     date: isDate,

@@ -1,5 +1,6 @@
 import type { SetKind } from '../routines/routine';
 import { LOG_LIMITS, type LoggedSet } from '../sessions/session';
+import { foldText } from '../text/foldText';
 import type { Cells } from './cells';
 import { faultIn, type SkipReason } from './log';
 import type { Row } from './recognise';
@@ -12,8 +13,9 @@ const kindNamed = glossary<SetKind>([
     ['failure', 'f, failure, fallo, falha'],
 ]);
 
-/** People log the help of a band or a machine as a negative weight. */
-const ASSISTABLE = /ass?ist|pull.?up|chin.?up|\bdip|dominada|barra fixa/i;
+/** In these exercises, a negative weight is the assistance of a band or a machine. */
+const isAssistable = (exerciseName: string) =>
+    /ass?ist|pull.?up|chin.?up|\bdip|dominada|barra fixa/.test(foldText(exerciseName));
 
 /** Makes a reader of the set in a row. */
 export const setReader = (cells: Cells) => {
@@ -46,7 +48,7 @@ export const setReader = (cells: Cells) => {
         // Rest timers and notes get rows of their own, named in any language.
         if (kind === null && !set.reps && !set.weightKg && !set.distanceM) return 'notASet';
 
-        if ((set.weightKg ?? 0) < 0 && ASSISTABLE.test(exercise)) {
+        if ((set.weightKg ?? 0) < 0 && isAssistable(exercise)) {
             set.weightKg = null;
             set.note = writtenWeight(row);
         }

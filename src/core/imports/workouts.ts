@@ -96,15 +96,16 @@ export const workoutReader = (cells: Cells): RowReader => {
         return blockIds.get(label) ?? null;
     };
 
-    const runOf = (row: Row, name: string, workout: OpenWorkout) => {
+    const findOrStartRun = (row: Row, name: string, workout: OpenWorkout) => {
         const order = orderOf(row);
-        let run = workout.runs.get(name);
+        const exerciseId = fingerprintOf(name);
+        let run = workout.runs.get(exerciseId);
         if (!run || startsOver(run, order, workout.record)) {
             if (workout.record.exercises.length === LOG_LIMITS.exercises) return null;
             const blockId = blockIdOf(row, workout);
             run = {
                 exercise: {
-                    exerciseId: fingerprintOf(name),
+                    exerciseId,
                     name,
                     category: categoryOf(row),
                     blockId,
@@ -113,7 +114,7 @@ export const workoutReader = (cells: Cells): RowReader => {
                 order,
                 note: '',
             };
-            workout.runs.set(name, run);
+            workout.runs.set(exerciseId, run);
             workout.record.exercises.push(run.exercise);
         }
         run.order = order;
@@ -130,7 +131,7 @@ export const workoutReader = (cells: Cells): RowReader => {
             if (typeof set === 'string') return set;
 
             const workout = workoutOf(row, when);
-            const run = runOf(row, name, workout);
+            const run = findOrStartRun(row, name, workout);
             if (!run) return 'tooManySets';
             const note = noteOf(row);
             if (note && !(cells.layout.repeatsNotes && note === run.note)) set.note = note;

@@ -16,6 +16,9 @@ test.each([
     ['Seated Leg Press (Machine)', 'seated-leg-press'],
     ['DB hammer curls', 'dumbbell-hammer-curl'],
     ['PULLUPS', 'pull-up'],
+    ['Ｂｅｎｃｈ Ｐｒｅｓｓ（Ｄｕｍｂｂｅｌｌ）', 'dumbbell-bench-press'],
+    ['𝗣𝘂𝗹𝗹 𝗨𝗽', 'pull-up'],
+    ['ﬂat barbell bench press', 'barbell-bench-press'],
     ['Press de Banca Inclinado (Mancuerna)', 'incline-dumbbell-bench-press'],
     ['Levantamento Terra (Barra)', 'barbell-deadlift'],
 ])('"%s" matches %s', (name, expectedId) => {

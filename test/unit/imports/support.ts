@@ -16,3 +16,10 @@ export const parseCsv = async (text: string, answers: Answers = {}) => {
         questions: log.questions.map(({ topic }) => topic),
     };
 };
+
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+export const convertToFullWidth = (text: string) =>
+    text.replace(/[a-z]/gi, (letter) =>
+        String.fromCharCode(letter.charCodeAt(0) + FULL_WIDTH_OFFSET),
+    );

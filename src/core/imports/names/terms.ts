@@ -12,10 +12,10 @@ const stemOf = (word: string) =>
         .replace(/(.[^s])s$/, '$1')
         .replace(/(...)e$/, '$1');
 
-const stemsIn = (text: string) => wordsIn(text.replace(/['’´`]/g, '')).map(stemOf);
+const extractStems = (text: string) => wordsIn(text.replace(/['’´`＇]/g, '')).map(stemOf);
 
 const spelt = (term: string, spellings: string) =>
-    spellings.split(', ').map((spelling) => [stemsIn(spelling).join(' '), term] as const);
+    spellings.split(', ').map((spelling) => [extractStems(spelling).join(' '), term] as const);
 
 const vocabulary = once(
     () =>
@@ -34,7 +34,7 @@ export interface Phrase {
 }
 
 export const parsePhrases = (name: string): Phrase[] => {
-    const remaining = stemsIn(name);
+    const remaining = extractStems(name);
     const phrases: Phrase[] = [];
     while (remaining.length > 0) {
         let length = Math.min(LONGEST_PHRASE, remaining.length);
