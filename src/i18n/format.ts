@@ -57,8 +57,9 @@ export const formatFor = (language: Language, unit: WeightUnit, region: Region) 
         distance: (metres: number) =>
             metres < 1000 ? amount(metres, 'm') : amount(metres / 1000, 'km', 2),
         time: (instant: number) => dates('time').format(instant),
+        /** Without the period of a Portuguese abbreviation: sáb */
         weekday: (weekday: number, width: 'narrow' | 'short' | 'long' = 'short') =>
-            date(shiftDate(A_SUNDAY, weekday), `${width}Day`),
+            date(shiftDate(A_SUNDAY, weekday), `${width}Day`).replace('.', ''),
         /** 45 s, 12 min, 1 h 5 min */
         duration: (seconds: number) => {
             if (seconds < 60) return amount(seconds, 's');

@@ -42,7 +42,7 @@ export const WeekdayPicker = ({
                                     color={isSelected ? 'onAccent' : 'text'}
                                     maxScale={1.1}
                                 >
-                                    {format.weekday(weekday).replace('.', '')}
+                                    {format.weekday(weekday)}
                                 </Text>
                             </View>
                         </Touchable>
