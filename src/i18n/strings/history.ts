@@ -92,5 +92,9 @@ export const history = defineStrings({
         '{{count}} récords nuevos',
         '{{count}} novos recordes',
     ],
-    previousRecord: ['was {{value}}', 'antes {{value}}', 'antes {{value}}'],
+    recordDetail: [
+        '{{metric}}: {{value}} (was\u00a0{{previousValue}})',
+        '{{metric}}: {{value}} (antes\u00a0{{previousValue}})',
+        '{{metric}}: {{value}} (antes\u00a0{{previousValue}})',
+    ],
 });

@@ -15,6 +15,7 @@ import { useExerciseProgress } from '@src/data/history';
 import { useFormat } from '@src/i18n/format';
 import { useTrainingText } from '@src/i18n/trainingText';
 import { useNavigator, type ScreenProps } from '@src/navigation/params';
+import { useTheme } from '@src/theme/theme';
 import { MetricChartCard } from './components/MetricChartCard';
 
 export const ExerciseProgressScreen = ({ route }: ScreenProps<'ExerciseProgress'>) => {
@@ -25,6 +26,7 @@ export const ExerciseProgressScreen = ({ route }: ScreenProps<'ExerciseProgress'
     const navigator = useNavigator();
     const progressQuery = useExerciseProgress(exerciseId);
     const libraryQuery = useExerciseLibrary();
+    const { hasShortLines } = useTheme();
     const title = t('history.progress.title');
 
     if (!progressQuery.data || !libraryQuery.data) {
@@ -41,12 +43,12 @@ export const ExerciseProgressScreen = ({ route }: ScreenProps<'ExerciseProgress'
         exercises
             .filter((exercise) => exercise.exerciseId === exerciseId)
             .flatMap(({ sets }) => sets.map((set) => describeLoggedSet(set)))
-            .join(', ');
+            .join('\u00a0· ');
 
     return (
         <Page title={title}>
             <Row gap="row">
-                <ExerciseThumbnail exerciseId={exerciseId} />
+                {!hasShortLines && <ExerciseThumbnail exerciseId={exerciseId} />}
                 <Text variant="heading" role="heading" grows>
                     {getExerciseName(exerciseId, libraryQuery.data.byId.get(exerciseId)?.name)}
                 </Text>

@@ -30,8 +30,9 @@ export const HistoryScreen = () => {
             title={t('history.emptyTitle')}
             message={t('history.emptyHint')}
         >
-            <Button label={t('history.addPast')} onPress={addPastWorkout} />
+            <Button grows label={t('history.addPast')} onPress={addPastWorkout} />
             <Button
+                grows
                 variant="secondary"
                 label={t('history.import')}
                 onPress={() => navigator.navigate('Import')}

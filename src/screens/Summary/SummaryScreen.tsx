@@ -3,18 +3,21 @@ import { Pending } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
 import { SessionReport } from '@src/components/training/SessionReport/SessionReport';
 import { Button } from '@src/components/ui/Button/Button';
+import { IconButton, type IconButtonProps } from '@src/components/ui/IconButton/IconButton';
 import { getProgrammeChange } from '@src/core/timer/changes';
 import { useExerciseLibrary } from '@src/data/exercises';
 import { useSessionDetails } from '@src/data/history';
 import { useRoutines } from '@src/data/routines';
 import { useWorkoutState } from '@src/data/workout';
 import { useNavigator, type ScreenProps } from '@src/navigation/params';
+import { useTheme } from '@src/theme/theme';
 import { RoutineUpdates } from './components/RoutineUpdates';
 import { SaveAsRoutineButton } from './components/SaveAsRoutineButton';
 
 export const SummaryScreen = ({ route }: ScreenProps<'Summary'>) => {
     const { sessionId } = route.params;
     const { t } = useTranslation();
+    const { hasShortLines } = useTheme();
     const navigator = useNavigator();
     const detailsQuery = useSessionDetails(sessionId);
     const libraryQuery = useExerciseLibrary();
@@ -26,6 +29,11 @@ export const SummaryScreen = ({ route }: ScreenProps<'Summary'>) => {
         details && liveSession?.id === sessionId
             ? getProgrammeChange(liveSession, details.session.exercises)
             : null;
+    const shareAction: IconButtonProps = {
+        icon: 'share-outline',
+        label: t('common.share'),
+        onPress: () => navigator.navigate('ShareWorkout', { sessionId }),
+    };
 
     return (
         <Page
@@ -40,13 +48,11 @@ export const SummaryScreen = ({ route }: ScreenProps<'Summary'>) => {
             ]}
             footer={
                 <>
-                    <Button
-                        grows
-                        variant="secondary"
-                        icon="share-outline"
-                        label={t('common.share')}
-                        onPress={() => navigator.navigate('ShareWorkout', { sessionId })}
-                    />
+                    {hasShortLines ? (
+                        <IconButton fill="border" {...shareAction} />
+                    ) : (
+                        <Button grows variant="secondary" {...shareAction} />
+                    )}
                     <Button
                         grows
                         label={t('common.done')}

@@ -62,6 +62,15 @@ const PlanPage = ({ workout, phase }: { workout: Workout; phase: Phase }) => {
         );
     };
 
+    const addButton = (
+        <Button
+            variant="secondary"
+            icon="add"
+            label={t('routines.editor.addExercises')}
+            onPress={addExercises}
+        />
+    );
+
     return (
         <Page
             title={t('timer.plan.title')}
@@ -73,25 +82,27 @@ const PlanPage = ({ workout, phase }: { workout: Workout; phase: Phase }) => {
                 />
             }
         >
-            <Stack>
-                {groups.length === 0 && (
-                    <EmptyState icon="barbell-outline" title={t('routines.editor.emptyTitle')} />
-                )}
-                {groups.map((group) => (
-                    <Card
-                        key={group.items[0]?.id}
-                        label={group.block ? describeBlock(group.block) : undefined}
-                    >
-                        {group.items.map((item) => renderItem(item, group))}
-                    </Card>
-                ))}
-                <Button
-                    variant="secondary"
-                    icon="add"
-                    label={t('routines.editor.addExercises')}
-                    onPress={addExercises}
-                />
-            </Stack>
+            {groups.length === 0 ? (
+                <EmptyState
+                    icon="barbell-outline"
+                    title={t('routines.editor.emptyTitle')}
+                    message={t('routines.editor.emptyHint')}
+                >
+                    {addButton}
+                </EmptyState>
+            ) : (
+                <Stack>
+                    {groups.map((group) => (
+                        <Card
+                            key={group.items[0]?.id}
+                            label={group.block ? describeBlock(group.block) : undefined}
+                        >
+                            {group.items.map((item) => renderItem(item, group))}
+                        </Card>
+                    ))}
+                    {addButton}
+                </Stack>
+            )}
             {itemMenu}
             {correctionSheet}
         </Page>

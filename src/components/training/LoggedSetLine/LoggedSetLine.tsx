@@ -18,7 +18,7 @@ interface LoggedSetLineProps {
 export const LoggedSetLine = ({ sets, index, blockKind }: LoggedSetLineProps) => {
     const { t } = useTranslation();
     const format = useFormat();
-    const { fontScale } = useTheme();
+    const { fontScale, space } = useTheme();
     const { describeLoggedSet } = useTrainingText();
     const set = sets[index];
     if (!set) return null;
@@ -30,12 +30,18 @@ export const LoggedSetLine = ({ sets, index, blockKind }: LoggedSetLineProps) =>
         set.note,
     ]);
     return (
-        <Row wraps gap="tight" align="baseline">
+        <Row gap="tight" align="baseline">
             <Text variant="label" color="muted" style={{ minWidth: 20 * fontScale }}>
                 {set.kind === 'warmup' ? t('routines.setKindInitial.warmup') : setNumber}
             </Text>
-            <Text>{describeLoggedSet(set, blockKind)}</Text>
-            {annotations !== '' && <Text variant="small" color="muted">{`· ${annotations}`}</Text>}
+            <Row grows wraps gap="none" align="baseline" style={{ columnGap: space.row }}>
+                <Text>{describeLoggedSet(set, blockKind)}</Text>
+                {annotations !== '' && (
+                    <Text variant="small" color="muted">
+                        {annotations}
+                    </Text>
+                )}
+            </Row>
         </Row>
     );
 };

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { ExerciseLibrary } from '@src/core/exercises/library';
 import type { NewRecord } from '@src/core/sessions/records';
-import { joinDetails, useTrainingText } from '@src/i18n/trainingText';
+import { useTrainingText } from '@src/i18n/trainingText';
+import { useTheme } from '@src/theme/theme';
 import { Card } from '../../ui/Card/Card';
 import { Icon } from '../../ui/Icon/Icon';
 import { ListRow } from '../../ui/ListRow/ListRow';
@@ -16,6 +17,7 @@ export const NewRecordsCard = ({
 }) => {
     const { t } = useTranslation();
     const { formatMetric, getExerciseName } = useTrainingText();
+    const { hasShortLines } = useTheme();
     if (records.length === 0) return null;
     return (
         <Card label={t('history.newRecords', { count: records.length })}>
@@ -23,12 +25,13 @@ export const NewRecordsCard = ({
                 <ListRow
                     key={exerciseId}
                     leading={<ExerciseThumbnail exerciseId={exerciseId} />}
-                    trailing={<Icon name="trophy" color="accentText" />}
+                    trailing={!hasShortLines && <Icon name="trophy" color="accentText" />}
                     title={getExerciseName(exerciseId, library.byId.get(exerciseId)?.name)}
-                    detail={joinDetails([
-                        `${t(`history.metric.${metric}`)}: ${formatMetric(metric, value)}`,
-                        t('history.previousRecord', { value: formatMetric(metric, previousValue) }),
-                    ])}
+                    detail={t('history.recordDetail', {
+                        metric: t(`history.metric.${metric}`),
+                        value: formatMetric(metric, value),
+                        previousValue: formatMetric(metric, previousValue),
+                    })}
                 />
             ))}
         </Card>

@@ -2,10 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { acceptProposal, type Proposal } from '@src/core/lifting/progression';
 import type { Edit } from '@src/core/routines/edits';
 import { useFormat } from '@src/i18n/format';
+import { useTheme } from '@src/theme/theme';
 import { Row, Stack } from '../../layout/Stack/Stack';
 import { Button } from '../../ui/Button/Button';
 import { Card } from '../../ui/Card/Card';
 import { Text } from '../../ui/Text/Text';
+
+/** In a narrower card, at the default text size, each button goes under its text. */
+const MIN_ROW_WIDTH = 300;
 
 interface ItemProposal extends Proposal {
     itemId: string;
@@ -20,7 +24,11 @@ interface ProposalsCardProps {
 export const ProposalsCard = ({ proposals, onAccept }: ProposalsCardProps) => {
     const { t } = useTranslation();
     const format = useFormat();
+    const { cardLineWidth, fontScale } = useTheme();
     if (proposals.length === 0) return null;
+
+    const isRow = cardLineWidth / fontScale >= MIN_ROW_WIDTH;
+    const Layout = isRow ? Row : Stack;
     return (
         <Card label={t('timer.proposal.title')}>
             {proposals.map((proposal) => {
@@ -28,8 +36,8 @@ export const ProposalsCard = ({ proposals, onAccept }: ProposalsCardProps) => {
                     weight: format.load(proposal.toKg),
                 });
                 return (
-                    <Row key={proposal.itemId} wraps justify="flex-end">
-                        <Stack gap="none" style={{ flexGrow: 1, flexBasis: 140 }}>
+                    <Layout key={proposal.itemId} gap="small">
+                        <Stack gap="none" grows={isRow}>
                             <Text variant="strong">{proposal.name}</Text>
                             <Text variant="small" color="muted">
                                 {t(`timer.proposal.${proposal.reason}`, {
@@ -45,7 +53,7 @@ export const ProposalsCard = ({ proposals, onAccept }: ProposalsCardProps) => {
                                 onAccept(acceptProposal(proposal.itemId, proposal), proposal)
                             }
                         />
-                    </Row>
+                    </Layout>
                 );
             })}
         </Card>

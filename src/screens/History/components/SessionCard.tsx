@@ -30,9 +30,7 @@ export const SessionCard = ({ session, library, onPress }: SessionCardProps) => 
     return (
         <Card label={upperFirst(label)} gap="small" onPress={onPress} testID="session-card">
             <Stack gap="hair">
-                <Text variant="subheading" numberOfLines={2}>
-                    {session.name}
-                </Text>
+                <Text variant="subheading">{session.name}</Text>
                 <Text variant="small" color="muted" numberOfLines={1}>
                     {joinDetails(exerciseNames) || ' '}
                 </Text>

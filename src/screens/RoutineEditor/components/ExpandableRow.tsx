@@ -14,7 +14,7 @@ interface ExpandableRowProps {
     title: string;
     detail: string;
     color?: ColorName;
-    /** A button of its own, at the left of the row. */
+    /** A button of its own, at the left of the row. Omitted with `hasShortLines`. */
     thumbnail?: ReactNode;
     isExpanded: boolean;
     onToggle: () => void;
@@ -32,12 +32,13 @@ export const ExpandableRow = ({
 }: ExpandableRowProps) => {
     const { t } = useTranslation();
     const { width } = useWindowDimensions();
-    const { fontScale } = useTheme();
-    const hasChevron = !thumbnail || width / fontScale >= MIN_WIDTH_FOR_CHEVRON;
+    const { fontScale, hasShortLines } = useTheme();
+    const hasThumbnail = !!thumbnail && !hasShortLines;
+    const hasChevron = !hasThumbnail || width / fontScale >= MIN_WIDTH_FOR_CHEVRON;
     return (
         <Stack>
             <Row gap="row">
-                {thumbnail}
+                {hasThumbnail && thumbnail}
                 <Stack grows>
                     <ListRow
                         {...rowProps}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Row, Stack } from '@src/components/layout/Stack/Stack';
+import { View } from 'react-native';
+import { Stack } from '@src/components/layout/Stack/Stack';
 import { Button } from '@src/components/ui/Button/Button';
 import { IconButton } from '@src/components/ui/IconButton/IconButton';
 import { Text } from '@src/components/ui/Text/Text';
@@ -30,27 +31,27 @@ export const WorkoutTile = ({
     const color = isPrimary ? 'onAccent' : 'text';
     return (
         <Stack style={[styles.tile, isPrimary && styles.primary]}>
-            <Row align="flex-start">
-                <Stack gap="hair" grows>
-                    <Text variant="label" color={color}>
-                        {caption}
-                    </Text>
-                    <Text variant="title" color={color} role="heading" numberOfLines={2}>
-                        {name}
-                    </Text>
-                    <Text variant="small" color={color}>
-                        {detail}
-                    </Text>
-                </Stack>
-                {onEdit && (
+            <Stack gap="hair">
+                <Text variant="label" color={color} style={onEdit && styles.captionBesideEdit}>
+                    {caption}
+                </Text>
+                <Text variant="title" color={color} role="heading" numberOfLines={3}>
+                    {name}
+                </Text>
+                <Text variant="small" color={color}>
+                    {detail}
+                </Text>
+            </Stack>
+            {onEdit && (
+                <View style={styles.editButton}>
                     <IconButton
                         icon="create-outline"
                         color={color}
                         label={t('routines.editNamed', { name })}
                         onPress={onEdit}
                     />
-                )}
-            </Row>
+                </View>
+            )}
             <Button
                 variant={isPrimary ? 'ink' : 'primary'}
                 icon="play"
