@@ -1,6 +1,6 @@
 import { catalogueEntries } from '@catalogue/exercises/entries';
 import { inLanguage, type Language } from '@src/core/language';
-import { button, field } from '../support/browser';
+import { button, clickRow, field } from '../support/browser';
 import { tapExercise } from '../support/exercisePicker';
 import type { Tours } from '../support/tour';
 
@@ -62,6 +62,9 @@ export const tours: Tours = {
         await button(page, t('common.save')).click();
         await button(page, t('exercises.custom.edit')).waitFor();
         await stop('exercise-custom');
+        await clickRow(page, t('history.progress.link'));
+        await stop('exercise-progress-empty');
+        await button(page, t('common.back')).click();
         await button(page, t('exercises.custom.delete')).click();
         await stop('exercise-delete');
     },

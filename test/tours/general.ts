@@ -1,5 +1,5 @@
 import { kebabCase } from 'es-toolkit';
-import { button, installApp } from '../support/browser';
+import { button, clickRow, installApp } from '../support/browser';
 import type { Tours } from '../support/tour';
 
 const ROUTES_WITH_EMPTY_STATE = [
@@ -25,6 +25,9 @@ export const tours: Tours = {
         await button(page, t('onboarding.finish')).click();
         await button(page, t('common.openMenu')).waitFor();
         await stop('today-empty');
+        await button(page, t('today.assign')).click();
+        await stop('today-assign');
+        await button(page, t('common.close')).click();
         await button(page, t('common.openMenu')).click();
         await page.getByRole('link', { name: t('common.drawer.Today') }).hover();
         await stop('drawer');
@@ -38,6 +41,9 @@ export const tours: Tours = {
         await button(page, t('common.close')).click();
         await button(page, t('settings.about.title')).scrollIntoViewIfNeeded();
         await stop('settings-end');
+        await clickRow(page, t('account.deletion.phone.action'));
+        await stop('settings-erase');
+        await button(page, t('common.cancel')).click();
         await button(page, t('settings.about.title')).click();
         await stop('about');
     },

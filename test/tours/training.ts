@@ -1,5 +1,5 @@
 import { button, shown } from '../support/browser';
-import { buildBlock, aRoutine, anItem } from '../support/records';
+import { buildBlock, aRoutine, anItem, aSession, aSet } from '../support/records';
 import { holdToEnd } from '../support/timer';
 import type { Tours } from '../support/tour';
 
@@ -11,6 +11,39 @@ const amrapRoutine = aRoutine({
     ),
 });
 
+/** These have the catalogue's longest names and longest words. */
+const LONG_NAME_EXERCISE_IDS = [
+    'half-kneeling-bottoms-up-kettlebell-press',
+    'weighted-back-extension',
+];
+
+const longNameRoutine = aRoutine({
+    name: 'Acondicionamiento de hombros',
+    blocks: [buildBlock({ id: 'superset', kind: 'superset', rounds: 1 })],
+    items: LONG_NAME_EXERCISE_IDS.map((exerciseId) =>
+        anItem({
+            exerciseId,
+            blockId: 'superset',
+            pace: 'selfPaced',
+            reps: 12,
+            weightKg: 102.25,
+            note: 'Tempo 3-1-1, RIR 2',
+        }),
+    ),
+});
+
+const annotatedSession = aSession({
+    name: longNameRoutine.name,
+    date: '2026-09-30',
+    state: 'abandoned',
+    note: 'Tempo 3-1-1, RIR 2',
+    exercises: LONG_NAME_EXERCISE_IDS.map((exerciseId) => ({
+        exerciseId,
+        blockId: null,
+        sets: [aSet({ kind: 'warmup' }), aSet({ kind: 'drop', effort: 9.5, note: 'Tempo 3-1-1' })],
+    })),
+});
+
 export const tours: Tours = {
     routines: async ({ page, t, open, go, stop }) => {
         await open();
@@ -20,8 +53,16 @@ export const tours: Tours = {
         await button(page, t('common.back')).click();
         await go('Routines');
         await stop('routines');
+        await page
+            .getByRole('button', { name: t('common.optionsFor', { name: '' }) })
+            .first()
+            .click();
+        await stop('routine-menu');
+        await button(page, t('common.close')).click();
         await button(page, t('starters.title')).click();
         await stop('starters');
+        await page.locator('[aria-expanded=false]').first().click();
+        await stop('starter-expanded');
         await button(page, t('common.back')).click();
         await button(page, t('routines.create')).click();
         await stop('routine-new');
@@ -94,6 +135,38 @@ export const tours: Tours = {
         await button(page, t('timer.abandon.confirm')).click();
         await page.getByRole('timer').waitFor();
         await stop('timer-empty');
+        await button(page, t('timer.plan.title')).click();
+        await stop('workout-plan-empty');
+    },
+    longNames: async ({ page, t, open, go, stop }) => {
+        const { name } = longNameRoutine;
+        await open({
+            sampleDays: 0,
+            records: { routine: [longNameRoutine], session: [annotatedSession] },
+        });
+        await stop('long-today');
+        await button(page, t('routines.editNamed', { name })).click();
+        await stop('long-routine-editor');
+        await button(page, t('common.back')).click();
+        await go('Routines');
+        await stop('long-routines');
+        await button(page, t('routines.startNamed', { name })).click();
+        await button(page, t('timer.pause')).click();
+        await stop('long-timer-paused');
+        await button(page, t('timer.done')).click();
+        await stop('long-timer-rest');
+        await button(page, t('timer.skip')).click();
+        await button(page, t('timer.done')).click();
+        await shown(page, t('timer.summary.headline')).waitFor();
+        await stop('long-summary');
+        await button(page, t('common.done')).click();
+        await stop('long-today-completed');
+        await go('History');
+        await stop('long-history');
+        await page.getByTestId('session-card').last().getByRole('button').click();
+        await stop('long-workout');
+        await page.getByTestId('logged-exercise').first().getByRole('button').click();
+        await stop('long-exercise-progress');
     },
     history: async ({ page, t, open, go, stop }) => {
         await open();
@@ -105,7 +178,15 @@ export const tours: Tours = {
         await stop('exercise-progress');
         await button(page, t('common.back')).click();
         await button(page, t('common.moreOptions')).click();
+        await stop('workout-menu');
         await button(page, t('common.edit')).click();
         await stop('workout-editor');
+        await page.getByRole('button', { name: '×' }).first().click();
+        await stop('workout-editor-set');
+        await button(page, t('common.close')).click();
+        await button(page, t('common.back')).click();
+        await button(page, t('common.back')).click();
+        await button(page, t('history.addPast')).click();
+        await stop('workout-editor-empty');
     },
 };
