@@ -13,10 +13,10 @@ const HEADING_MAX_SCALES: Partial<Record<TextVariant, number>> = {
 };
 
 /** An upper estimate of the mean character width of a long word, as a fraction of the font size. */
-const CHARACTER_WIDTHS = { regular: 0.54, bold: 0.58 };
+const CHARACTER_WIDTHS = { regular: 0.57, bold: 0.62 };
 
-/** Whitespace, and the separators of compound words, email addresses and file names. */
-const WORD_SEPARATOR = /[\s@._/-]/;
+/** Breaking whitespace, and the separators of compound words, email addresses and file names. */
+const WORD_SEPARATOR = /[ \n@._/-]/;
 
 export const getMaxScale = (variant: TextVariant): number =>
     HEADING_MAX_SCALES[variant] ?? MAX_TEXT_SCALE;

@@ -53,6 +53,6 @@ export const findLayoutDefects = async (page: Page) => {
     const measurements = await locateTopLayer(page).evaluate(measureText, CONTROL_SELECTOR);
     return [
         ...measurements.flatMap(findTextDefects),
-        ...findOverlaps(measurements.filter(({ isInToast }) => !isInToast)),
+        ...findOverlaps(measurements.filter(({ isOverlay }) => !isOverlay)),
     ];
 };

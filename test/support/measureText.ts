@@ -15,7 +15,8 @@ export interface TextMeasurement {
     isTruncated: boolean;
     /** A heading, or the first text of a control. */
     isLabel: boolean;
-    isInToast: boolean;
+    /** An icon or a toast, which may cover other text. */
+    isOverlay: boolean;
     brokenWords: string[];
 }
 
@@ -30,12 +31,15 @@ export const measureText = (root: Element, controlSelector: string): TextMeasure
         return [...range.getClientRects()].filter(({ width }) => width > 0);
     };
 
+    const isIcon = (node: Text) => /^\p{Private_Use}$/u.test(node.data);
+
     const getAncestors = (element: Element | null): Element[] =>
         element ? [element, ...getAncestors(element.parentElement)] : [];
 
     const getTextNodes = (parent: Element) =>
         [parent, ...parent.querySelectorAll('*')]
-            .filter((element) => !element.closest('[aria-hidden=true], textarea'))
+            // An icon is itself aria-hidden; the content of a covered screen has such an ancestor.
+            .filter((element) => !element.matches('[aria-hidden=true] *, textarea'))
             .filter((element) => element.checkVisibility({ opacityProperty: true }))
             .flatMap((element) => [...element.childNodes])
             .filter((node): node is Text => node instanceof Text && node.data.trim() !== '');
@@ -76,6 +80,7 @@ export const measureText = (root: Element, controlSelector: string): TextMeasure
         // A nested Text is a span, and its parent sets the line limit.
         const element = node.parentElement!.closest(':not(span)')!;
         const control = element.closest(controlSelector);
+        const controlLabelNode = control && getTextNodes(control).find((other) => !isIcon(other));
         const isTruncated =
             getComputedStyle(element).textOverflow === 'ellipsis' &&
             (element.scrollWidth > element.clientWidth ||
@@ -85,7 +90,9 @@ export const measureText = (root: Element, controlSelector: string): TextMeasure
             getMatchRects(node, match),
         );
         return {
-            text: node.data,
+            text: isIcon(node)
+                ? `icon of ${control?.ariaLabel ?? element.parentElement!.textContent}`
+                : node.data,
             visibleRects: rects.map((rect) =>
                 getAncestors(element).reduce(clipRect, rect.toJSON()),
             ),
@@ -96,10 +103,8 @@ export const measureText = (root: Element, controlSelector: string): TextMeasure
                         isClippedOnAxis(rect, element, 'X') || isClippedOnAxis(rect, element, 'Y'),
                 ),
             isTruncated,
-            isLabel:
-                !!element.closest('[role=heading]') ||
-                (!!control && getTextNodes(control)[0] === node),
-            isInToast: !!element.closest('[role=status]'),
+            isLabel: !!element.closest('[role=heading]') || node === controlLabelNode,
+            isOverlay: isIcon(node) || !!element.closest('[role=status]'),
             brokenWords: findBrokenWords(node),
         };
     });

@@ -33,7 +33,7 @@ export const PaywallScreen = () => {
     return (
         <Page
             title={t('account.paywall.title')}
-            header={selectedOffer && failure && <PurchaseNotice failure={failure} />}
+            notice={selectedOffer && failure && <PurchaseNotice failure={failure} />}
             footer={
                 selectedOffer && (
                     <SubscribeButton

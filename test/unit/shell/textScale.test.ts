@@ -19,7 +19,12 @@ test('variants keep their size order at their maximum scale', () => {
 
 test('a word wider than the line reduces the scale', () => {
     const scale = fitScaleToLine('Desenvolvimento com barra', 'strong', SMALL_PHONE_LINE_WIDTH);
-    expect(scale).toBeCloseTo(1.87);
+    expect(scale).toBeCloseTo(1.75);
+});
+
+test('words joined by no-break spaces count as one', () => {
+    const text = 'mil\u00a0doscientos\u00a0kg';
+    expect(fitScaleToLine(text, 'strong', SMALL_PHONE_LINE_WIDTH)).toBeLessThan(2);
 });
 
 test('an email address does not count as one word', () => {

@@ -10,12 +10,12 @@ interface ExplanationProps extends ComponentProps<typeof EmptyState> {
 }
 
 export const Explanation = ({ points, ...heading }: ExplanationProps) => (
-    <Stack gap="none">
+    <Stack gap="none" style={{ marginVertical: 'auto' }}>
         <EmptyState {...heading} />
         <Card gap="page">
             {points.map(([icon, text]) => (
                 <Row key={icon} gap="row" align="flex-start">
-                    <Icon name={icon} color="accentText" />
+                    <Icon scalesWithText name={icon} color="accentText" />
                     <Text grows>{text}</Text>
                 </Row>
             ))}

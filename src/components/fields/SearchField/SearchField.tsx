@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTheme } from '@src/theme/theme';
 import { Icon } from '../../ui/Icon/Icon';
 import { IconButton } from '../../ui/IconButton/IconButton';
 import { useStyles } from '../Field/Field.styles';
@@ -8,6 +9,7 @@ import { TextField, type TextFieldProps } from '../TextField/TextField';
 export const SearchField = (props: TextFieldProps) => {
     const { t } = useTranslation();
     const styles = useStyles();
+    const hasIcon = !useTheme().hasShortLines;
     return (
         <TextField
             isLabelHidden
@@ -15,11 +17,13 @@ export const SearchField = (props: TextFieldProps) => {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"
-            style={styles.searchInput}
+            style={hasIcon && styles.searchInput}
             before={
-                <View style={styles.searchIcon}>
-                    <Icon name="search" size={18} color="muted" />
-                </View>
+                hasIcon && (
+                    <View style={styles.searchIcon}>
+                        <Icon name="search" size={18} color="muted" />
+                    </View>
+                )
             }
             after={
                 props.value !== '' && (

@@ -1,10 +1,12 @@
 import { TARGET_SIZE } from '@src/theme/metrics';
 import { themed } from '@src/theme/theme';
 
-export const useStyles = themed(({ colors, space, radius }) => ({
+export const useStyles = themed(({ colors, space, radius, isLargeText }) => ({
     // Seven 44-point targets need 308 points, which is more than the content width at 320.
-    row: { width: '100%', minWidth: 7 * TARGET_SIZE, alignSelf: 'center' },
-    target: { flex: 1, paddingHorizontal: space.hair },
+    row: isLargeText
+        ? { flexWrap: 'wrap', rowGap: space.tight }
+        : { width: '100%', minWidth: 7 * TARGET_SIZE, alignSelf: 'center' },
+    target: { width: `${100 / (isLargeText ? 4 : 7)}%` as const, paddingHorizontal: space.hair },
     circle: {
         height: TARGET_SIZE,
         alignItems: 'center',

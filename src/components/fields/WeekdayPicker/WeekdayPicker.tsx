@@ -37,11 +37,7 @@ export const WeekdayPicker = ({
                             style={styles.target}
                         >
                             <View style={[styles.circle, isSelected && styles.selected]}>
-                                <Text
-                                    variant="label"
-                                    color={isSelected ? 'onAccent' : 'text'}
-                                    maxScale={1.1}
-                                >
+                                <Text variant="label" color={isSelected ? 'onAccent' : 'text'}>
                                     {format.weekday(weekday)}
                                 </Text>
                             </View>

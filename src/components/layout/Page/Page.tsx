@@ -4,7 +4,7 @@ import {
     type NavigationProp,
     type ParamListBase,
 } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,13 +24,15 @@ interface PageProps {
     header?: ReactNode;
     /** With `hasShortLines`, `header` scrolls with the content instead of staying pinned. */
     unpinsHeader?: boolean;
+    /** Pinned under `header`. With `hasShortLines` it leads the content, which scrolls to it. */
+    notice?: ReactNode;
     /** Pinned above the keyboard or home bar. Give its buttons `grows`. */
     footer?: ReactNode;
     /** Small print above the footer. With `hasShortLines` it ends the scrolling content instead. */
     footnote?: ReactNode;
     /** Off for content that scrolls by itself, which then sets its own padding. */
     scrolls?: boolean;
-    scrollRef?: Ref<ScrollView>;
+    scrollRef?: RefObject<ScrollView | null>;
     children: ReactNode;
 }
 
@@ -40,6 +42,7 @@ export const Page = ({
     actions = [],
     header,
     unpinsHeader = false,
+    notice,
     footer,
     footnote,
     scrolls = true,
@@ -52,6 +55,9 @@ export const Page = ({
     const { bottom, left, right } = useSafeAreaInsets();
     const navigation = useNavigation<NavigationProp<ParamListBase>>();
 
+    const ownScrollRef = useRef<ScrollView>(null);
+    const scrollViewRef = scrollRef ?? ownScrollRef;
+    const scrollToTop = () => scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     const isHeaderScrolling = unpinsHeader && hasShortLines;
 
     const usualLeading: IconButtonProps =
@@ -77,14 +83,20 @@ export const Page = ({
                         {!!header && !isHeaderScrolling && (
                             <View style={[styles.column, styles.header]}>{header}</View>
                         )}
+                        {!!notice && !hasShortLines && (
+                            <View style={[styles.column, styles.header]}>{notice}</View>
+                        )}
                         {scrolls ? (
                             <ScrollView
-                                ref={scrollRef}
+                                ref={scrollViewRef}
                                 tabIndex={0}
                                 keyboardShouldPersistTaps="handled"
                                 contentContainerStyle={[styles.column, styles.content]}
                             >
                                 {isHeaderScrolling && header}
+                                {!!notice && hasShortLines && (
+                                    <View onLayout={scrollToTop}>{notice}</View>
+                                )}
                                 {children}
                                 {hasShortLines && footnote}
                             </ScrollView>

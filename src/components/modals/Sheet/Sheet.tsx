@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@src/theme/theme';
 import { Form } from '../../fields/Form/Form';
 import { Row } from '../../layout/Stack/Stack';
 import { Appear } from '../../ui/Appear/Appear';
@@ -33,6 +34,21 @@ export const Sheet = ({
     const { t } = useTranslation();
     const styles = useStyles();
     const { top, bottom } = useSafeAreaInsets();
+    const { hasShortLines } = useTheme();
+    // With short lines, a pinned title would leave too little height for the content.
+    const header = (
+        <Row style={styles.header}>
+            <Text
+                variant="subheading"
+                role="heading"
+
+                grows
+            >
+                {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Row>
+    );
     return (
         <Modal
             transparent
@@ -47,23 +63,13 @@ export const Sheet = ({
                 <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
                 <Appear style={[styles.sheet, { paddingBottom: bottom }]}>
                     <Form>
-                        <Row style={styles.header}>
-                            <Text
-                                variant="subheading"
-                                role="heading"
-                                numberOfLines={3}
-
-                                grows
-                            >
-                                {title}
-                            </Text>
-                            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-                        </Row>
+                        {!hasShortLines && header}
                         <ScrollView
                             tabIndex={0}
                             keyboardShouldPersistTaps="handled"
                             style={styles.scroller}
                         >
+                            {hasShortLines && header}
                             {!!children && <View style={styles.content}>{children}</View>}
                         </ScrollView>
                         {!!footer && (

@@ -33,10 +33,10 @@ interface JobPageProps {
 /** A page whose footer turns into progress and a way to cancel while its job runs. */
 export const JobPage = ({ title, job, doing, footer, children }: JobPageProps) => {
     const { t } = useTranslation();
-    const { colors } = useTheme();
+    const { colors, hasShortLines } = useTheme();
     const progress = (
         <>
-            <Stack gap="small" grows>
+            <Stack gap="small" grows style={hasShortLines && { minWidth: '100%' }}>
                 <Row>
                     <ActivityIndicator color={colors.accentText} aria-hidden testID="loading" />
                     <Text variant="small" role="status" grows>
@@ -45,13 +45,18 @@ export const JobPage = ({ title, job, doing, footer, children }: JobPageProps) =
                 </Row>
                 <Meter share={job.share} label={doing} />
             </Stack>
-            <Button variant="secondary" label={t('common.cancel')} onPress={job.cancel} />
+            <Button
+                grows={hasShortLines}
+                variant="secondary"
+                label={t('common.cancel')}
+                onPress={job.cancel}
+            />
         </>
     );
     return (
         <Page
             title={title}
-            header={job.problem && <JobProblem problem={job.problem} />}
+            notice={job.problem && <JobProblem problem={job.problem} />}
             footer={job.isRunning ? progress : footer}
         >
             {children}

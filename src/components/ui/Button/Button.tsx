@@ -7,6 +7,9 @@ import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './Button.styles';
 
+/** With `hasShortLines`, an icon would make a longer label wrap. */
+const MAX_LABEL_LENGTH_WITH_ICON = 12;
+
 const INKS = {
     primary: 'onAccent',
     secondary: 'text',
@@ -45,9 +48,10 @@ export const Button = ({
     isDisabled,
 }: ButtonProps) => {
     const styles = useStyles();
-    const { colors } = useTheme();
+    const { colors, hasShortLines } = useTheme();
     const form = useFormContext();
     const ink = INKS[variant];
+    const isIconHidden = hasShortLines && label.length > MAX_LABEL_LENGTH_WITH_ICON;
     return (
         <Touchable
             aria-label={spokenLabel ?? label}
@@ -60,7 +64,7 @@ export const Button = ({
             {isBusy ? (
                 <ActivityIndicator color={colors[ink]} aria-hidden />
             ) : (
-                icon && <Icon scalesWithText name={icon} size={18} color={ink} />
+                icon && !isIconHidden && <Icon scalesWithText name={icon} size={18} color={ink} />
             )}
             <Text variant="button" color={ink} align="center">
                 {label}

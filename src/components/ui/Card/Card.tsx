@@ -32,16 +32,18 @@ export const Card = ({ label, actions, onPress, gap, testID, children }: CardPro
                 <Row align="flex-start">
                     {label !== undefined && (
                         <View style={[styles.tab, actions && styles.tabBesideActions]}>
-                            <Text variant="label" color="onAccent" numberOfLines={2}>
+                            <Text variant="label" color="onAccent">
                                 {label}
                             </Text>
                         </View>
                     )}
-                    <Row gap="none" style={styles.actions}>
-                        {actions?.map((action) => (
-                            <IconButton key={action.icon} {...action} />
-                        ))}
-                    </Row>
+                    {actions && (
+                        <Row gap="none" style={styles.actions}>
+                            {actions.map((action) => (
+                                <IconButton key={action.icon} {...action} />
+                            ))}
+                        </Row>
+                    )}
                 </Row>
             )}
             {onPress ? <Touchable onPress={onPress}>{body}</Touchable> : body}

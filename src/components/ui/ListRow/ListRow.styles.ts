@@ -8,7 +8,7 @@ export const useStyles = themed(({ space, hasShortLines }) => ({
         alignItems: 'center',
         gap: space.row,
         minHeight: TARGET_SIZE,
-        paddingVertical: space.tight,
+        paddingVertical: hasShortLines ? space.small : space.tight,
     },
     value: { maxWidth: '40%' },
     actions: { flexDirection: hasShortLines ? 'column' : 'row' },

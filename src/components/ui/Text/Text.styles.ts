@@ -1,3 +1,7 @@
 import { themed } from '@src/theme/theme';
 
-export const useStyles = themed(() => ({ text: { flexShrink: 1 }, grows: { flex: 1 } }));
+export const useStyles = themed(() => ({
+    // Yoga can shrink a text below its longest word. `minWidth` makes a browser do the same.
+    text: { flexShrink: 1, minWidth: 0 },
+    grows: { flex: 1 },
+}));

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Accent } from '@src/core/settings';
 import { createTheme, ThemeContext } from '@src/theme/theme';
@@ -14,7 +14,7 @@ import { useStyles } from './MediaPage.styles';
 interface MediaPageProps {
     title: string;
     accent: Accent;
-    /** At the right of the title. */
+    /** At the right of the title, or under it with `hasShortLines`. */
     accessory?: ReactNode;
     children: ReactNode;
 }
@@ -40,16 +40,12 @@ export const MediaPage = ({ title, accent, accessory, children }: MediaPageProps
                         label={t('common.close')}
                         onPress={() => navigation.goBack()}
                     />
-                    <Text
-                        variant="subheading"
-                        role="heading"
-                        numberOfLines={2}
-                        maxScale={1.3}
-                        grows
-                    >
-                        {title}
-                    </Text>
-                    {accessory}
+                    <View style={styles.titleGroup}>
+                        <Text variant="subheading" role="heading" maxScale={1.3}>
+                            {title}
+                        </Text>
+                        {accessory}
+                    </View>
                 </Row>
                 {children}
             </SafeAreaView>

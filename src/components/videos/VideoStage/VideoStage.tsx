@@ -53,8 +53,8 @@ export const VideoStage = ({ demonstration, ownVideo, height, onFullScreen }: Vi
                     />
                 )}
             </Row>
-            <Row gap="none" style={styles.controls}>
-                <Text variant="caption" color="onMedia" grows>
+            <Row wraps gap="none" justify="flex-end" style={styles.controls}>
+                <Text variant="caption" color="onMedia" style={styles.caption}>
                     {captions.join(' · ')}
                 </Text>
                 <Touchable

@@ -69,17 +69,14 @@ export const QuestionnairePage = ({ actions, quota }: QuestionnairePageProps) =>
             scrollRef={scrollRef}
             title={t('common.drawer.Coach')}
             actions={actions}
-            header={
-                <>
-                    <Meter share={(stepIndex + 1) / STEPS.length} label={stepText} />
-                    {failure && isLastStep && <AiFailureNotice feature="coach" failure={failure} />}
-                </>
-            }
+            header={<Meter share={(stepIndex + 1) / STEPS.length} label={stepText} />}
+            notice={failure && isLastStep && <AiFailureNotice feature="coach" failure={failure} />}
             footnote={isLastStep && quota && <QuotaLine quota={quota} />}
             footer={
                 <>
                     {stepIndex > 0 && (
                         <Button
+                            grows
                             variant="secondary"
                             label={t('common.back')}
                             onPress={openPreviousStep}

@@ -32,6 +32,7 @@ export const AdoptionFooter = ({ plan, isAdopted }: { plan: CoachPlan; isAdopted
             {isAdopted ? (
                 <>
                     <Button
+                        grows
                         variant="secondary"
                         icon="arrow-undo"
                         label={t('common.undo')}

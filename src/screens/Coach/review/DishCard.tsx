@@ -37,7 +37,12 @@ export const DishCard = ({ meal, onSwap }: { meal: Meal; onSwap?: () => void }) 
                         <Text variant="small" color="muted" grows>
                             {portion.name}
                         </Text>
-                        <Text variant="small" color="muted" align="right">
+                        <Text
+                            variant="small"
+                            color="muted"
+                            align="right"
+                            style={{ maxWidth: '55%' }}
+                        >
                             {formatAmount(portion)}
                         </Text>
                     </Row>

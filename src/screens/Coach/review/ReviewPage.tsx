@@ -33,6 +33,7 @@ export const ReviewPage = ({ plan }: { plan: CoachPlan }) => {
                 { icon: 'add', label: t('ai.review.newPlan'), onPress: () => setIsPlanOpen(false) },
             ]}
             scrollRef={scrollRef}
+            unpinsHeader
             header={
                 <Segments
                     isLabelHidden

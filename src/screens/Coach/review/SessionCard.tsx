@@ -60,8 +60,8 @@ export const SessionCard = ({ session, library, onSwapItem }: SessionCardProps) 
             testID={`session-${session.weekday}`}
         >
             <Stack gap="tight">
-                <Row>
-                    <Text variant="subheading" role="heading" grows>
+                <Row wraps justify="space-between" style={{ rowGap: 0 }}>
+                    <Text variant="subheading" role="heading">
                         {session.name}
                     </Text>
                     <Text variant="label" color="muted">

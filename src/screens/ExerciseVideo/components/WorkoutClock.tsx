@@ -26,7 +26,6 @@ export const WorkoutClock = () => {
                 label={`${t(`timer.phase.${phase.kind}`)} ${format.clock(seconds)}`}
                 color="onAccent"
                 fill={PHASE_COLORS[phase.kind]}
-                maxScale={1.2}
             />
         </View>
     );

@@ -27,7 +27,7 @@ export const ImportStart = ({ problem }: Pick<JobState, 'problem'>) => {
     return (
         <Page
             title={t('transfer.start.title')}
-            header={problem && <JobProblem problem={problem === 'failed' ? UNREADABLE : problem} />}
+            notice={problem && <JobProblem problem={problem === 'failed' ? UNREADABLE : problem} />}
             footer={
                 <Button
                     grows

@@ -7,6 +7,7 @@ import { Stack } from '@src/components/layout/Stack/Stack';
 import { Sheet } from '@src/components/modals/Sheet/Sheet';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import { Text } from '@src/components/ui/Text/Text';
+import { ExerciseThumbnail } from '@src/components/videos/ExerciseThumbnail/ExerciseThumbnail';
 import type { ExerciseSearch } from '@src/core/exercises/search/exerciseSearch';
 import type { ResolvedName } from '@src/core/imports/names/resolve';
 import { useExerciseSearch } from '@src/data/exercises';
@@ -47,6 +48,7 @@ export const NameSheet = ({
             key={id}
             role="radio"
             title={name}
+            leading={<ExerciseThumbnail exerciseId={id} />}
             isChecked={id === chosenId}
             onPress={() => {
                 onChoose(id);

@@ -1,5 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { Row } from '@src/components/layout/Stack/Stack';
 import { Card } from '@src/components/ui/Card/Card';
 import { Figures } from '@src/components/ui/Figures/Figures';
 import { Text } from '@src/components/ui/Text/Text';
@@ -28,13 +29,16 @@ export const SummaryCard = ({ app, summary }: { app: SourceApp; summary: ImportS
     const { t } = useTranslation();
     const format = useFormat();
     const figures = useSummaryFigures()(summary);
-    // No-break spaces make a long range wrap between its dates.
-    const dates = uniq(compact([summary.firstDate, summary.lastDate])).map((date) =>
-        format.date(date).replaceAll(' ', '\u00a0'),
+    const [firstDate, lastDate] = uniq(compact([summary.firstDate, summary.lastDate])).map((date) =>
+        format.date(date),
     );
     return (
         <Card label={t(`transfer.app.${app}`)}>
-            <Text variant="strong">{dates.join(' – ')}</Text>
+            {/* Separate texts make a long range wrap between its dates. */}
+            <Row wraps gap="tight">
+                <Text variant="strong">{lastDate ? `${firstDate} –` : firstDate}</Text>
+                {!!lastDate && <Text variant="strong">{lastDate}</Text>}
+            </Row>
             <Figures figures={figures} />
         </Card>
     );

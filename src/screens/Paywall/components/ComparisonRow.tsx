@@ -11,7 +11,9 @@ type Allowance = boolean | { count: number; period: 'day' | 'week' | 'month' };
 const AllowanceValue = ({ allowance, color }: { allowance: Allowance; color: ColorName }) => {
     const { t } = useTranslation();
     if (typeof allowance === 'boolean')
-        return <Icon name={allowance ? 'checkmark-circle' : 'remove'} color={color} />;
+        return (
+            <Icon scalesWithText name={allowance ? 'checkmark-circle' : 'remove'} color={color} />
+        );
     return (
         <>
             <Text variant="strong" color={color}>

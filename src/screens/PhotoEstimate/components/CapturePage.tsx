@@ -89,7 +89,7 @@ export const CapturePage = ({ quota, hasFoundNoFood, onPhoto, children }: Captur
                             style={styles.media}
                         />
                         <View style={styles.caption}>
-                            <Text variant="label" color="onMedia" align="center" maxScale={1.3}>
+                            <Text variant="label" color="onMedia" align="center">
                                 {t('ai.photo.aim')}
                             </Text>
                         </View>

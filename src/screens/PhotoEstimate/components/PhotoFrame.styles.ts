@@ -1,10 +1,10 @@
 import { themed } from '@src/theme/theme';
 
-export const useStyles = themed(({ colors, space, radius }) => ({
+export const useStyles = themed(({ colors, space, radius, fontScale }) => ({
     // Shrinks to `minHeight` when the keyboard opens, which keeps the hint field visible.
     frame: {
         flexGrow: 1,
-        minHeight: 120,
+        minHeight: 120 * fontScale,
         alignItems: 'center',
         justifyContent: 'flex-end',
         padding: space.row,

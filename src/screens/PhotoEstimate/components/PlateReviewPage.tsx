@@ -49,6 +49,7 @@ export const PlateReviewPage = ({ initialItems, isSample, slot }: PlateReviewPag
     return (
         <Page
             title={t('ai.photo.title')}
+            unpinsHeader
             header={<MomentPicker value={moment} onChange={setMoment} />}
             footer={
                 <Button grows label={t('ai.photo.save')} isDisabled={!isValid} onPress={saveMeal} />

@@ -34,6 +34,7 @@ export const UploadPage = ({
                 <>
                     {!isPending && (
                         <Button
+                            grows
                             variant="secondary"
                             label={t('ai.photo.retake')}
                             onPress={onDiscard}

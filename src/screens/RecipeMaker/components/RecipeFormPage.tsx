@@ -50,7 +50,7 @@ export const RecipeFormPage = ({
     return (
         <Page
             title={t('ai.recipe.title')}
-            header={
+            notice={
                 failure ? (
                     <AiFailureNotice feature="recipe" failure={failure} />
                 ) : (

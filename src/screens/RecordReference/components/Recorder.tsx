@@ -128,7 +128,7 @@ export const Recorder = ({
             {state.status === 'failed' && (
                 <Notice tone="error" message={t('videos.recorder.failed')} />
             )}
-            <Text variant="small" color="muted" align="center" maxScale={1.5}>
+            <Text variant="small" color="muted" align="center">
                 {t('videos.own.recordHint', { seconds: MAX_RECORDING_S })}
             </Text>
             <Row>

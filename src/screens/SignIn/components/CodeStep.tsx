@@ -42,7 +42,7 @@ export const CodeStep = ({ flow }: { flow: SignInFlow }) => {
         <Page
             title={t(`account.signIn.title.${mode}`)}
             leading={{ icon: 'chevron-back', label: t('common.back'), onPress: goBack }}
-            header={failure && <FailureNotice failure={failure} />}
+            notice={failure && <FailureNotice failure={failure} />}
             footer={
                 <Button
                     grows

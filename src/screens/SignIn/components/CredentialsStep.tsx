@@ -25,7 +25,7 @@ export const CredentialsStep = ({ flow }: { flow: SignInFlow }) => {
                     ? { icon: 'chevron-back', label: t('common.back'), onPress: showSignIn }
                     : undefined
             }
-            header={failure && <FailureNotice failure={failure} />}
+            notice={failure && <FailureNotice failure={failure} />}
             footer={
                 <Button
                     grows
