@@ -3,10 +3,11 @@ import { clamp } from '../fields';
 import { KCAL_PER_GRAM, kcalOfNutrients } from '../nutrition/macros';
 import type { Body } from '../nutrition/maintenance';
 import type { Macros, Moment } from '../nutrition/records';
-import { proposeTargets, type TargetValues } from '../nutrition/targets';
+import { proposeTargets, roundPace, type TargetValues } from '../nutrition/targets';
+import type { WeightUnit } from '../units';
 import { COACH_LIMITS, type Answers, type Goal, type Questionnaire } from './questionnaire';
 
-export const PACE_KG_PER_WEEK: Record<Goal, number> = {
+const PACE_KG_PER_WEEK: Record<Goal, number> = {
     buildMuscle: 0.25,
     loseFat: -0.5,
     gainStrength: 0,
@@ -18,11 +19,12 @@ const MIN_PROTEIN_SHARE = 0.205;
 const MAX_PROTEIN_G = 240;
 const FAT_SHARE = 0.28;
 
-/** Energy and protein for `goal`. Without `body`, the current targets are kept. */
-export const suggestIntake = (goal: Goal, body: Body | null, current: TargetValues) => {
-    const { kcalTarget, proteinG } = body
-        ? proposeTargets(body, PACE_KG_PER_WEEK[goal]).targets
-        : current;
+export const getGoalPace = (goal: Goal, unit: WeightUnit): number =>
+    roundPace(PACE_KG_PER_WEEK[goal], unit);
+
+/** Energy and protein for `paceKgPerWeek`. Without `body`, the current targets are kept. */
+export const suggestIntake = (paceKgPerWeek: number, body: Body | null, current: TargetValues) => {
+    const { kcalTarget, proteinG } = body ? proposeTargets(body, paceKgPerWeek).targets : current;
     return { kcalTarget: clamp(kcalTarget, COACH_LIMITS.kcalTarget), proteinG };
 };
 

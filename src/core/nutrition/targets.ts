@@ -1,5 +1,6 @@
 import { clamp } from '../fields';
 import type { LocalDate } from '../time/localDate';
+import { toKg, type WeightUnit } from '../units';
 import { KCAL_PER_GRAM, kcalOfNutrients, mapMacros } from './macros';
 import { KCAL_PER_KG, maintenanceKcal, type Body } from './maintenance';
 import { FOOD_LIMITS, type Macros, type Targets } from './records';
@@ -41,6 +42,13 @@ export const targetMacros = ({ kcalTarget, proteinG, carbsG, fatG }: TargetValue
     carbsG,
     fatG,
 });
+
+/** The weekly weight change between two pace options. */
+export const PACE_STEP_KG: Record<WeightUnit, number> = { kg: 0.25, lb: toKg(0.5, 'lb') };
+
+/** The pace option of `unit` that is closest to `paceKgPerWeek`: 0.5 kg becomes 1 lb. */
+export const roundPace = (paceKgPerWeek: number, unit: WeightUnit): number =>
+    toNearest(paceKgPerWeek, PACE_STEP_KG[unit]);
 
 /** A moderate pace in the direction of the goal weight. */
 export const paceTowards = (weightKg: number, goalWeightKg: number | null): number => {

@@ -3,10 +3,12 @@ import { KCAL_PER_KG, maintenanceKcal, type Body } from '../nutrition/maintenanc
 import {
     paceTowards,
     proposeTargets,
+    roundPace,
     type Proposal,
     type TargetValues,
 } from '../nutrition/targets';
 import type { LocalDate } from '../time/localDate';
+import type { WeightUnit } from '../units';
 import { containsDate } from './periods';
 import type { WeightTrend } from './weightTrend';
 
@@ -73,6 +75,7 @@ export interface TargetsReviewInput {
     measuredKcal: number;
     currentTargets: TargetValues;
     goalWeightKg: number | null;
+    unit: WeightUnit;
 }
 
 type TargetsReview = { status: 'implausible' | 'upToDate' } | ({ status: 'offer' } & Proposal);
@@ -83,11 +86,12 @@ export const reviewTargets = ({
     measuredKcal,
     currentTargets,
     goalWeightKg,
+    unit,
 }: TargetsReviewInput): TargetsReview => {
     if (!inRange(measuredKcal / maintenanceKcal(body), PLAUSIBLE_RATIO.min, PLAUSIBLE_RATIO.max))
         return { status: 'implausible' };
     const pace = selectPace(currentTargets.paceKgPerWeek, body.weightKg, goalWeightKg);
-    const { targets, raisedBy } = proposeTargets(body, pace, measuredKcal);
+    const { targets, raisedBy } = proposeTargets(body, roundPace(pace, unit), measuredKcal);
     if (Math.abs(targets.kcalTarget - currentTargets.kcalTarget) < MIN_DIFFERENCE_KCAL)
         return { status: 'upToDate' };
     return { status: 'offer', raisedBy, targets: { ...targets, waterMl: currentTargets.waterMl } };
@@ -98,6 +102,6 @@ export const needsGoalTargets = (input: Omit<TargetsReviewInput, 'measuredKcal'>
     const review = reviewTargets({ ...input, measuredKcal: maintenanceKcal(input.body) });
     return (
         review.status === 'offer' &&
-        review.targets.paceKgPerWeek !== input.currentTargets.paceKgPerWeek
+        Math.sign(review.targets.paceKgPerWeek) !== Math.sign(input.currentTargets.paceKgPerWeek)
     );
 };

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { CoachPlan } from '@src/core/coach/plan';
 import type { Goal } from '@src/core/coach/questionnaire';
 import { suggestAnswers } from '@src/core/coach/suggestAnswers';
-import { suggestIntake } from '@src/core/coach/targets';
+import { getGoalPace, suggestIntake } from '@src/core/coach/targets';
 import { bodyOf } from '@src/core/nutrition/maintenance';
 import { targetsOn } from '@src/core/nutrition/targets';
 import { createCoachService, type CoachDraft } from '@src/services/ai/coach';
@@ -71,11 +71,15 @@ export const useUndoAdoption = () =>
 
 /** The suggested calories and protein for `goal`, and the body data they are derived from. */
 export const useSuggestedIntake = (goal: Goal) => {
-    const { sex, birthYear, heightCm } = useProfile();
+    const { sex, birthYear, heightCm, units } = useProfile();
     const today = useToday();
     const bodyFacts = { sex, birthYear, heightCm, weightKg: useLatestWeight().data?.kg ?? null };
     const currentTargets = targetsOn(useTargetsHistory().data ?? [], today);
     const result = bodyOf(bodyFacts, today);
     const body = result.kind === 'known' ? result.body : null;
-    return { ...suggestIntake(goal, body, currentTargets), bodyFacts, isBodyKnown: body !== null };
+    return {
+        ...suggestIntake(getGoalPace(goal, units), body, currentTargets),
+        bodyFacts,
+        isBodyKnown: body !== null,
+    };
 };

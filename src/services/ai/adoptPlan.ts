@@ -2,7 +2,7 @@ import { difference, isEqual, union } from 'es-toolkit';
 import { listDisplacedRoutines, type Adoption } from '@src/core/coach/adoption';
 import { toPlannedMeal } from '@src/core/coach/menus';
 import type { CoachPlan } from '@src/core/coach/plan';
-import { PACE_KG_PER_WEEK } from '@src/core/coach/targets';
+import { getGoalPace } from '@src/core/coach/targets';
 import type { Targets } from '@src/core/nutrition/records';
 import { targetsOn } from '@src/core/nutrition/targets';
 import type { Routine } from '@src/core/routines/routine';
@@ -38,7 +38,7 @@ const savePlanTargets = async (tx: Change, { targets, questionnaire }: CoachPlan
         id: today,
         kcalTarget: kcal,
         waterMl: targetsOn(history, today).waterMl,
-        paceKgPerWeek: PACE_KG_PER_WEEK[questionnaire.goal],
+        paceKgPerWeek: getGoalPace(questionnaire.goal, questionnaire.units),
     };
     await saveRecords(tx, 'targets', [addedTargets]);
     return { addedTargets, replacedTargets: history.filter(({ id }) => id === today) };

@@ -1,3 +1,4 @@
+import { getGoalPace } from '@src/core/coach/targets';
 import { maintenanceKcal, type Body } from '@src/core/nutrition/maintenance';
 import { DEFAULT_TARGETS } from '@src/core/nutrition/targets';
 import { getAdherence } from '@src/core/progress/dayTotals';
@@ -7,6 +8,7 @@ import {
     needsGoalTargets,
     reviewTargets,
 } from '@src/core/progress/expenditure';
+import { fromKg } from '@src/core/units';
 import { buildFoodEntry, TODAY } from '@test/support/progress';
 
 const body: Body = { sex: 'male', ageYears: 32, weightKg: 85, heightCm: 180 };
@@ -17,6 +19,7 @@ const getReview = (overrides) =>
         measuredKcal: 2750,
         currentTargets: DEFAULT_TARGETS,
         goalWeightKg: null,
+        unit: 'kg',
         ...overrides,
     });
 
@@ -80,9 +83,28 @@ test.each([
     'a goal of %s at %d kg a week needs new targets: %s',
     (goalWeightKg, paceKgPerWeek, expected) => {
         const currentTargets = { ...DEFAULT_TARGETS, kcalTarget: 2400, paceKgPerWeek };
-        expect(needsGoalTargets({ body, currentTargets, goalWeightKg })).toBe(expected);
+        expect(needsGoalTargets({ body, currentTargets, goalWeightKg, unit: 'kg' })).toBe(expected);
     },
 );
+
+describe('for a user of pounds', () => {
+    test('the offer is 1 lb a week, a deficit of 500 kcal', () => {
+        const { targets } = getReview({ goalWeightKg: 75, unit: 'lb' });
+        expect(fromKg(targets.paceKgPerWeek, 'lb')).toBe(-1);
+        expect(targets.kcalTarget).toBe(2250);
+    });
+
+    test('the coach plans fat loss at 1 lb a week', () => {
+        expect(fromKg(getGoalPace('loseFat', 'lb'), 'lb')).toBe(-1);
+    });
+
+    test('a pace that was chosen in kilograms needs no new targets', () => {
+        const currentTargets = { ...DEFAULT_TARGETS, kcalTarget: 2400, paceKgPerWeek: -0.5 };
+        expect(needsGoalTargets({ body, currentTargets, goalWeightKg: 75, unit: 'lb' })).toBe(
+            false,
+        );
+    });
+});
 
 test('a day with only a coffee is left out of the intake', () => {
     const fullDay = { date: '2027-01-04', kcal: 2204 };

@@ -5,15 +5,13 @@ import { Button } from '@src/components/ui/Button/Button';
 import { Card } from '@src/components/ui/Card/Card';
 import { Figures } from '@src/components/ui/Figures/Figures';
 import { Notice } from '@src/components/ui/Notice/Notice';
-import type { Proposal } from '@src/core/nutrition/targets';
-import { fromKg, toKg } from '@src/core/units';
+import { PACE_STEP_KG, type Proposal } from '@src/core/nutrition/targets';
+import { fromKg } from '@src/core/units';
 import { useFormat } from '@src/i18n/format';
 
 const GOALS = ['lose', 'keep', 'gain'] as const;
 type Goal = (typeof GOALS)[number];
 
-/** The weekly weight change of one pace step, in each unit. */
-const PACE_STEP = { kg: 0.25, lb: 0.5 };
 const PACE_STEP_COUNTS: Record<Goal, number[]> = { lose: [-1, -2, -3, -4], keep: [], gain: [1, 2] };
 const DEFAULT_STEP_COUNT: Record<Goal, number> = { lose: -2, keep: 0, gain: 1 };
 
@@ -39,7 +37,7 @@ export const GoalCard = ({
     const format = useFormat();
     const { paceKgPerWeek, kcalTarget } = proposal.targets;
     const goal = getGoal(paceKgPerWeek);
-    const stepKg = toKg(PACE_STEP[format.unit], format.unit);
+    const stepKg = PACE_STEP_KG[format.unit];
     const paces = PACE_STEP_COUNTS[goal].map((stepCount) => stepCount * stepKg);
     const closestPace = minBy(paces, (pace) => Math.abs(pace - paceKgPerWeek));
 

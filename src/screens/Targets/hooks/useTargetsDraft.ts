@@ -6,6 +6,7 @@ import {
     DEFAULT_TARGETS,
     paceTowards,
     proposeTargets,
+    roundPace,
     targetMacros,
 } from '@src/core/nutrition/targets';
 import type { LocalDate } from '@src/core/time/localDate';
@@ -25,12 +26,11 @@ interface TargetsDraft {
 /** The form state of the Targets screen, and the proposal and targets derived from it. */
 export const useTargetsDraft = (savedTargets: Targets | undefined, weightKg: number | null) => {
     const today = useToday();
-    const { sex, birthYear, heightCm, goalWeightKg } = useProfile();
+    const { sex, birthYear, heightCm, goalWeightKg, units } = useProfile();
+    const goalPace = weightKg === null ? 0 : paceTowards(weightKg, goalWeightKg);
     const [initialDraft] = useState<TargetsDraft>({
         body: { sex, birthYear, heightCm, weightKg },
-        paceKgPerWeek:
-            savedTargets?.paceKgPerWeek ??
-            (weightKg === null ? 0 : paceTowards(weightKg, goalWeightKg)),
+        paceKgPerWeek: roundPace(savedTargets?.paceKgPerWeek ?? goalPace, units),
         effectiveDate: today,
         customMacros: savedTargets ? targetMacros(savedTargets) : null,
         customWaterMl: savedTargets?.waterMl ?? null,

@@ -83,6 +83,7 @@ export const EnergyCards = ({
                         measuredKcal={expenditure.kcal}
                         currentTargets={overview.targets}
                         goalWeightKg={goalWeightKg}
+                        unit={format.unit}
                     />
                 )}
             </Card>
