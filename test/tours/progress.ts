@@ -56,12 +56,12 @@ export const tours: Tours = {
         await go('Calendar');
         await clickRow(page, t('common.today'));
         await stop('day-empty');
-        await clickRow(page, t('common.drawer.Weight'));
+        await button(page, t('common.back')).click();
+        await go('Weight');
+        await button(page, t('progress.weight.log')).click();
         await stop('weigh-in-empty');
         await page.getByRole('dialog').getByRole('textbox').first().fill('82');
         await button(page, t('common.save')).click();
-        await button(page, t('common.back')).click();
-        await go('Weight');
         await page.getByTestId('weight-trend').waitFor();
         await stop('weight-first');
     },
