@@ -63,6 +63,17 @@ test('replacing an exercise takes one tap on an alternative', async ({ page }) =
     await expect(button(page, 'Options for Lat pulldown')).toBeVisible();
 });
 
+test('a created exercise replaces the longer list of closest matches', async ({ page }) => {
+    await openApp(page, { language: 'pt' });
+    await openDrawerScreen(page, 'Exercises', 'pt');
+    await field(page, 'Buscar exercícios').fill('Capoeira');
+    await expect(getRows(page).first()).toContainText('Cadeira');
+    await button(page, 'Criar “Capoeira”').click();
+    await button(page, 'Salvar').click();
+    await button(page, 'Voltar').click();
+    await expect(getRows(page)).toHaveText([/Capoeira/]);
+});
+
 test('a custom exercise cannot take an existing name', async ({ page }) => {
     await openApp(page);
     await openDrawerScreen(page, 'Exercises');
