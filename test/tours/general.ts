@@ -39,7 +39,7 @@ export const tours: Tours = {
         await page.getByRole('button', { name: t('settings.profile.title') }).click();
         await stop('settings-body');
         await button(page, t('common.close')).click();
-        await button(page, t('settings.about.title')).scrollIntoViewIfNeeded();
+        await page.getByText(t('settings.appearance')).evaluate((label) => label.scrollIntoView());
         await stop('settings-end');
         await clickRow(page, t('account.deletion.phone.action'));
         await stop('settings-erase');

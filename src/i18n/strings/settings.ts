@@ -41,7 +41,11 @@ export const settings = defineStrings({
     hasVoice: ['Voice', 'Voz', 'Voz'],
     hasVoiceHint: ['Says what to do next', 'Te dice qué sigue', 'Diz o que vem a seguir'],
     hasBeeps: ['Beeps', 'Pitidos', 'Bipes'],
-    hasBeepsHint: ['Counts down 3-2-1', 'Cuenta regresiva 3-2-1', 'Contagem regressiva 3-2-1'],
+    hasBeepsHint: [
+        'Counts down 3, 2, 1',
+        'Cuenta regresiva 3, 2, 1',
+        'Contagem regressiva 3, 2, 1',
+    ],
     hasVibration: ['Vibration', 'Vibración', 'Vibração'],
     hasVibrationHint: [
         'Marks each change of phase',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ExerciseBrowser } from '@src/components/exercises/ExerciseBrowser/ExerciseBrowser';
 import { ExerciseRow } from '@src/components/exercises/ExerciseRow/ExerciseRow';
 import { Pending } from '@src/components/layout/Loaded/Loaded';
+import { Stack } from '@src/components/layout/Stack/Stack';
 import { useDiscardGuard } from '@src/components/modals/Confirm/useDiscardGuard';
 import { Sheet } from '@src/components/modals/Sheet/Sheet';
 import { Button } from '@src/components/ui/Button/Button';
@@ -85,11 +86,12 @@ export const PickExercisesScreen = ({ route: { params } }: ScreenProps<'PickExer
                                 label={t('exercises.picker.selection')}
                                 onPress={() => setReviewedExercises(selection)}
                             />
-                            <Button
-                                grows
-                                label={t('exercises.picker.add', { count: selection.length })}
-                                onPress={() => submitSelection(selection)}
-                            />
+                            <Stack grows>
+                                <Button
+                                    label={t('exercises.picker.add', { count: selection.length })}
+                                    onPress={() => submitSelection(selection)}
+                                />
+                            </Stack>
                         </>
                     )
                 }

@@ -26,6 +26,7 @@ interface ListRowProps {
     onPress?: () => void;
     role?: 'button' | 'switch' | 'checkbox' | 'radio' | 'link';
     isChecked?: boolean;
+    isExpanded?: boolean;
     isDisabled?: boolean;
 }
 
@@ -41,6 +42,7 @@ export const ListRow = ({
     onPress,
     role,
     isChecked,
+    isExpanded,
     isDisabled,
 }: ListRowProps) => {
     const styles = useStyles();
@@ -80,6 +82,7 @@ export const ListRow = ({
                 <Touchable
                     role={role}
                     aria-checked={isChecked}
+                    aria-expanded={isExpanded}
                     disabled={isDisabled}
                     onPress={onPress}
                     style={styles.row}

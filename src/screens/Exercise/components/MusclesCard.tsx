@@ -36,7 +36,7 @@ export const MusclesCard = ({ exercise }: { exercise: Exercise }) => {
             </Row>
             {legend.map(({ field, color }) => (
                 <Row key={field} align="flex-start" accessible>
-                    <Icon name="ellipse" size={16} color={color} />
+                    <Icon scalesWithText name="ellipse" size={16} color={color} />
                     <Stack gap="none" grows>
                         <Text variant="label" color="muted">
                             {t(`exercises.detail.${field}`)}

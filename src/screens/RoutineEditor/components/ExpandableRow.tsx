@@ -33,15 +33,16 @@ export const ExpandableRow = ({
     const { t } = useTranslation();
     const { width } = useWindowDimensions();
     const { fontScale, hasShortLines } = useTheme();
-    const hasThumbnail = !!thumbnail && !hasShortLines;
-    const hasChevron = !hasThumbnail || width / fontScale >= MIN_WIDTH_FOR_CHEVRON;
+
+    const hasChevron = thumbnail ? width / fontScale >= MIN_WIDTH_FOR_CHEVRON : !hasShortLines;
     return (
         <Stack>
             <Row gap="row">
-                {hasThumbnail && thumbnail}
+                {!hasShortLines && thumbnail}
                 <Stack grows>
                     <ListRow
                         {...rowProps}
+                        isExpanded={isExpanded}
                         onPress={onToggle}
                         trailing={
                             hasChevron && (

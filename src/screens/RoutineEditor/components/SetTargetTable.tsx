@@ -9,6 +9,7 @@ import { getSetNumber } from '@src/core/routines/setAmount';
 import { useFormat } from '@src/i18n/format';
 import { TARGET_SIZE } from '@src/theme/metrics';
 import { SetKindButton } from './SetKindButton';
+import { useStyles } from './SetTargetTable.styles';
 
 interface SetTargetTableProps {
     targets: SetTarget[];
@@ -18,6 +19,7 @@ interface SetTargetTableProps {
 export const SetTargetTable = ({ targets, onChange }: SetTargetTableProps) => {
     const { t } = useTranslation();
     const { unit } = useFormat();
+    const styles = useStyles();
     const weightLabel = t('routines.fields.weight');
     const repsLabel = t('routines.fields.reps');
 
@@ -40,6 +42,7 @@ export const SetTargetTable = ({ targets, onChange }: SetTargetTableProps) => {
                 <Stack grows>
                     <WeightField
                         isLabelHidden
+                        style={styles.input}
                         label={t('routines.fields.inSet', { label: weightLabel, number })}
                         range={PLAN_LIMITS.weightKg}
                         value={target.weightKg}
@@ -50,6 +53,7 @@ export const SetTargetTable = ({ targets, onChange }: SetTargetTableProps) => {
                 <Stack grows>
                     <NumberField
                         isLabelHidden
+                        style={styles.input}
                         label={t('routines.fields.inSet', { label: repsLabel, number })}
                         range={PLAN_LIMITS.reps}
                         value={target.reps}
@@ -67,7 +71,7 @@ export const SetTargetTable = ({ targets, onChange }: SetTargetTableProps) => {
                 <View style={{ width: TARGET_SIZE }} />
                 <Text variant="label" color="muted" grows>{`${weightLabel} (${unit})`}</Text>
                 <Text variant="label" color="muted" grows>
-                    {repsLabel}
+                    {t('exercises.measure.reps')}
                 </Text>
             </Row>
             {targets.map(renderRow)}

@@ -26,6 +26,7 @@ export const StarterCard = ({ name, programme, library, isAdding, onAdd }: Start
     const { t } = useTranslation();
     const { describeBlock, describeItem, describeProgramme, getExerciseName } = useTrainingText();
     const [isExpanded, setIsExpanded] = useState(false);
+    const toggleExpanded = () => setIsExpanded(!isExpanded);
     const block = programme.blocks[0] ?? null;
     const exerciseIds = uniq(programme.items.map(({ exerciseId }) => exerciseId));
     const getName = (exerciseId: string) =>
@@ -69,6 +70,8 @@ export const StarterCard = ({ name, programme, library, isAdding, onAdd }: Start
             <ListRow
                 title={name}
                 detail={describeProgramme(programme)}
+                isExpanded={isExpanded}
+                onPress={toggleExpanded}
                 actions={[
                     {
                         icon: 'add',
@@ -79,7 +82,8 @@ export const StarterCard = ({ name, programme, library, isAdding, onAdd }: Start
                     },
                 ]}
             />
-            <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+            {/* Extends the target of the row above. A screen reader reads its content as text. */}
+            <Touchable role="none" accessible={false} tabIndex={-1} onPress={toggleExpanded}>
                 {isExpanded ? expandedContent : collapsedContent}
             </Touchable>
         </Card>
