@@ -1,10 +1,14 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { ClipRequest } from './worker';
 import { createWorkerPool, type WorkerPool } from './workerPool';
 
 /** A poster renders in a small fraction of a clip's time. */
 const MAX_QUEUED_POSTERS = 400;
+
+export interface ClipRequest {
+    exerciseId: string;
+    format: 'mp4' | 'jpg';
+}
 
 interface ClipStoreOptions {
     directory: string;
@@ -17,19 +21,18 @@ export const isRenderedFileName = (fileName: string) =>
     /^[a-z0-9-]+\.[0-9a-f]{16}\.(mp4|jpg)$/.test(fileName);
 
 /**
- * The rendered files in `directory`. The catalogue and the renderer load only in worker threads, at
+ * The rendered files in `directory`. The motions and the renderer load only in worker threads, at
  * the first request. Posters have their own pool, so that a list never waits for a video.
  */
 export const createClipStore = ({ directory, threadCount, maxQueueLength }: ClipStoreOptions) => {
     let pools: Record<ClipRequest['format'], WorkerPool> | undefined;
-    let exerciseIds: Set<string> | undefined;
     const hashesById = new Map<string, string>();
     const rendersByPath = new Map<string, Promise<void>>();
 
     const getPool = (format: ClipRequest['format']) => {
         pools ??= {
-            jpg: createWorkerPool(1, MAX_QUEUED_POSTERS),
-            mp4: createWorkerPool(threadCount, maxQueueLength),
+            jpg: createWorkerPool('posterWorker.ts', 1, MAX_QUEUED_POSTERS),
+            mp4: createWorkerPool('clipWorker.ts', threadCount, maxQueueLength),
         };
         return pools[format];
     };
@@ -41,19 +44,17 @@ export const createClipStore = ({ directory, threadCount, maxQueueLength }: Clip
     };
 
     /** Concurrent requests for one `filePath` share one render. */
-    const renderOnce = (request: ClipRequest, filePath: string) => {
+    const renderOnce = ({ exerciseId, format }: ClipRequest, filePath: string) => {
         const render =
             rendersByPath.get(filePath) ??
-            getPool(request.format)
-                .renderFile(request, filePath)
+            getPool(format)
+                .renderFile({ exerciseId, filePath })
                 .finally(() => rendersByPath.delete(filePath));
         rendersByPath.set(filePath, render);
         return render;
     };
 
     return {
-        getExerciseIds: async () => (exerciseIds ??= await getPool('jpg').listExerciseIds()),
-
         /** Renders the file if it is missing, and returns its path. */
         ensureFile: async (request: ClipRequest) => {
             const hash = await getContentHash(request.exerciseId);

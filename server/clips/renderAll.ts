@@ -4,6 +4,7 @@ import path from 'node:path';
 import pLimit from 'p-limit';
 import { runCommand } from '../command';
 import { readSettings, settingsSchema } from '../settings';
+import { readClipIndex } from './clipIndex';
 import { createClipStore, isRenderedFileName } from './clipStore';
 
 const PROGRESS_INTERVAL = 25;
@@ -22,11 +23,11 @@ runCommand(async () => {
     const threadCount = availableParallelism();
     const store = createClipStore({ directory, threadCount, maxQueueLength: Infinity });
     const requestedIds = process.argv.slice(2);
-    const catalogueIds = await store.getExerciseIds();
-    const unknownIds = requestedIds.filter((id) => !catalogueIds.has(id));
+    const clipIndex = readClipIndex();
+    const unknownIds = requestedIds.filter((id) => !clipIndex.has(id));
     if (unknownIds.length > 0) throw new Error(`Unknown exercise id: ${unknownIds.join(', ')}.`);
 
-    const exerciseIds = requestedIds.length > 0 ? requestedIds : [...catalogueIds];
+    const exerciseIds = requestedIds.length > 0 ? requestedIds : [...clipIndex.keys()];
     let completedCount = 0;
     const renderExercise = async (exerciseId: string) => {
         const filePaths = await Promise.all([

@@ -4,8 +4,8 @@ import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { CLIPS_ROUTE, CLIP_MAX_AGE_MS } from '@src/core/clips/address';
-import { createClipStore } from './clipStore';
-import type { ClipRequest } from './worker';
+import { readClipIndex } from './clipIndex';
+import { createClipStore, type ClipRequest } from './clipStore';
 import { QueueFullError } from './workerPool';
 
 export interface ClipOptions {
@@ -21,6 +21,13 @@ const QUEUED_CLIPS_PER_THREAD = 10;
 const MAX_THREAD_COUNT = 4;
 const RETRY_AFTER_S = 5;
 
+/** `null` unless `fileName` is a catalogue id with a known extension. */
+const parseFileName = (fileName: string): ClipRequest | null => {
+    const [, exerciseId = '', format] = /^(.+)\.(\w+)$/.exec(fileName) ?? [];
+    if (format !== 'mp4' && format !== 'jpg') return null;
+    return readClipIndex().has(exerciseId) ? { exerciseId, format } : null;
+};
+
 /** Catalogue clips and posters. They are public, and need neither an account nor the database. */
 export const clipRoutes: FastifyPluginAsync<ClipOptions> = async (app, options) => {
     const {
@@ -32,13 +39,6 @@ export const clipRoutes: FastifyPluginAsync<ClipOptions> = async (app, options) 
     const store = createClipStore({ directory, threadCount, maxQueueLength });
     app.addHook('onClose', () => store.close());
     await app.register(fastifyStatic, { serve: false, maxAge: CLIP_MAX_AGE_MS });
-
-    /** `null` unless `fileName` is a catalogue id with a known extension. */
-    const parseFileName = async (fileName: string): Promise<ClipRequest | null> => {
-        const [, exerciseId = '', format] = /^(.+)\.(\w+)$/.exec(fileName) ?? [];
-        if (format !== 'mp4' && format !== 'jpg') return null;
-        return (await store.getExerciseIds()).has(exerciseId) ? { exerciseId, format } : null;
-    };
 
     const findFootage = ({ exerciseId, format }: ClipRequest) => {
         if (!footageDirectory) return null;
@@ -62,7 +62,7 @@ export const clipRoutes: FastifyPluginAsync<ClipOptions> = async (app, options) 
         method: ['GET', 'HEAD'],
         url: `${CLIPS_ROUTE}/:fileName`,
         handler: async ({ params }, reply) => {
-            const request = await parseFileName(params.fileName);
+            const request = parseFileName(params.fileName);
             if (!request) {
                 reply.callNotFound();
                 return reply;

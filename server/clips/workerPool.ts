@@ -1,9 +1,7 @@
 import path from 'node:path';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
-import type * as worker from './worker';
-
-type Tasks = typeof worker;
+import type { RenderRequest } from './workerTasks';
 
 export class QueueFullError extends Error {}
 
@@ -11,10 +9,14 @@ export class QueueFullError extends Error {}
 const NICE_INCREMENT = 5;
 const IDLE_TIMEOUT_MS = 60_000;
 
-/** At most `maxQueueLength` renders wait for a thread. Hashing and listing bypass that queue. */
-export const createWorkerPool = (threadCount: number, maxQueueLength: number) => {
+/** At most `maxQueueLength` renders wait for a thread. Hashing bypasses that queue. */
+export const createWorkerPool = (
+    workerFileName: string,
+    threadCount: number,
+    maxQueueLength: number,
+) => {
     const pool = new Piscina({
-        filename: path.join(__dirname, 'worker.ts'),
+        filename: path.join(__dirname, workerFileName),
         // A new thread loads this export, and the module has no default one.
         name: 'renderFile',
         execArgv: ['--require', require.resolve('tsx/cjs')],
@@ -26,18 +28,16 @@ export const createWorkerPool = (threadCount: number, maxQueueLength: number) =>
     // Without a listener, the failure of an idle thread would end the whole server.
     pool.on('error', (error) => console.error('A clip worker failed.', error));
     const renderQueue = pLimit(threadCount);
-    const runTask = <Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) =>
-        pool.run(input, { name }) as Promise<Awaited<ReturnType<Tasks[Name]>>>;
 
     return {
-        listExerciseIds: () => runTask('listExerciseIds', undefined),
-        hashContent: (exerciseId: string) => runTask('hashContent', exerciseId),
-        renderFile: async (request: worker.ClipRequest, filePath: string) => {
+        hashContent: (exerciseId: string) =>
+            pool.run(exerciseId, { name: 'hashContent' }) as Promise<string>,
+        renderFile: async (request: RenderRequest) => {
             if (renderQueue.activeCount + renderQueue.pendingCount >= threadCount + maxQueueLength)
                 throw new QueueFullError(
                     `The render queue is at maxQueueLength ${maxQueueLength}.`,
                 );
-            await renderQueue(() => runTask('renderFile', { ...request, filePath }));
+            await renderQueue(() => pool.run(request, { name: 'renderFile' }));
         },
         close: () => pool.destroy(),
     };
