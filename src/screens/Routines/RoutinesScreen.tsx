@@ -4,6 +4,7 @@ import { Loaded } from '@src/components/layout/Loaded/Loaded';
 import { Page } from '@src/components/layout/Page/Page';
 import { Stack } from '@src/components/layout/Stack/Stack';
 import { Button } from '@src/components/ui/Button/Button';
+import { useExerciseLibrary } from '@src/data/exercises';
 import { useRoutines } from '@src/data/routines';
 import { useWorkoutLauncher } from '@src/navigation/hooks/useWorkoutLauncher';
 import { useNavigator } from '@src/navigation/params';
@@ -14,6 +15,7 @@ export const RoutinesScreen = () => {
     const { t } = useTranslation();
     const navigator = useNavigator();
     const routinesQuery = useRoutines();
+    const library = useExerciseLibrary().data;
     const [launchDialog, launchWorkout] = useWorkoutLauncher();
     const [routineMenu, openRoutineMenu] = useRoutineMenu();
 
@@ -50,6 +52,7 @@ export const RoutinesScreen = () => {
                                 <RoutineCard
                                     key={routine.id}
                                     routine={routine}
+                                    library={library}
                                     onOpen={() =>
                                         navigator.navigate('RoutineEditor', {
                                             routineId: routine.id,

@@ -1,6 +1,7 @@
-import { uniq, upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '@src/components/layout/Stack/Stack';
+import { ExerciseNames } from '@src/components/training/ExerciseNames/ExerciseNames';
 import { SessionFigures } from '@src/components/training/SessionFigures/SessionFigures';
 import { Card } from '@src/components/ui/Card/Card';
 import { Text } from '@src/components/ui/Text/Text';
@@ -20,9 +21,6 @@ interface SessionCardProps {
 export const SessionCard = ({ session, library, onPress }: SessionCardProps) => {
     const { t } = useTranslation();
     const format = useFormat();
-    const exerciseNames = uniq(
-        session.exercises.map(({ exerciseId }) => library?.byId.get(exerciseId)?.name),
-    );
     const label = joinDetails([
         `${format.weekday(weekdayOf(session.date))} ${format.date(session.date)}`,
         session.state === 'abandoned' && t('history.abandoned'),
@@ -31,9 +29,7 @@ export const SessionCard = ({ session, library, onPress }: SessionCardProps) => 
         <Card label={upperFirst(label)} gap="small" onPress={onPress} testID="session-card">
             <Stack gap="hair">
                 <Text variant="subheading">{session.name}</Text>
-                <Text variant="small" color="muted" numberOfLines={1}>
-                    {joinDetails(exerciseNames) || ' '}
-                </Text>
+                <ExerciseNames exercises={session.exercises} library={library} />
             </Stack>
             <SessionFigures session={session} />
         </Card>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Row } from '@src/components/layout/Stack/Stack';
+import { ExerciseNames } from '@src/components/training/ExerciseNames/ExerciseNames';
 import { Card } from '@src/components/ui/Card/Card';
 import { IconButton } from '@src/components/ui/IconButton/IconButton';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import { Tag } from '@src/components/ui/Tag/Tag';
+import type { ExerciseLibrary } from '@src/core/exercises/library';
 import type { Routine } from '@src/core/routines/routine';
 import { weekdaysFrom } from '@src/core/time/localDate';
 import { useFormat } from '@src/i18n/format';
@@ -11,12 +13,20 @@ import { useTrainingText } from '@src/i18n/trainingText';
 
 interface RoutineCardProps {
     routine: Routine;
+    /** Undefined while the catalogue loads; the card does not wait for it. */
+    library: ExerciseLibrary | undefined;
     onOpen: () => void;
     onStart: () => void;
     onOpenMenu: () => void;
 }
 
-export const RoutineCard = ({ routine, onOpen, onStart, onOpenMenu }: RoutineCardProps) => {
+export const RoutineCard = ({
+    routine,
+    library,
+    onOpen,
+    onStart,
+    onOpenMenu,
+}: RoutineCardProps) => {
     const { t } = useTranslation();
     const format = useFormat();
     const { describeProgramme } = useTrainingText();
@@ -39,6 +49,7 @@ export const RoutineCard = ({ routine, onOpen, onStart, onOpenMenu }: RoutineCar
                     },
                 ]}
             />
+            <ExerciseNames exercises={routine.items} library={library} />
             <Row>
                 <Row grows wraps gap="tight">
                     {weekdays.map((weekday) => (
