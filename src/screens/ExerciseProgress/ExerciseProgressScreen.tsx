@@ -43,7 +43,7 @@ export const ExerciseProgressScreen = ({ route }: ScreenProps<'ExerciseProgress'
         exercises
             .filter((exercise) => exercise.exerciseId === exerciseId)
             .flatMap(({ sets }) => sets.map((set) => describeLoggedSet(set)))
-            .join('\u00a0· ');
+            .join(hasShortLines ? '\n' : '\u00a0· ');
 
     return (
         <Page title={title}>

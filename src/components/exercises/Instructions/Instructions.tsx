@@ -21,7 +21,7 @@ export const Instructions = ({ exercise }: { exercise: Exercise }) => {
                 <Card>
                     {TIPS.map(({ field, icon, color }) => (
                         <Row key={field} gap="row" align="flex-start" accessible>
-                            <Icon name={icon} color={color} />
+                            <Icon scalesWithText name={icon} color={color} />
                             <Stack gap="hair" grows>
                                 <Text variant="strong" color={color}>
                                     {t(`exercises.detail.${field}`)}

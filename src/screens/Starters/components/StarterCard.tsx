@@ -45,7 +45,7 @@ export const StarterCard = ({ name, programme, library, isAdding, onAdd }: Start
     );
 
     const expandedContent = (
-        <Stack gap="none">
+        <Stack gap="tight">
             {block && (
                 <Text variant="strong" color="accentText">
                     {describeBlock(block)}
