@@ -2,10 +2,12 @@ import { sql } from 'drizzle-orm';
 import { SYNC_LIMITS, type SyncPage } from '@src/core/sync/endpoints';
 import type { Queries } from '../database/connect';
 import { cursorAt, readHead, revisionAt } from './head';
-import { syncRecords } from './tables';
+import { isOwnedBy, syncRecords } from './tables';
 
 /** `kind` needs no JSON escaping, because uploads accept only letters in it. */
 const readPage = async (db: Queries, userId: string, afterRevision: number) => {
+    const isAfterCursor = sql`${isOwnedBy(userId)} and revision > ${afterRevision}`;
+    // A range of revisions bounds the rows read. With `limit`, the planner may sort all later pages.
     const { rows } = await db.execute<{ json: string | null; last: string | null }>(sql`
         select max(revision) as last, string_agg(
             '{"kind":"' || kind || '","id":' || to_json(id) || ',"updatedAt":' || updated_at
@@ -14,8 +16,10 @@ const readPage = async (db: Queries, userId: string, afterRevision: number) => {
             select *, sum(octet_length(data)) over (
                 order by revision rows between unbounded preceding and 1 preceding) as size_before
             from ${syncRecords}
-            where user_id = ${userId} and revision > ${afterRevision}
-            order by revision limit ${SYNC_LIMITS.downloadRecords}
+            where ${isAfterCursor} and revision < (
+                select min(revision) + ${SYNC_LIMITS.downloadRecords}
+                from ${syncRecords} where ${isAfterCursor})
+            order by revision
         ) page
         where coalesce(size_before, 0) < ${SYNC_LIMITS.downloadCharacters}`);
     return { json: rows[0]?.json ?? '', last: rows[0]?.last };

@@ -4,7 +4,7 @@ import type { Queries } from '../database/connect';
 import { readLimits } from '../limits/limits';
 import type { Head } from './head';
 import { ROW_BYTES, type Incoming } from './screen';
-import { syncRecords } from './tables';
+import { isOwnedBy, syncRecords } from './tables';
 
 /** Deleting a record that the server never stored adds a row, which a full account must accept. */
 const TOMBSTONE_LIMIT_FACTOR = 1.1;
@@ -19,7 +19,8 @@ const measureGrowth = async (db: Queries, userId: string, records: Incoming[]) =
         from unnest(${kinds}::text[], ${ids}::text[]) with ordinality as sent (kind, id),
         lateral (
             select updated_at as "updatedAt", ${ROW_BYTES} + coalesce(octet_length(data), 0) as bytes
-            from ${syncRecords} where user_id = ${userId} and kind = sent.kind and id = sent.id
+            from ${syncRecords}
+            where ${isOwnedBy(userId)} and kind = sent.kind and id = sent.id
             limit 1
         ) stored`);
     const storedByIndex = new Map(rows.map((row) => [row.index, row]));

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { owner } from '../accounts/tables';
 import { schema, wholeNumber } from '../database/schema';
@@ -30,3 +31,9 @@ export const syncRecords = schema.table(
         index('sync_records_by_revision').on(table.userId, table.revision),
     ],
 );
+
+/**
+ * The subselect hides `userId` from the planner. It would estimate an account that is newer than
+ * its statistics as empty, and then choose a plan that scans all of the account's rows.
+ */
+export const isOwnedBy = (userId: string) => sql`user_id = (select ${userId}::uuid)`;

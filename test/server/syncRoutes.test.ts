@@ -100,6 +100,15 @@ describe('the cursor', () => {
         expect(pages.map(({ progress }) => progress)).toEqual([2000 / 2506, 2504 / 2506, 1]);
     });
 
+    it('skips a gap of more than a page of revisions', async () => {
+        const records = range(SYNC_LIMITS.pageRecords).map((index) => record(`repeated${index}`));
+        // A repeated upload consumes revisions without storing a row.
+        for (let round = 0; round < 5; round++) await put(...records);
+        await put(record('last'));
+        const pages = await pagesSince();
+        expect(pages.map((page) => page.records)).toEqual([records, [record('last')]]);
+    });
+
     it('misses nothing while two copies write at once', async () => {
         const calls = [user.call, callAt(await cloud.startCopy(), user.token)];
         let isWriting = true;
