@@ -1,16 +1,35 @@
-import { desc, eq } from 'drizzle-orm';
+import { between, desc, eq, or } from 'drizzle-orm';
+import { maxBy, minBy } from 'es-toolkit';
+import type { Workout } from '@src/core/imports/log';
 import type { Choices } from '@src/core/imports/names/resolve';
 import { exerciseIdsOf } from '@src/core/packages/gather';
+import { MINUTE_MS } from '@src/core/time/localDate';
 import { isAmong } from '../bulk';
 import type { Db } from '../database';
 import { imports } from '../schema/imports';
 import { routines, sessionExercises, sessions } from '../schema/training';
 import { ownVideos } from '../schema/videos';
 
-export const sessionOutlines = (db: Db) =>
-    db
+/** The sessions that share an id with one of `workouts`, or start within their time span. */
+export const findPossibleDuplicates = async (db: Db, workouts: readonly Workout[]) => {
+    const first = minBy(workouts, ({ startedAt }) => startedAt);
+    const last = maxBy(workouts, ({ startedAt }) => startedAt);
+    if (!first || !last) return [];
+    const workoutIds = workouts.map(({ id }) => id);
+    return db
         .select({ id: sessions.id, startedAt: sessions.startedAt, volumeKg: sessions.volumeKg })
-        .from(sessions);
+        .from(sessions)
+        .where(
+            or(
+                isAmong(sessions.id, workoutIds),
+                between(
+                    sessions.startedAt,
+                    first.startedAt - MINUTE_MS,
+                    last.startedAt + MINUTE_MS,
+                ),
+            ),
+        );
+};
 
 export const addImport = (db: Db, row: typeof imports.$inferInsert) =>
     db.insert(imports).values(row);

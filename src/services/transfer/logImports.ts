@@ -22,9 +22,9 @@ const RECORDS_PER_STEP = 250;
 const recordsOf = <T>(list: readonly Sourced<T>[]) => list.map(({ record }) => record);
 const idsOf = (records: readonly { id: string }[]) => records.map(({ id }) => id);
 
-const onlyNew = async (db: Db, log: Log) =>
+const removeDuplicates = async (db: Db, log: Log) =>
     withoutPresent(log, {
-        sessions: log.workouts.length > 0 ? await imports.sessionOutlines(db) : [],
+        sessions: await imports.findPossibleDuplicates(db, recordsOf(log.workouts)),
         mealIds: new Set(await recordIds(db, 'foodEntry', idsOf(recordsOf(log.meals)))),
         weighInIds: new Set(await recordIds(db, 'weightLog', idsOf(recordsOf(log.weighIns)))),
     });
@@ -37,7 +37,7 @@ export const createLogImportService = ({
 }: Pick<ServiceContext, 'database' | 'change' | 'packs' | 'newId'>) => ({
     plan: async (table: Table, answers: Answers, watcher?: Watcher): Promise<ImportPlan> => {
         const whole = await readLog(table, answers, watcher);
-        const log = await database.read((db) => onlyNew(db, whole));
+        const log = await database.read((db) => removeDuplicates(db, whole));
         if (log.workouts.length === 0) return { ...log, names: [] };
         const names = resolveNames(recordsOf(log.workouts), {
             index: await readNameIndex(packs),
@@ -52,7 +52,7 @@ export const createLogImportService = ({
             change(async (tx) => {
                 const { choices } = request;
                 // Sync may have brought some of it since the preview.
-                const plan = { ...request.plan, ...(await onlyNew(tx.db, request.plan)) };
+                const plan = { ...request.plan, ...(await removeDuplicates(tx.db, request.plan)) };
                 const ownIds = new Set(await recordIds(tx.db, 'customExercise'));
                 const exercises = plan.names
                     .filter((name) => chosenFor(name, choices) === name.custom.id)

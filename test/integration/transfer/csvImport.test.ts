@@ -49,6 +49,24 @@ test.each(LOGS)('importing %s twice adds nothing', async (_, log) => {
     expect(await takeSnapshot(phone)).toEqual(afterFirstImport);
 });
 
+test('a renamed workout that starts in the same minute is not imported again', async () => {
+    const log = buildStrongLog(1);
+    await importFile(phone, log);
+    const editedLog = log.replaceAll('18:00:00,"Push"', '18:00:59,"Chest"');
+    expect(await importFile(phone, editedLog)).toMatchObject({ summary: { workouts: 0 } });
+});
+
+test('a workout that was moved to another day is not imported again', async () => {
+    await importFile(phone, buildStrongLog(1));
+    const [session] = await readRecords(phone, 'session');
+    await phone.seed({
+        session: [
+            { ...session, date: '2026-11-02', startedAt: new Date(2026, 10, 2, 18).getTime() },
+        ],
+    });
+    expect(await importFile(phone, buildStrongLog(1))).toMatchObject({ summary: { workouts: 0 } });
+});
+
 test('records and "last time" include imported sets at once', async () => {
     await importFile(phone, buildStrongLog(4));
     const { bests } = await phone
