@@ -82,6 +82,14 @@ export const ARMS_CROSSED = {
     rightArm: { hand: [16, -4, -10], from: 'chest', elbowTo: [1, -0.8, 0.1], palmTo: 'back' },
 } as const satisfies Record<string, ArmReach>;
 
+/** `hand` is relative to the chest, in the trunk's axes. */
+export const reachFromChest = (hand: Vec, elbowTo: Heading, grip?: Grip): ArmReach => ({
+    hand,
+    from: 'chest',
+    elbowTo,
+    grip,
+});
+
 /** `hand` is relative to the chest, in the world's axes. */
 export const reachFromShoulders = (
     hand: Vec,

@@ -3,6 +3,7 @@ import type { Key, Motion, Motions, Posture } from '@catalogue/figure/motion';
 import { block, sphere, tube, type Prop } from '@catalogue/figure/props/shapes';
 import type { Arm } from '@catalogue/figure/rig/pose';
 import { add, cosDeg, lerp, sinDeg, type Vec } from '@catalogue/figure/space/vector';
+import { reachFromChest } from '@catalogue/motions/shared/arms';
 import { cycle, passThroughPose, stopAtPose } from '@catalogue/motions/shared/tempo';
 import { extendLegs } from '../common/postures';
 import { type PoseOverrides } from '../common/timing';
@@ -94,22 +95,17 @@ const createButterflyPose = (phase: number): Posture => {
     };
 };
 
-const reachFromChest = (hand: Vec): Arm => ({
-    hand,
-    from: 'chest',
-    elbowTo: [0, -0.4, 1],
-    grip: 40,
-});
-const GLIDE: Posture = { ...FLOATING, arms: reachFromChest([6, 66, 6]), legs: extendLegs() };
+const createStrokeArm = (hand: Vec) => reachFromChest(hand, [0, -0.4, 1], 40);
+const GLIDE: Posture = { ...FLOATING, arms: createStrokeArm([6, 66, 6]), legs: extendLegs() };
 const BREASTSTROKE = [
     stopAtPose(GLIDE, 0.3, 0.5),
-    passThroughPose({ ...GLIDE, bend: -14, arms: reachFromChest([22, 36, 52]) }, 0.4),
+    passThroughPose({ ...GLIDE, bend: -14, arms: createStrokeArm([22, 36, 52]) }, 0.4),
     passThroughPose(
         {
             ...GLIDE,
             lean: 72,
             bend: -24,
-            arms: reachFromChest([28, 2, 7]),
+            arms: createStrokeArm([28, 2, 7]),
             legs: { hip: 10, knee: 70, out: 6, point: 30 },
         },
         0.35,
@@ -118,7 +114,7 @@ const BREASTSTROKE = [
         {
             ...GLIDE,
             lean: 80,
-            arms: reachFromChest([16, 44, 6]),
+            arms: createStrokeArm([16, 44, 6]),
             legs: { hip: 42, knee: 128, out: 14, rotate: -22, point: -15 },
         },
         0.25,

@@ -1,10 +1,10 @@
 import type { Motion, Motions, Posture } from '@catalogue/figure/motion';
 import { bench, BENCH_HEIGHT_CM, post, wall } from '@catalogue/figure/props/furniture';
 import { beam, bothSides, type Prop } from '@catalogue/figure/props/shapes';
-import type { Arm, Heading } from '@catalogue/figure/rig/pose';
+import type { Arm } from '@catalogue/figure/rig/pose';
 import { pointIn } from '@catalogue/figure/space/frame';
-import { add, type Vec } from '@catalogue/figure/space/vector';
-import { HANDS_ON_HIPS } from '@catalogue/motions/shared/arms';
+import { add } from '@catalogue/figure/space/vector';
+import { HANDS_ON_HIPS, reachFromChest } from '@catalogue/motions/shared/arms';
 import { kneeling, kneelingLeg, quadruped, sideLying } from '@catalogue/motions/shared/floor';
 import { hinged, staggered, standing, TALL_CM } from '@catalogue/motions/shared/standing';
 import { placeHand } from '../common/fitting';
@@ -14,7 +14,6 @@ import { buildStretch, LEANING_ON_HANDS } from '../common/stretching';
 
 const STANDING = standing();
 
-const reachFromChest = (hand: Vec, elbowTo: Heading): Arm => ({ hand, from: 'chest', elbowTo });
 const HAND_BEHIND_NECK = reachFromChest([-13, 4, 5], [0.1, 1, 0.1]);
 const ARM_OVERHEAD = reachFromChest([6, 58, 20], [1, 0.2, 0.3]);
 

@@ -4,6 +4,7 @@ import { post, seatUnder } from '@catalogue/figure/props/furniture';
 import { roller } from '@catalogue/figure/props/machines';
 import { beam } from '@catalogue/figure/props/shapes';
 import type { Vec } from '@catalogue/figure/space/vector';
+import { reachFromChest } from '../../shared/arms';
 import { hinged } from '../../shared/standing';
 import { buildMotion, type Position, type Rep } from '../kit/buildMotion';
 import {
@@ -17,7 +18,7 @@ import {
 } from '../kit/cables';
 import { createLeverMachine } from '../kit/machines';
 import { HALF_KNEELING, KNEELING, SEATED, STANDING } from '../kit/positions';
-import { adjustRep, createJointRep, reachFromChest, type Grip } from '../kit/reps';
+import { adjustRep, createJointRep, type Grip } from '../kit/reps';
 import { reachOverhead } from '../shoulders/overheadPress';
 
 export const PULLDOWN_PULLEY: Vec = [16, PULLEY_CM.high, 0];

@@ -1,7 +1,8 @@
 import type { ArmReach } from '@catalogue/figure/rig/pose';
 import { add, type Vec } from '@catalogue/figure/space/vector';
+import { reachFromChest } from '@catalogue/motions/shared/arms';
 import type { Rep } from '../kit/buildMotion';
-import { getLockout, reachFromChest, type Grip } from '../kit/reps';
+import { getLockout, type Grip } from '../kit/reps';
 
 interface Row {
     /** Angle between the trunk and the straight arm at the start. */

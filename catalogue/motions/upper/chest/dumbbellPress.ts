@@ -4,6 +4,7 @@ import { kettlebell, plate } from '@catalogue/figure/props/weights';
 import type { ArmReach } from '@catalogue/figure/rig/pose';
 import { placed, WORLD } from '@catalogue/figure/space/frame';
 import { add } from '@catalogue/figure/space/vector';
+import { reachFromChest } from '../../shared/arms';
 import { bridge } from '../../shared/floor';
 import { onBench } from '../../shared/furnished';
 import { buildMotion, type Rep, type Setup } from '../kit/buildMotion';
@@ -22,7 +23,7 @@ import {
     STANDING,
     SUPINE,
 } from '../kit/positions';
-import { adjustRep, getLockout, LOCKOUT_CM, reachFromChest, reverseRep } from '../kit/reps';
+import { adjustRep, getLockout, LOCKOUT_CM, reverseRep } from '../kit/reps';
 import { createFloorPress, createLyingPress } from './lyingPress';
 
 const WIDE_PATH = { handOut: 41, lockoutOut: 17 };

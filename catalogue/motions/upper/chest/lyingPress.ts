@@ -4,10 +4,10 @@ import type { ArmReach } from '@catalogue/figure/rig/pose';
 import { SIZE } from '@catalogue/figure/rig/proportions';
 import { subtract } from '@catalogue/figure/space/vector';
 import { LOWER_FIRST } from '../../shared/tempo';
-import { reachFromShoulders } from '@catalogue/motions/shared/arms';
+import { reachFromChest, reachFromShoulders } from '@catalogue/motions/shared/arms';
 import { buildMotion, type Position, type Rep } from '../kit/buildMotion';
 import { SMITH_MACHINE } from '../kit/freeWeights';
-import { getLockout, LOCKOUT_CM, reachFromChest, type Grip } from '../kit/reps';
+import { getLockout, LOCKOUT_CM, type Grip } from '../kit/reps';
 
 const BENCH_VIEW: ViewAngles = [46, 24];
 

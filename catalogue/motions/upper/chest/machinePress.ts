@@ -3,7 +3,7 @@ import { PULLEY_CM } from '@catalogue/figure/props/cables';
 import type { ArmReach } from '@catalogue/figure/rig/pose';
 import { onBench } from '../../shared/furnished';
 import { staggered } from '../../shared/standing';
-import { reachFromShoulders } from '@catalogue/motions/shared/arms';
+import { reachFromChest, reachFromShoulders } from '@catalogue/motions/shared/arms';
 import { buildMotion, type Rep, type Setup } from '../kit/buildMotion';
 import {
     createDualCables,
@@ -13,7 +13,7 @@ import {
 } from '../kit/cables';
 import { createLeverMachine } from '../kit/machines';
 import { FLAT_BENCH, INCLINE_BENCH, STAGGERED, UPRIGHT_BENCH } from '../kit/positions';
-import { getLockout, reachFromChest, reverseRep } from '../kit/reps';
+import { getLockout, reverseRep } from '../kit/reps';
 import { createLyingPress } from './lyingPress';
 
 /** Presses from beside the chest to a lockout `raise` degrees from straight down. */

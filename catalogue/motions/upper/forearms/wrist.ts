@@ -8,6 +8,7 @@ import type { ArmAngles } from '@catalogue/figure/rig/pose';
 import { placed, pointIn, shifted, WORLD } from '@catalogue/figure/space/frame';
 import { add, lerp } from '@catalogue/figure/space/vector';
 import { range } from 'es-toolkit';
+import { reachFromChest } from '../../shared/arms';
 import { seated } from '../../shared/furnished';
 import { createBarCurl, PRONATED, SUPINATED } from '../biceps/curl';
 import { PREACHER_BENCH, PREACHER_CURL } from '../biceps/supportedCurl';
@@ -27,7 +28,7 @@ import {
 } from '../kit/cables';
 import { DUMBBELLS, EZ_BAR, LIGHT_BARBELL, ONE_DUMBBELL } from '../kit/freeWeights';
 import { STANDING } from '../kit/positions';
-import { adjustRep, createJointRep, reachFromChest } from '../kit/reps';
+import { adjustRep, createJointRep } from '../kit/reps';
 
 const FOREARM_ON_KNEE: ArmAngles = { raise: -20, out: -5, elbow: 107, isPlumb: true };
 const FOREARMS_ON_THIGHS: Position = {

@@ -1,5 +1,5 @@
 import type { Motion } from '@catalogue/figure/motion';
-import type { Arm, ArmAngles, ArmReach, HandShape, Heading } from '@catalogue/figure/rig/pose';
+import type { Arm, ArmAngles, HandShape } from '@catalogue/figure/rig/pose';
 import { SIZE } from '@catalogue/figure/rig/proportions';
 import { cosDeg, sinDeg, type Vec } from '@catalogue/figure/space/vector';
 import type { Rep } from './buildMotion';
@@ -18,14 +18,6 @@ export const getLockout = (raise: number, handOut: number): Vec => {
     const radiusCm = Math.sqrt(LOCKOUT_CM ** 2 - (handOut - SIZE.shoulderOut) ** 2);
     return [radiusCm * sinDeg(raise), -radiusCm * cosDeg(raise), handOut];
 };
-
-/** `hand` is in the trunk's axes. */
-export const reachFromChest = (hand: Vec, elbowTo: Heading, grip: Grip): ArmReach => ({
-    hand,
-    from: 'chest',
-    elbowTo,
-    grip,
-});
 
 /** A rep in which only the joint angles in `change` move. */
 export const createJointRep = (

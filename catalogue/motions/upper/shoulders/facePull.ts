@@ -2,6 +2,7 @@ import type { Motions } from '@catalogue/figure/motion';
 import { PULLEY_CM } from '@catalogue/figure/props/cables';
 import type { ArmReach } from '@catalogue/figure/rig/pose';
 import type { Vec } from '@catalogue/figure/space/vector';
+import { reachFromChest } from '../../shared/arms';
 import { staggered } from '../../shared/standing';
 import { LOW_ROW_PULLEY, LOW_ROW_SEAT } from '../back/cableRow';
 import { alignRowToRails, createRow } from '../back/row';
@@ -9,7 +10,7 @@ import { buildMotion, type Rep, type Sequence } from '../kit/buildMotion';
 import { createAnchoredBand, createCableRope } from '../kit/cables';
 import { DUMBBELLS, LIGHT_BARBELL, SMITH_MACHINE } from '../kit/freeWeights';
 import { BENT_OVER, CHEST_SUPPORTED, HALF_KNEELING, SUPINE } from '../kit/positions';
-import { getLockout, reachFromChest } from '../kit/reps';
+import { getLockout } from '../kit/reps';
 import { reachOverhead } from './overheadPress';
 import { SUPPORTED_FLY } from './rearDelt';
 

@@ -4,6 +4,7 @@ import { plate } from '@catalogue/figure/props/weights';
 import type { ArmAngles } from '@catalogue/figure/rig/pose';
 import { placed, WORLD } from '@catalogue/figure/space/frame';
 import { cosDeg, sinDeg } from '@catalogue/figure/space/vector';
+import { reachFromChest } from '@catalogue/motions/shared/arms';
 import { buildMotion, type ArmKey, type Rep, type Sequence, type Setup } from '../kit/buildMotion';
 import {
     BAND_UNDER_FEET,
@@ -28,7 +29,7 @@ import {
     STANDING,
     WIDE_STANDING,
 } from '../kit/positions';
-import { adjustRep, createJointRep, reachFromChest, STATIC_HOLD, type Grip } from '../kit/reps';
+import { adjustRep, createJointRep, STATIC_HOLD, type Grip } from '../kit/reps';
 
 const createFrontRaise = (handOut: number, grip: Grip = 'overhand') =>
     createJointRep({ raise: 9, elbow: 10, handOut, grip, isPlumb: true }, { raise: 87 }, [56, 10]);

@@ -13,10 +13,10 @@ import {
     type Vec,
 } from '@catalogue/figure/space/vector';
 import { range } from 'es-toolkit';
+import { reachFromChest } from '@catalogue/motions/shared/arms';
 import { buildMotion, type ArmKey, type Sequence } from '../kit/buildMotion';
 import { DUMBBELL_BY_ENDS, KETTLEBELL_BY_HORNS } from '../kit/freeWeights';
 import { STANDING } from '../kit/positions';
-import { reachFromChest } from '../kit/reps';
 
 /** Circles to the right and then to the left, with the hands `halfWidthCm` from the load's centre. */
 const createHalo = (halfWidthCm: number): Sequence => {

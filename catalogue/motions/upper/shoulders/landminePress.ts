@@ -2,11 +2,11 @@ import type { Motions } from '@catalogue/figure/motion';
 import { landmine } from '@catalogue/figure/props/stations';
 import { WORLD } from '@catalogue/figure/space/frame';
 import { add } from '@catalogue/figure/space/vector';
-import { reachFromShoulders } from '@catalogue/motions/shared/arms';
+import { reachFromChest, reachFromShoulders } from '@catalogue/motions/shared/arms';
 import { buildMotion, type ArmKey, type Rep, type Sequence } from '../kit/buildMotion';
 import { createLandmine, createOneArmLandmine } from '../kit/machines';
 import { HALF_KNEELING, KNEELING, STANDING } from '../kit/positions';
-import { getLockout, reachFromChest } from '../kit/reps';
+import { getLockout } from '../kit/reps';
 
 /** A lower body needs a steeper `raise` to follow the arc of the same bar. */
 const createLandminePress = (handOut: number, raise: number): Rep => ({

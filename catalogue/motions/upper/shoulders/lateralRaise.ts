@@ -9,6 +9,7 @@ import type { Body } from '@catalogue/figure/rig/body';
 import { SIDES, type ArmAngles, type Side } from '@catalogue/figure/rig/pose';
 import { pointIn, shifted, WORLD } from '@catalogue/figure/space/frame';
 import { add, type Vec } from '@catalogue/figure/space/vector';
+import { reachFromChest } from '../../shared/arms';
 import { SEATED_CM } from '../../shared/furnished';
 import { TALL_CM } from '../../shared/standing';
 import { buildMotion, type Position, type Rep, type Sequence } from '../kit/buildMotion';
@@ -16,7 +17,7 @@ import { BAND_UNDER_FEET, createDualCables, createSingleCable } from '../kit/cab
 import { DUMBBELLS, HANGING_KETTLEBELLS, ONE_DUMBBELL } from '../kit/freeWeights';
 import { createOneArmLandmine, drawPivotFrame, drawStack } from '../kit/machines';
 import { SEATED, STANDING, UPRIGHT_BENCH, WIDE_STANDING } from '../kit/positions';
-import { adjustRep, createJointRep, reachFromChest, STATIC_HOLD } from '../kit/reps';
+import { adjustRep, createJointRep, STATIC_HOLD } from '../kit/reps';
 
 const LATERAL_RAISE = createJointRep(
     { raise: 9, plane: 78, elbow: 14, isPlumb: true },

@@ -1,11 +1,11 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { asinDeg } from '@catalogue/figure/space/vector';
-import { reachFromShoulders } from '@catalogue/motions/shared/arms';
+import { reachFromChest, reachFromShoulders } from '@catalogue/motions/shared/arms';
 import { buildMotion, type Rep } from '../kit/buildMotion';
 import { SMITH_MACHINE } from '../kit/freeWeights';
 import { createLeverMachine } from '../kit/machines';
 import { HIGH_INCLINE_BENCH, SEATED, STANDING, UPRIGHT_BENCH } from '../kit/positions';
-import { getLockout, reachFromChest } from '../kit/reps';
+import { getLockout } from '../kit/reps';
 import { NEUTRAL_PRESS, reachOverhead } from './overheadPress';
 
 /** A vertical path `x` ahead of the shoulders. */

@@ -5,7 +5,7 @@ import { rack } from '@catalogue/figure/props/stations';
 import { kettlebell } from '@catalogue/figure/props/weights';
 import type { ArmReach } from '@catalogue/figure/rig/pose';
 import { add, type Vec } from '@catalogue/figure/space/vector';
-import { reachFromShoulders } from '@catalogue/motions/shared/arms';
+import { reachFromChest, reachFromShoulders } from '@catalogue/motions/shared/arms';
 import { buildMotion, type Rep, type Sequence } from '../kit/buildMotion';
 import {
     BAND_UNDER_FEET,
@@ -32,7 +32,7 @@ import {
     UPRIGHT_BENCH,
     WIDE_STANDING,
 } from '../kit/positions';
-import { createJointRep, getLockout, reachFromChest, type Grip } from '../kit/reps';
+import { createJointRep, getLockout, type Grip } from '../kit/reps';
 
 /** The shoulder blade rises by this much when the arm is overhead. */
 const SCAPULAR_RISE: Vec = [0, 4, 0];

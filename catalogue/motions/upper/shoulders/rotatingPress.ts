@@ -1,7 +1,7 @@
 import type { Motions } from '@catalogue/figure/motion';
 import { kettlebells } from '@catalogue/figure/props/weights';
 import type { ArmAngles } from '@catalogue/figure/rig/pose';
-import { KETTLEBELL_RACK } from '../../shared/arms';
+import { KETTLEBELL_RACK, reachFromChest } from '../../shared/arms';
 import { buildMotion, type Rep, type Sequence, type Setup } from '../kit/buildMotion';
 import {
     ALTERNATING,
@@ -10,7 +10,7 @@ import {
     RACKED_KETTLEBELLS,
 } from '../kit/freeWeights';
 import { FLOOR_SEATED, HALF_KNEELING, KNEELING, STANDING, UPRIGHT_BENCH } from '../kit/positions';
-import { createJointRep, reachFromChest } from '../kit/reps';
+import { createJointRep } from '../kit/reps';
 import { reachOverhead } from './overheadPress';
 
 const ARNOLD_PRESS: Rep<ArmAngles> = {

@@ -1,5 +1,6 @@
 import type { Motions } from '@catalogue/figure/motion';
 import type { ArmAngles, ArmReach } from '@catalogue/figure/rig/pose';
+import { reachFromChest } from '../../shared/arms';
 import { LOWER_FIRST } from '../../shared/tempo';
 import { buildSmithPress, createFloorPress, createLyingPress } from '../chest/lyingPress';
 import { buildMotion, type ArmKey, type Rep, type Sequence } from '../kit/buildMotion';
@@ -19,7 +20,7 @@ import {
     RACK,
 } from '../kit/freeWeights';
 import { BENCH_END, DECLINE_BENCH, FLAT_BENCH, INCLINE_BENCH, SUPINE } from '../kit/positions';
-import { adjustRep, createJointRep, reachFromChest, type Grip } from '../kit/reps';
+import { adjustRep, createJointRep, type Grip } from '../kit/reps';
 
 const createSkullCrusher = (handOut: number, grip: Grip, elbow = 116): Rep<ArmAngles> => ({
     ...createJointRep({ raise: 184, elbow: 4, handOut, grip, isPlumb: true }, { elbow }, [60, 20]),

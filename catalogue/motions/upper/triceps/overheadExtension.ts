@@ -11,6 +11,7 @@ import { tube } from '@catalogue/figure/props/shapes';
 import { SIDES, type ArmAngles } from '@catalogue/figure/rig/pose';
 import { pointIn } from '@catalogue/figure/space/frame';
 import { between } from '@catalogue/figure/space/vector';
+import { reachFromChest } from '../../shared/arms';
 import { kneeling } from '../../shared/floor';
 import { LOWER_FIRST } from '../../shared/tempo';
 import { buildMotion, type Position, type Rep, type Setup } from '../kit/buildMotion';
@@ -26,7 +27,7 @@ import {
 } from '../kit/freeWeights';
 import { createRotaryMachine } from '../kit/machines';
 import { FOREARM_ON_THIGH, MACHINE_SEAT, SEATED, STAGGERED, STANDING } from '../kit/positions';
-import { adjustRep, createJointRep, reachFromChest, reverseRep, type Grip } from '../kit/reps';
+import { adjustRep, createJointRep, reverseRep, type Grip } from '../kit/reps';
 
 /** Starts with the elbows bent. `raise` is the upper arm's angle from straight down. */
 const createExtension = (handOut: number, grip: Grip, raise = 170) =>

@@ -5,7 +5,7 @@ import type { Body } from '@catalogue/figure/rig/body';
 import { SIDES } from '@catalogue/figure/rig/pose';
 import { along, between, direction, type Vec } from '@catalogue/figure/space/vector';
 import { hinged } from '../../shared/standing';
-import { reachFromShoulders } from '@catalogue/motions/shared/arms';
+import { reachFromChest, reachFromShoulders } from '@catalogue/motions/shared/arms';
 import { PREACHER_BENCH, PREACHER_CURL } from '../biceps/supportedCurl';
 import { buildMotion, type Rep, type Setup } from '../kit/buildMotion';
 import {
@@ -29,14 +29,7 @@ import {
     STANDING,
     UPRIGHT_BENCH,
 } from '../kit/positions';
-import {
-    adjustRep,
-    createJointRep,
-    getLockout,
-    reachFromChest,
-    reverseRep,
-    type Grip,
-} from '../kit/reps';
+import { adjustRep, createJointRep, getLockout, reverseRep, type Grip } from '../kit/reps';
 
 const SLIGHT_HINGE = hinged(12, 16);
 const PULLEY: Vec = [48, PULLEY_CM.high, 0];
