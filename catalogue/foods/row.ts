@@ -56,6 +56,5 @@ export const parseRow = (row: string, language: Language): Food => {
         allergens,
         commonness,
         source,
-        sourceId,
     };
 };

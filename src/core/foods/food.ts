@@ -66,5 +66,4 @@ export interface Food extends Edible {
     /** From 0, seldom eaten, to 3, a staple. */
     commonness: number;
     source: (typeof SOURCES)[number];
-    sourceId: string;
 }
