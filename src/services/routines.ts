@@ -1,5 +1,6 @@
 import { NAME_MAX_LENGTH } from '@src/core/fields';
 import type { Routine } from '@src/core/routines/routine';
+import { truncateText } from '@src/core/text/truncateText';
 import { deleteRecords, saveRecords } from '@src/db/records/changes';
 import { recordStores } from '@src/db/records/kinds';
 import { listRoutines } from '@src/db/repositories/routines';
@@ -44,7 +45,7 @@ export const createRoutineService = ({ database, change, newId }: ServiceContext
             }),
         /** The copy keeps the lock, but takes no weekday from the original. */
         duplicate: ({ routine, name }: { routine: Routine; name: string }) =>
-            add([{ ...routine, name: name.slice(0, NAME_MAX_LENGTH), weekdays: [] }]),
+            add([{ ...routine, name: truncateText(name, NAME_MAX_LENGTH), weekdays: [] }]),
         remove: (id: string) => change((tx) => deleteRecords(tx, 'routine', [id])),
     };
 };

@@ -5,6 +5,7 @@ import { languageSchema } from '../language';
 import { sumMacros } from '../nutrition/macros';
 import { amountOf, withAmount } from '../nutrition/portions';
 import type { Portion } from '../nutrition/records';
+import { truncateText } from '../text/truncateText';
 
 export const PHOTO_FORMAT = { maxSidePx: 1024, jpegQuality: 0.6, maxBase64Length: 1_400_000 };
 export const HINT_MAX_LENGTH = 200;
@@ -32,7 +33,7 @@ export const mergePlateItems = (items: readonly Portion[]): Portion => {
     const name = items.map((item) => item.name).join(', ');
     const isWeighed = items.every(({ grams }) => grams !== null);
     return {
-        name: name.length > NAME_MAX_LENGTH ? `${name.slice(0, NAME_MAX_LENGTH - 1)}…` : name,
+        name: name.length > NAME_MAX_LENGTH ? `${truncateText(name, NAME_MAX_LENGTH - 1)}…` : name,
         grams: isWeighed ? sumBy(items, ({ grams }) => grams ?? 0) : null,
         serving: null,
         foodId: null,

@@ -1,12 +1,12 @@
 import { NAME_MAX_LENGTH, NOTE_MAX_LENGTH } from '../fields';
 import { parseNumber } from '../text/parseNumber';
+import { truncateText } from '../text/truncateText';
 import { conventionsOf, splitFigure, type Answers } from './conventions';
 import { readingsOf } from './dates';
 import type { Field } from './layouts';
 import { kgPer, metresPer, parseDuration } from './quantities';
 import { SHORT_CELL_LENGTH, type Row } from './recognise';
 import type { Table } from './table';
-import { shorten } from './text';
 
 const NO_VALUE = /^(-*|[–—]|#?n\/?a|null|none|nan)$/i;
 const SCIENTIFIC_NOTATION = /^[+-]?\d+([.,]\d+)?e[+-]?\d+$/i;
@@ -41,7 +41,10 @@ export const cellsOf = (table: Table, answers: Answers) => {
 
     const text = (field: Field, maxLength: number) =>
         column(field, (cell) =>
-            shorten(table.layout.escapesFormulas ? cell.replace(/^'\s*/, '') : cell, maxLength),
+            truncateText(
+                table.layout.escapesFormulas ? cell.replace(/^'\s*/, '') : cell,
+                maxLength,
+            ),
         );
 
     const parseAmount = (cell: string, field: Field) => {

@@ -11,10 +11,6 @@ export const wordsIn = (text: string): string[] =>
 /** The same for all spellings that differ only in case, accents, spacing or punctuation. */
 export const plainly = (text: string): string => wordsIn(text).join(' ');
 
-/** Cuts text to a length without splitting an emoji. */
-export const shorten = (text: string, maxLength: number): string =>
-    text.length > maxLength ? text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '') : text;
-
 /** Stands for a name inside an id, which outlives its record and so must not give the name away. */
 export const fingerprint = (name: string): string =>
     bytesToHex(sha256(utf8ToBytes(plainly(name) || name))).slice(0, 16);

@@ -2,13 +2,14 @@ import { memoize, uniq } from 'es-toolkit';
 import { clamp, NAME_MAX_LENGTH } from '../fields';
 import { BLOCK_KINDS } from '../routines/routine';
 import { LOG_LIMITS } from '../sessions/session';
+import { truncateText } from '../text/truncateText';
 import { SECOND_MS } from '../time/localDate';
 import type { Cells } from './cells';
 import type { When } from './dates';
 import { idIn, type NamedExercise, type RowReader, type Sourced, type Workout } from './log';
 import type { Row } from './recognise';
 import { setReader } from './sets';
-import { fingerprint, shorten } from './text';
+import { fingerprint } from './text';
 
 /** The sets of one exercise so far, with what its last row said. */
 interface Run {
@@ -29,7 +30,7 @@ const startsOver = (run: Run, order: number, { exercises }: Workout) =>
 
 /** FitNotes names no workout, so the parts of the body that it trained do. */
 const nameFor = ({ exercises }: Workout) =>
-    shorten(
+    truncateText(
         uniq(exercises.map(({ category, name }) => category || name)).join(', '),
         NAME_MAX_LENGTH,
     );

@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { NAME_MAX_LENGTH } from '../fields';
 import type { Edible } from '../foods/food';
 import { withFood, type LineItem } from '../foods/line/item';
+import { truncateText } from '../text/truncateText';
 import type { FoodLibrary } from './foodLibrary';
 import { quickPortion } from './portions';
 import { portionSchema, type Portion } from './records';
@@ -54,7 +55,7 @@ export const resolveFoodLine = (
     library.readLine(text).map((parsedItem) => {
         const portionOverride = overrides.portionsByItemText.get(parsedItem.text);
         if (parsedItem.kind === 'quickAdd') {
-            const name = parsedItem.name?.slice(0, NAME_MAX_LENGTH) ?? quickAddName;
+            const name = truncateText(parsedItem.name ?? quickAddName, NAME_MAX_LENGTH);
             const portion = portionOverride ?? quickPortion(name, parsedItem.kcal);
             return { item: parsedItem, portion, assumptions: [] };
         }

@@ -3,6 +3,7 @@ import { NAME_MAX_LENGTH } from '../fields';
 import { LANGUAGES, type Language } from '../language';
 import { foldText } from '../text/foldText';
 import { parseNumber } from '../text/parseNumber';
+import { truncateText } from '../text/truncateText';
 import { roundTo } from '../units';
 import { productIdOf } from './barcode';
 import { mapMacros } from './macros';
@@ -129,7 +130,7 @@ const lettersOf = (name: string) => foldText(name).replace(/[\s-]/g, '');
 /** With its brand, which tells one plain yoghurt from the next. */
 export const productTitle = ({ name, brand }: Product): string => {
     const needsBrand = name && brand && !lettersOf(name).includes(lettersOf(brand));
-    return (needsBrand ? `${name} (${brand})` : (name ?? brand ?? '')).slice(0, NAME_MAX_LENGTH);
+    return truncateText(needsBrand ? `${name} (${brand})` : (name ?? brand ?? ''), NAME_MAX_LENGTH);
 };
 
 /** The food to keep, or `null` where the user has to supply a name or a figure first. */

@@ -4,6 +4,7 @@ import type { FoodLine } from '@src/components/nutrition/FoodPicker/useFoodLine'
 import { Button } from '@src/components/ui/Button/Button';
 import { NAME_MAX_LENGTH } from '@src/core/fields';
 import type { MealSlot } from '@src/core/nutrition/moments';
+import { truncateText } from '@src/core/text/truncateText';
 import { useNavigator } from '@src/navigation/params';
 
 /** Moves the line's active item into the manual form. The other items stay in the field. */
@@ -13,7 +14,7 @@ export const ManualEntryButton = ({ line, slot }: { line: FoodLine; slot: MealSl
     const item = line.activeItem;
     if (!item || item.kind === 'quickAdd' || !item.typedName) return null;
 
-    const name = item.typedName.slice(0, NAME_MAX_LENGTH);
+    const name = truncateText(item.typedName, NAME_MAX_LENGTH);
     const { count, measure } = item.quantity;
     const servingG = count && measure?.kind === 'g' ? count * measure.factor : null;
     const openForm = () => {

@@ -7,6 +7,7 @@ import { NAME_MAX_LENGTH } from '@src/core/fields';
 import { createEmptyPlan, getPlannedMeals, plannedMealOf } from '@src/core/nutrition/mealPlan';
 import { toPortion } from '@src/core/nutrition/portions';
 import { PLANNED_MEALS_PER_DAY_MAX, type MealPlan, type Moment } from '@src/core/nutrition/records';
+import { truncateText } from '@src/core/text/truncateText';
 import { shiftDate, weekdayOf } from '@src/core/time/localDate';
 import { useNewId, useToday } from '@src/data/device';
 import { useNutritionDay } from '@src/data/nutrition/foodLog';
@@ -55,7 +56,10 @@ export const usePlanMenus = (plan: MealPlan, weekday: number) => {
         );
 
     const duplicatePlan = () => {
-        const name = t('nutrition.plan.copyName', { name: plan.name }).slice(0, NAME_MAX_LENGTH);
+        const name = truncateText(
+            t('nutrition.plan.copyName', { name: plan.name }),
+            NAME_MAX_LENGTH,
+        );
         activatePlan({ ...plan, id: createId(), name });
     };
 
