@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ExerciseLibrary } from '@src/core/exercises/library';
 import { targetsOf } from '@src/core/routines/groups';
 import { INTERVAL_EXERCISE_ID } from '@src/core/routines/quickTimer';
 import type { Block, BlockKind, Programme, RoutineItem } from '@src/core/routines/routine';
@@ -58,6 +59,9 @@ export const createTrainingText = (t: TFunction, format: Format) => {
         describeAmount,
         describeBlock,
         getExerciseName,
+
+        findExerciseName: (library: ExerciseLibrary, exerciseId: string) =>
+            getExerciseName(exerciseId, library.byId.get(exerciseId)?.name),
 
         /** "3 × 8 · 60 kg". Inside a block the set count is omitted, because it equals the rounds. */
         describeItem: (item: RoutineItem, block: Block | null) => {

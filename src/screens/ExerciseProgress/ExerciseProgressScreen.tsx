@@ -22,7 +22,7 @@ export const ExerciseProgressScreen = ({ route }: ScreenProps<'ExerciseProgress'
     const { exerciseId } = route.params;
     const { t } = useTranslation();
     const format = useFormat();
-    const { describeLoggedSet, formatMetric, getExerciseName } = useTrainingText();
+    const { describeLoggedSet, formatMetric, findExerciseName } = useTrainingText();
     const navigator = useNavigator();
     const progressQuery = useExerciseProgress(exerciseId);
     const libraryQuery = useExerciseLibrary();
@@ -50,7 +50,7 @@ export const ExerciseProgressScreen = ({ route }: ScreenProps<'ExerciseProgress'
             <Row gap="row">
                 {!hasShortLines && <ExerciseThumbnail exerciseId={exerciseId} />}
                 <Text variant="heading" role="heading" grows>
-                    {getExerciseName(exerciseId, libraryQuery.data.byId.get(exerciseId)?.name)}
+                    {findExerciseName(libraryQuery.data, exerciseId)}
                 </Text>
             </Row>
             {metrics[0] && (

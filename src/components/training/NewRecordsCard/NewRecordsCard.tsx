@@ -16,7 +16,7 @@ export const NewRecordsCard = ({
     library: ExerciseLibrary;
 }) => {
     const { t } = useTranslation();
-    const { formatMetric, getExerciseName } = useTrainingText();
+    const { formatMetric, findExerciseName } = useTrainingText();
     const { hasShortLines } = useTheme();
     if (records.length === 0) return null;
     return (
@@ -26,7 +26,7 @@ export const NewRecordsCard = ({
                     key={exerciseId}
                     leading={<ExerciseThumbnail exerciseId={exerciseId} />}
                     trailing={!hasShortLines && <Icon name="trophy" color="accentText" />}
-                    title={getExerciseName(exerciseId, library.byId.get(exerciseId)?.name)}
+                    title={findExerciseName(library, exerciseId)}
                     detail={t('history.recordDetail', {
                         metric: t(`history.metric.${metric}`),
                         value: formatMetric(metric, value),

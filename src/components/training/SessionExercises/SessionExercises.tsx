@@ -34,7 +34,7 @@ const groupByBlock = ({ exercises, blocks }: Session) => {
 
 export const SessionExercises = ({ session, library, onOpenExercise }: SessionExercisesProps) => {
     const { t } = useTranslation();
-    const { describeLoggedSet, getExerciseName } = useTrainingText();
+    const { describeLoggedSet, findExerciseName } = useTrainingText();
 
     const renderExercise = (
         { exerciseId, sets }: LoggedExercise,
@@ -51,7 +51,7 @@ export const SessionExercises = ({ session, library, onOpenExercise }: SessionEx
             <Stack key={key} gap="tight" testID="logged-exercise">
                 <ListRow
                     leading={<ExerciseThumbnail exerciseId={exerciseId} />}
-                    title={getExerciseName(exerciseId, library.byId.get(exerciseId)?.name)}
+                    title={findExerciseName(library, exerciseId)}
                     detail={
                         isCollapsed
                             ? joinDetails([

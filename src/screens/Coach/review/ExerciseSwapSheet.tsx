@@ -28,22 +28,23 @@ export const ExerciseSwapSheet = ({
     onClose,
 }: ExerciseSwapSheetProps) => {
     const { t } = useTranslation();
-    const { getExerciseName } = useTrainingText();
+    const { findExerciseName } = useTrainingText();
     const describePrescription = usePrescriptionText();
     const swaps = listExerciseSwaps(plan, session, item);
     const block = session.blocks.find(({ id }) => id === item.blockId) ?? null;
-    const getName = ({ exerciseId }: RoutineItem) =>
-        getExerciseName(exerciseId, library.byId.get(exerciseId)?.name);
 
     return (
-        <Sheet title={t('ai.review.swap', { name: getName(item) })} onClose={onClose}>
+        <Sheet
+            title={t('ai.review.swap', { name: findExerciseName(library, item.exerciseId) })}
+            onClose={onClose}
+        >
             <Text variant="small" color="muted">
                 {t(swaps.length > 0 ? 'ai.review.exerciseSwapHint' : 'ai.review.noExerciseSwaps')}
             </Text>
             {swaps.map(({ replacement, plan: swappedPlan }) => (
                 <ListRow
                     key={replacement.exerciseId}
-                    title={getName(replacement)}
+                    title={findExerciseName(library, replacement.exerciseId)}
                     detail={describePrescription(replacement, block)}
                     leading={<ExerciseThumbnail exerciseId={replacement.exerciseId} />}
                     trailing={null}

@@ -26,18 +26,16 @@ export const SessionCard = ({ session, library, onSwapItem }: SessionCardProps) 
     const format = useFormat();
     const styles = useStyles();
     const navigator = useNavigator();
-    const { describeBlock, getExerciseName } = useTrainingText();
+    const { describeBlock, findExerciseName } = useTrainingText();
     const describePrescription = usePrescriptionText();
 
     const groups = groupsOf(session);
     const warmup = session.hasWarmup ? groups.shift() : undefined;
-    const getName = ({ exerciseId }: RoutineItem) =>
-        getExerciseName(exerciseId, library.byId.get(exerciseId)?.name);
 
     const renderItem = (item: RoutineItem, block: Block | null) => (
         <ListRow
             key={item.id}
-            title={getName(item)}
+            title={findExerciseName(library, item.exerciseId)}
             detail={describePrescription(item, block)}
             leading={<ExerciseThumbnail exerciseId={item.exerciseId} />}
             onPress={() => navigator.navigate('Exercise', { exerciseId: item.exerciseId })}
@@ -46,7 +44,9 @@ export const SessionCard = ({ session, library, onSwapItem }: SessionCardProps) 
                     {
                         icon: 'swap-horizontal',
                         color: 'accentText',
-                        label: t('ai.review.swap', { name: getName(item) }),
+                        label: t('ai.review.swap', {
+                            name: findExerciseName(library, item.exerciseId),
+                        }),
                         onPress: () => onSwapItem(item),
                     },
                 ]
@@ -71,7 +71,11 @@ export const SessionCard = ({ session, library, onSwapItem }: SessionCardProps) 
                 <Text variant="small">{session.tip}</Text>
                 {warmup && (
                     <Text variant="small" color="muted">
-                        {t('ai.review.warmup', { names: warmup.items.map(getName).join(', ') })}
+                        {t('ai.review.warmup', {
+                            names: warmup.items
+                                .map(({ exerciseId }) => findExerciseName(library, exerciseId))
+                                .join(', '),
+                        })}
                     </Text>
                 )}
             </Stack>

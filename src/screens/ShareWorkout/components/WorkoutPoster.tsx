@@ -24,7 +24,7 @@ export const WorkoutPoster = ({ session, recordCount, library }: WorkoutPosterPr
     const { t } = useTranslation();
     const format = useFormat();
     const { colors, radius } = useTheme();
-    const { getExerciseName } = useTrainingText();
+    const { findExerciseName } = useTrainingText();
     const scale = usePosterScale();
     const figures = useSessionFigures(session);
     const rows = listPosterExercises(session);
@@ -71,7 +71,7 @@ export const WorkoutPoster = ({ session, recordCount, library }: WorkoutPosterPr
                 {rows.slice(0, MAX_ROW_COUNT).map(({ exerciseId, setCount, topWeightKg }) => (
                     <Stack key={exerciseId} gap="none">
                         <PosterText size={16} variant="strong" color="onMedia" numberOfLines={1}>
-                            {getExerciseName(exerciseId, library.byId.get(exerciseId)?.name)}
+                            {findExerciseName(library, exerciseId)}
                         </PosterText>
                         <PosterText size={14} color="accent">
                             {joinDetails([

@@ -24,20 +24,18 @@ interface StarterCardProps {
 
 export const StarterCard = ({ name, programme, library, isAdding, onAdd }: StarterCardProps) => {
     const { t } = useTranslation();
-    const { describeBlock, describeItem, describeProgramme, getExerciseName } = useTrainingText();
+    const { describeBlock, describeItem, describeProgramme, findExerciseName } = useTrainingText();
     const [isExpanded, setIsExpanded] = useState(false);
     const toggleExpanded = () => setIsExpanded(!isExpanded);
     const block = programme.blocks[0] ?? null;
     const exerciseIds = uniq(programme.items.map(({ exerciseId }) => exerciseId));
-    const getName = (exerciseId: string) =>
-        getExerciseName(exerciseId, library.byId.get(exerciseId)?.name);
 
     const collapsedContent = (
         <Stack gap="small">
             <ThumbnailStrip exerciseIds={exerciseIds} />
             <Row>
                 <Text variant="small" color="muted" numberOfLines={2} grows>
-                    {joinDetails(exerciseIds.map(getName))}
+                    {joinDetails(exerciseIds.map((id) => findExerciseName(library, id)))}
                 </Text>
                 <Icon name="chevron-down" size={18} color="muted" />
             </Row>
@@ -55,7 +53,7 @@ export const StarterCard = ({ name, programme, library, isAdding, onAdd }: Start
                 <ListRow
                     key={item.id}
                     leading={<ExerciseThumbnail exerciseId={item.exerciseId} />}
-                    title={getName(item.exerciseId)}
+                    title={findExerciseName(library, item.exerciseId)}
                     detail={describeItem(item, block)}
                 />
             ))}

@@ -35,7 +35,7 @@ interface SessionFormProps {
 
 export const SessionForm = ({ title, library, createDraft }: SessionFormProps) => {
     const { t } = useTranslation();
-    const { getExerciseName } = useTrainingText();
+    const { findExerciseName } = useTrainingText();
     const navigator = useNavigator();
     const today = useToday();
     const { pickSeveral } = useExercisePicker();
@@ -119,7 +119,7 @@ export const SessionForm = ({ title, library, createDraft }: SessionFormProps) =
                     <ExerciseSetsCard
                         key={index}
                         exerciseId={exerciseId}
-                        name={getExerciseName(exerciseId, library.byId.get(exerciseId)?.name)}
+                        name={findExerciseName(library, exerciseId)}
                         sets={sets}
                         onChange={(changedSets) => replaceSets(index, changedSets)}
                     />
