@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { HOUR_MS } from '@src/core/time/localDate';
 import { button, field, openApp, openDrawerScreen, shown, test } from '../support/browser';
-import { buildFoodEntry, buildSessions, buildWeighIns, getPastDate } from '../support/progress';
+import { buildIntakeEntry, buildSessions, buildWeighIns, getPastDate } from '../support/progress';
 import { aProfile, createWaterLogs } from '../support/records';
 import { installManualClock } from '../support/timer';
 
@@ -19,7 +19,7 @@ test('a calendar day opens its workouts, meals, water, fast and weight @progress
 }) => {
     await openScreen(page, 'Calendar', {
         session: buildSessions([1]),
-        foodEntry: [buildFoodEntry(YESTERDAY, 2100)],
+        foodEntry: [buildIntakeEntry(YESTERDAY, 2100)],
         waterLog: createWaterLogs(3, YESTERDAY),
         fast: [{ id: 'fast', date: YESTERDAY, startedAt: 0, endedAt: 17 * HOUR_MS, goalH: 16 }],
         weightLog: buildWeighIns(2, 80, -0.5),
@@ -34,7 +34,7 @@ test('a calendar day opens its workouts, meals, water, fast and weight @progress
 
 test('an edited meal shows 700 in the day, calendar and stats @progress', async ({ page }) => {
     await openScreen(page, 'Stats', {
-        foodEntry: [buildFoodEntry(YESTERDAY, 400), buildFoodEntry(YESTERDAY, 600)],
+        foodEntry: [buildIntakeEntry(YESTERDAY, 400), buildIntakeEntry(YESTERDAY, 600)],
     });
     await expect(page.getByTestId('nutrition-stats')).toContainText('1,000 kcalDaily average');
     await openDrawerScreen(page, 'Calendar');
@@ -68,7 +68,7 @@ test('stats step back and compare with the week before, in pounds @progress', as
 });
 
 test('the period title opens the week of a chosen date @progress', async ({ page }) => {
-    await openScreen(page, 'Stats', { foodEntry: [buildFoodEntry('2025-03-12', 1234)] });
+    await openScreen(page, 'Stats', { foodEntry: [buildIntakeEntry('2025-03-12', 1234)] });
     await button(page, /Choose a day/).click();
     await page.getByLabel('Date', { exact: true }).fill('2025-03-12');
     await button(page, 'Done').click();
@@ -105,7 +105,7 @@ test('a completed profile shows both expenditures and offers new targets @progre
     await openScreen(page, 'Weight', {
         profile: [aProfile({ sex: 'male', birthYear: 1995, goalWeightKg: 80 })],
         weightLog: buildWeighIns(29, 85, -0.9 / 28),
-        foodEntry: range(1, 29).map((daysAgo) => buildFoodEntry(getPastDate(daysAgo), 2500)),
+        foodEntry: range(1, 29).map((daysAgo) => buildIntakeEntry(getPastDate(daysAgo), 2500)),
     });
     await expect(shown(page, 'fill in: height.')).toBeVisible();
     await button(page, 'Complete my profile').click();

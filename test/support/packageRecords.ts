@@ -1,5 +1,5 @@
 import { createEmptyPlan, withDay } from '@src/core/nutrition/mealPlan';
-import type { FoodEntry, MealPlan, Recipe } from '@src/core/nutrition/records';
+import type { MealPlan, Recipe } from '@src/core/nutrition/records';
 import type { RecordSet } from '@src/db/records/kinds';
 import { buildCustomExercise } from './customExercise';
 import { anItem, aRoutine } from './records';
@@ -24,18 +24,6 @@ export const buildMealPlan = (recipeId = 'recipe-1', fields: Partial<MealPlan> =
     withDay({ ...createEmptyPlan('plan-1', 'Lean week'), chosenAt: 1, ...fields }, 1, [
         { ...MACROS, moment: 'breakfast', recipeId, text: 'Overnight oats', portions: [] },
     ]);
-
-export const buildFoodEntry = (fields: Partial<FoodEntry> = {}): FoodEntry => ({
-    ...OATS,
-    id: 'entry-1',
-    date: '2027-01-04',
-    moment: 'breakfast',
-    foodId: null,
-    source: 'manual',
-    barcode: null,
-    createdAt: 1,
-    ...fields,
-});
 
 /** A routine with the bench press and a custom exercise, and a meal plan with a recipe. */
 export const buildShareableRecords = (): RecordSet => ({

@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
-import { randomUUID } from 'node:crypto';
-import type { FoodEntry } from '@src/core/nutrition/records';
 import { shiftDate } from '@src/core/time/localDate';
+import { createFoodEntry } from './nutritionRecords';
 import { aSession } from './records';
 
 /** The Thursday on which the test clocks start. */
@@ -21,19 +20,12 @@ export const buildWeighIns = (dayCount: number, lastKg: number, kgPerDay: number
     });
 
 /** One kilocalorie per gram. */
-export const buildFoodEntry = (date: string, kcal: number): FoodEntry => ({
-    id: randomUUID(),
-    date,
-    moment: 'lunch',
-    name: 'Stew',
-    grams: kcal,
-    serving: null,
-    kcal,
-    proteinG: kcal / 20,
-    carbsG: kcal / 8,
-    fatG: kcal / 30,
-    foodId: null,
-    source: 'manual',
-    barcode: null,
-    createdAt: 0,
-});
+export const buildIntakeEntry = (date: string, kcal: number) =>
+    createFoodEntry({
+        date,
+        grams: kcal,
+        kcal,
+        proteinG: kcal / 20,
+        carbsG: kcal / 8,
+        fatG: kcal / 30,
+    });

@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, localDateOf } from '@src/core/time/localDate';
 import { createHistoryService } from '@src/services/history';
 import { createStatsService } from '@src/services/progress/stats';
 import { createStreakService } from '@src/services/progress/streaks';
-import { buildFoodEntry } from '@test/support/progress';
+import { buildIntakeEntry } from '@test/support/progress';
 import { aRoutine, aSession, createWaterLogs } from '@test/support/records';
 import { testPhone } from '@test/support/testPhone';
 import { restoreTimeZone, setTimeZone, TIME_ZONES } from '@test/support/timeZone';
@@ -156,7 +156,7 @@ test.each(['week', 'month'] as const)(
                     const dates = dayOffsets.map((dayOffset) => addDays(today, dayOffset));
                     await phone.seed({
                         session: dates.map((date) => aSession({ date })),
-                        foodEntry: dates.map((date) => buildFoodEntry(date, 400)),
+                        foodEntry: dates.map((date) => buildIntakeEntry(date, 400)),
                         waterLog: dates.flatMap((date) => createWaterLogs(1, date)),
                         fast: dates.map((date, index) => ({
                             id: `fast-${index}`,

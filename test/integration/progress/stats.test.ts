@@ -9,7 +9,7 @@ import { createFoodLogService } from '@src/services/nutrition/foodLog';
 import { createProfileService } from '@src/services/profile';
 import { createStatsService } from '@src/services/progress/stats';
 import { createStreakService } from '@src/services/progress/streaks';
-import { buildFoodEntry, buildSessions, getPastDate, TODAY } from '@test/support/progress';
+import { buildIntakeEntry, buildSessions, getPastDate, TODAY } from '@test/support/progress';
 import { anItem, aRoutine, aSet } from '@test/support/records';
 import { createPhone } from '@test/support/testPhone';
 import { restoreTimeZone, setTimeZone } from '@test/support/timeZone';
@@ -27,9 +27,9 @@ afterEach(restoreTimeZone);
 
 test("editing yesterday's 600 to 300 beside 400 gives 700 in the day, calendar and stats", async () => {
     const yesterday = getPastDate(1);
-    const editedEntry = buildFoodEntry(yesterday, 600);
+    const editedEntry = buildIntakeEntry(yesterday, 600);
     const { stats, resolve } = await createFixture({
-        foodEntry: [buildFoodEntry(yesterday, 400), editedEntry],
+        foodEntry: [buildIntakeEntry(yesterday, 400), editedEntry],
     });
     await resolve(createFoodLogService).editEntries({ save: [{ ...editedEntry, kcal: 300 }] });
 
@@ -44,7 +44,7 @@ test('new targets do not change earlier days, and an unlogged day is neutral', a
             { ...DEFAULT_TARGETS, id: '2026-01-01', kcalTarget: 2500 },
             { ...DEFAULT_TARGETS, id: getPastDate(1), kcalTarget: 1800 },
         ],
-        foodEntry: [buildFoodEntry(getPastDate(3), 2500), buildFoodEntry(getPastDate(1), 2500)],
+        foodEntry: [buildIntakeEntry(getPastDate(3), 2500), buildIntakeEntry(getPastDate(1), 2500)],
     });
     const { days } = await stats.getCalendar(WEEK);
     expect(days.slice(0, 3).map(getAdherence)).toEqual(['onTarget', null, 'over']);
@@ -52,7 +52,7 @@ test('new targets do not change earlier days, and an unlogged day is neutral', a
 
 test("a week's average excludes today and unlogged days", async () => {
     const { stats } = await createFixture({
-        foodEntry: [buildFoodEntry(getPastDate(3), 2100), buildFoodEntry(TODAY, 300)],
+        foodEntry: [buildIntakeEntry(getPastDate(3), 2100), buildIntakeEntry(TODAY, 300)],
     });
     const { current } = await stats.getPeriodStats(WEEK, TODAY);
     expect(current.foodAverage).toMatchObject({

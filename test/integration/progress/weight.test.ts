@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { forecastGoal } from '@src/core/progress/goalForecast';
 import { createWeightService } from '@src/services/progress/weight';
-import { buildFoodEntry, buildWeighIns, getPastDate, TODAY } from '@test/support/progress';
+import { buildIntakeEntry, buildWeighIns, getPastDate, TODAY } from '@test/support/progress';
 import { createPhone } from '@test/support/testPhone';
 
 const createService = async (records) => {
@@ -12,7 +12,7 @@ const createService = async (records) => {
 const readOverview = async (records) => (await createService(records)).getOverview(TODAY);
 
 const buildIntake = (dayCount: number, kcal: number) =>
-    range(1, dayCount + 1).map((daysAgo) => buildFoodEntry(getPastDate(daysAgo), kcal));
+    range(1, dayCount + 1).map((daysAgo) => buildIntakeEntry(getPastDate(daysAgo), kcal));
 
 test.each([7, 60])(
     '0.1 kg a day with 5 kg to go takes 50 days, from %d days of data',
@@ -56,9 +56,9 @@ test('average intake excludes today and unlogged days', async () => {
     const { averageIntakeKcal } = await readOverview({
         weightLog: buildWeighIns(1, 85, 0),
         foodEntry: [
-            buildFoodEntry(TODAY, 300),
-            buildFoodEntry(getPastDate(1), 2000),
-            buildFoodEntry(getPastDate(5), 2400),
+            buildIntakeEntry(TODAY, 300),
+            buildIntakeEntry(getPastDate(1), 2000),
+            buildIntakeEntry(getPastDate(5), 2400),
         ],
     });
     expect(averageIntakeKcal).toBe(2200);

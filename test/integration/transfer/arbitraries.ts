@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { MOMENTS } from '@src/core/nutrition/records';
 import { SET_KINDS } from '@src/core/routines/routine';
 import { buildCustomExercise } from '@test/support/customExercise';
-import { buildFoodEntry, buildRecipe } from '@test/support/packageRecords';
+import { createFoodEntry } from '@test/support/nutritionRecords';
+import { buildRecipe } from '@test/support/packageRecords';
 import { anItem, aRoutine, aSession } from '@test/support/records';
 
 const character = fc.constantFrom(...'aZ9 ñ漢💪,;|"\'=+-@\\\n\t');
@@ -60,7 +61,7 @@ export const foodEntriesArbitrary = createListArbitrary(
             fatG: decimal,
             grams: fc.constantFrom(null, 12.5, 1250),
         })
-        .map(buildFoodEntry),
+        .map(createFoodEntry),
 );
 
 export const recordSetArbitrary = fc.record({

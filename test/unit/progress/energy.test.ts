@@ -9,7 +9,7 @@ import {
     reviewTargets,
 } from '@src/core/progress/expenditure';
 import { fromKg } from '@src/core/units';
-import { buildFoodEntry, TODAY } from '@test/support/progress';
+import { buildIntakeEntry, TODAY } from '@test/support/progress';
 
 const body: Body = { sex: 'male', ageYears: 32, weightKg: 85, heightCm: 180 };
 
@@ -41,7 +41,7 @@ test.each([
     [2200.4, 'onTarget'],
     [2201, 'over'],
 ])('%d kcal against a target of 2,000 is %s', (kcal, expected) => {
-    expect(getAdherence({ intake: buildFoodEntry(TODAY, kcal), targets: DEFAULT_TARGETS })).toBe(
+    expect(getAdherence({ intake: buildIntakeEntry(TODAY, kcal), targets: DEFAULT_TARGETS })).toBe(
         expected,
     );
 });
