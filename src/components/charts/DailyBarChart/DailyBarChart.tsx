@@ -1,5 +1,5 @@
 import { BarChart } from 'react-native-gifted-charts';
-import { noonOf, type LocalDate } from '@src/core/time/localDate';
+import { noonOf, weekdayOf, type LocalDate } from '@src/core/time/localDate';
 import { useFormat } from '@src/i18n/format';
 import type { ColorName } from '@src/theme/colors';
 import { useTheme } from '@src/theme/theme';
@@ -64,7 +64,7 @@ export const DailyBarChart = ({ bars, target, summary }: DailyBarChartProps) => 
                         numberOfLines={1}
                         style={{ width: slotWidth * barsPerLabel, flexShrink: 0 }}
                     >
-                        {isWeek ? format.date(date, 'shortDay') : noonOf(date).getDate()}
+                        {isWeek ? format.weekday(weekdayOf(date)) : noonOf(date).getDate()}
                     </Text>
                 ))}
             </Row>

@@ -41,6 +41,7 @@ export const WeighInSheet = ({ draft, today, onSave, onDelete, onClose }: WeighI
                 <>
                     {id !== undefined && (
                         <Button
+                            grows
                             variant="danger"
                             label={t('common.delete')}
                             onPress={() => onDelete(id)}

@@ -33,7 +33,12 @@ export const GoalSheet = ({ latestKg, onClose }: { latestKg: number; onClose: ()
             footer={
                 <>
                     {profile.goalWeightKg !== null && (
-                        <Button variant="danger" label={t('common.remove')} onPress={removeGoal} />
+                        <Button
+                            grows
+                            variant="danger"
+                            label={t('common.remove')}
+                            onPress={removeGoal}
+                        />
                     )}
                     <Button grows submits label={t('common.save')} onPress={saveGoal} />
                 </>

@@ -19,6 +19,7 @@ export const WeightChart = ({ points }: { points: TrendPoint[] }) => {
     if (!firstPoint || !lastPoint)
         return <EmptyState icon="analytics-outline" title={t('progress.weight.emptyRange')} />;
 
+    const hasTrendLine = points.length > 1;
     return (
         <Stack gap="small">
             <TimeSeriesChart
@@ -26,7 +27,9 @@ export const WeightChart = ({ points }: { points: TrendPoint[] }) => {
                     at: noonOf(date).getTime(),
                     value: fromKg(kg, units),
                 }))}
-                trendValues={points.map(({ trendKg }) => fromKg(trendKg, units))}
+                trendValues={
+                    hasTrendLine ? points.map(({ trendKg }) => fromKg(trendKg, units)) : undefined
+                }
                 target={goalWeightKg === null ? undefined : fromKg(goalWeightKg, units)}
                 summary={t('progress.weight.chartSummary', {
                     first: format.weight(firstPoint.trendKg, 1),
@@ -37,8 +40,8 @@ export const WeightChart = ({ points }: { points: TrendPoint[] }) => {
             />
             <ChartLegend
                 entries={compact<LegendEntry | false>([
-                    { symbol: 'point', label: t('progress.weight.weighIns') },
-                    { symbol: 'line', label: t('progress.weight.trend') },
+                    hasTrendLine && { symbol: 'point', label: t('progress.weight.weighIns') },
+                    hasTrendLine && { symbol: 'line', label: t('progress.weight.trend') },
                     goalWeightKg !== null && { symbol: 'target', label: t('progress.goal.title') },
                 ])}
             />
