@@ -120,6 +120,7 @@ export const tours: Tours = {
             await field(page, t('nutrition.barcode.digits')).fill(digits);
             await button(page, t('nutrition.barcode.lookUp')).click();
         };
+        await installManualClock(page, LUNCH_TIME);
         await open({ sampleDays: 0 });
         await button(page, t('nutrition.day.scan')).click();
         await stop('barcode');
@@ -138,6 +139,7 @@ export const tours: Tours = {
     },
 
     mealPlan: async ({ page, t, open, go, stop }) => {
+        await installManualClock(page, LUNCH_TIME);
         await open();
         await go('MealPlan');
         await stop('meal-plan');

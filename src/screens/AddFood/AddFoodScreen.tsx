@@ -17,6 +17,7 @@ import { MomentPicker } from '@src/components/nutrition/MomentPicker/MomentPicke
 import { useFoodFormat } from '@src/components/nutrition/useFoodFormat';
 import { useUndoToast } from '@src/components/nutrition/useUndoToast';
 import { Button } from '@src/components/ui/Button/Button';
+import { Text } from '@src/components/ui/Text/Text';
 import { sumMacros } from '@src/core/nutrition/macros';
 import { MOMENTS, type Moment, type Portion } from '@src/core/nutrition/records';
 import { shiftDate } from '@src/core/time/localDate';
@@ -24,6 +25,7 @@ import { useToday } from '@src/data/device';
 import { useLogPortions, useNutritionDay } from '@src/data/nutrition/foodLog';
 import { useFoodLibrary, useSetFavouriteFood } from '@src/data/nutrition/foods';
 import { useNavigator, type ScreenProps } from '@src/navigation/params';
+import { space } from '@src/theme/metrics';
 import { EntryMethods } from './components/EntryMethods';
 import { ManualEntryButton } from './components/ManualEntryButton';
 import { RepeatMeal } from './components/RepeatMeal';
@@ -95,7 +97,11 @@ export const AddFoodScreen = ({ route: { params } }: ScreenProps<'AddFood'>) => 
             footer={hasItems ? <FoodLineButton line={line} onSubmit={submitLine} /> : doneButton}
         >
             {!hasItems && (
-                <Stack>
+                // The negative margin keeps the hint beside the field, without pinning it.
+                <Stack style={{ marginTop: -space.row }}>
+                    <Text variant="caption" color="muted">
+                        {t('nutrition.add.hint')}
+                    </Text>
                     <MomentPicker value={slot.moment} onChange={setMoment} />
                     <EntryMethods slot={slot} />
                 </Stack>

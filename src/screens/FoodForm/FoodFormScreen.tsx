@@ -68,6 +68,7 @@ export const FoodFormScreen = ({ route: { params } }: ScreenProps<'FoodForm'>) =
                 <>
                     {savedFoodId !== undefined && (
                         <Button
+                            grows
                             variant="danger"
                             label={t('common.delete')}
                             onPress={() =>

@@ -60,6 +60,7 @@ export const RecipeEditorScreen = ({ route: { params } }: ScreenProps<'RecipeEdi
                 <>
                     {params.id !== undefined && (
                         <Button
+                            grows
                             variant="danger"
                             label={t('common.delete')}
                             onPress={() =>

@@ -12,7 +12,11 @@ interface FoodLineControlProps {
     onSubmit: () => void;
 }
 
-export const FoodLineField = ({ line, onSubmit }: FoodLineControlProps) => {
+export const FoodLineField = ({
+    line,
+    hint,
+    onSubmit,
+}: FoodLineControlProps & { hint?: string }) => {
     const { t } = useTranslation();
     const { hasShortLines } = useTheme();
     // The return key also dismisses the keyboard, so it must not submit an unreviewed assumption.
@@ -24,7 +28,7 @@ export const FoodLineField = ({ line, onSubmit }: FoodLineControlProps) => {
             autoFocus
             label={t('nutrition.add.field')}
             placeholder={t(hasShortLines ? 'nutrition.add.shortExample' : 'nutrition.add.example')}
-            hint={line.text === '' ? t('nutrition.add.hint') : undefined}
+            hint={hint}
             value={line.text}
             onChange={line.changeText}
             // The parser reports an overlong line, whereas `maxLength` would truncate it silently.

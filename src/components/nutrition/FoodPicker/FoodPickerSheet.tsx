@@ -65,7 +65,11 @@ export const FoodPickerSheet = ({
         >
             <Stack style={{ minHeight }}>
                 {children}
-                <FoodLineField line={line} onSubmit={submitLine} />
+                <FoodLineField
+                    line={line}
+                    hint={hasItems ? undefined : t('nutrition.add.hint')}
+                    onSubmit={submitLine}
+                />
                 {exceedsCapacity && (
                     <Notice
                         tone="error"

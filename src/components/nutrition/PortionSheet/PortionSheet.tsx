@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { FoodLibrary } from '@src/core/nutrition/foodLibrary';
 import type { Portion } from '@src/core/nutrition/records';
 import { TextField } from '../../fields/TextField/TextField';
-import { Row } from '../../layout/Stack/Stack';
+import { Stack } from '../../layout/Stack/Stack';
 import { useConfirmedClose } from '../../modals/Confirm/useConfirmedClose';
 import { Sheet } from '../../modals/Sheet/Sheet';
 import { Button } from '../../ui/Button/Button';
-import { Chip } from '../../ui/Chip/Chip';
+import { ListRow } from '../../ui/ListRow/ListRow';
 import { MacroFields } from '../MacroFields/MacroFields';
 import { MacroFigures } from '../MacroFigures/MacroFigures';
 import { PortionFields } from '../PortionFields/PortionFields';
@@ -72,6 +72,7 @@ export const PortionSheet = ({
                 <>
                     {onDelete && (
                         <Button
+                            grows
                             variant="danger"
                             label={t('common.delete')}
                             onPress={deletePortion}
@@ -106,24 +107,24 @@ export const PortionSheet = ({
             )}
             {children}
             {!isEditingMacros && (
-                <Row wraps>
+                <Stack gap="none">
                     {food && onFavouriteChange && (
-                        <Chip
+                        <ListRow
                             role="checkbox"
                             icon={isFavourite ? 'star' : 'star-outline'}
-                            label={t('nutrition.portion.favourite')}
-                            isSelected={isFavourite}
+                            title={t('nutrition.portion.favourite')}
+                            isChecked={isFavourite}
                             onPress={() =>
                                 onFavouriteChange({ id: food.id, isFavourite: !isFavourite })
                             }
                         />
                     )}
-                    <Chip
+                    <ListRow
                         icon="create-outline"
-                        label={t('nutrition.portion.editMacros')}
+                        title={t('nutrition.portion.editMacros')}
                         onPress={() => setIsEditingMacros(true)}
                     />
-                </Row>
+                </Stack>
             )}
             {discardDialog}
         </Sheet>

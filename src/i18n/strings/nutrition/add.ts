@@ -10,8 +10,8 @@ export const add = defineStrings({
     shortExample: ['2 eggs, rice', '2 huevos, pan', '2 ovos, arroz'],
     hint: [
         'Type a food, a whole meal, or just calories.',
-        'Escribe un alimento, una comida entera o solo calorías.',
-        'Digite um alimento, uma refeição inteira ou só calorias.',
+        'Escribe un alimento, una comida o solo calorías.',
+        'Digite um alimento, uma refeição ou só calorias.',
     ],
     manual: ['Manual', 'Manual', 'Manual'],
     quickAdd: ['Quick add', 'Registro rápido', 'Registro rápido'],
@@ -86,6 +86,6 @@ export const portion = defineStrings({
     grams: ['Grams', 'Gramos', 'Gramas'],
     measure: ['Measure', 'Medida', 'Medida'],
     favourite: ['Favourite', 'Favorito', 'Favorito'],
-    editMacros: ['Edit details', 'Editar datos', 'Editar dados'],
+    editMacros: ['Edit name and figures', 'Editar nombre y valores', 'Editar nome e valores'],
     move: ['Meal and day', 'Comida y día', 'Refeição e dia'],
 });

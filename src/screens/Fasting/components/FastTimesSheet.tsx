@@ -48,7 +48,12 @@ export const FastTimesSheet = ({
             footer={
                 <>
                     {onDelete && (
-                        <Button variant="danger" label={t('common.delete')} onPress={deleteFast} />
+                        <Button
+                            grows
+                            variant="danger"
+                            label={t('common.delete')}
+                            onPress={deleteFast}
+                        />
                     )}
                     <Button
                         grows

@@ -15,6 +15,7 @@ import { HOUR_MS, localDateOf, SECOND_MS } from '@src/core/time/localDate';
 import { useToday } from '@src/data/device';
 import { useEditFasts, useFastingHistory } from '@src/data/nutrition/fasting';
 import { useFormat } from '@src/i18n/format';
+import { useTheme } from '@src/theme/theme';
 import { FastTimesSheet } from './FastTimesSheet';
 
 const INITIAL_ROW_COUNT = 5;
@@ -26,8 +27,11 @@ const FastRow = ({ fast, onPress }: { fast: Fast; onPress: () => void }) => {
     const format = useFormat();
     const { formatDay } = useFoodFormat();
     const today = useToday();
+    const { hasShortLines } = useTheme();
     const durationMs = fast.endedAt - fast.startedAt;
     const isComplete = hasReachedGoal(fast);
+    const dayText = formatDay(fast.date, today);
+    const timesText = `${format.time(fast.startedAt)} – ${format.time(fast.endedAt)}`;
     return (
         <ListRow
             leading={
@@ -45,8 +49,8 @@ const FastRow = ({ fast, onPress }: { fast: Fast; onPress: () => void }) => {
                 </Ring>
             }
             title={format.duration(durationMs / SECOND_MS)}
-            detail={`${format.time(fast.startedAt)} – ${format.time(fast.endedAt)}`}
-            value={formatDay(fast.date, today)}
+            detail={hasShortLines ? `${dayText}\n${timesText}` : timesText}
+            value={hasShortLines ? undefined : dayText}
             trailing={null}
             onPress={onPress}
         />

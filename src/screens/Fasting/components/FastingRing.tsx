@@ -14,6 +14,8 @@ import { useFormat } from '@src/i18n/format';
 
 const RING_SIZE_RANGE = { min: 208, max: 256 };
 const RING_TO_SCREEN_HEIGHT_RATIO = 0.3;
+/** The smallest ring that holds the unscaled digits of "23:00:00". */
+const UNSCALED_DIGITS_RING_SIZE = 200;
 const STATUS_ICONS = {
     idle: 'hourglass-outline',
     fasting: 'hourglass',
@@ -28,18 +30,23 @@ export const FastingRing = ({ plan }: { plan: FastingPlan }) => {
     const window = useFastingWindow(plan, useIsFocused() ? SECOND_MS : MINUTE_MS);
     const { statusText, detailText } = useFastingText(plan, window);
     const status = getFastingStatus(window);
+    const ringSize = clamp(height * RING_TO_SCREEN_HEIGHT_RATIO, RING_SIZE_RANGE);
     const isFastOver = status === 'reached' || status === 'eating';
 
     return (
         <Stack align="center">
             <Ring
-                size={clamp(height * RING_TO_SCREEN_HEIGHT_RATIO, RING_SIZE_RANGE)}
+                size={ringSize}
                 share={window?.progress ?? 0}
                 color={isFastOver ? 'success' : 'accent'}
                 label={statusText}
             >
                 <Icon name={STATUS_ICONS[status]} color={isFastOver ? 'success' : 'accentText'} />
-                <Text variant="display" maxScale={1} style={{ fontVariant: ['tabular-nums'] }}>
+                <Text
+                    variant="display"
+                    maxScale={ringSize / UNSCALED_DIGITS_RING_SIZE}
+                    style={{ fontVariant: ['tabular-nums'] }}
+                >
                     {window
                         ? format.clock(window.elapsedMs / SECOND_MS)
                         : `${plan.fastH}:${plan.eatH}`}
