@@ -8,7 +8,7 @@ import {
     submitSignInForm,
     uploadRecords,
 } from '../support/account';
-import { button, field, installApp, shown } from '../support/browser';
+import { button, clickRow, field, installApp, shown } from '../support/browser';
 import { aProfile, createWaterLogs } from '../support/records';
 import type { Tours } from '../support/tour';
 
@@ -39,12 +39,27 @@ export const tours: Tours = {
         await stop('mailed-code');
     },
 
+    noServer: async ({ page, t, open, go, stop }) => {
+        await open({ ...NO_HISTORY, serverUrl: null });
+        await go('Coach');
+        await stop('ai-not-configured');
+        await go('Settings');
+        await stop('account-no-server');
+        await clickRow(page, t('account.paywall.title'));
+        await shown(page, t('account.paywall.unavailable')).waitFor();
+        await stop('paywall-unavailable');
+    },
+
     account: async ({ page, t, language, open, go, stop }) => {
         const user = await signInAsNewUser(page, 'pro');
         await open(NO_HISTORY);
         await go('Settings');
         await shown(page, t('account.sync.status.synced')).waitFor();
         await stop('account-synced');
+
+        await clickRow(page, t('account.paywall.title'));
+        await stop('paywall-active');
+        await button(page, t('common.back')).click();
 
         await button(page, t('account.settings.signOut')).click();
         await stop('sign-out');

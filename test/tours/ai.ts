@@ -2,7 +2,7 @@ import { aiApi } from '@src/core/ai/endpoints';
 import { spendPhotoUses } from '../server/ai/support';
 import { signInAsNewUser } from '../support/account';
 import { continueToStep, storeAiConsent } from '../support/ai';
-import { button, field } from '../support/browser';
+import { button, field, shown } from '../support/browser';
 import type { Tours } from '../support/tour';
 
 export const tours: Tours = {
@@ -41,6 +41,10 @@ export const tours: Tours = {
         await stop('photo-review');
         await page.getByRole('button', { name: '150' }).click();
         await stop('photo-item');
+        await button(page, t('common.delete')).click();
+        await page.getByRole('button', { name: '200' }).click();
+        await button(page, t('common.delete')).click();
+        await stop('photo-review-empty');
     },
 
     aiRecipe: async ({ page, t, open, go, stop }) => {
@@ -50,6 +54,12 @@ export const tours: Tours = {
         await go('Nutrition');
         await button(page, t('nutrition.addFood')).click();
         await button(page, t('ai.recipe.entry')).click();
+        await field(page, t('ai.recipe.ingredients')).waitFor();
+        await stop('recipe-maker-empty');
+        await page.context().setOffline(true);
+        await shown(page, t('ai.offline')).waitFor();
+        await stop('ai-offline');
+        await page.context().setOffline(false);
         await field(page, t('ai.recipe.ingredients')).fill(t('ai.recipe.ingredientExample'));
         await button(page, t('common.add')).click();
         await stop('recipe-maker');
@@ -83,6 +93,15 @@ export const tours: Tours = {
         await stop('coach-hybrid');
 
         const coachUrl = `**${aiApi.generatePlan.path}`;
+        await page.route(
+            coachUrl,
+            (route) => route.fulfill({ status: 422, json: { code: 'planInfeasible' } }),
+            { times: 1 },
+        );
+        await button(page, t('ai.coach.build')).click();
+        await shown(page, t('ai.failure.planInfeasible')).waitFor();
+        await stop('coach-failed');
+
         await page.route(coachUrl, (route) =>
             route.fulfill({ status: 202, json: { progress: 0.4, plan: null } }),
         );
@@ -107,6 +126,8 @@ export const tours: Tours = {
         await stop('coach-swap-dish');
         await button(page, t('common.close')).click();
         await button(page, t('ai.review.adopt')).click();
+        await button(page, t('common.undo')).waitFor();
+        await stop('coach-adopted');
         await button(page, t('common.undo')).click();
         await stop('coach-undo');
     },

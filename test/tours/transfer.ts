@@ -15,9 +15,10 @@ export const tours: Tours = {
         await go('Settings');
         await clickRow(page, t('transfer.share.hint'));
         await page.getByRole('checkbox').first().click();
+        await stop('share');
         await page.getByRole('switch', { name: t('transfer.password.protect') }).click();
         await button(page, t('transfer.password.suggest')).click();
-        await stop('share');
+        await stop('share-password');
         await button(page, t('common.back')).click();
 
         await clickRow(page, t('transfer.backup.title'));
@@ -29,6 +30,10 @@ export const tours: Tours = {
         );
         await button(page, t('transfer.restore.title')).waitFor();
         await stop('restore');
+        await page.getByRole('switch', { name: t('transfer.restore.removeOthers') }).click();
+        await button(page, t('transfer.restore.title')).click();
+        await stop('restore-replace');
+        await button(page, t('common.cancel')).click();
         await button(page, t('common.back')).click();
 
         await chooseFile(
@@ -53,6 +58,10 @@ export const tours: Tours = {
         await stop('share-empty');
         await button(page, t('common.back')).click();
 
+        await clickRow(page, t('transfer.backup.title'));
+        await stop('backup-empty');
+        await button(page, t('common.back')).click();
+
         await clickRow(page, t('transfer.start.hint'));
         await stop('import');
         await chooseFile(page, 'Name,Phone\nAna,555', t('transfer.start.choose'));
@@ -65,6 +74,8 @@ export const tours: Tours = {
         await kilograms.click();
         await shown(page, t('transfer.names.review')).waitFor();
         await stop('import-preview');
+        await clickRow(page, t('transfer.names.matched'));
+        await stop('import-matched');
 
         await button(page, t('transfer.names.change', { name: 'Triceps Extension' })).click();
         await stop('import-exercise');
@@ -75,5 +86,14 @@ export const tours: Tours = {
         await button(page, t('transfer.start.title')).click();
         await shown(page, t('transfer.log.done')).waitFor();
         await stop('import-done');
+
+        await chooseFile(page, buildStrongLog(120), t('transfer.log.chooseAnother'));
+        await kilograms.click();
+        await shown(page, t('transfer.log.nothingNew')).waitFor();
+        await stop('import-nothing-new');
+        await button(page, t('common.back')).click();
+        await clickRow(page, t('transfer.start.hint'));
+        await shown(page, t('transfer.start.past')).waitFor();
+        await stop('import-past');
     },
 };

@@ -1,10 +1,16 @@
 import { button, shown } from '../support/browser';
 import { prerenderClips } from '../support/clips';
+import { buildCustomExercise } from '../support/customExercise';
 import { anItem, aRoutine } from '../support/records';
 import type { Tours } from '../support/tour';
 
 const EXERCISE_IDS = ['barbell-bench-press', 'dumbbell-lateral-raise', 'barbell-curl'];
 const routine = aRoutine({ items: EXERCISE_IDS.map((exerciseId) => anItem({ exerciseId })) });
+const customExercise = buildCustomExercise();
+const customRoutine = aRoutine({
+    name: 'Garage',
+    items: [anItem({ exerciseId: customExercise.id })],
+});
 const launch = { sampleDays: 0, records: { routine: [routine] } };
 
 export const tours: Tours = {
@@ -54,7 +60,21 @@ export const tours: Tours = {
     videosUnavailable: async ({ page, t, open, go, stop }) => {
         await page.context().clearPermissions();
         await page.route('**/clips/*', (route) => route.abort());
-        await open(launch);
+        await open({
+            ...launch,
+            records: { customExercise: [customExercise], routine: [routine, customRoutine] },
+        });
+        await go('Routines');
+        await button(page, t('common.optionsFor', { name: customRoutine.name })).click();
+        await shown(page, t('videos.routine.open')).click();
+        await stop('routine-videos-empty');
+        await button(page, t('common.done')).click();
+        await button(page, t('common.optionsFor', { name: routine.name })).click();
+        await shown(page, t('videos.routine.open')).click();
+        await shown(page, t('videos.routine.failed')).waitFor();
+        await stop('routine-videos-failed');
+        await button(page, t('common.done')).click();
+
         await go('Exercises');
         await page.getByTestId('exercise-row').first().click();
         await shown(page, t('videos.needsConnection')).waitFor();
