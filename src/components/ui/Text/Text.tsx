@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@src/theme/colors';
 import { TEXT_VARIANTS, type TextVariant } from '@src/theme/metrics';
-import { fitScaleToLine, getMaxScale } from '@src/theme/textScale';
+import { fitScaleToLine, getMaxScale, MAX_TEXT_SCALE } from '@src/theme/textScale';
 import { useTheme } from '@src/theme/theme';
 import { useStyles } from './Text.styles';
 
@@ -29,7 +29,7 @@ export const Text = ({
     style,
     ...props
 }: TextProps) => {
-    const { colors, textScale, isLargeText, cardLineWidth } = useTheme();
+    const { colors, textScale, fontScale, isLargeText, cardLineWidth } = useTheme();
     const styles = useStyles();
     const { fontWeight, fontSize: baseSize } = TEXT_VARIANTS[variant];
     const defaultMaxScale =
@@ -37,10 +37,13 @@ export const Text = ({
             ? fitScaleToLine(props.children, variant, lineWidth ?? cardLineWidth)
             : getMaxScale(variant);
     const scaleLimit = maxScale ?? defaultMaxScale;
-    const fontSize = baseSize * Math.min(textScale, scaleLimit);
+    // Android does not apply `maxFontSizeMultiplier` to `lineHeight`, so a lower limit is applied here.
+    const isCapped = fontScale > scaleLimit;
+    const fontSize = baseSize * (isCapped ? scaleLimit : textScale);
     return (
         <NativeText
-            maxFontSizeMultiplier={scaleLimit}
+            allowFontScaling={!isCapped}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             style={[
                 styles.text,
                 {
