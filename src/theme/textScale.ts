@@ -21,12 +21,15 @@ const WORD_SEPARATOR = /[ \n@._/-]/;
 export const getMaxScale = (variant: TextVariant): number =>
     HEADING_MAX_SCALES[variant] ?? MAX_TEXT_SCALE;
 
+export const estimateTextWidth = (characterCount: number, variant: TextVariant): number => {
+    const { fontSize, fontWeight } = TEXT_VARIANTS[variant];
+    return characterCount * fontSize * CHARACTER_WIDTHS[fontWeight === '400' ? 'regular' : 'bold'];
+};
+
 /** The largest scale of `variant` at which the longest word of `text` fits in `lineWidth`. */
 export const fitScaleToLine = (text: string, variant: TextVariant, lineWidth: number): number => {
-    const { fontSize, fontWeight } = TEXT_VARIANTS[variant];
-    const characterWidth = fontSize * CHARACTER_WIDTHS[fontWeight === '400' ? 'regular' : 'bold'];
     const longestWordLength = Math.max(1, ...text.split(WORD_SEPARATOR).map((word) => word.length));
-    const scale = lineWidth / (longestWordLength * characterWidth);
+    const scale = lineWidth / estimateTextWidth(longestWordLength, variant);
     // A heading is large at its default size, so it may stay at that size.
     const minScale = variant in HEADING_MAX_SCALES ? 1 : MIN_FITTED_SCALE;
     return clamp(scale, minScale, getMaxScale(variant));

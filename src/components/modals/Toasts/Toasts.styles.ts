@@ -1,6 +1,6 @@
 import { themed } from '@src/theme/theme';
 
-export const useStyles = themed(({ colors, space, radius }) => ({
+export const useStyles = themed(({ colors, space, radius, hasShortLines }) => ({
     // Taps pass through to the page, except on the action.
     toast: {
         width: '92%',
@@ -10,7 +10,16 @@ export const useStyles = themed(({ colors, space, radius }) => ({
         backgroundColor: colors.text,
         pointerEvents: 'box-none',
     },
-    message: { paddingVertical: space.card, paddingRight: space.small, pointerEvents: 'none' },
-    action: { justifyContent: 'center', paddingHorizontal: space.page },
+    message: {
+        minWidth: hasShortLines ? '100%' : 0,
+        paddingVertical: space.card,
+        paddingRight: space.small,
+        pointerEvents: 'none',
+    },
+    action: {
+        marginTop: hasShortLines ? -space.block : 0,
+        justifyContent: 'center',
+        paddingHorizontal: space.page,
+    },
     actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
+import { useTheme } from '@src/theme/theme';
 import { Row } from '../../layout/Stack/Stack';
 import { Text } from '../../ui/Text/Text';
 import { Touchable } from '../../ui/Touchable/Touchable';
@@ -9,6 +10,8 @@ import { useStyles } from './Toasts.styles';
 
 /** Clears the top bar, or a page's footer. */
 const EDGE_OFFSET = 76;
+/** With `hasShortLines`, a footer often has two rows of buttons. */
+const TWO_ROW_FOOTER_OFFSET = 136;
 
 interface ToastOptions {
     action?: { label: string; onPress: () => void };
@@ -41,7 +44,7 @@ const ToastBody = ({ text1, props: { action }, isVisible }: ToastConfigParams<To
     const styles = useStyles();
     if (!isVisible) return null;
     return (
-        <Row role="status" style={styles.toast}>
+        <Row wraps justify="flex-end" role="status" style={styles.toast}>
             <Text variant="small" color="page" grows style={styles.message}>
                 {text1}
             </Text>
@@ -66,12 +69,13 @@ const CONFIG = { notice: (params: ToastConfigParams<ToastOptions>) => <ToastBody
 
 export const Toasts = () => {
     const { top, bottom } = useSafeAreaInsets();
+    const { hasShortLines } = useTheme();
     return (
         <Toast
             type="notice"
             config={CONFIG}
             topOffset={top + EDGE_OFFSET}
-            bottomOffset={bottom + EDGE_OFFSET}
+            bottomOffset={bottom + (hasShortLines ? TWO_ROW_FOOTER_OFFSET : EDGE_OFFSET)}
             keyboardOffset={EDGE_OFFSET}
         />
     );

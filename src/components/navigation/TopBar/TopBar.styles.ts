@@ -2,6 +2,7 @@ import { TARGET_SIZE } from '@src/theme/metrics';
 import { themed } from '@src/theme/theme';
 
 export const TAB_HEIGHT = 50;
+export const TAB_MAX_WIDTH = 420;
 export const SHOULDER_WIDTH = 52;
 
 export const useStyles = themed(({ colors, space }) => ({
@@ -17,7 +18,7 @@ export const useStyles = themed(({ colors, space }) => ({
     tab: {
         flex: 1,
         flexDirection: 'row',
-        maxWidth: 420,
+        maxWidth: TAB_MAX_WIDTH,
         marginHorizontal: -space.small,
         pointerEvents: 'none',
     },

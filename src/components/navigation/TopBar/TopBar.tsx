@@ -2,14 +2,18 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { TARGET_SIZE } from '@src/theme/metrics';
+import { estimateTextWidth } from '@src/theme/textScale';
 import { useTheme } from '@src/theme/theme';
 import { IconButton, type IconButtonProps } from '../../ui/IconButton/IconButton';
 import { Text } from '../../ui/Text/Text';
-import { SHOULDER_WIDTH, TAB_HEIGHT, useStyles } from './TopBar.styles';
+import { SHOULDER_WIDTH, TAB_HEIGHT, TAB_MAX_WIDTH, useStyles } from './TopBar.styles';
 
 /** A browser has no status bar, and the tab still needs something to hang from. */
 const MIN_BAND = 8;
-const LONG_TITLE = 13;
+/** The width between the buttons that the shoulders take from the title. */
+const TITLE_INSET = 64;
+/** The largest scales at which the title fits in `TAB_HEIGHT`. */
+const MAX_TITLE_SCALES = { oneLine: 1.5, twoLines: 1.1 };
 /** In a narrower window, two actions leave too little width for a centred title. */
 const MIN_CENTRED_WIDTH = 360;
 
@@ -40,8 +44,16 @@ interface TopBarProps {
 export const TopBar = ({ title, leading, actions }: TopBarProps) => {
     const styles = useStyles();
     const { top } = useSafeAreaInsets();
-    const isCentred = useWindowDimensions().width >= MIN_CENTRED_WIDTH;
+    const { width } = useWindowDimensions();
+    const isCentred = width >= MIN_CENTRED_WIDTH;
     const sideStyle = { minWidth: TARGET_SIZE * Math.max(1, actions.length) };
+    const buttonsWidth = sideStyle.minWidth + (isCentred ? sideStyle.minWidth : TARGET_SIZE);
+    const titleWidth = Math.min(width - buttonsWidth, TAB_MAX_WIDTH) - TITLE_INSET;
+    const oneLineScale = Math.min(
+        titleWidth / estimateTextWidth(title.length, 'heading'),
+        MAX_TITLE_SCALES.oneLine,
+    );
+    const fitsOneLine = oneLineScale >= 1;
     return (
         <View>
             <View style={[styles.band, { height: Math.max(top, MIN_BAND) }]} />
@@ -54,12 +66,12 @@ export const TopBar = ({ title, leading, actions }: TopBarProps) => {
                     <View style={styles.plate}>
                         <View style={styles.titleBox}>
                             <Text
-                                variant={title.length > LONG_TITLE ? 'strong' : 'heading'}
+                                variant={fitsOneLine ? 'heading' : 'strong'}
                                 color="onAccent"
                                 align="center"
                                 role="heading"
                                 numberOfLines={2}
-                                maxScale={1.1}
+                                maxScale={fitsOneLine ? oneLineScale : MAX_TITLE_SCALES.twoLines}
                                 style={styles.title}
                             >
                                 {title}

@@ -41,6 +41,11 @@ export const photo = defineStrings({
     ],
     portion: ['Portion', 'Porción', 'Porção'],
     items: ['On the plate', 'En el plato', 'No prato'],
+    noItems: [
+        'No foods are left. Add one to save this meal.',
+        'No quedan alimentos. Añade uno para guardar esta comida.',
+        'Não sobrou nenhum alimento. Adicione um para salvar esta refeição.',
+    ],
     itemsHint: [
         'These are estimates. Tap one to correct or remove it.',
         'Las cantidades son estimadas. Toca un alimento para corregirlo o quitarlo.',

@@ -75,7 +75,7 @@ export const backup = defineStrings({
     restore: ['Restore a backup', 'Restaurar una copia', 'Restaurar um backup'],
     tables: ['Spreadsheets (CSV)', 'Hojas de cálculo (CSV)', 'Planilhas (CSV)'],
     subject: {
-        workouts: ['Export workouts', 'Exportar sesiones', 'Exportar treinos'],
+        workouts: ['Export workouts', 'Exportar entrenamientos', 'Exportar treinos'],
         food: ['Export food log', 'Exportar comidas', 'Exportar refeições'],
         weight: ['Export weight', 'Exportar peso', 'Exportar peso'],
     },

@@ -31,7 +31,7 @@ export const PlateItems = ({ items, moment, onChange }: PlateItemsProps) => {
     return (
         <Section title={t('ai.photo.items')}>
             <Text variant="small" color="muted">
-                {t('ai.photo.itemsHint')}
+                {t(items.length > 0 ? 'ai.photo.itemsHint' : 'ai.photo.noItems')}
             </Text>
             {items.map((item, index) => (
                 <Card key={index} onPress={() => setEditedIndex(index)}>

@@ -45,7 +45,8 @@ export const AccountSection = () => {
             {account && (
                 <ListRow
                     icon="person-circle-outline"
-                    title={account.email}
+                    // The zero-width space lets a long address wrap before the @.
+                    title={account.email.replace('@', '\u200b@')}
                     detail={t(isPro ? 'account.settings.proPlan' : 'account.settings.freePlan')}
                 />
             )}
