@@ -4,7 +4,7 @@ import { bestsOf } from '@src/core/sessions/figures';
 import { findNewRecord, type NewRecord } from '@src/core/sessions/records';
 import type { Session } from '@src/core/sessions/session';
 import { routineFromSession } from '@src/core/sessions/toRoutine';
-import { deleteRecords, saveRecords } from '@src/db/records/changes';
+import { deleteRecords } from '@src/db/records/changes';
 import { sessionStore } from '@src/db/records/sessionStore';
 import {
     listMetricSeries,
@@ -15,6 +15,7 @@ import {
     type SessionCursor,
 } from '@src/db/repositories/history';
 import type { ServiceContext } from './context';
+import { insertRoutines } from './routines';
 import { createStreakService } from './progress/streaks';
 
 const PAGE_SIZE = 15;
@@ -67,5 +68,5 @@ export const createHistoryService = ({ database, change, newId, resolve }: Servi
     deleteSession: (sessionId: string) => change((tx) => deleteRecords(tx, 'session', [sessionId])),
 
     saveAsRoutine: (session: Session) =>
-        change((tx) => saveRecords(tx, 'routine', [routineFromSession(session, newId, tx.now)])),
+        change((tx) => insertRoutines(tx, [routineFromSession(session, newId, tx.now)])),
 });

@@ -1,7 +1,8 @@
 import { NAME_MAX_LENGTH } from '@src/core/fields';
 import type { Routine } from '@src/core/routines/routine';
 import { truncateText } from '@src/core/text/truncateText';
-import { deleteRecords, saveRecords } from '@src/db/records/changes';
+import { createNameAllocator } from '@src/core/text/uniqueNames';
+import { deleteRecords, saveRecords, type Change } from '@src/db/records/changes';
 import { recordStores } from '@src/db/records/kinds';
 import { listRoutines } from '@src/db/repositories/routines';
 import type { ServiceContext } from './context';
@@ -9,18 +10,27 @@ import type { ServiceContext } from './context';
 export type NewRoutine = Pick<Routine, 'name' | 'weekdays' | 'items' | 'blocks'> &
     Partial<Pick<Routine, 'locked' | 'source'>>;
 
+/** Saves new `routines`, and numbers each name that another routine has. */
+export const insertRoutines = async (tx: Change, routines: readonly Routine[]): Promise<void> => {
+    const allocateName = createNameAllocator(await listRoutines(tx.db));
+    const namedRoutines = routines.map((routine) => ({
+        ...routine,
+        name: allocateName(routine.name),
+    }));
+    await saveRecords(tx, 'routine', namedRoutines);
+};
+
 export const createRoutineService = ({ database, change, newId }: ServiceContext) => {
     const add = (drafts: NewRoutine[]) =>
         change((tx) =>
-            saveRecords(
+            insertRoutines(
                 tx,
-                'routine',
-                drafts.map((draft, position) => ({
+                drafts.map((draft, index) => ({
                     source: 'user',
                     locked: false,
                     ...draft,
                     id: newId(),
-                    createdAt: tx.now + position,
+                    createdAt: tx.now + index,
                     updatedAt: tx.now,
                 })),
             ),

@@ -11,6 +11,7 @@ import { deleteRecords, saveRecords, type Change } from '@src/db/records/changes
 import { targetsHistory } from '@src/db/repositories/foodLog';
 import { listRoutines } from '@src/db/repositories/routines';
 import { activateMealPlan } from '../nutrition/mealPlans';
+import { insertRoutines } from '../routines';
 
 /** Sets each displaced routine's weekdays to `combineWeekdays(current, displaced)`. */
 const updateWeekdays = async (
@@ -64,7 +65,7 @@ export const adoptPlan = async (
         createdAt: tx.now + index,
         updatedAt: tx.now,
     }));
-    await saveRecords(tx, 'routine', routines);
+    await insertRoutines(tx, routines);
 
     const days = plan.menus.map((menu) => menu.map(toPlannedMeal));
     await activateMealPlan(tx, { id: plan.id, name: mealPlanName, days, locked: false });

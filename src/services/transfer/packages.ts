@@ -19,6 +19,7 @@ import { listMealPlans, allRecipes } from '@src/db/repositories/kitchen';
 import { putOwnVideos } from '@src/db/repositories/ownVideos';
 import type { ServiceContext } from '../context';
 import { activateMealPlan } from '../nutrition/mealPlans';
+import { insertRoutines } from '../routines';
 import { writeContainer } from './containers';
 import { readNameIndex } from './nameIndex';
 import { storedVideos, withArrivedVideos, writeVideos } from './packedVideos';
@@ -148,7 +149,7 @@ export const createPackageService = (context: ServiceContext) => {
                             );
                         }
                         await saveRecords(tx, 'customExercise', records.customExercises);
-                        await saveRecords(tx, 'routine', records.routines);
+                        await insertRoutines(tx, records.routines);
                         await saveRecords(tx, 'recipe', records.recipes);
                         for (const plan of records.mealPlans) await activateMealPlan(tx, plan);
                         await putOwnVideos(tx.db, arrived);

@@ -53,6 +53,17 @@ test('adopting assigns the new routines and deletes no existing one', async () =
     });
 });
 
+test('adopting numbers a routine whose name is in use', async () => {
+    await phone.seed({ routine: [aRoutine({ id: 'legs', name: 'Legs', weekdays: [0] })] });
+    await adoptPlan();
+    expect((await readState()).weekdaysByRoutine).toMatchObject({ Legs: [0], 'Legs (2)': [3] });
+});
+
+test('adopting numbers a meal plan whose name is in use', async () => {
+    await phone.resolve(createCoachService).adoptPlan({ plan, mealPlanName: 'Own' });
+    expect((await readState()).mealPlan.name).toBe('Own (2)');
+});
+
 test('adopting activates the seven menus', async () => {
     await adoptPlan();
     const { mealPlan } = await readState();
