@@ -1,5 +1,6 @@
 import type { Food } from '@src/core/foods/food';
 import type { Language } from '@src/core/language';
+import { composedFoods } from './composedFoods';
 import { alcohol } from './groups/alcohol';
 import { brazilianDishes } from './groups/brazilianDishes';
 import { breads } from './groups/breads';
@@ -67,5 +68,10 @@ const GROUPS = [
     soups,
 ];
 
-export const foodsIn = (language: Language): Food[] =>
-    GROUPS.flatMap((rows) => rows.trim().split('\n')).map((row) => parseRow(row, language));
+const splitRows = (table: string) => table.trim().split('\n');
+
+export const listFoods = (language: Language): Food[] => {
+    const sourceFoods = GROUPS.flatMap(splitRows).map((row) => parseRow(row, language));
+    const mixtures = splitRows(composedFoods).map((row) => parseRow(row, language, sourceFoods));
+    return [...sourceFoods, ...mixtures];
+};

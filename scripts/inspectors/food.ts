@@ -1,4 +1,4 @@
-import { foodsIn } from '@catalogue/foods/foods';
+import { listFoods } from '@catalogue/foods/foods';
 import { createFoodFinder } from '@src/core/foods/finder';
 import type { LineItem } from '@src/core/foods/line/item';
 import { openFoodTable, packFoods } from '@src/core/foods/table';
@@ -24,6 +24,6 @@ export const inspect = ([code, ...lines]: string[]) => {
     const { data: language } = languageSchema.safeParse(code);
     if (!language || lines.length === 0)
         throw new Error(`Usage: inspect food <${LANGUAGES.join('|')}> LINE...`);
-    const { readLine } = createFoodFinder(openFoodTable(packFoods(foodsIn(language), language)));
+    const { readLine } = createFoodFinder(openFoodTable(packFoods(listFoods(language), language)));
     return lines.map((line) => readLine(line).map(summarise));
 };

@@ -1,6 +1,6 @@
 import { memoize, once } from 'es-toolkit';
 import { catalogueEntries, exerciseIn } from '@catalogue/exercises/entries';
-import { foodsIn } from '@catalogue/foods/foods';
+import { listFoods } from '@catalogue/foods/foods';
 import type { ExerciseFacts } from '@src/core/exercises/exercise';
 import type { Food } from '@src/core/foods/food';
 import type { Language } from '@src/core/language';
@@ -10,7 +10,7 @@ const indexExercises = once(
 );
 
 const indexFoods = memoize(
-    (language: Language) => new Map(foodsIn(language).map((food) => [food.id, food])),
+    (language: Language) => new Map(listFoods(language).map((food) => [food.id, food])),
 );
 
 export const getExercise = (exerciseId: string): ExerciseFacts => {

@@ -28,7 +28,7 @@ Vodka soda | Vodka con soda | Vodca com soda | fndds 93301211 | 59 0 0 0 | glass
 Margarita | Margarita | Margarita | fndds 93301100 | 122 0.08 16.06 0.08 | glass~150 | 1 | 1 drinks vegan
 Mojito | Mojito | Mojito | fndds 93301125 | 61 0.09 2.45 0.03 | glass~220 | 1 | 1 drinks vegan
 Piña colada | Piña colada | Piña colada | fndds 93301200 | 151 0.36 19.48 2.14 | glass~220 | 1 | 0 drinks vegetarian dairy nuts
-Daiquiri; ~caipirinha | Daiquirí; ~caipiriña | Daiquiri; ~caipirinha | fndds 93301040 | 119 0.09 15.64 0.1 | glass~120 | 1 | 0 drinks vegan
+Daiquiri | Daiquirí | Daiquiri | fndds 93301040 | 119 0.09 15.64 0.1 | glass~120 | 1 | 0 drinks vegan
 Martini | Martini | Martini | fndds 93301110 | 201 0.07 0.15 0 | glass~90 | 1 | 0 drinks vegetarian
 Michelada | Michelada | Michelada | fndds 93301113 | 33 0.66 4.05 0.15 | glass~350 | 1 | 0 drinks pescatarian gluten soy fish shellfish
 Mimosa | Mimosa | Mimosa | fndds 93301115 | 64 0.43 6.49 0.18 | wineGlass~150 | 1 | 0 drinks vegetarian

@@ -54,7 +54,7 @@ Tostada shell | Tostada de maíz; tostada | Tostada de milho | sr28 18952 | 474 
 Taco shell | Tortilla dura para taco | Casquinha de taco | fndds 52215300 | 476 6.41 63.49 21.79 | piece~13 | - | 0 bakery vegan
 Arepa | Arepa; arepa de maíz | Arepa | sr28 36415 | 219 5.48 37.14 5.38 | piece=98 | - | 2 bakery vegetarian dairy
 Cassava flatbread; casabe | Casabe | Beiju seco | fndds 71930200 | 299 2.54 71.22 0.52 | chunk~30 | - | 0 bakery vegan
-Tapioca crepe with butter; tapioca crepe | Crepe de tapioca con mantequilla | Tapioca com manteiga; beiju; ~tapioca | taco 551 | 348 0.1 63.6 10.9 | piece~70 heaped~20 | - | 2 bakery vegetarian dairy
+Tapioca crepe with butter; tapioca crepe | Crepe de tapioca con mantequilla | Tapioca com manteiga; beiju | taco 551 | 348 0.1 63.6 10.9 | piece~70 heaped~20 | - | 2 bakery vegetarian dairy
 Sprouted wheat bread; ezekiel bread | Pan de trigo germinado | Pão de trigo germinado | fndds 51300300 | 188 13.16 33.88 0 | slice~34 | - | 0 bakery vegan gluten soy
 Light bread | Pan light | Pão light | fndds 51122000 | 207 8.7 44.3 2.5 | slice~23 | - | 0 bakery vegetarian gluten dairy soy
 Wheat bread with cheese | Pan de trigo con queso | Pão de trigo com queijo | fndds 51111010 | 408 10.42 44.83 20.83 | slice=28 | - | 0 bakery vegetarian gluten dairy egg

@@ -62,7 +62,7 @@ Curry powder | Curry en polvo | Curry em pó | sr28 02015 | 325 14.29 55.83 14.0
 Chili powder | Chile en polvo | Pimenta em pó | sr28 02009 | 282 13.46 49.7 14.28 | tsp=2.7 pinch~1 tbsp=8 | 0.54 | 0 pantry vegan
 Garlic powder | Ajo en polvo | Alho em pó | sr28 02020 | 331 16.55 72.73 0.73 | tsp=3.1 pinch~1 tbsp=9.7 | 0.66 | 0 pantry vegan
 Vanilla extract | Extracto de vainilla | Extrato de baunilha | sr28 02050 | 288 0.06 12.65 0.06 | tsp=4.2 pinch~1 cup=208 tbsp=13 | 0.88 | 0 pantry vegan
-Baking powder | Polvo de hornear | Fermento em pó | sr28 18369 | 53 0 27.7 0 | tsp=4.6 pinch~1 | 0.93 | 0 pantry vegan
+Baking powder | Polvo de hornear; levadura química; levadura en polvo; levadura | Fermento em pó; fermento químico; fermento | sr28 18369 | 53 0 27.7 0 | tsp=4.6 tbsp~14 packet~16 pinch~1 | 0.93 | 0 pantry vegan
 Dried yeast | Levadura seca | Fermento biológico seco | sr28 18375 | 325 40.44 41.22 7.61 | tsp=4 pinch~1 tbsp=12 | 0.81 | 0 pantry vegan
 Chicken stock cube | Pastilla de caldo de pollo | Caldo de galinha em tablete | taco 325 | 251 6.3 10.6 20.4 | cube~10 pinch~1 | - | 0 pantry meat gluten soy
 `;

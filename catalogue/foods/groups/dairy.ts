@@ -1,6 +1,6 @@
 export const dairy = `
 Whole milk; milk; full fat milk | Leche entera; leche; leche de vaca | Leite integral; leite; leite gordo | fndds 11111000 | 61 3.27 4.63 3.2 | glass~258 cup=244 splash~41 | 1.03 | 3 dairy vegetarian dairy
-Reduced-fat milk; 2% milk; semi skimmed milk; milk | Leche semidescremada; leche semidesnatada; leche semi; leche | Leite semidesnatado; leite meio-gordo; leite semi desnatado; leite | fndds 11112110 | 50 3.36 4.9 1.9 | glass~258 cup=244 splash~41 | 1.03 | 2 dairy vegetarian dairy
+Reduced-fat milk; 2% milk; semi skimmed milk; milk; ~fairlife | Leche semidescremada; leche semidesnatada; leche semi; leche | Leite semidesnatado; leite meio-gordo; leite semi desnatado; leite | fndds 11112110 | 50 3.36 4.9 1.9 | glass~258 cup=244 splash~41 | 1.03 | 2 dairy vegetarian dairy
 Skim milk; skimmed milk; nonfat milk; fat free milk; milk | Leche descremada; leche desnatada; leche | Leite desnatado; leite magro; leite | fndds 11113000 | 34 3.43 4.92 0.08 | glass~258 cup=244 splash~41 | 1.03 | 2 dairy vegetarian dairy
 Low-fat milk; 1% milk | Leche baja en grasa; leche light | Leite com 1% de gordura | fndds 11112210 | 43 3.38 5.18 0.95 | glass~258 cup=244 splash~41 | 1.03 | 1 dairy vegetarian dairy
 Lactose-free milk | Leche sin lactosa; leche deslactosada | Leite sem lactose; leite zero lactose | fndds 11114330 | 50 3.36 4.9 1.9 | glass~258 cup=244 splash~41 | 1.03 | 2 dairy vegetarian dairy

@@ -13,7 +13,7 @@ Frozen yogurt; froyo | Yogur helado | Frozen de iogurte | fndds 11459990 | 127 3
 Sorbet | Sorbete; nieve | Sorbet | fndds 63430150 | 110 0.79 27.12 0.05 | serving~100 ball~66 cup=200 | 0.85 | 1 frozen vegetarian egg
 Fruit ice pop; popsicle; ice lolly | Paleta helada; polo; paleta | Picolé de fruta; picolé | fndds 63420105 | 106 0.81 25.4 0.06 | piece~70 | 1 | 1 frozen vegan
 Dairy-free ice cream | Helado vegano | Sorvete vegano | fndds 41480020 | 159 0.87 18.24 9.27 | serving~100 ball~66 cup=165 | 0.71 | 0 frozen vegan nuts soy
-Flan; crème caramel | Flan; flan de huevo | Flã; ~pudim; ~pudim de leite; ~pudim de leite condensado | fndds 13210350 | 178 5.23 28.24 4.94 | piece~110 slice~100 cup=260 | 1.1 | 2 dairy vegetarian dairy egg
+Flan; crème caramel | Flan; flan de huevo | Flã | fndds 13210350 | 178 5.23 28.24 4.94 | piece~110 slice~100 cup=260 | 1.1 | 2 dairy vegetarian dairy egg
 Custard | Natillas | Creme de ovos | fndds 13210300 | 97 5.08 10.97 3.64 | pot~125 cup=260 | 1.1 | 1 dairy vegetarian dairy egg
 Crème brûlée | Crème brûlée; ~crema catalana | Crème brûlée; ~leite-creme | fndds 13210370 | 113 4.06 17.85 2.83 | piece~125 cup=260 | 1.1 | 0 dairy vegetarian dairy egg
 Rice pudding | Arroz con leche | Arroz-doce | fndds 13210410 | 108 3.23 18.39 2.15 | serving=130 cup=260 | 1.1 | 1 dairy vegetarian dairy egg

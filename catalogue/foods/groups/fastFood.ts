@@ -10,7 +10,7 @@ Veggie burger; ~black bean burger; ~beyond burger | Hamburguesa vegetariana; ham
 Hot dog; hotdog | Hot dog; perrito caliente; pancho; perro caliente | Cachorro-quente; hot dog | fndds 27564000 | 296 10.85 23.73 17.37 | piece=102 | - | 2 prepared meat gluten dairy egg soy
 Corn dog | Banderilla de salchicha | Salsicha empanada | fndds 27560300 | 250 8.57 26.96 12.02 | piece=88 | - | 0 prepared meat gluten dairy egg soy
 Pig in a blanket | Rollito de salchicha | Enroladinho de salsicha | fndds 27560350 | 310 11.42 19.22 20.85 | piece=85 | - | 0 prepared meat gluten dairy egg
-French fries; fries; chips | Papas fritas; patatas fritas; papas a la francesa | Batata frita | fndds 71401030 | 312 3.43 41.44 14.73 | serving~117 small~71 medium~117 large~154 heaped~25 cup=60 | 0.25 | 3 prepared vegan gluten
+French fries; fries; chips | Papas fritas; patatas fritas; papas a la francesa | Batata frita; fritas | fndds 71401030 | 312 3.43 41.44 14.73 | serving~117 small~71 medium~117 large~154 heaped~25 cup=60 | 0.25 | 3 prepared vegan gluten
 Oven fries; oven chips; potato wedges | Papas en gajos al horno; patatas gajo | Batata rústica; batata na airfryer | fndds 71401015 | 166 2.02 19.34 9.16 | serving~120 cup=60 | 0.25 | 1 prepared vegan
 Cheese fries | Papas fritas con queso | Batata frita com queijo | fndds 71402500 | 260 3.33 29.76 14.22 | serving~170 cup=92 | 0.39 | 0 prepared vegetarian gluten dairy
 Sweet potato fries | Batatas fritas; camote frito | Batata-doce frita | fndds 73410400 | 305 1.92 31.63 23.93 | serving~110 cup=60 | 0.25 | 1 prepared vegan gluten

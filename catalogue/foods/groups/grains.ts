@@ -48,7 +48,7 @@ Whole wheat flour | Harina integral | Farinha de trigo integral | sr28 20080 | 3
 Rice flour | Harina de arroz | Farinha de arroz | sr28 20061 | 366 5.95 80.13 1.42 | tbsp~9.9 cup=158 | 0.67 | 0 grains vegan
 Cornmeal | Harina de maíz | Fubá; farinha de milho | sr28 20022 | 370 7.11 79.45 1.75 | tbsp~9.8 cup=157 | 0.66 | 1 grains vegan
 Masa harina | Harina de maíz nixtamalizado | Farinha de milho nixtamalizado | sr28 20017 | 363 8.46 76.59 3.69 | tbsp~7.1 cup=114 | 0.48 | 0 grains vegan
-Cornstarch; cornflour | Fécula de maíz; maicena | Amido de milho; maisena | sr28 20027 | 381 0.26 91.27 0.05 | tbsp~8 cup=128 | 0.54 | 1 grains vegan
+Cornstarch; cornflour; ~maltodextrin | Fécula de maíz; maicena; ~maltodextrina | Amido de milho; maisena; ~maltodextrina | sr28 20027 | 381 0.26 91.27 0.05 | tbsp~8 cup=128 | 0.54 | 1 grains vegan
 Chickpea flour | Harina de garbanzo | Farinha de grão-de-bico | sr28 16157 | 387 22.39 57.82 6.69 | tbsp~5.8 cup=92 | 0.39 | 0 grains vegan
 Semolina | Sémola cruda | Semolina | sr28 20066 | 360 12.68 72.83 1.05 | tbsp~10.4 cup=167 | 0.71 | 0 grains vegan gluten
 Breadcrumbs | Pan rallado; pan molido | Farinha de rosca; pão ralado | taco 34 | 371 11.4 75.8 1.5 | tbsp~7 | 0.47 | 1 grains vegetarian gluten dairy

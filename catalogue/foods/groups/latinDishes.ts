@@ -11,7 +11,7 @@ Beef burrito; steak burrito | Burrito de carne | Burrito de carne | fndds 581023
 Chicken burrito | Burrito de pollo | Burrito de frango | fndds 58102540 | 209 11.1 26.05 6.45 | piece=220 cup=120 small=220 large=330 | 0.51 | 1 prepared meat gluten dairy
 Bean and cheese burrito; bean burrito | Burrito de frijoles | Burrito de feijão | fndds 58102610 | 196 8.1 29.49 5.16 | piece=190 cup=120 small=190 large=285 | 0.51 | 1 prepared meat gluten dairy
 Breakfast burrito | Burrito de huevo | Burrito de ovo | fndds 34003100 | 249 10.91 20.06 13.71 | piece=180 | - | 1 prepared meat gluten dairy egg
-Chicken burrito bowl; burrito bowl | Bowl de burrito de pollo | Bowl de burrito de frango | fndds 58102780 | 145 13.03 10.58 5.44 | bowl~400 cup=120 | 0.51 | 1 prepared meat dairy
+Chicken burrito bowl; burrito bowl; ~chipotle bowl; ~chipotle chicken burrito bowl | Bowl de burrito de pollo | Bowl de burrito de frango | fndds 58102780 | 145 13.03 10.58 5.44 | bowl~400 cup=120 | 0.51 | 1 prepared meat dairy
 Quesadilla; cheese quesadilla | Quesadilla; quesadilla de queso; ~sincronizada | Quesadilla | fndds 58104710 | 316 13.36 28.62 16.21 | piece~90 cup=95 | 0.4 | 2 prepared meat gluten dairy
 Chicken quesadilla | Quesadilla de pollo | Quesadilla de frango | fndds 58104740 | 287 14.45 27.32 12.99 | piece~150 cup=95 | 0.4 | 1 prepared meat gluten dairy
 Beef quesadilla | Quesadilla de carne; gringa | Quesadilla de carne | fndds 58104730 | 305 14.07 27.32 15.13 | piece~150 cup=95 | 0.4 | 0 prepared meat gluten dairy

@@ -12,7 +12,7 @@ Tomato and cucumber salad; tomato salad | Ensalada de tomate y pepino; ensalada 
 Cucumber salad | Ensalada de pepino | Salada de pepino; ~sunomono | fndds 75142600 | 34 0.5 6.79 0.13 | serving=80 cup=159 | 0.67 | 0 prepared vegan
 Avocado salad | Ensalada de aguacate | Salada com abacate | fndds 75143100 | 54 1.29 5.5 3.39 | serving=87 cup=87 | 0.37 | 0 prepared vegan
 Coleslaw | Ensalada de col | Salada de repolho | fndds 75141000 | 117 0.94 10.45 7.98 | serving=110 cup=220 | 0.93 | 1 prepared vegetarian dairy egg soy
-Potato salad | Ensalada de papa; ensalada de patata | Salada de batata | fndds 71603010 | 168 1.51 15.81 11.14 | serving=138 cup=275 | 1.16 | 1 prepared vegetarian egg soy
+Potato salad | Ensalada de papa; ensalada de patata | Salada de batata; maionese de batata | fndds 71603010 | 168 1.51 15.81 11.14 | serving=138 cup=275 | 1.16 | 1 prepared vegetarian egg soy
 Black bean salad; bean salad | Ensalada de frijoles | Salada de feijão | fndds 41203030 | 94 3.08 12.61 3.85 | serving=116 cup=231 | 0.98 | 0 prepared vegan
 Tabbouleh | Tabulé | Tabule | fndds 58175110 | 127 1.64 9.65 9.66 | serving=80 cup=160 | 0.68 | 1 prepared vegan gluten
 Waldorf salad | Ensalada Waldorf | Salada Waldorf | fndds 63401010 | 180 1.45 12.2 14.24 | serving=69 cup=137 | 0.58 | 0 prepared vegetarian dairy egg nuts soy

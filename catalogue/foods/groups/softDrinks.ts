@@ -1,6 +1,6 @@
 export const softDrinks = `
 Water; still water; mineral water | Agua; agua natural | Água; água mineral | fndds 94000100 | 0 0 0 0 | glass~250 bottle~500 cup=240 | 1 | 3 drinks vegan
-Sparkling water; soda water; seltzer | Agua con gas; agua mineral; soda | Água com gás | fndds 92410210 | 0 0 0 0 | glass~250 cup~236.6 | 1 | 1 drinks vegan
+Sparkling water; soda water; seltzer; la croix; topo chico | Agua con gas; agua mineral; soda | Água com gás | fndds 92410210 | 0 0 0 0 | glass~250 cup~236.6 | 1 | 1 drinks vegan
 Orange juice; oj; freshly squeezed orange juice | Jugo de naranja; zumo de naranja; zumo de naranja natural; jugo de naranja natural | Suco de laranja; sumo de laranja; suco de laranja natural | fndds 61210010 | 47 0.81 10.01 0.36 | glass~262 cup~248 | 1.05 | 3 drinks vegan
 Apple juice | Jugo de manzana; zumo de manzana | Suco de maçã | fndds 64104010 | 48 0.09 11.34 0.25 | glass~262 cup~248 | 1.05 | 2 drinks vegan
 Fruit juice; juice | Jugo de frutas; jugo; zumo | Suco de frutas; suco; sumo; suco natural | fndds 64100100 | 51 0.29 12.1 0.26 | glass~262 cup~248 | 1.05 | 2 drinks vegan
@@ -51,8 +51,8 @@ Kombucha | Kombucha | Kombucha | fndds 92306920 | 16 0.1 3.98 0.01 | glass~262 c
 Bubble tea; boba | Té de burbujas | Bubble tea | fndds 92306910 | 55 0.39 10.35 1.39 | glass~470 cup=240 | 1 | 0 drinks vegetarian dairy
 Energy drink; red bull | Bebida energética; red bull; energizante | Energético; red bull | fndds 95310600 | 43 0.46 10.23 0 | can~262 glass~262 cup=248 | 1.05 | 1 drinks vegan
 Monster energy drink; monster | Bebida energética Monster; monster | Energético Monster; monster | fndds 95310400 | 47 0.47 11.28 0 | can~496 glass~262 cup~248 | 1.05 | 1 drinks vegan
-Sugar-free energy drink; sugar free red bull; monster zero | Bebida energética sin azúcar; monster zero | Energético zero; monster zero | fndds 95313200 | 4 0.25 0.7 0.08 | can~250 glass~250 cup=240 | 1 | 1 drinks vegan
-Sports drink; gatorade; powerade | Bebida isotónica; gatorade; powerade | Isotônico; gatorade | fndds 95321000 | 26 0 6.43 0 | bottle~524 glass~262 cup=248 | 1.05 | 1 drinks vegan
+Sugar-free energy drink; sugar free red bull; monster zero; celsius | Bebida energética sin azúcar; monster zero | Energético zero; monster zero | fndds 95313200 | 4 0.25 0.7 0.08 | can~250 glass~250 cup=240 | 1 | 1 drinks vegan
+Sports drink; gatorade; powerade | Bebida isotónica; gatorade; powerade; aquarius | Isotônico; gatorade | fndds 95321000 | 26 0 6.43 0 | bottle~524 glass~262 cup=248 | 1.05 | 1 drinks vegan
 Low-calorie sports drink | Bebida isotónica light | Isotônico light | fndds 95323000 | 8 0.05 1.94 0.01 | bottle~500 glass~250 cup=240 | 1 | 0 drinks vegan
 Electrolyte drink | Suero oral | Soro de reidratação | fndds 95330100 | 10 0 2.45 0 | glass~262 cup~248 | 1.05 | 0 drinks vegan
 Chocolate milkshake; chocolate shake | Malteada de chocolate; batido de chocolate | Milk-shake de chocolate; milkshake de chocolate | fndds 11542100 | 150 3.7 20.36 6.66 | glass~331 cup=224 | 0.95 | 1 drinks vegetarian dairy egg soy

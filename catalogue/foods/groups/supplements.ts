@@ -12,4 +12,8 @@ Granola bar; cereal bar; muesli bar | Barrita de cereales; barra de cereal; barr
 Fruit and nut bar; nut bar; kind bar | Barrita de frutos secos | Barra de castanhas; barra de nuts | fndds 53710810 | 502 13.89 43.74 32.28 | bar=40 | - | 1 snacks vegetarian gluten dairy nuts peanut soy
 Chocolate granola bar | Barrita de cereales con chocolate | Barra de cereal com chocolate | fndds 53714200 | 480 7.52 64.96 20.42 | bar~28 cup=117 | 0.49 | 0 snacks vegetarian gluten dairy nuts peanut soy
 Egg white powder | Albúmina de huevo; albúmina | Albumina | sr28 01173 | 382 81.1 7.8 0 | scoop=28 tbsp~7 | 0.47 | 0 pantry vegetarian egg
+Fish oil; omega 3; fish oil capsule | Omega 3; aceite de pescado | Ômega 3; óleo de peixe | sr28 04594 | 902 0 0 100 | piece~1 tsp=4.5 | 0.92 | 1 pantry pescatarian fish
+Creatine; creatine monohydrate | Creatina; creatina monohidratada; monohidrato de creatina | Creatina; creatina monohidratada | noncaloric creatine | 0 0 0 0 | scoop~5 tsp~5 tbsp~15 | - | 2 pantry vegan
+Pre-workout powder; pre workout; preworkout | Preentreno en polvo; preentreno; pre entreno; pre workout | Pré-treino em pó; pré-treino | noncaloric pre-workout | 0 0 0 0 | scoop~10 | - | 1 pantry vegan
+Vitamin or mineral supplement; multivitamin; vitamins; vitamin d; vitamin d3; vitamin c; magnesium; zinc | Suplemento de vitaminas o minerales; multivitamínico; vitaminas; vitamina d; vitamina d3; vitamina c; magnesio; zinc | Suplemento vitamínico ou mineral; multivitamínico; polivitamínico; vitamina d; vitamina d3; vitamina c; magnésio; zinco | noncaloric vitamins | 0 0 0 0 | piece~1 | - | 1 pantry meat
 `;

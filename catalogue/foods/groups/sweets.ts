@@ -35,7 +35,7 @@ Twix | Twix | Twix | sr28 19160 | 502 4.91 64.8 24.85 | bar~50 | - | 0 snacks ve
 Candy-coated chocolates; m&ms | Grageas de chocolate; m&ms; lacasitos | Confeitos de chocolate; m&ms | fndds 91746100 | 492 4.33 71.19 21.13 | packet~48 handful~30 cup=160 | 0.68 | 1 snacks vegetarian dairy peanut soy
 Peanut butter cup; reeses | Bombón de crema de maní; bombón de crema de cacahuete | Bombom de pasta de amendoim | fndds 91705530 | 487 7.82 64.13 24.72 | piece~21 cup=160 | 0.68 | 0 snacks vegetarian dairy peanut soy
 Chocolate almonds | Almendras cubiertas de chocolate | Amêndoas cobertas de chocolate | fndds 91701010 | 560 12.97 44.04 38.81 | handful~30 cup=160 | 0.68 | 0 snacks vegetarian dairy nuts soy
-Fudge | Fudge | Fudge; ~brigadeiro | fndds 91705440 | 396 1.72 79.42 7.93 | piece~20 cup=160 | 0.68 | 0 snacks vegetarian dairy nuts soy
+Fudge | Fudge | Fudge | fndds 91705440 | 396 1.72 79.42 7.93 | piece~20 cup=160 | 0.68 | 0 snacks vegetarian dairy nuts soy
 Gummy candy; gummy bears; gummies | Gomitas; gominolas; chuches | Bala de goma; jujuba; gomas | fndds 91745010 | 396 0 98.9 0 | handful~30 piece~3 cup=160 | 0.68 | 1 snacks meat gluten
 Hard candy; candy; sweets | Caramelo | Bala; rebuçado | fndds 91745025 | 394 0 98 0.2 | piece~6 cup=160 | 0.68 | 1 snacks vegan
 Lollipop | Paleta de caramelo; piruleta; chupetín | Pirulito | fndds 91745030 | 394 0 98 0.2 | piece~12 | - | 0 snacks vegan

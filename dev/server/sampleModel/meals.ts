@@ -1,5 +1,5 @@
 import { memoize, sumBy, uniq } from 'es-toolkit';
-import { foodsIn } from '@catalogue/foods/foods';
+import { listFoods } from '@catalogue/foods/foods';
 import type { PhotoInput } from '@src/core/ai/photo';
 import type { RecipeInput } from '@src/core/ai/recipe';
 import { createFoodFinder } from '@src/core/foods/finder';
@@ -28,7 +28,7 @@ const STEPS: Translated[] = [
 ];
 
 const getFoodFinder = memoize((language: Language) =>
-    createFoodFinder(openFoodTable(packFoods(foodsIn(language), language))),
+    createFoodFinder(openFoodTable(packFoods(listFoods(language), language))),
 );
 
 /** The same 500 kcal plate for every photo. */

@@ -32,7 +32,8 @@ export const ALLERGENS = [
     'sesame',
 ] as const;
 
-export const SOURCES = ['fndds', 'sr28', 'taco'] as const;
+/** docs/foods.md describes each. */
+export const SOURCES = ['fndds', 'sr28', 'taco', 'composed', 'noncaloric'] as const;
 
 export interface Serving {
     unit: ServingUnit;

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { catalogueEntries } from '@catalogue/exercises/entries';
-import { foodsIn } from '@catalogue/foods/foods';
+import { listFoods } from '@catalogue/foods/foods';
 import { toPlannedMeal } from '@src/core/coach/menus';
 import type { CoachPlan } from '@src/core/coach/plan';
 import {
@@ -21,7 +21,7 @@ import { programmeSchema } from '@src/core/routines/routine';
 import { planOf } from '@src/core/timer/plan';
 
 export const exercisesById = new Map(catalogueEntries.map((entry) => [entry.id, entry]));
-const foodsById = new Map(foodsIn('en').map((food) => [food.id, food]));
+const foodsById = new Map(listFoods('en').map((food) => [food.id, food]));
 
 const oneRepMax = fc.option(fc.integer({ min: 20, max: 400 }));
 

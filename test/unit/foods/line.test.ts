@@ -107,6 +107,29 @@ describe('doubts', () => {
     ])('%s: %s', expectReading);
 });
 
+describe('supplements', () => {
+    test.each([
+        ['en', '1 scoop whey, 5g creatine', 'Whey protein 30 + Creatine 5'],
+        ['en', '2 omega 3 capsules', 'Fish oil 2'],
+        ['es', 'una cucharadita de creatina', 'Creatina 5'],
+        ['es', 'un multivitamínico', 'Suplemento de vitaminas o minerales 1'],
+        ['pt', '1 dose de creatina', 'Creatina 5'],
+        ['pt', 'pré-treino', 'Pré-treino em pó ~10'],
+    ])('%s: %s', expectReading);
+});
+
+describe('regional dishes', () => {
+    test.each([
+        ['en', 'chips and salsa', 'Tortilla chips ~30 + Salsa ~32'],
+        ['en', 'a bowl of poke', 'Poke bowl 435'],
+        ['es', '2 molletes y un alfajor', 'Molletes 210 + Alfajor 50'],
+        ['es', 'un bocata de atún', 'Sándwich de atún 180'],
+        ['pt', '2 crepiocas', 'Crepioca 160'],
+        ['pt', 'uma crepioca de queijo', 'Crepioca 80 + Queijo ~21'],
+        ['pt', 'maionese de batata', 'Salada de batata ~138'],
+    ])('%s: %s', expectReading);
+});
+
 describe('what it cannot read', () => {
     test.each([
         ['en', '2 eggs and a flurble', 'Egg 100 + unknownFood: a flurble'],

@@ -1,11 +1,11 @@
-import { foodsIn } from '@catalogue/foods/foods';
+import { listFoods } from '@catalogue/foods/foods';
 import { createFoodFinder } from '@src/core/foods/finder';
 import { openFoodTable, packFoods } from '@src/core/foods/table';
 import { memoize } from 'es-toolkit';
 
 /** Through JSON, as the app gets it. */
 export const tableIn = memoize((language) =>
-    openFoodTable(JSON.parse(JSON.stringify(packFoods(foodsIn(language), language)))),
+    openFoodTable(JSON.parse(JSON.stringify(packFoods(listFoods(language), language)))),
 );
 
 export const finderIn = memoize((language) => createFoodFinder(tableIn(language)));

@@ -10,7 +10,7 @@ const namesOf = (found) => found.map(({ name }) => name);
 const repeated = (values) =>
     Object.entries(countBy(values, (value) => value)).filter(([, count]) => count > 1);
 
-test('holds at least 1,550 foods, each from a source row of its own', () => {
+test('holds at least 1,550 foods, each with a unique id', () => {
     expect(foods.length).toBeGreaterThanOrEqual(1550);
     expect(repeated(foods.map(({ id }) => id))).toEqual([]);
 });
@@ -116,4 +116,14 @@ test('servings are labelled in the language of the table', () => {
 test('a row with a blank figure is refused, and named', () => {
     const row = 'Milk | Leche | Leite | taco 458 |  3 4 3 | cup~240 | - | 1 dairy vegetarian dairy';
     expect(() => parseRow(row, 'en')).toThrow('Milk | Leche');
+});
+
+test('a composed food has the weighted mean of the macros of its ingredients', () => {
+    // 50 g of egg (143 kcal per 100 g), 20 g of tapioca starch (351) and 10 g of water.
+    expect(foodNamed('Crepioca').per100g.kcal).toBeCloseTo((50 * 143 + 20 * 351) / 80, 1);
+});
+
+test('a composed food with an unknown ingredient id is refused', () => {
+    const row = 'Mix | Mix | Mix | composed mix | taco-0=50 | piece~50 | - | 1 pantry vegan';
+    expect(() => parseRow(row, 'en', foods)).toThrow('Unknown ingredient id: taco-0');
 });

@@ -82,9 +82,9 @@ const NEVER_TYPED: ServingUnit[] = ['cookie', 'tortilla', 'sandwich', 'small', '
 const UNIT_ALIASES: Entry<ServingUnit>[] = [
     [
         'piece',
-        'pc,pcs,unit,units,link,links,spear,spears,floret,florets',
-        'pieza,piezas,pza,pzas,ud,uds,u',
-        'un,und,unid,peca,pecas,gomo,gomos',
+        'pc,pcs,unit,units,link,links,spear,spears,floret,florets,capsule,capsules,softgel,softgels,pill,pills,tablet,tablets',
+        'pieza,piezas,pza,pzas,ud,uds,u,capsula,capsulas,pastilla,pastillas,comprimido,comprimidos',
+        'un,und,unid,peca,pecas,gomo,gomos,capsula,capsulas,comprimido,comprimidos',
     ],
     ['serving', 'portion,portions,helping,helpings,order,side', 'racion,raciones,orden,tapa', ''],
     [

@@ -43,11 +43,17 @@ const ROLES: Entry<Role>[] = [
 const IDIOMS: Entry<string[]>[] = [
     [['fried fish', 'and', 'fries'], 'fish and chips,fish & chips,fish n chips', '', ''],
     [['huevos fritos', 'con', 'patatas fritas'], '', 'huevos con patatas', ''],
+    [['tortilla chips', 'and', 'salsa'], 'chips and salsa,chips & salsa,chips with salsa', '', ''],
+    [['tortilla chips', 'and', 'guacamole'], 'chips and guac,chips and guacamole', '', ''],
     [['baked beans', 'on', 'toast'], 'beans on toast', '', ''],
     [['en', 'crudo'], '', 'en seco', ''],
     [['churros', 'y', 'chocolate caliente'], '', 'churros con chocolate', ''],
     [['botella', 'de', 'cerveza'], '', 'tercio de cerveza,tercios de cerveza', ''],
-    [['com', 'batata frita'], '', '', 'com fritas'],
+
+    [['bocadillo'], '', 'bocata,bocatas', ''],
+    [['crepioca', 'com', 'frango'], '', '', 'crepioca de frango,crepiocas de frango'],
+    [['crepioca', 'com', 'queijo'], '', '', 'crepioca de queijo,crepiocas de queijo'],
+    [['tapioca', 'com'], '', '', 'tapioca de,tapiocas de'],
     [['pao', 'com', 'manteiga'], '', '', 'pao na chapa,paes na chapa'],
     [['goiabada', 'com', 'queijo minas'], '', '', 'romeu e julieta'],
 ];
