@@ -45,6 +45,16 @@ test("Today shows a routine built for today's weekday after a restart @check02",
     await expect(button(page, 'Start Upper body')).toBeInViewport();
 });
 
+test('Start is in view again when the app returns to the foreground', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await installManualClock(page);
+    await openApp(page, { records: { routine: [aRoutine({ weekdays: [THURSDAY] })] } });
+    await button(page, 'Start fast').scrollIntoViewIfNeeded();
+    await expect(button(page, 'Start Push day')).not.toBeInViewport();
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(button(page, 'Start Push day')).toBeInViewport({ ratio: 1 });
+});
+
 test('a rest day names the next routine', async ({ page }) => {
     await installManualClock(page);
     await openApp(page, { records: { routine: [aRoutine({ weekdays: [SATURDAY] })] } });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Page } from '@src/components/layout/Page/Page';
 import { Stack } from '@src/components/layout/Stack/Stack';
-import { useToday } from '@src/data/device';
+import { useDevice, useToday } from '@src/data/device';
 import { useWorkoutState } from '@src/data/workout';
 import { useWorkoutLauncher } from '@src/navigation/hooks/useWorkoutLauncher';
 import { Greeting } from './components/Greeting';
@@ -16,12 +16,15 @@ export const TodayScreen = () => {
     const [launchDialog, launchWorkout] = useWorkoutLauncher();
     const today = useToday();
     const liveSessionId = useWorkoutState(({ workout }) => workout?.session.id);
+    const { isForeground } = useDevice();
     const scrollRef = useRef<ScrollView>(null);
 
     // The screen stays mounted, so an old scroll offset would hide Start or Resume.
     useEffect(() => {
-        scrollRef.current?.scrollTo({ y: 0, animated: false });
-    }, [today, liveSessionId]);
+        const scrollToTop = () => scrollRef.current?.scrollTo({ y: 0, animated: false });
+        scrollToTop();
+        return isForeground.subscribe(scrollToTop);
+    }, [today, liveSessionId, isForeground]);
 
     return (
         <Page scrollRef={scrollRef} title={t('common.drawer.Today')}>
