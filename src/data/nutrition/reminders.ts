@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { momentAt, type MealSlot } from '@src/core/nutrition/moments';
+import { selectMomentToLog, type MealSlot } from '@src/core/nutrition/moments';
 import { MINUTE_MS } from '@src/core/time/localDate';
 import { createReminderService } from '@src/services/nutrition/reminders';
 import { useService } from '../context';
 import { useClockValue, useToday } from '../device';
+import { useNutritionDay } from './foodLog';
 
 export const useReminders = () =>
     useQuery({
@@ -15,11 +16,11 @@ export const useReminders = () =>
 export const useSaveReminder = () =>
     useMutation({ mutationFn: useService(createReminderService).saveReminder });
 
-/** Today's date, and the moment whose time is closest to now. */
+/** Today's date, and the moment to preselect now. */
 export const useCurrentMealSlot = (): MealSlot => {
+    const date = useToday();
     const { data: reminders = [] } = useReminders();
-    return {
-        date: useToday(),
-        moment: useClockValue((now) => momentAt(now, reminders), MINUTE_MS),
-    };
+    const entries = useNutritionDay(date).data?.entries ?? [];
+    const moment = useClockValue((now) => selectMomentToLog(now, reminders, entries), MINUTE_MS);
+    return { date, moment };
 };
