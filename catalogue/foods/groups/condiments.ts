@@ -11,7 +11,7 @@ Hot sauce; tabasco | Salsa picante | Molho de pimenta | fndds 75511010 | 12 1.29
 Sriracha | Sriracha | Sriracha | sr28 06631 | 93 1.93 19.16 0.93 | tsp=6.5 tbsp~19.5 | 1.32 | 1 pantry vegan
 Salsa; red salsa | Salsa roja; salsa | Molho mexicano | fndds 74402150 | 34 1.44 6.74 0.19 | serving=32 tbsp=16 tsp~5.3 cup=256 | 1.08 | 2 pantry vegan
 Salsa verde | Salsa verde | Molho verde mexicano | fndds 74402350 | 38 1.13 6.36 0.89 | serving~32 tbsp=15 tsp~5.1 cup=246 | 1.04 | 1 pantry vegan
-Pico de gallo | Pico de gallo | Pico de gallo; vinagrete | fndds 74402110 | 17 0.71 3.7 0.14 | serving=32 tbsp~15 tsp~5 cup=240 | 1.01 | 1 pantry vegan
+Pico de gallo | Pico de gallo | Vinagrete de tomate; vinagrete; pico de gallo | fndds 74402110 | 17 0.71 3.7 0.14 | serving=32 tbsp~15 tsp~5 cup=240 | 1.01 | 1 pantry vegan
 Tomato pasta sauce; tomato sauce; marinara; pasta sauce; marinara sauce | Salsa de tomate; tomate frito; tuco | Molho de tomate; molho vermelho; molho ao sugo | fndds 74404010 | 51 1.41 8.05 1.48 | serving~125 tbsp~16.3 tsp~5.4 cup=260 | 1.1 | 2 pantry vegetarian dairy
 Bolognese sauce; meat sauce | Salsa boloñesa | Molho à bolonhesa | fndds 27162040 | 90 5.94 6.54 4.36 | serving~125 tbsp~16.3 tsp~5.4 cup=260 | 1.1 | 1 pantry meat dairy
 Pesto | Pesto; salsa pesto | Molho pesto; pesto | fndds 81302070 | 580 8.61 5.67 59.17 | tbsp=16 tsp~5.3 | 1.08 | 1 pantry meat dairy nuts
