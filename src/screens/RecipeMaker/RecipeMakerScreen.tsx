@@ -9,13 +9,14 @@ import { useAiAccess } from '@src/data/ai/access';
 import { useAiRequest } from '@src/data/ai/request';
 import { useUserFoods } from '@src/data/nutrition/foods';
 import { useProfile } from '@src/data/profile';
-import { useNavigator, type ScreenProps } from '@src/navigation/params';
+import { useCloseMealEntry } from '@src/navigation/hooks/useCloseMealEntry';
+import type { ScreenProps } from '@src/navigation/params';
 import { RecipeFormPage, type RecipeForm } from './components/RecipeFormPage';
 import { RecipeResultPage } from './components/RecipeResultPage';
 
 export const RecipeMakerScreen = ({ route: { params: slot } }: ScreenProps<'RecipeMaker'>) => {
     const { t } = useTranslation();
-    const navigator = useNavigator();
+    const closeMealEntry = useCloseMealEntry();
     const { language } = useProfile();
     const access = useAiAccess('recipe');
     const request = useAiRequest(aiApi.generateRecipe);
@@ -41,7 +42,7 @@ export const RecipeMakerScreen = ({ route: { params: slot } }: ScreenProps<'Reci
     };
     const closeScreen = () => {
         markSaved();
-        navigator.goBack();
+        closeMealEntry();
     };
 
     const renderPage = () => {

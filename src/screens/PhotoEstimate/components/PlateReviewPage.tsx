@@ -13,7 +13,7 @@ import { mergePlateItems, scalePlateItems } from '@src/core/ai/photo';
 import type { MealSlot } from '@src/core/nutrition/moments';
 import { portionSchema, type Portion } from '@src/core/nutrition/records';
 import { useLogPortions } from '@src/data/nutrition/foodLog';
-import { useNavigator } from '@src/navigation/params';
+import { useCloseMealEntry } from '@src/navigation/hooks/useCloseMealEntry';
 import { PlateItems } from './PlateItems';
 import { PortionSlider } from './PortionSlider';
 
@@ -25,7 +25,7 @@ interface PlateReviewPageProps {
 
 export const PlateReviewPage = ({ initialItems, isSample, slot }: PlateReviewPageProps) => {
     const { t } = useTranslation();
-    const navigator = useNavigator();
+    const closeMealEntry = useCloseMealEntry();
     const logPortions = useLogPortions();
     const { createAddedToastCallback } = useUndoToast();
     const [discardDialog, markSaved] = useDiscardGuard(true);
@@ -42,7 +42,7 @@ export const PlateReviewPage = ({ initialItems, isSample, slot }: PlateReviewPag
             { date: slot.date, moment, portions: [meal], source: 'photo' },
             createAddedToastCallback([meal], moment, () => {
                 markSaved();
-                navigator.goBack();
+                closeMealEntry();
             }),
         );
 
