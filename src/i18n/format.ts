@@ -62,7 +62,7 @@ export const formatFor = (language: Language, unit: WeightUnit, region: Region) 
             date(shiftDate(A_SUNDAY, weekday), `${width}Day`).replace('.', ''),
         /** 45 s, 12 min, 1 h 5 min */
         duration: (seconds: number) => {
-            if (seconds < 60) return amount(seconds, 's');
+            if (seconds > 0 && seconds < 60) return amount(seconds, 's');
             const minutes = Math.round(seconds / 60);
             if (minutes < 60) return amount(minutes, 'min');
             const hours = amount(Math.floor(minutes / 60), 'h');

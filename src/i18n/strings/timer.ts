@@ -129,9 +129,9 @@ export const timer = defineStrings({
         headline: ['Workout complete', 'Entrenamiento terminado', 'Treino concluído'],
         keepTitle: ['Keep the changes?', '¿Conservar los cambios?', 'Manter alterações?'],
         keepHint: [
-            "Today's exercises or weights differ from {{name}}.",
-            'Los ejercicios o pesos de hoy no son los de {{name}}.',
-            'Os exercícios ou as cargas de hoje são diferentes de {{name}}.',
+            "Today's exercises or weights differ from your routine “{{name}}”.",
+            'Los ejercicios o pesos de hoy no son los de tu rutina «{{name}}».',
+            'Os exercícios ou as cargas de hoje não são os da sua rotina “{{name}}”.',
         ],
         keep: ['Update routine', 'Actualizar rutina', 'Atualizar rotina'],
         decline: ['Only today', 'Solo por hoy', 'Só por hoje'],

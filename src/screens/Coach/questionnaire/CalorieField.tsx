@@ -10,9 +10,11 @@ import type { BodyFacts } from '@src/core/nutrition/maintenance';
 import { isBelowSafeFloor } from '@src/core/nutrition/targets';
 import { useCoachDraft, useSuggestedIntake } from '@src/data/ai/coach';
 import { useUpdateProfile } from '@src/data/profile';
+import { useFormat } from '@src/i18n/format';
 
 export const CalorieField = () => {
     const { t } = useTranslation();
+    const format = useFormat();
     const { answers, customKcal, updateDraft } = useCoachDraft();
     const { kcalTarget, bodyFacts, isBodyKnown } = useSuggestedIntake(answers.goal);
     const profileMutation = useUpdateProfile();
@@ -31,7 +33,11 @@ export const CalorieField = () => {
         <Stack gap="small">
             <NumberField
                 label={t('ai.coach.kcal')}
-                hint={isBodyKnown ? t('ai.coach.kcalSuggested', { kcal: kcalTarget }) : undefined}
+                hint={
+                    isBodyKnown
+                        ? t('ai.coach.kcalSuggested', { kcal: format.amount(kcalTarget, 'kcal') })
+                        : undefined
+                }
                 range={COACH_LIMITS.kcalTarget}
                 step={50}
                 value={kcal}

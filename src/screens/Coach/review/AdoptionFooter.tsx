@@ -4,10 +4,12 @@ import { showToast } from '@src/components/modals/Toasts/Toasts';
 import { Button } from '@src/components/ui/Button/Button';
 import type { CoachPlan } from '@src/core/coach/plan';
 import { useAdoptPlan, useUndoAdoption } from '@src/data/ai/coach';
+import { useFormat } from '@src/i18n/format';
 import { useNavigator } from '@src/navigation/params';
 
 export const AdoptionFooter = ({ plan, isAdopted }: { plan: CoachPlan; isAdopted: boolean }) => {
     const { t } = useTranslation();
+    const format = useFormat();
     const navigator = useNavigator();
     const adoptMutation = useAdoptPlan();
     const undoMutation = useUndoAdoption();
@@ -15,7 +17,12 @@ export const AdoptionFooter = ({ plan, isAdopted }: { plan: CoachPlan; isAdopted
 
     const adoptPlan = () =>
         adoptMutation.mutate(
-            { plan, mealPlanName: t('ai.review.mealPlanName', { kcal: plan.targets.kcal }) },
+            {
+                plan,
+                mealPlanName: t('ai.review.mealPlanName', {
+                    kcal: format.number(plan.targets.kcal),
+                }),
+            },
             { onSuccess: () => showToast(t('ai.review.adopted')) },
         );
     const confirmUndo = () =>

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq, upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack } from '@src/components/layout/Stack/Stack';
 import { useMenu, type MenuItem } from '@src/components/modals/Menu/useMenu';
@@ -59,7 +59,7 @@ export const NoRoutineCard = ({ routines, weekday }: { routines: Routine[]; week
                               day:
                                   next.daysAhead === 1
                                       ? t('common.tomorrow')
-                                      : format.weekday(next.weekday, 'long'),
+                                      : upperFirst(format.weekday(next.weekday, 'long')),
                           })
                         : t('today.noRoutineHint')}
                 </Text>
