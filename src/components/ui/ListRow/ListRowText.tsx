@@ -5,6 +5,9 @@ import { useTheme } from '@src/theme/theme';
 import { Row, Stack } from '../../layout/Stack/Stack';
 import { Text } from '../Text/Text';
 
+/** A thumbnail, the widest `detailLeading`, and its gap. */
+const LEADING_WIDTH = 60;
+
 interface ListRowTextProps {
     title: string;
     detail: string | undefined;
@@ -14,12 +17,16 @@ interface ListRowTextProps {
 }
 
 export const ListRowText = ({ title, detail, color, detailLeading }: ListRowTextProps) => {
-    const { isLargeText } = useTheme();
-    const [lineWidth, setLineWidth] = useState<number>();
+    const { isLargeText, cardLineWidth } = useTheme();
+    const [lineWidth, setLineWidth] = useState(cardLineWidth);
     const updateLineWidth = ({ nativeEvent }: LayoutChangeEvent) =>
         setLineWidth(nativeEvent.layout.width);
     const detailText = !!detail && (
-        <Text variant="small" color="muted" lineWidth={lineWidth}>
+        <Text
+            variant="small"
+            color="muted"
+            lineWidth={lineWidth - (detailLeading ? LEADING_WIDTH : 0)}
+        >
             {detail}
         </Text>
     );

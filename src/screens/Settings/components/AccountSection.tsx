@@ -5,6 +5,7 @@ import { Card } from '@src/components/ui/Card/Card';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import { Notice } from '@src/components/ui/Notice/Notice';
 import { localDateOf } from '@src/core/time/localDate';
+import { formatEmail } from '@src/core/text/formatEmail';
 import { useAccount, useSignOut } from '@src/data/account';
 import { useFormat } from '@src/i18n/format';
 import { useNavigator } from '@src/navigation/params';
@@ -45,8 +46,7 @@ export const AccountSection = () => {
             {account && (
                 <ListRow
                     icon="person-circle-outline"
-                    // The zero-width space lets a long address wrap before the @.
-                    title={account.email.replace('@', '\u200b@')}
+                    title={formatEmail(account.email)}
                     detail={t(isPro ? 'account.settings.proPlan' : 'account.settings.freePlan')}
                 />
             )}

@@ -6,6 +6,7 @@ import { Page } from '@src/components/layout/Page/Page';
 import { Stack } from '@src/components/layout/Stack/Stack';
 import { Button } from '@src/components/ui/Button/Button';
 import { codeSchema, MAILED_CODE } from '@src/core/account/account';
+import { formatEmail } from '@src/core/text/formatEmail';
 import { useAndroidBack } from '@src/hooks/useAndroidBack';
 import type { SignInFlow } from '../hooks/useSignInFlow';
 import { AccountPasswordField } from './AccountPasswordField';
@@ -55,7 +56,10 @@ export const CodeStep = ({ flow }: { flow: SignInFlow }) => {
         >
             <StepHeading
                 title={t('account.signIn.checkEmail')}
-                message={t('account.signIn.codeSent', { email: flow.email.trim(), digits })}
+                message={t('account.signIn.codeSent', {
+                    email: formatEmail(flow.email.trim()),
+                    digits,
+                })}
             />
             <Stack>
                 <TextField

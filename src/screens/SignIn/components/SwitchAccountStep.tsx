@@ -5,6 +5,7 @@ import { Page } from '@src/components/layout/Page/Page';
 import { Stack } from '@src/components/layout/Stack/Stack';
 import { Button } from '@src/components/ui/Button/Button';
 import type { SignIn } from '@src/core/account/account';
+import { formatEmail } from '@src/core/text/formatEmail';
 import { useSwitchAccount } from '@src/data/account';
 import { useSyncSummary } from '@src/data/sync';
 import { StepHeading } from './StepHeading';
@@ -47,7 +48,7 @@ export const SwitchAccountStep = ({ signIn, onDone }: { signIn: SignIn; onDone: 
         >
             <StepHeading
                 title={t('account.switching.heading')}
-                message={t('account.switching.intro', { email: signIn.account.email })}
+                message={t('account.switching.intro', { email: formatEmail(signIn.account.email) })}
             />
             <Stack role="radiogroup" aria-label={t('account.switching.heading')}>
                 {CHOICES.map((option) => (
