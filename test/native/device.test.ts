@@ -5,6 +5,7 @@ import { createDevice } from '@src/adapters/device';
 import { emitAppState } from './emitAppState';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-localization', () => ({
     getCalendars: jest.fn(() => [{ timeZone: 'Europe/Madrid' }]),
     getLocales: () => [{ languageTag: 'es-ES' }],
