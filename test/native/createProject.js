@@ -19,6 +19,7 @@ module.exports = (platform) => ({
     roots: ['<rootDir>/test/native'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
+        '<rootDir>/test/support/collectGarbage.js',
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/test/native/mockNativeModules.js',
         '<rootDir>/test/native/deleteMissingApis.js',
