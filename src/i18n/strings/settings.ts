@@ -42,9 +42,9 @@ export const settings = defineStrings({
     hasVoiceHint: ['Says what to do next', 'Te dice qué sigue', 'Diz o que vem a seguir'],
     hasBeeps: ['Beeps', 'Pitidos', 'Bipes'],
     hasBeepsHint: [
-        'Counts down 3, 2, 1',
-        'Cuenta regresiva 3, 2, 1',
-        'Contagem regressiva 3, 2, 1',
+        'Counts down 3,\u00a02,\u00a01',
+        'Cuenta regresiva 3,\u00a02,\u00a01',
+        'Contagem regressiva 3,\u00a02,\u00a01',
     ],
     hasVibration: ['Vibration', 'Vibración', 'Vibração'],
     hasVibrationHint: [

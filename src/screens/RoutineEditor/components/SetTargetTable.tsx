@@ -69,8 +69,13 @@ export const SetTargetTable = ({ targets, onChange }: SetTargetTableProps) => {
         <Stack gap="small">
             <Row aria-hidden>
                 <View style={{ width: TARGET_SIZE }} />
-                <Text variant="label" color="muted" grows>{`${weightLabel} (${unit})`}</Text>
-                <Text variant="label" color="muted" grows>
+                <Text
+                    variant="label"
+                    color="muted"
+                    align="center"
+                    grows
+                >{`${weightLabel} (${unit})`}</Text>
+                <Text variant="label" color="muted" align="center" grows>
                     {t('exercises.measure.reps')}
                 </Text>
             </Row>
