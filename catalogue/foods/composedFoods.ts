@@ -3,7 +3,7 @@ export const composedFoods = `
 Crepioca; egg and tapioca crepe | Crepioca | Crepioca | composed crepioca | sr28-01123=50 taco-146=20 fndds-94000100=10 | piece~80 | - | 2 prepared vegetarian egg
 Plain tapioca crepe | Crepe de tapioca sin relleno | Tapioca; tapioca simples; goma de tapioca | composed tapioca | taco-146=40 fndds-94000100=20 | piece~60 heaped~20 | - | 2 bakery vegan
 Brazilian set lunch; prato feito | Plato del día brasileño | Prato feito; pf; marmita; marmitex; quentinha | composed prato-feito | sr28-20045=160 taco-561=140 fndds-21101000=100 fndds-71401030=50 fndds-75143000=50 | serving~500 plate~500 | - | 2 prepared meat gluten
-Brigadeiro | Brigadeiro | Brigadeiro | composed brigadeiro | fndds-11220000=395 sr28-19165=20 sr28-01001=15 | piece~20 heaped~25 | - | 1 snacks vegetarian dairy
+Brigadeiro | Brigadeiro | Brigadeiro; ~beijinho | composed brigadeiro | fndds-11220000=395 sr28-19165=20 sr28-01001=15 | piece~20 heaped~25 | - | 1 snacks vegetarian dairy
 Condensed milk flan | Flan de leche condensada; flan napolitano | Pudim de leite condensado; pudim; pudim de leite | composed pudim | fndds-11220000=395 fndds-11112110=400 sr28-01123=150 sr28-19335=150 | slice~100 | - | 2 dairy vegetarian dairy egg
 Caipirinha | Caipiriña; caipirinha | Caipirinha; caipiroska | composed caipirinha | fndds-93504000=55 sr28-19335=25 sr28-09159=35 fndds-94000100=85 | glass~200 | 1 | 1 drinks vegan
 Molletes | Molletes | Molletes | composed molletes | taco-53=60 fndds-41205010=80 fndds-14010000=40 fndds-74402110=30 | serving~210 piece~105 | - | 1 prepared meat gluten dairy

@@ -1,9 +1,9 @@
 export const alcohol = `
 Beer; lager; ~guinness | Cerveza; chela; birra | Cerveja | fndds 93101000 | 43 0.46 3.55 0 | can~350 bottle~330 glass~250 pint~473 | 1 | 3 drinks vegan gluten
-Light beer | Cerveza light | Cerveja light | fndds 93102000 | 29 0.24 1.64 0 | can~350 bottle~330 glass~250 pint~473 | 1 | 1 drinks vegan gluten
+Light beer | Cerveza light; ~clara de limón | Cerveja light | fndds 93102000 | 29 0.24 1.64 0 | can~350 bottle~330 glass~250 pint~473 | 1 | 1 drinks vegan gluten
 Strong beer; ipa; craft beer | Cerveza fuerte; ipa; cerveza artesanal | Cerveja forte; ipa; cerveja artesanal | fndds 93102300 | 58 0.9 0.27 0 | can~350 bottle~330 glass~250 pint~473 | 1 | 1 drinks vegan gluten
 Hard cider; cider | Sidra | Sidra | fndds 93106500 | 56 0 5.92 0 | glass~250 pint~473 | 1 | 1 drinks vegetarian
-Hard seltzer | Hard seltzer | Hard seltzer | fndds 93106600 | 24 0.07 0.55 0 | can~355 | 1 | 0 drinks vegan
+Hard seltzer; white claw | Hard seltzer | Hard seltzer | fndds 93106600 | 24 0.07 0.55 0 | can~355 | 1 | 0 drinks vegan
 Red wine; wine | Vino tinto; vino | Vinho tinto; vinho | fndds 93401010 | 85 0.07 2.61 0 | wineGlass~150 bottle~750 | 1 | 2 drinks vegetarian
 White wine | Vino blanco | Vinho branco | fndds 93401020 | 82 0.07 2.6 0 | wineGlass~150 bottle~750 | 1 | 2 drinks vegetarian
 Rosé wine; rosé | Vino rosado | Vinho rosé | fndds 93401030 | 83 0.36 3.8 0 | wineGlass~150 bottle~750 | 1 | 1 drinks vegetarian
@@ -18,7 +18,7 @@ Rum; ~cachaça | Ron; ~aguardiente | Rum; ~cachaça; ~pinga | fndds 93504000 | 2
 Gin | Ginebra | Gim; gin | fndds 93503000 | 231 0 0 0 | shot~43 glass~57 | 0.95 | 1 drinks vegan
 Tequila; ~mezcal | Tequila; ~mezcal | Tequila | fndds 93505100 | 231 0 0 0 | shot~43 glass~57 | 0.95 | 1 drinks vegan
 Brandy; cognac | Brandy; coñac | Conhaque | fndds 93501000 | 231 0 0 0 | shot~43 glass~57 | 0.95 | 0 drinks vegan
-Liqueur | Licor | Licor | fndds 93201000 | 279 0 33.2 0.11 | shot~45 | 1 | 0 drinks vegetarian nuts
+Liqueur | Licor; ~fernet | Licor | fndds 93201000 | 279 0 33.2 0.11 | shot~45 | 1 | 0 drinks vegetarian nuts
 Cream liqueur; baileys | Crema de licor; baileys | Licor cremoso | fndds 93201010 | 296 0.15 33.48 2.74 | shot~45 | 1 | 0 drinks vegetarian dairy
 Cocktail | Cóctel | Coquetel; drinque | fndds 93301000 | 89 0 7.8 0.19 | glass~200 | 1 | 1 drinks vegetarian dairy egg
 Gin and tonic; g&t | Gin-tonic | Gim-tônica; gin tônica | fndds 93301060 | 84 0 6.57 0 | glass~220 | 1 | 1 drinks vegan

@@ -3,7 +3,7 @@ Feijoada | Feijoada | Feijoada | taco 540 | 117 8.7 11.6 6.5 | serving~300 ladle
 Feijão tropeiro | Frijol tropeiro | Feijão tropeiro; tropeiro | taco 539 | 152 10.2 19.6 6.8 | serving~150 heaped~30 cup~170 | 0.72 | 1 prepared meat egg
 Baião de dois | Baião de dois | Baião de dois; baião | taco 527 | 136 6.2 20.4 3.2 | serving~200 heaped~30 cup~180 | 0.76 | 1 prepared meat dairy
 Carreteiro rice | Arroz carretero | Arroz carreteiro | taco 526 | 154 10.8 11.6 7.1 | serving~200 heaped~30 cup~170 | 0.72 | 1 prepared meat
-Chicken stroganoff | Strogonoff de pollo | Estrogonofe de frango; strogonoff de frango; strogonoff; estrogonofe | taco 538 | 157 17.6 2.6 8 | serving~180 ladle~130 heaped~30 cup~240 | 1.01 | 2 prepared meat gluten dairy
+Chicken stroganoff | Strogonoff de pollo; ~ají de gallina | Estrogonofe de frango; strogonoff de frango; strogonoff; estrogonofe | taco 538 | 157 17.6 2.6 8 | serving~180 ladle~130 heaped~30 cup~240 | 1.01 | 2 prepared meat gluten dairy
 Beef stroganoff; stroganoff | Strogonoff de carne | Estrogonofe de carne; strogonoff de carne | taco 537 | 173 15 3 10.8 | serving~180 ladle~130 heaped~30 cup~240 | 1.01 | 1 prepared meat gluten dairy
 Coxinha | Coxinha | Coxinha; coxinha de frango | taco 386 | 283 9.6 34.5 11.8 | piece~80 small~25 large~130 | - | 2 prepared meat gluten dairy egg
 Fried beef pastel | Pastel frito de carne | Pastel de carne; pastel | taco 56 | 388 10.1 43.8 20.1 | piece~90 small~30 | - | 2 prepared meat gluten egg

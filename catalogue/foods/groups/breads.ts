@@ -41,7 +41,7 @@ Brioche | Brioche; pan brioche | Brioche | fndds 51167000 | 427 8.96 36.31 27.46
 Buttermilk biscuit | Bísquet | Pãozinho americano | fndds 52101000 | 370 7.08 42.82 18.92 | piece=45 | - | 1 bakery vegetarian gluten dairy
 Scone | Scone | Scone | fndds 52105100 | 382 6.67 48.07 18.35 | piece=70 | - | 1 bakery vegetarian gluten dairy egg
 Cornbread | Pan de maíz | Broa de milho; broa | fndds 52202060 | 287 6.55 42.87 9.8 | chunk=65 | - | 1 bakery vegetarian gluten dairy egg
-Brazilian cheese bread; pão de queijo | Pan de queso; pão de queijo | Pão de queijo; pãozinho de queijo | taco 140 | 363 5.1 34.2 24.6 | piece~40 small~20 large~80 | - | 2 bakery vegetarian dairy egg
+Brazilian cheese bread; pão de queijo | Pan de queso; pão de queijo; ~chipá | Pão de queijo; pãozinho de queijo | taco 140 | 363 5.1 34.2 24.6 | piece~40 small~20 large~80 | - | 2 bakery vegetarian dairy egg
 Crisp French bread toast | Tostada de pan francés; tostadita de pan francés | Torrada | taco 63 | 377 10.5 74.6 3.3 | piece~8 | - | 2 bakery vegan gluten
 Melba toast | Tostada Melba; biscote | Torrada fina | fndds 51187000 | 390 12.1 76.6 3.2 | piece=5 | - | 1 bakery vegetarian gluten dairy
 Breadsticks; grissini | Palitos de pan; grisines; colines; picos | Grissini | fndds 51184000 | 412 12 68.4 9.5 | serving=20 piece=5 small=5 | 0.19 | 1 bakery vegan gluten sesame

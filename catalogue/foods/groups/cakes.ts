@@ -42,7 +42,7 @@ Doughnut; donut; glazed donut; glazed doughnut | Dona; donut | Donut | fndds 535
 Chocolate doughnut; chocolate donut | Dona de chocolate; donut de chocolate | Donut de chocolate | fndds 53521130 | 416 5.13 50.98 21.68 | piece~70 | - | 1 bakery vegetarian gluten dairy egg soy
 Custard doughnut | Berlina; bola de fraile | Sonho; bola de Berlim | fndds 53521210 | 363 5.2 42.86 18.92 | piece~85 | - | 1 bakery vegetarian gluten dairy egg soy
 Cake doughnut | Rosquilla | Rosquinha frita | fndds 53520100 | 434 5.31 47.06 24.93 | piece~45 | - | 0 bakery vegetarian gluten dairy egg soy
-Churros | Churros | Churros | fndds 53520200 | 419 6.05 48.87 22.21 | serving~78 piece~26 | - | 1 bakery vegetarian gluten dairy egg
+Churros | Churros; ~porras | Churros | fndds 53520200 | 419 6.05 48.87 22.21 | serving~78 piece~26 | - | 1 bakery vegetarian gluten dairy egg
 Buñuelo | Buñuelo | Buñuelo; filhó | sr28 36416 | 462 8.02 48.57 26.24 | piece~60 | - | 1 bakery meat gluten dairy egg
 Sweet fritters | Buñuelos de viento | Bolinho de chuva | fndds 53415110 | 378 6.56 27.46 26.93 | serving~75 piece~25 | - | 0 bakery vegetarian gluten dairy egg
 Sopaipilla | Sopaipilla; torta frita | Sopaipilla | fndds 53420400 | 367 5.79 41.46 20.18 | piece~40 | - | 0 bakery meat gluten
@@ -55,7 +55,7 @@ Mille-feuille | Milhojas | Mil-folhas | fndds 53452420 | 410 5.68 30.09 29.72 | 
 Éclair; cream puff | Éclair; profiterol | Bomba de creme; carolina | fndds 53420000 | 280 4.2 11.05 24.39 | piece=70 | - | 0 bakery vegetarian gluten dairy egg soy
 Fruit turnover | Empanada dulce | Folhado de fruta | fndds 53450000 | 316 3 42.6 16.1 | piece~85 | - | 0 bakery vegetarian gluten dairy egg
 Pancakes | Panqueques; tortitas; hot cakes; hotcakes; panquecas | Panqueca americana; panqueca | fndds 55101000 | 282 7.41 35.32 12.07 | serving~120 piece~40 | - | 2 bakery vegetarian gluten dairy egg
-Whole grain pancakes; ~oat pancakes; ~protein pancakes | Panqueques integrales; ~tortitas de avena; ~hot cakes de avena; ~panqueques de avena | Panqueca integral; ~panqueca de aveia | fndds 55105200 | 273 7.86 32.9 12.29 | serving~120 piece~40 | - | 1 bakery vegetarian gluten dairy egg
+Whole grain pancakes; ~oat pancakes; ~protein pancakes; ~kodiak cakes | Panqueques integrales; ~tortitas de avena; ~hot cakes de avena; ~panqueques de avena | Panqueca integral; ~panqueca de aveia | fndds 55105200 | 273 7.86 32.9 12.29 | serving~120 piece~40 | - | 1 bakery vegetarian gluten dairy egg
 Fruit pancakes; blueberry pancakes; banana pancakes | Panqueques de fruta; tortitas de plátano | Panqueca de fruta; panqueca de banana | fndds 55103000 | 232 5.86 30.63 9.54 | serving~135 piece~45 | - | 1 bakery vegetarian gluten dairy egg
 Waffle | Waffle; gofre | Waffle | fndds 55200010 | 309 7.42 48.39 9.49 | piece=75 small=40 large=125 | - | 1 bakery vegetarian gluten dairy egg soy
 French toast | Tostada francesa; torrija | Rabanada | fndds 55301000 | 273 10.36 32.34 11.38 | slice=65 | - | 1 bakery vegetarian gluten dairy egg

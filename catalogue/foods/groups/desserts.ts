@@ -2,7 +2,7 @@ export const desserts = `
 Ice cream; ~cookies and cream ice cream | Helado | Sorvete; gelado | fndds 13110000 | 221 3.57 26.36 11.3 | serving~100 ball=66 bowl~150 cup=135 slice=66 | 0.57 | 2 frozen vegetarian dairy egg nuts peanut soy
 Vanilla ice cream | Helado de vainilla | Sorvete de creme; sorvete de baunilha | fndds 13110100 | 207 3.5 23.6 11 | serving~100 ball~66 bowl~150 cup=135 | 0.57 | 2 frozen vegetarian dairy egg
 Chocolate ice cream | Helado de chocolate | Sorvete de chocolate | fndds 13110110 | 216 3.8 28.2 11 | serving~100 ball~66 bowl~150 cup=135 | 0.57 | 1 frozen vegetarian dairy egg soy
-Light ice cream | Helado light | Sorvete light | fndds 13130100 | 174 4.38 25.44 6.14 | serving~100 ball~66 cup=135 | 0.57 | 0 frozen vegetarian dairy egg
+Light ice cream; ~halo top | Helado light | Sorvete light | fndds 13130100 | 174 4.38 25.44 6.14 | serving~100 ball~66 cup=135 | 0.57 | 0 frozen vegetarian dairy egg
 Gelato | Gelato | Gelato | fndds 13110460 | 249 3.5 22.29 16.2 | serving~100 ball~66 cup=175 | 0.74 | 0 frozen vegetarian dairy egg nuts
 Ice cream cone | Cono de helado; cucurucho | Casquinha de sorvete; casquinha | fndds 13120740 | 229 3.75 28.47 11.13 | piece=125 | - | 1 frozen vegetarian gluten dairy egg nuts soy
 Chocolate-coated ice cream bar; ice cream bar; magnum | Bombón helado; magnum | Picolé com cobertura de chocolate; magnum | fndds 13120100 | 331 4.1 24.5 24.1 | piece~80 | - | 1 frozen vegetarian dairy egg nuts soy
@@ -22,7 +22,7 @@ Vanilla pudding | Pudin de vainilla | Creme de baunilha | fndds 13210280 | 130 1
 Bread pudding | Budín de pan; capirotada | Pudim de pão | fndds 13210110 | 156 5.6 23.53 4.86 | serving~130 cup=200 | 0.85 | 0 dairy vegetarian gluten dairy egg nuts
 Tapioca pudding | Pudin de tapioca | Pudim de tapioca | fndds 13230500 | 130 1.95 21.69 3.88 | pot=110 cup=260 | 1.1 | 0 dairy vegetarian dairy egg
 Mousse; chocolate mousse | Mousse; mousse de chocolate | Mousse; musse; mousse de chocolate | fndds 13250000 | 212 4.2 16.23 15.12 | serving~100 cup=170 | 0.72 | 1 dairy meat dairy egg soy
-Tiramisu | Tiramisú | Tiramisu | fndds 13252600 | 353 5.65 29.44 23.86 | serving~120 slice~120 cup=145 | 0.61 | 1 dairy vegetarian gluten dairy egg
+Tiramisu | Tiramisú | Tiramisu; ~pavê | fndds 13252600 | 353 5.65 29.44 23.86 | serving~120 slice~120 cup=145 | 0.61 | 1 dairy vegetarian gluten dairy egg
 Gelatin dessert; jello | Gelatina | Gelatina | fndds 91501010 | 60 1.22 14.19 0 | pot=120 cup=240 | 1.01 | 1 dairy meat
 Sugar-free gelatin dessert; sugar free jello | Gelatina sin azúcar; gelatina light | Gelatina zero; gelatina diet | fndds 91511010 | 20 0.83 4.22 0 | pot=120 cup=240 | 1.01 | 1 dairy meat
 Sweet hominy pudding | Mazamorra de maíz con leche | Canjica; mungunzá | taco 20 | 112 2.4 23.6 1.2 | bowl~200 cup~250 | 1.06 | 1 dairy vegetarian dairy nuts peanut

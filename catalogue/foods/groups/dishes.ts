@@ -71,16 +71,16 @@ Bibimbap | Bibimbap | Bibimbap | fndds 58150100 | 76 5.5 8.11 2.44 | bowl~400 se
 Vegetable tempura | Tempura de verduras | Tempurá de legumes | fndds 75440200 | 239 3.81 20.45 15.81 | serving=63 cup=63 | 0.27 | 0 prepared vegetarian gluten egg
 Meatballs in sauce; meatballs | Albóndigas en salsa; albóndigas | Almôndegas ao molho; almôndegas | fndds 27160100 | 186 18.02 0.15 12.02 | serving~170 piece~40 cup=235 | 0.99 | 2 prepared meat gluten dairy egg
 Meatloaf | Pastel de carne molida; pan de carne | Bolo de carne; rocambole de carne | fndds 27214100 | 199 17.48 7.2 10.72 | slice~100 serving=84 cup=140 | 0.59 | 1 prepared meat gluten dairy egg
-Beef stew; stew | Estofado de carne; guiso de carne; estofado de ternera; carne guisada; guiso; estofado; guisado de res | Ensopado de carne; picadinho; carne com legumes | fndds 27311410 | 107 8.76 6.29 5.07 | serving=255 cup=255 | 1.08 | 2 prepared meat gluten
-Chicken stew; chicken casserole | Pollo guisado; guiso de pollo; estofado de pollo | Frango ensopado; frango ao molho | fndds 27341520 | 84 9.24 6.29 2.34 | serving=255 cup=255 | 1.08 | 2 prepared meat gluten
-Pork stew | Guiso de cerdo | Ensopado de porco | fndds 27221150 | 109 8.35 6.29 5.42 | serving=255 cup=255 | 1.08 | 0 prepared meat gluten
+Beef stew; stew | Estofado de carne; guiso de carne; estofado de ternera; carne guisada; guiso; estofado; guisado de res; ~birria | Ensopado de carne; picadinho; carne com legumes | fndds 27311410 | 107 8.76 6.29 5.07 | serving=255 cup=255 | 1.08 | 2 prepared meat gluten
+Chicken stew; chicken casserole | Pollo guisado; guiso de pollo; estofado de pollo; ~ajiaco | Frango ensopado; frango ao molho | fndds 27341520 | 84 9.24 6.29 2.34 | serving=255 cup=255 | 1.08 | 2 prepared meat gluten
+Pork stew | Guiso de cerdo; ~locro | Ensopado de porco | fndds 27221150 | 109 8.35 6.29 5.42 | serving=255 cup=255 | 1.08 | 0 prepared meat gluten
 Lamb stew | Guiso de cordero; caldereta de cordero | Ensopado de cordeiro | fndds 27330210 | 117 8.19 6.29 6.39 | serving=255 cup=255 | 1.08 | 0 prepared meat gluten
 Fish stew | Guiso de pescado | Peixe ensopado; peixada; caldeirada; ~moqueca; ~moqueca de peixe | fndds 27151070 | 46 7.63 2.75 0.42 | serving=255 cup=255 | 1.08 | 1 prepared pescatarian fish shellfish
 Vegetable stew | Guiso de verduras | Ensopado de legumes | fndds 75439010 | 47 1.41 10.07 0.24 | serving=255 cup=255 | 1.08 | 1 prepared vegan gluten
 Beans with meat | Frijoles con carne; frijoles charros; alubias con chorizo; ~fabada | Feijão com carne | fndds 41208100 | 184 10.7 20.56 6.88 | serving=130 cup=260 | 1.1 | 1 prepared meat
 Chili con carne; chili; chilli | Chili con carne | Chili com carne | fndds 27111406 | 118 9.8 10.25 4.33 | serving=255 cup=255 | 1.08 | 1 prepared meat gluten
 Vegetarian chili | Chili vegetariano | Chili vegetariano | fndds 41221020 | 119 6.28 18.89 2.42 | serving=255 cup=255 | 1.08 | 1 prepared vegan gluten soy
-Shepherd's pie; cottage pie | Pastel de papa; pastel de carne y patata | Escondidinho de carne com batata; ~escondidinho | fndds 27311510 | 123 7.64 8.72 6.3 | serving=250 chunk=250 cup=200 | 0.85 | 1 prepared meat gluten dairy egg
+Shepherd's pie; cottage pie | Pastel de papa; pastel de carne y patata; ~pastel de choclo | Escondidinho de carne com batata; ~escondidinho | fndds 27311510 | 123 7.64 8.72 6.3 | serving=250 chunk=250 cup=200 | 0.85 | 1 prepared meat gluten dairy egg
 Chicken pot pie; chicken pie | Tarta de pollo | Torta de frango | fndds 27347100 | 255 9.24 23.95 13.54 | serving~220 slice~130 cup=200 | 0.85 | 1 prepared meat gluten dairy egg
 Beef pie; meat pie; steak pie | Tarta de carne | Torta de carne | fndds 27317010 | 271 8.92 23.95 15.37 | piece~220 serving=250 cup=200 | 0.85 | 0 prepared meat gluten dairy egg
 Meat pastry; sausage roll | Hojaldre de carne | Folhado de carne; ~esfiha; ~esfiha de carne; ~esfirra | fndds 58124230 | 341 11.46 30.89 19.18 | piece~80 serving=100 | - | 1 prepared meat gluten dairy egg
@@ -93,7 +93,7 @@ Calzone | Calzone | Calzone | fndds 58108010 | 343 14.84 31.31 17.69 | piece~300
 Pierogi | Pierogi | Pierogi | fndds 58121610 | 195 5.26 29.64 6.14 | serving~150 piece~38 cup=80 | 0.34 | 0 prepared vegetarian gluten dairy egg
 Chicken parmesan; chicken parm; chicken parmigiana | Milanesa de pollo a la napolitana; pollo a la parmesana | Frango à parmegiana; parmegiana de frango | fndds 27146300 | 174 16.25 8.3 8.34 | piece~200 serving=209 cup=209 | 0.88 | 1 prepared meat gluten dairy egg
 Veal parmesan | Milanesa a la napolitana | Bife à parmegiana; filé à parmegiana; parmegiana | fndds 27135110 | 204 15.33 8.33 11.92 | piece~200 serving=157 cup=209 | 0.88 | 1 prepared meat gluten dairy egg
-Chicken cordon bleu | Cordon bleu de pollo | Cordon bleu de frango | fndds 27146250 | 210 22.64 9.29 9.17 | piece~200 serving=140 cup=140 | 0.59 | 0 prepared meat gluten dairy egg
+Chicken cordon bleu | Cordon bleu de pollo; ~san jacobo | Cordon bleu de frango | fndds 27146250 | 210 22.64 9.29 9.17 | piece~200 serving=140 cup=140 | 0.59 | 0 prepared meat gluten dairy egg
 Chicken Kiev | Pollo Kiev | Frango à Kiev | fndds 27146400 | 280 21.31 5.45 19.21 | piece~200 serving=258 | - | 0 prepared meat gluten dairy egg
 Barbecue chicken; bbq chicken | Pollo con salsa barbacoa | Frango ao barbecue | fndds 27146011 | 167 19 12.23 4.64 | serving~150 cup=240 | 1.01 | 1 prepared meat gluten soy
 Chicken cacciatore | Pollo a la cazadora | Frango à caçadora | fndds 27141000 | 174 13.19 6.92 10.62 | serving=244 cup=244 | 1.03 | 0 prepared meat gluten

@@ -18,7 +18,7 @@ Hash browns | Papas hash brown | Batata rosti | fndds 71404000 | 217 2.62 28.23 
 Potato tots; tater tots | Bocaditos de papa | Bolinhas de batata | fndds 71505000 | 237 1.9 24.4 15.46 | serving~90 piece~9 cup=130 | 0.55 | 0 prepared vegan gluten
 Fried cassava; yuca fries | Yuca frita | Mandioca frita; aipim frito; macaxeira frita | taco 132 | 300 1.4 50.3 11.2 | serving~120 chunk~35 | - | 1 prepared vegan
 Onion rings | Aros de cebolla | Anéis de cebola | fndds 75415022 | 352 4.19 39.94 19.82 | serving~90 piece~12 cup=50 | 0.21 | 1 prepared vegetarian gluten dairy egg
-Mozzarella sticks | Palitos de mozzarella | Palitos de muçarela | fndds 14660200 | 325 14.75 25.14 18.33 | serving~100 piece~25 cup=115 | 0.49 | 0 prepared vegetarian gluten dairy egg
+Mozzarella sticks | Palitos de mozzarella | Palitos de muçarela; ~bolinha de queijo | fndds 14660200 | 325 14.75 25.14 18.33 | serving~100 piece~25 cup=115 | 0.49 | 0 prepared vegetarian gluten dairy egg
 Soft pretzel | Pretzel blando | Pretzel macio | fndds 54408400 | 345 8.01 69.38 4 | piece=120 cup=147 small=62 large=143 | 0.62 | 0 prepared vegetarian gluten dairy
 Cheese pizza; pizza; margherita pizza | Pizza de queso; pizza; pizza margarita; pizza de muzzarella | Pizza de muçarela; pizza; pizza de mussarela; pizza marguerita; pizza de queijo | fndds 58106225 | 266 11.39 33.33 9.69 | slice~107 piece~640 | - | 3 prepared vegetarian gluten dairy soy
 Pepperoni pizza | Pizza de pepperoni | Pizza de pepperoni | fndds 58106555 | 282 11.74 31.98 11.91 | slice~107 piece~640 | - | 2 prepared meat gluten dairy soy

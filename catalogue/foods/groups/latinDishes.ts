@@ -36,7 +36,7 @@ Bean pupusa | Pupusa de frijol | Pupusa de feijão | sr28 36408 | 229 5.59 31.49
 Beef empanada; empanada | Empanada de carne; empanada; empanadilla | Empanada de carne; empanada | sr28 36403 | 335 11.31 31.19 18.37 | piece=89 | - | 2 prepared meat gluten dairy egg
 Chicken empanada | Empanada de pollo | Empanada de frango | fndds 58116125 | 309 12.57 27.45 16.46 | piece~89 small=35 | - | 1 prepared meat gluten dairy egg
 Cheese empanada | Empanada de queso; empanada de verdura | Empanada de queijo | fndds 58116115 | 265 5.75 31.5 13.16 | piece~89 small=35 | - | 1 prepared meat gluten dairy egg
-Ham and cheese turnover; hot pocket | Empanada de jamón y queso | Enroladinho de presunto e queijo; joelho | fndds 58126130 | 256 9.32 27.85 11.82 | piece~100 small=35 | - | 1 prepared meat gluten dairy egg
+Ham and cheese turnover; hot pocket | Empanada de jamón y queso | Enroladinho de presunto e queijo; joelho; ~risole | fndds 58126130 | 256 9.32 27.85 11.82 | piece~100 small=35 | - | 1 prepared meat gluten dairy egg
 Seafood turnover | Empanada de pescado; empanada de atún | Empanada de peixe | fndds 58126275 | 207 9.39 24.57 7.91 | piece~89 small=35 | - | 0 prepared meat gluten dairy egg fish shellfish
 Chile relleno | Chile relleno | Pimenta recheada | fndds 75410500 | 228 7.84 10.38 17.2 | piece=143 cup=176 | 0.74 | 1 prepared vegetarian gluten dairy egg
 Chicken mole | Pollo con mole; mole con pollo; mole poblano | Frango com mole | fndds 27146160 | 137 18.97 3.22 5.58 | serving=244 cup=244 | 1.03 | 1 prepared meat gluten nuts peanut sesame

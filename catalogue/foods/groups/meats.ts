@@ -59,7 +59,7 @@ Pork ribs; ribs; spare ribs | Costillas de cerdo; costillas | Costelinha de porc
 Pork belly | Panceta de cerdo; panceta | Barriga de porco; panceta | fndds 22708020 | 404 26.58 0 32.24 | serving~85 cup=135 slice=30 | 0.57 | 1 meat meat
 Cooked ground pork; pork mince | Cerdo molido cocido; carne picada de cerdo | Carne de porco moída cozida | sr28 10220 | 297 25.69 0 20.77 | serving~100 | - | 1 meat meat
 Raw ground pork | Cerdo molido crudo | Carne de porco moída crua | sr28 10219 | 263 16.88 0 21.19 | serving~125 | - | 0 meat meat
-Carnitas | Carnitas | Carnitas | fndds 22002050 | 271 24.57 0 18.33 | serving~100 cup=135 | 0.57 | 1 meat meat
+Carnitas | Carnitas; ~cochinita pibil; ~secreto ibérico | Carnitas | fndds 22002050 | 271 24.57 0 18.33 | serving~100 cup=135 | 0.57 | 1 meat meat
 Breaded pork cutlet | Milanesa de cerdo | Porco à milanesa | fndds 22201400 | 275 24.16 7.2 15.8 | piece~130 cup=135 slice=30 | 0.57 | 0 meat meat gluten egg
 Pulled pork | Cerdo desmenuzado con salsa barbacoa | Porco desfiado ao barbecue | fndds 27120030 | 226 17.57 12.23 11.3 | serving~125 cup=240 slice=60 | 1.01 | 1 meat meat gluten soy
 Fried pork belly; cracklings | Chicharrón con carne; torreznos | Torresmo | taco 445 | 697 27.3 0 64.3 | serving~30 chunk~10 | - | 1 meat meat

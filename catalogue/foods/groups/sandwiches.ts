@@ -1,6 +1,6 @@
 export const sandwiches = `
 Sandwich; sub | Sándwich; bocadillo; bocata; emparedado; ~torta de milanesa | Sanduíche; sandes | fndds 27500050 | 287 12.75 33.83 12.03 | sandwich=115 | - | 1 prepared meat gluten dairy egg soy
-Ham and cheese sandwich; ham and cheese toastie | Sándwich de jamón y queso; sándwich mixto; tostado de jamón y queso; bocadillo de jamón y queso | Misto-quente; sanduíche de presunto e queijo; misto; tosta mista | fndds 27520220 | 213 14.08 22.43 7.46 | sandwich=135 | - | 2 prepared meat gluten dairy egg soy
+Ham and cheese sandwich; ham and cheese toastie | Sándwich de jamón y queso; sándwich mixto; tostado de jamón y queso; bocadillo de jamón y queso | Misto-quente; sanduíche de presunto e queijo; misto; tosta mista; ~bauru | fndds 27520220 | 213 14.08 22.43 7.46 | sandwich=135 | - | 2 prepared meat gluten dairy egg soy
 Ham sandwich | Sándwich de jamón | Sanduíche de presunto | fndds 27520210 | 187 12.94 25.58 3.66 | sandwich=115 | - | 2 prepared meat gluten dairy egg soy
 Ham sub | Baguette de jamón; bocadillo de jamón; torta de jamón | Baguete de presunto | fndds 27520255 | 178 13.34 22.85 3.66 | sandwich=130 | - | 1 prepared meat gluten dairy egg soy
 Turkey sandwich | Sándwich de pavo; bocadillo de pavo | Sanduíche de peito de peru | fndds 27540010 | 189 12.03 26.51 3.68 | sandwich=115 | - | 2 prepared meat gluten dairy egg soy
@@ -40,4 +40,5 @@ Chicken wrap | Wrap de pollo | Wrap de frango | fndds 27540300 | 252 20.83 17.3 
 Turkey wrap | Wrap de pavo | Wrap de peru | fndds 27540070 | 232 12.77 23.3 9.4 | sandwich=135 | - | 1 prepared meat gluten dairy egg soy
 Tuna wrap | Wrap de atún | Wrap de atum | fndds 27550755 | 244 10.59 16.99 14.82 | sandwich=200 | - | 1 prepared pescatarian gluten dairy egg soy fish
 Veggie wrap | Wrap vegetal | Wrap vegetariano | fndds 58200250 | 160 5.42 19.71 6.55 | sandwich=165 | - | 0 prepared vegetarian gluten dairy egg soy
+Sloppy joe | Sloppy joe | Sanduíche de carne moída; buraco quente | fndds 27510100 | 185 11.32 19.95 6.42 | sandwich=185 | - | 0 prepared meat gluten dairy egg soy
 `;

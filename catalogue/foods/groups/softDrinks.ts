@@ -54,7 +54,7 @@ Monster energy drink; monster | Bebida energética Monster; monster | Energétic
 Sugar-free energy drink; sugar free red bull; monster zero; celsius | Bebida energética sin azúcar; monster zero | Energético zero; monster zero | fndds 95313200 | 4 0.25 0.7 0.08 | can~250 glass~250 cup=240 | 1 | 1 drinks vegan
 Sports drink; gatorade; powerade | Bebida isotónica; gatorade; powerade; aquarius | Isotônico; gatorade | fndds 95321000 | 26 0 6.43 0 | bottle~524 glass~262 cup=248 | 1.05 | 1 drinks vegan
 Low-calorie sports drink | Bebida isotónica light | Isotônico light | fndds 95323000 | 8 0.05 1.94 0.01 | bottle~500 glass~250 cup=240 | 1 | 0 drinks vegan
-Electrolyte drink | Suero oral | Soro de reidratação | fndds 95330100 | 10 0 2.45 0 | glass~262 cup~248 | 1.05 | 0 drinks vegan
+Electrolyte drink; ~liquid iv | Suero oral | Soro de reidratação | fndds 95330100 | 10 0 2.45 0 | glass~262 cup~248 | 1.05 | 0 drinks vegan
 Chocolate milkshake; chocolate shake | Malteada de chocolate; batido de chocolate | Milk-shake de chocolate; milkshake de chocolate | fndds 11542100 | 150 3.7 20.36 6.66 | glass~331 cup=224 | 0.95 | 1 drinks vegetarian dairy egg soy
 Milkshake; vanilla milkshake; strawberry milkshake | Malteada; batido de vainilla; batido de fresa | Milk-shake; milkshake | fndds 11542200 | 148 3.37 19.59 6.52 | glass~331 cup=224 | 0.95 | 1 drinks vegetarian dairy egg
 Alcohol-free beer; non alcoholic beer | Cerveza sin alcohol; cerveza sin | Cerveja sem álcool; cerveja zero | fndds 92803000 | 37 0.21 8.05 0.12 | can~330 bottle~330 glass~250 cup~236.6 | 1 | 1 drinks vegan gluten

@@ -1,7 +1,7 @@
 export const supplements = `
 Whey protein; whey; protein powder; whey protein powder; protein; ~whey isolate; ~casein | Proteína de suero; whey; proteína; proteína en polvo; proteína whey; whey protein; ~aislado de proteína; ~caseína | Whey protein; whey; proteína em pó; ~whey isolado; ~caseína; whey concentrado | fndds 95230000 | 352 78.13 6.25 1.56 | scoop~30 tbsp~8 | 0.88 | 3 pantry vegetarian dairy soy
 Soy protein isolate; soy protein; ~vegan protein powder; ~pea protein | Proteína de soja aislada; proteína de soja; ~proteína vegana | Proteína isolada de soja; ~proteína vegana | sr28 16122 | 335 88.32 0 3.39 | scoop~30 tbsp~8 | 0.54 | 2 pantry vegan soy
-Protein shake; protein drink | Batido de proteínas; licuado de proteína; batido proteico | Shake de proteína; bebida proteica; shake proteico | fndds 95120010 | 61 6.59 0.85 3.38 | bottle~346 glass~314 cup~252 | 1.05 | 2 pantry vegetarian dairy soy
+Protein shake; protein drink; ~premier protein; ~core power | Batido de proteínas; licuado de proteína; batido proteico | Shake de proteína; bebida proteica; shake proteico; ~yopro | fndds 95120010 | 61 6.59 0.85 3.38 | bottle~346 glass~314 cup~252 | 1.05 | 2 pantry vegetarian dairy soy
 Meal replacement shake | Batido sustituto de comida; batido sustitutivo | Shake substituto de refeição | fndds 95120000 | 105 3.8 16.88 2.53 | bottle~248 cup=248 | 1.05 | 0 pantry vegetarian dairy soy
 Meal replacement powder | Sustituto de comida en polvo; sustitutivo de comida en polvo | Substituto de refeição em pó | fndds 95220000 | 353 19.9 66.2 1.4 | scoop~30 | - | 0 pantry vegetarian dairy soy
 Gelatin powder | Gelatina sin sabor; grenetina | Gelatina incolor | sr28 19177 | 335 85.6 0 0.1 | tbsp=7 | 0.47 | 0 pantry meat

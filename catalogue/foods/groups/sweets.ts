@@ -28,7 +28,7 @@ White chocolate | Chocolate blanco | Chocolate branco | fndds 91705400 | 539 5.8
 Chocolate with nuts | Chocolate con almendras | Chocolate com castanhas | fndds 91705015 | 545 10.99 51.77 33.66 | serving~25 square~6 bar=45 cup=160 | 0.68 | 1 snacks vegetarian dairy nuts peanut soy
 Sugar-free chocolate | Chocolate sin azúcar | Chocolate diet; chocolate sem açúcar | fndds 91706010 | 590 12.39 37.68 43.27 | serving~25 square~6 cup=160 | 0.68 | 0 snacks vegetarian dairy nuts soy
 Chocolate chips | Chispas de chocolate; pepitas de chocolate | Gotas de chocolate | fndds 91705200 | 480 4.2 63.9 30 | tbsp~14.1 cup=225 | 0.95 | 1 snacks vegetarian dairy soy
-Filled chocolate; bonbon; chocolate truffle | Bombón | Bombom; trufa | fndds 91705480 | 366 2.2 80.4 9.3 | piece=15 cup=160 | 0.68 | 1 snacks vegetarian gluten dairy nuts peanut soy
+Filled chocolate; bonbon; chocolate truffle | Bombón | Bombom; trufa; ~sonho de valsa | fndds 91705480 | 366 2.2 80.4 9.3 | piece=15 cup=160 | 0.68 | 1 snacks vegetarian gluten dairy nuts peanut soy
 Snickers; snickers bar | Snickers | Snickers | sr28 19155 | 491 7.53 61.51 23.85 | bar~52 | - | 1 snacks vegetarian dairy egg nuts peanut soy
 Kit Kat; kitkat | Kit Kat; kitkat | Kit Kat; kitkat | sr28 19109 | 518 6.51 64.59 25.99 | bar=42 | - | 1 snacks vegetarian gluten dairy nuts peanut soy
 Twix | Twix | Twix | sr28 19160 | 502 4.91 64.8 24.85 | bar~50 | - | 0 snacks vegetarian gluten dairy nuts peanut soy

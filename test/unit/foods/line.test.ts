@@ -124,6 +124,7 @@ describe('regional dishes', () => {
         ['en', 'a bowl of poke', 'Poke bowl 435'],
         ['es', '2 molletes y un alfajor', 'Molletes 210 + Alfajor 50'],
         ['es', 'un bocata de atún', 'Sándwich de atún 180'],
+        ['es', '300 g de birria', 'Estofado de carne 300 [closestFood]'],
         ['pt', '2 crepiocas', 'Crepioca 160'],
         ['pt', 'uma crepioca de queijo', 'Crepioca 80 + Queijo ~21'],
         ['pt', 'maionese de batata', 'Salada de batata ~138'],
