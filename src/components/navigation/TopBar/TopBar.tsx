@@ -53,7 +53,7 @@ export const TopBar = ({ title, leading, actions }: TopBarProps) => {
         titleWidth / estimateTextWidth(title.length, 'heading'),
         MAX_TITLE_SCALES.oneLine,
     );
-    const fitsOneLine = oneLineScale >= 1;
+    const fitsOneLine = oneLineScale >= 1 && !title.includes('\n');
     return (
         <View>
             <View style={[styles.band, { height: Math.max(top, MIN_BAND) }]} />

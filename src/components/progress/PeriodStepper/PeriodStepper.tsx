@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { containsDate, type Period } from '@src/core/progress/periods';
 import { noonOf, shiftDate, type LocalDate } from '@src/core/time/localDate';
 import { useFormat } from '@src/i18n/format';
+import { TARGET_SIZE } from '@src/theme/metrics';
 import { useTheme } from '@src/theme/theme';
 import { Row } from '../../layout/Stack/Stack';
 import { useFoodFormat } from '../../nutrition/useFoodFormat';
@@ -34,7 +35,7 @@ export const PeriodStepper = ({
     const { t } = useTranslation();
     const format = useFormat();
     const styles = useStyles();
-    const { hasShortLines } = useTheme();
+    const { hasShortLines, cardLineWidth } = useTheme();
     const { formatDay } = useFoodFormat();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const { unit, from, to } = period;
@@ -54,7 +55,11 @@ export const PeriodStepper = ({
                 onPress={() => setIsSheetOpen(true)}
                 style={styles.title}
             >
-                <Text variant="strong" aria-live="polite">
+                <Text
+                    variant="strong"
+                    aria-live="polite"
+                    lineWidth={cardLineWidth - 2 * TARGET_SIZE}
+                >
                     {titles[unit]}
                 </Text>
                 <Icon scalesWithText name="caret-down" size={14} color="muted" />
