@@ -19,7 +19,8 @@ import { COLOUR_SPACE, convertToYuv } from './yuv';
 
 /** Players stall briefly when they loop, so a shorter cycle is repeated inside the file. */
 const MIN_DURATION_S = 1.4;
-/** Leaves a margin under 100 KB for the error of the size estimate. */
+const MAX_BYTES = 100_000;
+/** Leaves a margin under `MAX_BYTES` for the error of the size estimate. */
 const TARGET_BYTES = 73_000;
 
 const renderFrames = (scene: Scene, muscles: WorkedMuscles, plan: readonly PlannedFrame[]) => {
@@ -79,6 +80,9 @@ const remuxClip = async (file: Uint8Array, plan: readonly PlannedFrame[], cycleC
 export const encodeClip = async (scene: Scene, muscles: WorkedMuscles) => {
     const plan = planFrames(scene);
     const cycleCount = Math.ceil(MIN_DURATION_S / scene.timeline.durationS);
-    const file = await encodeToSize(renderFrames(scene, muscles, plan), TARGET_BYTES / cycleCount);
+    const file = await encodeToSize(renderFrames(scene, muscles, plan), {
+        targetBytes: TARGET_BYTES / cycleCount,
+        maxBytes: MAX_BYTES / cycleCount,
+    });
     return remuxClip(file, plan, cycleCount);
 };

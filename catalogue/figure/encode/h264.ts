@@ -13,6 +13,8 @@ const MAX_QUANTISER = 38;
 const QUANTISER_STEPS_PER_HALVING = 6;
 /** The slow speed saves about half of these steps. Its files exceed the target by the rest. */
 const SLOW_QUANTISER_OFFSET = -3;
+/** A file within this factor of `maxBytes` is kept: a second pass adds a third to the render time. */
+const SIZE_TOLERANCE = 1.2;
 
 // The size estimate at `MIN_QUANTISER` and the fast speed, fitted to rendered clips.
 const KEY_FRAME_BYTES = 7000;
@@ -30,6 +32,16 @@ const SLOW_ENCODER_SPEED = 5;
  * Each slice restarts the prediction from neutral grey.
  */
 const SLICE_BYTES = 600;
+
+interface EncoderSettings {
+    quantiser: number;
+    speed: number;
+}
+
+interface SizeBudget {
+    targetBytes: number;
+    maxBytes: number;
+}
 
 const measureLumaDifference = (previous: Uint8Array, current: Uint8Array) => {
     let difference = 0;
@@ -51,7 +63,10 @@ const estimateSizeBytes = (frames: readonly Uint8Array[]) =>
 const calculateQuantiserSteps = (sizeRatio: number) =>
     QUANTISER_STEPS_PER_HALVING * Math.log2(sizeRatio);
 
-const encodeFrames = async (frames: readonly Uint8Array[], quantiser: number, speed: number) => {
+const encodeFrames = async (
+    frames: readonly Uint8Array[],
+    { quantiser, speed }: EncoderSettings,
+) => {
     const encoder = await createH264MP4Encoder();
     encoder.width = CLIP_SIZE_PX;
     encoder.height = CLIP_SIZE_PX;
@@ -68,21 +83,35 @@ const encodeFrames = async (frames: readonly Uint8Array[], quantiser: number, sp
     return file;
 };
 
-/**
- * Encodes YUV `frames` in one pass, at a quantiser chosen to give about `targetBytes`. The result
- * is an MP4 with one sample per slice.
- */
-export const encodeToSize = (frames: readonly Uint8Array[], targetBytes: number) => {
-    const estimatedQuantiser = Math.round(
+const estimateSettings = (frames: readonly Uint8Array[], targetBytes: number): EncoderSettings => {
+    const quantiser = Math.round(
         MIN_QUANTISER + calculateQuantiserSteps(estimateSizeBytes(frames) / targetBytes),
     );
-    if (estimatedQuantiser <= MAX_FAST_QUANTISER)
-        return encodeFrames(
-            frames,
-            Math.max(MIN_QUANTISER, estimatedQuantiser),
-            FAST_ENCODER_SPEED,
-        );
+    if (quantiser <= MAX_FAST_QUANTISER)
+        return { quantiser: Math.max(MIN_QUANTISER, quantiser), speed: FAST_ENCODER_SPEED };
+    return {
+        quantiser: Math.min(MAX_QUANTISER, quantiser + SLOW_QUANTISER_OFFSET),
+        speed: SLOW_ENCODER_SPEED,
+    };
+};
 
-    const quantiser = Math.min(MAX_QUANTISER, estimatedQuantiser + SLOW_QUANTISER_OFFSET);
-    return encodeFrames(frames, quantiser, SLOW_ENCODER_SPEED);
+/**
+ * Encodes YUV `frames` to about `targetBytes`, as an MP4 with one sample per slice. The estimate is
+ * too low for a few clips, such as those with thin moving lines, so a second pass reduces them to
+ * about `maxBytes`.
+ */
+export const encodeToSize = async (
+    frames: readonly Uint8Array[],
+    { targetBytes, maxBytes }: SizeBudget,
+) => {
+    const settings = estimateSettings(frames, targetBytes);
+    const file = await encodeFrames(frames, settings);
+    const sizeRatio = file.length / maxBytes;
+    if (sizeRatio <= SIZE_TOLERANCE || settings.quantiser === MAX_QUANTISER) return file;
+
+    const quantiser = settings.quantiser + Math.ceil(calculateQuantiserSteps(sizeRatio));
+    return encodeFrames(frames, {
+        quantiser: Math.min(MAX_QUANTISER, quantiser),
+        speed: SLOW_ENCODER_SPEED,
+    });
 };

@@ -62,6 +62,12 @@ describe('a clip', () => {
         expect((await fetchClip()).length).toBeLessThan(110_000);
     });
 
+    test('is about 100 KB or less when its size estimate is too low', async () => {
+        const { statusCode, rawPayload } = await sendRequest(getClipPath('butterfly-stroke'));
+        expect(statusCode).toBe(200);
+        expect(rawPayload.length).toBeLessThan(110_000);
+    });
+
     test('has its index before its media data', async () => {
         const boxTypes = (await fetchClip()).toString('latin1').match(/moov|mdat/g);
         expect(boxTypes).toEqual(['moov', 'mdat']);
