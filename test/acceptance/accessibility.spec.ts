@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { TARGET_SIZE } from '@src/theme/metrics';
 import { test } from '../support/browser';
-import { CONTROL_SELECTOR } from '../support/layout';
+import { CONTROL_SELECTOR, findLayoutDefects } from '../support/layout';
 import { allTours, guideFor } from '../support/tour';
 
 const SAMPLE_DAY_COUNT = 30;
@@ -40,6 +40,7 @@ for (const [tourName, runTour] of allTours()) {
             guideFor(page, 'en', SAMPLE_DAY_COUNT, async (screenName) => {
                 expect.soft(await findSeriousViolations(page), screenName).toEqual([]);
                 expect.soft(await findUndersizedControls(page), screenName).toEqual([]);
+                expect.soft(await findLayoutDefects(page), screenName).toEqual([]);
             }),
         );
     });
