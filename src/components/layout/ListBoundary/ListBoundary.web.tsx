@@ -3,7 +3,7 @@ import { Activity, memo, useDeferredValue, type ReactNode } from 'react';
 
 /** Keeps its previous children while `isFrozen`. */
 const Freezable = memo(
-    ({ children }: { isFrozen: boolean; children: ReactNode }) => children,
+    (props: { isFrozen: boolean; children: ReactNode }) => props.children,
     (_, { isFrozen }) => isFrozen,
 );
 
