@@ -144,8 +144,12 @@ test("a routine's downloaded clips play in an offline workout", async ({ page, c
     await shown(page, 'Download videos').click();
     await shown(page, "This routine's videos play without a connection.").waitFor();
     await button(page, 'Done').click();
+    // A browser fetches the first cue's sound, and its `play()` rejects if that is interrupted.
+    const soundRequest = page.waitForEvent('requestfinished', (request) =>
+        request.url().includes('phase_bell'),
+    );
     await button(page, 'Start Upper body').click();
-    await button(page, 'Show exercise').waitFor();
+    await soundRequest;
     await context.setOffline(true);
     await button(page, 'Show exercise').click();
     await expectPlayback(page, DEMONSTRATION);

@@ -7,7 +7,8 @@ import { aProfile } from './records';
 const LOCAL_HOSTS = ['localhost', '127.0.0.1', ''];
 
 const watch = async (context: BrowserContext, faults: string[]) => {
-    context.on('weberror', (error) => faults.push(String(error.error().stack)));
+    // A DOMException has an empty stack.
+    context.on('weberror', (event) => faults.push(event.error().stack || String(event.error())));
     context.on('console', (message) => {
         // Chromium itself logs each refused request, which tests of failures cause on purpose.
         const isNetworkLog = message.text().startsWith('Failed to load resource');
