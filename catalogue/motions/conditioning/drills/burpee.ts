@@ -132,7 +132,7 @@ const DEVIL_PRESS_SWING = [
 const SIDE_VIEW: ViewAngles = [68, 10];
 
 export const burpeeMotions: Motions = {
-    burpee: { keys: buildBurpee(createJumpApex(20)), view: SIDE_VIEW },
+    burpee: { keys: buildBurpee(createJumpApex(20)), view: SIDE_VIEW, posterKey: 8 },
     'burpee-tuck-jump': {
         keys: buildBurpee(createJumpApex(32, 52)),
         view: SIDE_VIEW,
@@ -217,5 +217,6 @@ export const burpeeMotions: Motions = {
             passThroughPose(LOWERED, 0.5),
         ],
         props: LEVEL_DUMBBELLS,
+        posterKey: 12,
     },
 };
