@@ -1,6 +1,7 @@
 import { catalogueEntries } from '@catalogue/exercises/entries';
 import { inLanguage, type Language } from '@src/core/language';
 import { button, clickRow, field } from '../support/browser';
+import { prerenderClips } from '../support/clips';
 import { tapExercise } from '../support/exercisePicker';
 import type { Tours } from '../support/tour';
 
@@ -10,6 +11,7 @@ const getExerciseName = (exerciseId: string, language: Language) =>
 export const tours: Tours = {
     exercises: async ({ page, t, language, open, go, stop }) => {
         const searchField = field(page, t('exercises.search'));
+        await prerenderClips(['barbell-deadlift']);
         await open();
         await go('Exercises');
         await stop('exercises');
