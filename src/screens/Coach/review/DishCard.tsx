@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Row, Stack } from '@src/components/layout/Stack/Stack';
+import { View } from 'react-native';
+import { Row } from '@src/components/layout/Stack/Stack';
 import { NutrientInitials } from '@src/components/nutrition/NutrientInitials/NutrientInitials';
 import { useFoodFormat } from '@src/components/nutrition/useFoodFormat';
 import { Card } from '@src/components/ui/Card/Card';
 import { Text } from '@src/components/ui/Text/Text';
 import { toPlannedMeal } from '@src/core/coach/menus';
 import type { Meal } from '@src/core/coach/plan';
+import { useStyles } from './DishCard.styles';
 
 export const DishCard = ({ meal, onSwap }: { meal: Meal; onSwap?: () => void }) => {
     const { t } = useTranslation();
+    const styles = useStyles();
     const { formatAmount, formatKcal, formatMoment } = useFoodFormat();
     const plannedMeal = toPlannedMeal(meal);
 
@@ -31,23 +34,18 @@ export const DishCard = ({ meal, onSwap }: { meal: Meal; onSwap?: () => void }) 
             <Text variant="strong" role="heading">
                 {meal.name}
             </Text>
-            <Stack gap="hair">
+            <View style={styles.portions}>
                 {plannedMeal.portions.map((portion) => (
-                    <Row key={portion.foodId} align="flex-start">
-                        <Text variant="small" color="muted" grows>
+                    <View key={portion.foodId} style={styles.portion}>
+                        <Text variant="small" color="muted" style={styles.name}>
                             {portion.name}
                         </Text>
-                        <Text
-                            variant="small"
-                            color="muted"
-                            align="right"
-                            style={{ maxWidth: '55%' }}
-                        >
+                        <Text variant="small" color="muted" style={styles.amount}>
                             {formatAmount(portion)}
                         </Text>
-                    </Row>
+                    </View>
                 ))}
-            </Stack>
+            </View>
             <Row wraps justify="space-between">
                 <NutrientInitials macros={plannedMeal} />
                 <Text variant="label">{formatKcal(plannedMeal.kcal)}</Text>
