@@ -9,11 +9,7 @@ export const photo = defineStrings({
         'Enquadre o prato inteiro',
     ],
     hint: ['Hint (optional)', 'Pista (opcional)', 'Dica (opcional)'],
-    hintExample: [
-        'Fried in butter, large plate…',
-        'Frito en mantequilla, plato grande…',
-        'Frito na manteiga, prato grande…',
-    ],
+    hintExample: ['Fried in oil…', 'Frito en aceite…', 'Frito no óleo…'],
     capture: ['Take photo', 'Tomar foto', 'Tirar foto'],
     pick: ['Gallery', 'Galería', 'Galeria'],
     retake: ['New photo', 'Otra foto', 'Outra foto'],
@@ -64,11 +60,7 @@ export const recipe = defineStrings({
     entry: ['AI recipe', 'Receta IA', 'Receita IA'],
     title: ['Recipe maker', 'Crear receta', 'Criar receita'],
     ingredients: ['Ingredients you have', 'Ingredientes que tienes', 'Ingredientes que você tem'],
-    ingredientExample: [
-        'spinach, feta, lentils',
-        'espinacas, queso, lentejas',
-        'espinafre, queijo, lentilha',
-    ],
+    ingredientExample: ['feta, potato', 'queso, papa', 'queijo, batata'],
     noIngredients: [
         'Add at least one ingredient',
         'Añade al menos un ingrediente',
