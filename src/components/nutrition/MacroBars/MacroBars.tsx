@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { NUTRIENTS } from '@src/core/nutrition/macros';
 import type { Macros } from '@src/core/nutrition/records';
 import { useFormat } from '@src/i18n/format';
+import { useTheme } from '@src/theme/theme';
 import { Row, Stack } from '../../layout/Stack/Stack';
 import { Meter } from '../../ui/Meter/Meter';
 import { Text } from '../../ui/Text/Text';
@@ -10,11 +11,12 @@ import { NUTRIENT_COLORS } from '../nutrientColors';
 export const MacroBars = ({ total, target }: { total: Macros; target: Macros }) => {
     const { t } = useTranslation();
     const format = useFormat();
+    const { isLargeText } = useTheme();
     return (
         <Stack gap="small">
             {NUTRIENTS.map((key) => (
                 <Stack key={key} gap="hair">
-                    <Row wraps gap="none">
+                    <Row wraps gap={isLargeText ? 'small' : 'none'} style={{ rowGap: 0 }}>
                         <Text variant="label">{t(`nutrition.macros.${key}`)}</Text>
                         <Text variant="caption" color="muted" style={{ marginLeft: 'auto' }}>
                             {format.number(total[key])}/{format.amount(target[key], 'g')}

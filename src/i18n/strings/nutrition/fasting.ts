@@ -52,9 +52,9 @@ export const fasting = defineStrings({
     custom: ['Custom', 'Otro', 'Outro'],
     hours: ['Hours of fasting', 'Horas de ayuno', 'Horas de jejum'],
     split: [
-        '{{fast}} h of fasting, {{eat}} h for eating',
-        '{{fast}} h de ayuno y {{eat}} h para comer',
-        '{{fast}} h de jejum e {{eat}} h para comer',
+        '{{fast}}\u00a0h of fasting, {{eat}}\u00a0h for eating',
+        '{{fast}}\u00a0h de ayuno y {{eat}}\u00a0h para comer',
+        '{{fast}}\u00a0h de jejum e {{eat}}\u00a0h para comer',
     ],
     history: ['History', 'Historial', 'Histórico'],
     noHistory: [

@@ -22,6 +22,7 @@ export const useStyles = themed(({ colors, space, radius, fontScale, cardLineWid
             alignSelf: 'center',
             paddingVertical: space.small,
             paddingLeft: space.card,
+            paddingRight: isStacked ? space.card : 0,
         },
         cell: {
             width: isStacked ? '50%' : COLUMN_WIDTH * fontScale,
