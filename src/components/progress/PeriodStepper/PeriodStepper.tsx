@@ -41,9 +41,11 @@ export const PeriodStepper = ({
     const { unit, from, to } = period;
     const isCurrentPeriod = containsDate(period, today);
     const isCurrentYear = isSameYear(noonOf(to), noonOf(today));
+    // Non-breaking spaces make a week's range wrap at its dash, not inside a date.
+    const formatShortDate = (date: LocalDate) => format.date(date, 'short').replace(/ /g, '\u00a0');
     const titles = {
         day: formatDay(from, today),
-        week: `${format.date(from, 'short')} – ${format.date(to, isCurrentYear ? 'short' : 'medium')}`,
+        week: `${formatShortDate(from)} – ${isCurrentYear ? formatShortDate(to) : format.date(to)}`,
         month: upperFirst(format.date(from, 'month')),
     };
 
