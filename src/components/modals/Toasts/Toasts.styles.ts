@@ -1,10 +1,11 @@
+import { CONTENT_MAX_WIDTH } from '@src/theme/metrics';
 import { themed } from '@src/theme/theme';
 
 export const useStyles = themed(({ colors, space, radius, hasShortLines }) => ({
     // Taps pass through to the page, except on the action.
     toast: {
         width: '92%',
-        maxWidth: 480,
+        maxWidth: CONTENT_MAX_WIDTH,
         paddingLeft: space.page,
         borderRadius: radius.dialog,
         backgroundColor: colors.text,
