@@ -81,9 +81,9 @@ export const form = defineStrings({
         'Peso da porção (g), se souber',
     ],
     eatenWeight: [
-        'Amount eaten (g or ml)',
-        'Cantidad consumida (g o ml)',
-        'Quantidade consumida (g ou ml)',
+        'Amount eaten (g\u00a0or\u00a0ml)',
+        'Cantidad consumida (g\u00a0o\u00a0ml)',
+        'Quantidade consumida (g\u00a0ou\u00a0ml)',
     ],
     kcalExceedsWeight: [
         'Too many calories for that weight. Is it the figure in kJ?',
