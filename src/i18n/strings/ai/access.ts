@@ -20,9 +20,9 @@ export const access = defineStrings({
     },
     seePro: ['See Pro', 'Ver Pro', 'Ver o Pro'],
     offline: [
-        'AI needs a connection. The rest of Repique works offline.',
-        'La IA necesita conexión. El resto de Repique funciona sin ella.',
-        'A IA precisa de conexão. O resto do Repique funciona sem ela.',
+        'The rest of Repique works offline.',
+        'El resto de Repique funciona sin conexión.',
+        'O resto do Repique funciona sem conexão.',
     ],
     notConfigured: {
         title: ["AI isn't set up", 'La IA no está configurada', 'A IA não está configurada'],

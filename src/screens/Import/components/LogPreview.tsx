@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@src/components/layout/EmptyState/EmptyState';
+import { Stack } from '@src/components/layout/Stack/Stack';
 import { useDiscardGuard } from '@src/components/modals/Confirm/useDiscardGuard';
 import { JobPage } from '@src/components/transfer/JobPage/JobPage';
 import { Button } from '@src/components/ui/Button/Button';
@@ -68,11 +69,13 @@ export const LogPreview = ({ table }: { table: Table }) => {
                 </Text>
             )}
             {isEmpty && (
-                <EmptyState
-                    icon="file-tray-outline"
-                    title={t('transfer.log.nothingNew')}
-                    message={t('transfer.log.nothingNewHint')}
-                />
+                <Stack>
+                    <EmptyState
+                        icon="file-tray-outline"
+                        title={t('transfer.log.nothingNew')}
+                        message={t('transfer.log.nothingNewHint')}
+                    />
+                </Stack>
             )}
             {settled && summary && (
                 <>

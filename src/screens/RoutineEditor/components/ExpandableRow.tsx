@@ -5,6 +5,7 @@ import { Row, Stack } from '@src/components/layout/Stack/Stack';
 import { Icon } from '@src/components/ui/Icon/Icon';
 import { ListRow } from '@src/components/ui/ListRow/ListRow';
 import type { ColorName } from '@src/theme/colors';
+import { space } from '@src/theme/metrics';
 import { useTheme } from '@src/theme/theme';
 
 /** On a narrower screen, a thumbnail and a chevron together would break long words in the title. */
@@ -36,7 +37,7 @@ export const ExpandableRow = ({
 
     const hasChevron = thumbnail ? width / fontScale >= MIN_WIDTH_FOR_CHEVRON : !hasShortLines;
     return (
-        <Stack>
+        <Stack style={isExpanded && { paddingBottom: space.small }}>
             <Row gap="row">
                 {!hasShortLines && thumbnail}
                 <Stack grows>

@@ -80,11 +80,13 @@ export const DownloadPage = ({ routineName, exercises, cachedIds }: DownloadPage
             {clipIds.length > 0 ? (
                 renderStatus()
             ) : (
-                <EmptyState
-                    icon="film-outline"
-                    title={t('videos.routine.emptyTitle')}
-                    message={t('videos.routine.emptyHint')}
-                />
+                <Stack>
+                    <EmptyState
+                        icon="film-outline"
+                        title={t('videos.routine.emptyTitle')}
+                        message={t('videos.routine.emptyHint')}
+                    />
+                </Stack>
             )}
             {exercises.length > 0 && (
                 <Card label={routineName} gap="tight">
