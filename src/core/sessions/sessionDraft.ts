@@ -1,9 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import type { Exercise } from '../exercises/exercise';
 import { itemFor } from '../routines/defaults';
 import { getPlannedAmount } from '../routines/setAmount';
-import { localDateOf, SECOND_MS, type LocalDate } from '../time/localDate';
+import { localDateOf, SECOND_MS, parseLocalTime, type LocalDate } from '../time/localDate';
 import type { LoggedExercise, Session } from './session';
 
 const DEFAULT_DURATION_S = 45 * 60;
@@ -46,7 +45,7 @@ export const createLoggedExercise = (exercise: Exercise): LoggedExercise => ({
 export const getStartTime = ({ startedAt }: Session): string => lightFormat(startedAt, 'HH:mm');
 
 export const moveSessionStart = (session: Session, date: LocalDate, time: string): Session => {
-    const startedAt = Math.max(0, parseISO(`${date}T${time}`).getTime());
+    const startedAt = Math.max(0, parseLocalTime(date, time).getTime());
     return {
         ...session,
         date,

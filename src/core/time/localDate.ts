@@ -14,8 +14,11 @@ export const DAY_MS = 24 * HOUR_MS;
 export const localDateOf = (instant: number | Date): LocalDate =>
     formatISO(instant, { representation: 'date' });
 
+/** `time` is HH:mm. For a time without a date, pass today: Hermes and `Intl` disagree on past UTC offsets. */
+export const parseLocalTime = (date: LocalDate, time: string): Date => parseISO(`${date}T${time}`);
+
 /** Noon, because some clock changes skip midnight. */
-export const noonOf = (date: LocalDate): Date => parseISO(`${date}T12:00:00`);
+export const noonOf = (date: LocalDate): Date => parseLocalTime(date, '12:00');
 
 export const shiftDate = (date: LocalDate, days: number): LocalDate =>
     localDateOf(addDays(noonOf(date), days));

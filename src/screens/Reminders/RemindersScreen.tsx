@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { Toggle } from '@src/components/fields/Toggle/Toggle';
 import { Loaded } from '@src/components/layout/Loaded/Loaded';
@@ -10,7 +9,8 @@ import { Card } from '@src/components/ui/Card/Card';
 import { Notice } from '@src/components/ui/Notice/Notice';
 import { Text } from '@src/components/ui/Text/Text';
 import type { Reminder } from '@src/core/nutrition/records';
-import { useDevice, useNotificationPermission } from '@src/data/device';
+import { parseLocalTime } from '@src/core/time/localDate';
+import { useDevice, useNotificationPermission, useToday } from '@src/data/device';
 import { useReminders, useSaveReminder } from '@src/data/nutrition/reminders';
 import { useFormat } from '@src/i18n/format';
 import { ReminderTimeField } from './components/ReminderTimeField';
@@ -18,6 +18,7 @@ import { ReminderTimeField } from './components/ReminderTimeField';
 export const RemindersScreen = () => {
     const { t } = useTranslation();
     const format = useFormat();
+    const today = useToday();
     const { formatMoment } = useFoodFormat();
     const { openSettings } = useDevice();
     const { permission, request: requestPermission } = useNotificationPermission();
@@ -30,8 +31,7 @@ export const RemindersScreen = () => {
         if (enabled) requestPermission();
     };
 
-    const formatTime = ({ time }: Reminder) =>
-        format.time(parseISO(`2000-01-01T${time}`).getTime());
+    const formatTime = ({ time }: Reminder) => format.time(parseLocalTime(today, time).getTime());
 
     const renderReminder = (reminder: Reminder) => (
         <Stack key={reminder.id} gap="tight">

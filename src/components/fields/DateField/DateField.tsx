@@ -1,8 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
-import { localDateOf, noonOf } from '@src/core/time/localDate';
+import { localDateOf, noonOf, parseLocalTime } from '@src/core/time/localDate';
 import { useFormat } from '@src/i18n/format';
 import { useTheme } from '@src/theme/theme';
 import { Row } from '../../layout/Stack/Stack';
@@ -13,8 +12,7 @@ import { Field } from '../Field/Field';
 import { useStyles } from '../Field/Field.styles';
 import type { DateFieldProps } from './props';
 
-/** Hermes applies today's standard UTC offset to past dates, but the native picker does not. */
-const parseTimeToday = (time: string) => parseISO(`${localDateOf(Date.now())}T${time}`);
+const parseTimeToday = (time: string) => parseLocalTime(localDateOf(Date.now()), time);
 
 export const DateField = ({ mode, value, onChange, max, ...field }: DateFieldProps) => {
     const format = useFormat();

@@ -1,8 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { DateField } from '@src/components/fields/DateField/DateField';
 import { Columns } from '@src/components/layout/Columns/Columns';
-import { localDateOf, type LocalDate } from '@src/core/time/localDate';
+import { localDateOf, parseLocalTime, type LocalDate } from '@src/core/time/localDate';
 import { useToday } from '@src/data/device';
 
 interface InstantFieldsProps {
@@ -13,7 +12,7 @@ interface InstantFieldsProps {
     onChange: (value: number) => void;
 }
 
-const parseInstant = (date: LocalDate, time: string) => parseISO(`${date}T${time}`).getTime();
+const parseInstant = (date: LocalDate, time: string) => parseLocalTime(date, time).getTime();
 
 export const InstantFields = ({ dateLabel, timeLabel, value, onChange }: InstantFieldsProps) => {
     const today = useToday();
